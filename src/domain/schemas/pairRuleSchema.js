@@ -1,0 +1,10 @@
+import { object } from 'yup';
+import { createEnumField, createTextField, REQUIRED } from './fields';
+
+export const PAIR_RULE_KINDS = ['together', 'apart'];
+
+export const pairRuleSchema = object({
+  kind: createEnumField(PAIR_RULE_KINDS),
+  firstParticipantId: createTextField().required(REQUIRED),
+  secondParticipantId: createTextField().required(REQUIRED),
+});

@@ -1,0 +1,25 @@
+import { object } from 'yup';
+import { MAX_NOTE_LENGTH, MAX_PERSON_NAME_LENGTH } from '../limits';
+import {
+  createBooleanField,
+  createEmailField,
+  createEnumField,
+  createHandicapField,
+  createTextField,
+  REQUIRED,
+} from './fields';
+
+export const ATTENDANCE_STATUSES = ['undecided', 'attending', 'declined'];
+
+export const participantSchema = object({
+  name: createTextField(MAX_PERSON_NAME_LENGTH).required(REQUIRED),
+  reading: createTextField(),
+  phone: createTextField(),
+  email: createEmailField(),
+  handicap: createHandicapField(),
+  attendance: createEnumField(ATTENDANCE_STATUSES),
+  needsPickup: createBooleanField(),
+  pickupArea: createTextField(),
+  travelsIndependently: createBooleanField(),
+  note: createTextField(MAX_NOTE_LENGTH),
+});

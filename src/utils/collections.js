@@ -1,0 +1,24 @@
+/** Returns a Map from each record's `field` value to that record. */
+export const indexBy = (records, field) => new Map(records.map(record => [record[field], record]));
+
+/** Returns a Map from each `getKey(item)` value to its items, in their original order. */
+export const groupBy = (items, getKey) => {
+  const itemsByKey = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!itemsByKey.has(key)) {
+      itemsByKey.set(key, []);
+    }
+    itemsByKey.get(key).push(item);
+  }
+  return itemsByKey;
+};
+
+export const sumBy = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0);
+
+/** Returns `length` consecutive integers, beginning with `start`. */
+export const createRange = (length, start = 0) =>
+  Array.from({ length }, (_, index) => start + index);
+
+export const pickFields = (record, fields) =>
+  Object.fromEntries(fields.map(field => [field, record[field]]));

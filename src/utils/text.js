@@ -1,0 +1,21 @@
+import { toKatakana } from 'wanakana';
+
+const DASH_VARIANTS = /[‐-―−ー]/g;
+const HIRAGANA_RUNS = /[ぁ-ゖ]+/g;
+
+export const countCodePoints = text => Array.from(text).length;
+
+/** Converts full-width digits, letters, punctuation and dashes to ASCII. Not for names. */
+export const toHalfWidth = text => text.normalize('NFKC').replace(DASH_VARIANTS, '-').trim();
+
+/**
+ * Returns the key by which names are searched and matched. It ignores width, letter case, white
+ * space and the difference between hiragana and katakana. It is never stored, because NFKC
+ * changes some name kanji.
+ */
+export const toSearchKey = text =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\s/g, '')
+    .replace(HIRAGANA_RUNS, run => toKatakana(run));
