@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Fairday</string>
+    <string name="app_name" translatable="false">Fairday</string>
 </resources>
