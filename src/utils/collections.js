@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 /** Returns a Map from each record's `field` value to that record. */
 export const indexBy = (records, field) => new Map(records.map(record => [record[field], record]));
 
@@ -22,3 +24,27 @@ export const createRange = (length, start = 0) =>
 
 export const pickFields = (record, fields) =>
   Object.fromEntries(fields.map(field => [field, record[field]]));
+
+/** Returns the `count` lowest positive integers that are not in `usedNumbers`. */
+export const findFreeNumbers = (usedNumbers, count) => {
+  const usedSet = new Set(usedNumbers);
+  return createRange(usedSet.size + count, 1)
+    .filter(number => !usedSet.has(number))
+    .slice(0, count);
+};
+
+/**
+ * Returns `nextItems`, with each unchanged item replaced by its object from `previousItems`, or
+ * `previousItems` itself when nothing changed. Memoised components then skip unchanged items.
+ */
+export const reuseUnchangedItems = (previousItems, nextItems, keyField) => {
+  const previousByKey = indexBy(previousItems, keyField);
+  const items = nextItems.map(item => {
+    const previousItem = previousByKey.get(item[keyField]);
+    return isEqual(previousItem, item) ? previousItem : item;
+  });
+  const isUnchanged =
+    items.length === previousItems.length &&
+    items.every((item, index) => item === previousItems[index]);
+  return isUnchanged ? previousItems : items;
+};

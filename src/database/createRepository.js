@@ -1,0 +1,55 @@
+import * as backupQueries from './queries/backupQueries';
+import * as competitionQueries from './queries/competitionQueries';
+import * as pairingQueries from './queries/pairingQueries';
+import * as personQueries from './queries/personQueries';
+import * as accountRepository from './repositories/accountRepository';
+import * as backupRepository from './repositories/backupRepository';
+import * as carRepository from './repositories/carRepository';
+import * as competitionRepository from './repositories/competitionRepository';
+import * as groupRepository from './repositories/groupRepository';
+import * as messageRepository from './repositories/messageRepository';
+import * as pairingRepository from './repositories/pairingRepository';
+import * as participantRepository from './repositories/participantRepository';
+import * as prizeRepository from './repositories/prizeRepository';
+import * as replacementRepository from './repositories/replacementRepository';
+import * as rosterRepository from './repositories/rosterRepository';
+import * as runSheetRepository from './repositories/runSheetRepository';
+import * as taskRepository from './repositories/taskRepository';
+import * as undoRepository from './repositories/undoRepository';
+import { runTransaction } from './runTransaction';
+
+const QUERIES = { ...backupQueries, ...competitionQueries, ...pairingQueries, ...personQueries };
+
+/** Every export of a file in repositories/ is a write: `(connection, parameters) => result`. */
+export const WRITES = {
+  ...accountRepository,
+  ...backupRepository,
+  ...carRepository,
+  ...competitionRepository,
+  ...groupRepository,
+  ...messageRepository,
+  ...pairingRepository,
+  ...participantRepository,
+  ...prizeRepository,
+  ...replacementRepository,
+  ...rosterRepository,
+  ...runSheetRepository,
+  ...taskRepository,
+  ...undoRepository,
+};
+
+/** Binds the queries and writes to a prepared `connection`. Each write runs in one transaction. */
+export const createRepository = connection => {
+  const repository = {
+    /** Rewrites the database file without its unused space. VACUUM cannot run in a transaction. */
+    compactDatabase: () => connection.executeSql('VACUUM'),
+  };
+  for (const [name, query] of Object.entries(QUERIES)) {
+    repository[name] = parameters => query(connection, parameters);
+  }
+  for (const [name, write] of Object.entries(WRITES)) {
+    repository[name] = parameters =>
+      runTransaction(connection, () => write(connection, parameters));
+  }
+  return repository;
+};

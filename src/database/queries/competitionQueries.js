@@ -1,0 +1,25 @@
+import { mapCollections } from '../../domain/competitionData';
+import { selectRows } from '../rows';
+
+/** Lists every competition in date order, with the counts that its card shows. */
+export const listCompetitions = connection =>
+  connection.executeSql(`
+    SELECT id, name, date, courseName,
+      (SELECT count(*) FROM participants WHERE competitionId = competitions.id) AS participantCount,
+      (SELECT count(*) FROM participants
+        WHERE competitionId = competitions.id AND attendance = 'attending') AS attendingCount,
+      (SELECT count(*) FROM tasks WHERE competitionId = competitions.id AND done = 0) AS openTaskCount
+    FROM competitions
+    ORDER BY date, createdAt`);
+
+/** Returns the competition with all its records, or null when it does not exist. */
+export const getCompetitionData = (connection, { competitionId }) => {
+  const [competition] = selectRows(connection, 'competitions', { id: competitionId });
+  if (!competition) {
+    return null;
+  }
+  return {
+    competition,
+    ...mapCollections(collection => selectRows(connection, collection, { competitionId })),
+  };
+};

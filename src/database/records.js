@@ -1,0 +1,62 @@
+// Steps that the repositories share: existence, the record limit, ids and sort order.
+import { v4 as createId } from 'uuid';
+import { MAX_RECORD_COUNT } from '../domain/limits';
+import Refusal from '../domain/Refusal';
+import { countRows, insertRows, selectRows, updateRows } from './rows';
+
+/** Returns `values` as `schema` casts them, with its defaults and without unknown fields. */
+export const validateValues = (schema, values) =>
+  schema.validateSync(values, { stripUnknown: true });
+
+export const requireRecord = (connection, table, filter) => {
+  const [record] = selectRows(connection, table, filter);
+  if (!record) {
+    throw new Refusal('RECORD_NOT_FOUND', { table });
+  }
+  return record;
+};
+
+export const requireCompetition = (connection, competitionId) =>
+  requireRecord(connection, 'competitions', { id: competitionId });
+
+export const assertRecordLimit = (connection, table, competitionId, addedCount) => {
+  if (countRows(connection, table, { competitionId }) + addedCount > MAX_RECORD_COUNT) {
+    throw new Refusal('TOO_MANY_RECORDS', { max: MAX_RECORD_COUNT });
+  }
+};
+
+export const getNextSortOrder = (connection, table, competitionId) => {
+  const [{ sortOrder }] = connection.executeSql(
+    `SELECT coalesce(max(sortOrder), 0) + 1 AS sortOrder FROM ${table} WHERE competitionId = ?`,
+    [competitionId],
+  );
+  return sortOrder;
+};
+
+/** Creates one record for each entry of `valuesList`, after the existing ones. Returns the ids. */
+export const appendRecords = (connection, table, competitionId, valuesList) => {
+  assertRecordLimit(connection, table, competitionId, valuesList.length);
+  const firstSortOrder = getNextSortOrder(connection, table, competitionId);
+  const records = valuesList.map((values, index) => ({
+    ...values,
+    id: createId(),
+    competitionId,
+    sortOrder: firstSortOrder + index,
+  }));
+  insertRows(connection, table, records);
+  return records.map(record => record.id);
+};
+
+export const updateRecord = (connection, table, { competitionId, id }, values) => {
+  requireRecord(connection, table, { competitionId, id });
+  updateRows(connection, table, { id }, values);
+};
+
+/** Updates the record `id`, or appends a record when `id` is undefined. Returns the id. */
+export const saveRecord = (connection, table, { competitionId, id }, values) => {
+  if (id === undefined) {
+    return appendRecords(connection, table, competitionId, [values])[0];
+  }
+  updateRecord(connection, table, { competitionId, id }, values);
+  return id;
+};

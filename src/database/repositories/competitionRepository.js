@@ -1,0 +1,80 @@
+import { v4 as createId } from 'uuid';
+import { copyRecordsForDuplicate } from '../../domain/duplicate';
+import { competitionSchema } from '../../domain/schemas/competitionSchema';
+import {
+  assertGroupNumberAllowed,
+  calculateStartTime,
+  getDefaultSide,
+} from '../../domain/startTimes';
+import { getCompetitionData } from '../queries/competitionQueries';
+import { requireCompetition, validateValues } from '../records';
+import { deleteRows, insertRows, selectRows, updateRows, upsertRows } from '../rows';
+
+export const createCompetition = (connection, { values }) => {
+  const id = createId();
+  const createdAt = new Date().toISOString();
+  insertRows(connection, 'competitions', [
+    {
+      ...validateValues(competitionSchema, values),
+      id,
+      originId: id,
+      createdAt,
+      updatedAt: createdAt,
+    },
+  ]);
+  return id;
+};
+
+/**
+ * With `shouldRecalculate`, every start time that was not overridden is calculated again. A group
+ * without a start time is calculated in either case. A new start format also reassigns the sides.
+ */
+export const updateCompetition = (
+  connection,
+  { competitionId, values, shouldRecalculate = false },
+) => {
+  const previous = requireCompetition(connection, competitionId);
+  const details = validateValues(competitionSchema, values);
+  updateRows(
+    connection,
+    'competitions',
+    { id: competitionId },
+    { ...details, updatedAt: new Date().toISOString() },
+  );
+
+  const groups = selectRows(connection, 'groups', { competitionId });
+  groups.forEach(group => assertGroupNumberAllowed(details, group.number));
+  const isNewFormat = details.startFormat !== previous.startFormat;
+  const recalculatedGroups = groups
+    .filter(
+      group => !group.isStartTimeOverridden && (shouldRecalculate || group.startTime === null),
+    )
+    .map(group => ({
+      ...group,
+      startTime: calculateStartTime(details, group.number),
+      side: isNewFormat ? getDefaultSide(details, group.number) : group.side,
+    }));
+  upsertRows(connection, 'groups', recalculatedGroups);
+};
+
+/** Creates a competition with the details `values` and the reset records of `competitionId`. */
+export const duplicateCompetition = (connection, { competitionId, values }) => {
+  requireCompetition(connection, competitionId);
+  const duplicate = requireCompetition(connection, createCompetition(connection, { values }));
+  const collections = copyRecordsForDuplicate(
+    getCompetitionData(connection, { competitionId }),
+    duplicate,
+    createId,
+  );
+  for (const [collection, records] of Object.entries(collections)) {
+    insertRows(connection, collection, records);
+  }
+  return duplicate.id;
+};
+
+export const deleteCompetition = (connection, { competitionId }) =>
+  deleteRows(connection, 'competitions', { id: competitionId });
+
+export const deleteAllCompetitions = connection => {
+  connection.executeSql('DELETE FROM competitions');
+};

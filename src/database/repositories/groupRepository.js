@@ -1,0 +1,127 @@
+import { listUngroupedPlayers } from '../../domain/assignments';
+import { GROUP_CAPACITY } from '../../domain/limits';
+import Refusal from '../../domain/Refusal';
+import { groupSchema } from '../../domain/schemas/groupSchema';
+import { calculateStartTime, getDefaultSide } from '../../domain/startTimes';
+import { findFreeNumbers, groupBy } from '../../utils/collections';
+import { requireAttendingParticipant } from '../assignmentRules';
+import { createGroups } from '../groupRecords';
+import { requireCompetition, requireRecord, validateValues } from '../records';
+import { deleteRows, insertRows, selectRows, updateRows, upsertRows } from '../rows';
+
+const listFreeSlots = members =>
+  findFreeNumbers(
+    members.map(member => member.slot),
+    GROUP_CAPACITY - members.length,
+  );
+
+export const addGroup = (connection, { competitionId }) =>
+  createGroups(connection, competitionId, 1)[0].id;
+
+/** A changed `values.startTime` overrides the calculated time; null returns to it. */
+export const updateGroup = (connection, { competitionId, id, values }) => {
+  const group = requireRecord(connection, 'groups', { competitionId, id });
+  const { startTime, side } = validateValues(groupSchema, values);
+  updateRows(
+    connection,
+    'groups',
+    { id },
+    {
+      side,
+      startTime:
+        startTime ??
+        calculateStartTime(requireCompetition(connection, competitionId), group.number),
+      isStartTimeOverridden:
+        startTime !== null && (group.isStartTimeOverridden || startTime !== group.startTime),
+    },
+  );
+};
+
+export const deleteGroup = (connection, { competitionId, id }) =>
+  deleteRows(connection, 'groups', { competitionId, id });
+
+/** Closes the gaps in the group numbers and recalculates the times that were not overridden. */
+export const renumberGroups = (connection, { competitionId }) => {
+  const competition = requireCompetition(connection, competitionId);
+  const groups = selectRows(connection, 'groups', { competitionId }).map((group, index) => {
+    const number = index + 1;
+    if (group.isStartTimeOverridden) {
+      return { ...group, number };
+    }
+    // With one tee the side is the organiser's choice; in the other formats it follows the number.
+    const keepsSide = competition.startFormat === 'one_tee' || number === group.number;
+    return {
+      ...group,
+      number,
+      startTime: calculateStartTime(competition, number),
+      side: keepsSide ? group.side : getDefaultSide(competition, number),
+    };
+  });
+  upsertRows(connection, 'groups', groups);
+};
+
+/** Moves a player to the first free slot of `groupId`, or out of any group when it is null. */
+export const moveToGroup = (connection, { competitionId, participantId, groupId }) => {
+  if (groupId === null) {
+    deleteRows(connection, 'groupMembers', { competitionId, participantId });
+    return;
+  }
+  requireRecord(connection, 'groups', { competitionId, id: groupId });
+  requireAttendingParticipant(connection, competitionId, participantId);
+  const members = selectRows(connection, 'groupMembers', { competitionId, groupId });
+  if (members.some(member => member.participantId === participantId)) {
+    return;
+  }
+  const [slot] = listFreeSlots(members);
+  if (slot === undefined) {
+    throw new Refusal('GROUP_FULL', { capacity: GROUP_CAPACITY });
+  }
+  upsertRows(connection, 'groupMembers', [
+    { participantId, competitionId, groupId, slot, isLocked: false },
+  ]);
+};
+
+/** Exchanges the slots of the two `participantIds`. One of them may be without a group. */
+export const swapGroupMembers = (connection, { competitionId, participantIds }) => {
+  participantIds.forEach(id => requireAttendingParticipant(connection, competitionId, id));
+  const [firstId, secondId] = participantIds;
+  const members = selectRows(connection, 'groupMembers', { participantId: participantIds });
+  deleteRows(connection, 'groupMembers', { participantId: participantIds });
+  insertRows(
+    connection,
+    'groupMembers',
+    members.map(member => ({
+      ...member,
+      participantId: member.participantId === firstId ? secondId : firstId,
+      isLocked: false,
+    })),
+  );
+};
+
+/**
+ * Assigns the ungrouped attending players in sortOrder: first to the existing groups, then to new
+ * ones. Returns the number of players assigned.
+ */
+export const autoFillGroups = (connection, { competitionId }) => {
+  const groupMembers = selectRows(connection, 'groupMembers', { competitionId });
+  const participants = selectRows(connection, 'participants', { competitionId });
+  const players = listUngroupedPlayers({ participants, groupMembers });
+
+  const membersByGroupId = groupBy(groupMembers, member => member.groupId);
+  const listVacancies = ({ id: groupId }) =>
+    listFreeSlots(membersByGroupId.get(groupId) ?? []).map(slot => ({ groupId, slot }));
+  const vacancies = selectRows(connection, 'groups', { competitionId }).flatMap(listVacancies);
+  const newGroupCount = Math.ceil(Math.max(0, players.length - vacancies.length) / GROUP_CAPACITY);
+  vacancies.push(...createGroups(connection, competitionId, newGroupCount).flatMap(listVacancies));
+
+  insertRows(
+    connection,
+    'groupMembers',
+    players.map((player, index) => ({
+      competitionId,
+      participantId: player.id,
+      ...vacancies[index],
+    })),
+  );
+  return players.length;
+};

@@ -1,0 +1,38 @@
+import { v4 as createId } from 'uuid';
+import { participantSchema } from '../../domain/schemas/participantSchema';
+import { releaseAbsentParticipants } from '../assignmentRules';
+import { appendRecords, requireRecord, updateRecord, validateValues } from '../records';
+import { deleteRows, updateRows } from '../rows';
+
+/** An entry of `valuesList` with a `personId` is linked to that person. Returns the new ids. */
+export const addParticipants = (connection, { competitionId, valuesList }) =>
+  appendRecords(
+    connection,
+    'participants',
+    competitionId,
+    valuesList.map(values => ({
+      ...validateValues(participantSchema, values),
+      personId: values.personId ?? createId(),
+    })),
+  );
+
+export const updateParticipant = (connection, { competitionId, id, values }) => {
+  updateRecord(
+    connection,
+    'participants',
+    { competitionId, id },
+    validateValues(participantSchema, values),
+  );
+  releaseAbsentParticipants(connection, competitionId);
+};
+
+export const setAttendance = (connection, { competitionId, ids, attendance }) => {
+  updateRows(connection, 'participants', { competitionId, id: ids }, { attendance });
+  releaseAbsentParticipants(connection, competitionId);
+};
+
+export const deleteParticipant = (connection, { competitionId, id }) => {
+  const { name } = requireRecord(connection, 'participants', { competitionId, id });
+  updateRows(connection, 'payments', { participantId: id }, { payerName: name });
+  deleteRows(connection, 'participants', { id });
+};

@@ -1,0 +1,1 @@
+export const isPrizeReady = ({ status }) => status === 'ready' || status === 'handed_out';

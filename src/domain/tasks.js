@@ -1,0 +1,2 @@
+export const isTaskOverdue = ({ done, dueDate }, today) =>
+  !done && dueDate !== null && dueDate < today;
