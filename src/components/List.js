@@ -1,0 +1,40 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, spacing } from '../theme/tokens';
+
+const INITIAL_ROW_COUNT = 10;
+/** The rendered area, in viewport heights. */
+const WINDOW_SIZE = 3;
+
+const Separator = () => <View style={styles.separator} />;
+
+/** The virtualised list of a screen. Each item of `data` has an `id`. */
+const List = ({ contentContainerStyle, ...listProps }) => {
+  const insets = useSafeAreaInsets();
+  return (
+    <FlatList
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={WINDOW_SIZE}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponentStyle={styles.footer}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: insets.bottom + size.bottomClearance },
+        contentContainerStyle,
+      ]}
+      {...listProps}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+  separator: { height: spacing.sm },
+  header: { paddingBottom: spacing.sm },
+  footer: { paddingTop: spacing.sm },
+});
+
+export default List;

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme/tokens';
+import AppText from './AppText';
+import Card from './Card';
+import Icon from './Icon';
+import IconTile from './IconTile';
+
+/** A card that opens a screen or starts an action. */
+const ListRow = ({ icon, label, detail, isDestructive = false, onPress }) => (
+  <Card
+    label={label}
+    accessibilityHint={detail}
+    isPadded={false}
+    onPress={onPress}
+    style={styles.row}
+  >
+    <IconTile icon={icon} isDestructive={isDestructive} />
+    <View style={styles.text}>
+      <AppText variant="bodyStrong" color={isDestructive ? 'error' : 'text'}>
+        {label}
+      </AppText>
+      {Boolean(detail) && (
+        <AppText variant="detail" color="secondaryText">
+          {detail}
+        </AppText>
+      )}
+    </View>
+    <Icon name="chevron-right" color="secondaryText" />
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
+  text: { flex: 1 },
+});
+
+export default ListRow;

@@ -1,0 +1,63 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useLocale } from '../i18n/locale';
+import { useStyles } from '../theme/theme';
+import { radius, size, spacing } from '../theme/tokens';
+import AppText from './AppText';
+import IconButton from './IconButton';
+import Touchable from './Touchable';
+
+/** Without `onUndo` it has no controls, and touches reach whatever is under it. */
+const Toast = ({ message, onUndo, onDismiss }) => {
+  const { t } = useLocale();
+  const styles = useStyles(buildStyles);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <View style={[styles.toast, !onUndo && styles.passive]}>
+      <AppText role="alert" color="onInverse" style={styles.message}>
+        {message}
+      </AppText>
+      {onUndo && (
+        <>
+          <Touchable label={t('common.undo')} onPress={onUndo} style={styles.undoButton}>
+            <AppText variant="bodyStrong" color="accent">
+              {t('common.undo')}
+            </AppText>
+          </Touchable>
+          <IconButton
+            icon="close"
+            color="onInverse"
+            label={t('common.dismiss')}
+            onPress={onDismiss}
+          />
+        </>
+      )}
+    </View>
+  );
+};
+
+const buildStyles = colors => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    borderRadius: radius.lg,
+    backgroundColor: colors.inverseSurface,
+  },
+  passive: { paddingRight: spacing.md, pointerEvents: 'none' },
+  message: { flex: 1, paddingVertical: spacing.sm },
+  undoButton: {
+    justifyContent: 'center',
+    minHeight: size.touchTarget,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.xxs,
+  },
+});
+
+export default Toast;

@@ -1,0 +1,60 @@
+import { View } from 'react-native';
+import { useLocale } from '../../i18n/locale';
+import { useStyles } from '../../theme/theme';
+import { size, spacing } from '../../theme/tokens';
+import AppText from '../AppText';
+import Card from '../Card';
+import Icon from '../Icon';
+import Touchable from '../Touchable';
+
+/** A group or a car: a header strip that opens its menu, over its players and empty slots. */
+const BoardCard = ({ title, detail, onPressMenu, children }) => {
+  const { t } = useLocale();
+  const styles = useStyles(buildStyles);
+  return (
+    <Card isPadded={false} testID={`card:${title}`}>
+      <Touchable
+        label={t('common.menuFor', { name: title })}
+        accessibilityHint={detail}
+        onPress={onPressMenu}
+        style={styles.header}
+      >
+        <View style={styles.headerText}>
+          <AppText variant="bodyStrong" color="onInverse">
+            {title}
+          </AppText>
+          <AppText variant="bodyStrong" color="accent">
+            {detail}
+          </AppText>
+        </View>
+        <Icon name="dots-vertical" size={size.iconLarge} color="onInverse" />
+      </Touchable>
+      <View style={styles.body}>{children}</View>
+    </Card>
+  );
+};
+
+const buildStyles = colors => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: size.input,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.xxs,
+    borderBottomWidth: 2,
+    borderBottomColor: colors.accent,
+    backgroundColor: colors.inverseSurface,
+  },
+  headerText: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  body: { gap: spacing.xxs, padding: spacing.xs },
+});
+
+export default BoardCard;

@@ -1,0 +1,41 @@
+import { memo } from 'react';
+import { useStyles } from '../../theme/theme';
+import { radius, size, spacing } from '../../theme/tokens';
+import AppText from '../AppText';
+import Avatar from '../Avatar';
+import Badge from '../Badge';
+import Touchable from '../Touchable';
+
+const TrayPlayer = ({ player, badge, onPress }) => {
+  const styles = useStyles(buildStyles);
+  return (
+    <Touchable
+      label={player.name}
+      accessibilityHint={badge}
+      onPress={() => onPress(player)}
+      style={styles.chip}
+    >
+      <Avatar name={player.name} isSmall />
+      <AppText variant="bodyStrong">{player.name}</AppText>
+      {badge && <Badge label={badge} tone="warning" />}
+    </Touchable>
+  );
+};
+
+const buildStyles = colors => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: size.touchTarget,
+    marginHorizontal: spacing.xxs,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.full,
+    backgroundColor: colors.surface,
+  },
+});
+
+export default memo(TrayPlayer);

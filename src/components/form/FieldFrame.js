@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { useLocale } from '../../i18n/locale';
+import { spacing } from '../../theme/tokens';
+import AppText from '../AppText';
+
+/** The label, hint and validation message around a control. `error` is react-hook-form's. */
+const FieldFrame = ({ label, hint, isRequired = false, error, accessory, children }) => {
+  const { t } = useLocale();
+  return (
+    <View style={styles.field}>
+      <View style={styles.row}>
+        <AppText variant="label" color="secondaryText">
+          {label}
+        </AppText>
+        {isRequired && (
+          <AppText variant="caption" color="accentText">
+            {t('common.required')}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.row}>
+        <View style={styles.control}>{children}</View>
+        {accessory}
+      </View>
+      {error && (
+        <AppText variant="detail" color="error" role="alert" aria-live="polite">
+          {t(`validation.${error.message.code}`, error.message.parameters)}
+        </AppText>
+      )}
+      {Boolean(hint) && (
+        <AppText variant="detail" color="secondaryText">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xxs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  control: { flex: 1 },
+});
+
+export default FieldFrame;

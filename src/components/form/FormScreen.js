@@ -1,0 +1,87 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { FormProvider, useFormState } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useLocale } from '../../i18n/locale';
+import { spacing } from '../../theme/tokens';
+import Button from '../Button';
+import ButtonRow from '../ButtonRow';
+import Footer from '../Footer';
+import { useOverlay } from '../overlay/overlayContext';
+import Screen from '../Screen';
+
+/**
+ * A screen for `form` (from useRecordForm), with Save and a question before changes are discarded.
+ * `onSave(values)` returns, or resolves to, a write's `{ isSaved, result }`. After a successful
+ * save it calls `onSaved(result)`, which defaults to going back. `secondarySave`,
+ * `{ label, onSaved }`, adds a second button that saves and continues differently.
+ */
+const FormScreen = ({ title, form, saveLabel, onSave, onSaved, secondarySave, children }) => {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { confirmAction } = useOverlay();
+  const { isDirty } = useFormState({ control: form.control });
+  const [footerHeight, setFooterHeight] = useState(0);
+  // A ref, not state: the second tap of a double tap can arrive before the next render.
+  const statusRef = useRef('editing');
+
+  const confirmDiscard = () =>
+    confirmAction({
+      title: t('common.discardTitle'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+      isDestructive: true,
+    });
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (statusRef.current === 'saved' || (await confirmDiscard())) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  const submitForm = async (continueAfterSave = () => navigation.goBack()) => {
+    if (statusRef.current !== 'editing') {
+      return;
+    }
+    statusRef.current = 'saving';
+    let outcome = { isSaved: false };
+    await form.handleSubmit(async values => {
+      outcome = await onSave(values);
+    })();
+    statusRef.current = outcome.isSaved ? 'saved' : 'editing';
+    if (outcome.isSaved) {
+      continueAfterSave(outcome.result);
+    }
+  };
+
+  return (
+    <Screen title={title} variant="form">
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + spacing.xxl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.fields}
+      >
+        <FormProvider {...form}>{children}</FormProvider>
+      </KeyboardAwareScrollView>
+      <Footer onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+        <ButtonRow>
+          {secondarySave && (
+            <Button
+              label={secondarySave.label}
+              variant="secondary"
+              onPress={() => submitForm(secondarySave.onSaved)}
+            />
+          )}
+          <Button label={saveLabel ?? t('common.save')} onPress={() => submitForm(onSaved)} />
+        </ButtonRow>
+      </Footer>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.md, padding: spacing.md, paddingBottom: spacing.xxl },
+});
+
+export default FormScreen;

@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+import { useLocale } from '../../i18n/locale';
+import { useStyles } from '../../theme/theme';
+import { spacing } from '../../theme/tokens';
+import AppText from '../AppText';
+import Icon from '../Icon';
+import IconButton from '../IconButton';
+import { buildInputStyles } from '../Input';
+import Touchable from '../Touchable';
+import FieldFrame from './FieldFrame';
+
+/** A field that shows `valueText` and opens a picker. With `onClear` its value can be removed. */
+const PickerField = ({ icon, valueText, onPress, onClear, ...frameProps }) => {
+  const { t } = useLocale();
+  const inputStyles = useStyles(buildInputStyles);
+  const { label, error } = frameProps;
+  const text = valueText ?? t('common.notSet');
+  const clearButton = valueText && onClear && (
+    <IconButton
+      icon="close-circle-outline"
+      color="secondaryText"
+      label={t('common.clearField', { field: label })}
+      onPress={onClear}
+    />
+  );
+
+  return (
+    <FieldFrame accessory={clearButton} {...frameProps}>
+      <Touchable
+        label={label}
+        aria-valuetext={text}
+        onPress={onPress}
+        style={[inputStyles.box, styles.button, error && inputStyles.error]}
+      >
+        <Icon name={icon} color="secondaryText" />
+        <AppText color={valueText ? 'text' : 'tertiaryText'}>{text}</AppText>
+      </Touchable>
+    </FieldFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});
+
+export default PickerField;

@@ -1,0 +1,14 @@
+import { useController } from 'react-hook-form';
+import SegmentedControl from '../SegmentedControl';
+import FieldFrame from './FieldFrame';
+
+const SegmentedField = ({ name, options, ...frameProps }) => {
+  const { field } = useController({ name });
+  return (
+    <FieldFrame {...frameProps}>
+      <SegmentedControl options={options} value={field.value} onChange={field.onChange} />
+    </FieldFrame>
+  );
+};
+
+export default SegmentedField;

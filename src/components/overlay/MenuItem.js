@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { size, spacing } from '../../theme/tokens';
+import AppText from '../AppText';
+import Badge from '../Badge';
+import Icon from '../Icon';
+import IconTile from '../IconTile';
+import Touchable from '../Touchable';
+
+/** `badge` has the props of Badge. */
+const MenuItem = ({
+  icon,
+  label,
+  detail,
+  badge,
+  isSelected,
+  isDisabled,
+  isDestructive,
+  onPress,
+}) => (
+  <Touchable
+    label={label}
+    accessibilityHint={[badge?.label, detail].filter(Boolean).join(', ')}
+    aria-selected={isSelected}
+    isDisabled={isDisabled}
+    onPress={onPress}
+    style={styles.item}
+  >
+    {icon && <IconTile icon={icon} isDestructive={isDestructive} />}
+    <View style={styles.text}>
+      <AppText variant="bodyStrong" color={isDestructive ? 'error' : 'text'}>
+        {label}
+      </AppText>
+      {Boolean(detail) && (
+        <AppText variant="detail" color="secondaryText">
+          {detail}
+        </AppText>
+      )}
+    </View>
+    {badge && <Badge {...badge} />}
+    {isSelected && <Icon name="check" size={size.iconLarge} color="accentText" />}
+  </Touchable>
+);
+
+const styles = StyleSheet.create({
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: size.button,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  text: { flex: 1 },
+});
+
+export default MenuItem;

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { useLocale } from '../../i18n/locale';
+import { spacing } from '../../theme/tokens';
+import { filterByQuery } from '../../utils/search';
+import AppText from '../AppText';
+import SearchInput from '../SearchInput';
+import BottomSheet from './BottomSheet';
+import MenuItem from './MenuItem';
+
+const MAX_ITEMS_WITHOUT_SEARCH = 12;
+
+/**
+ * A sheet of actions or options. Each of `items` has the props of MenuItem, and optionally
+ * `keywords`, more text that the search matches. Falsy items are skipped.
+ */
+const MenuSheet = ({ title, items, emptyText, onDismiss }) => {
+  const { t } = useLocale();
+  const [query, setQuery] = useState('');
+  const availableItems = items.filter(Boolean);
+
+  const renderItem = ({ item }) => {
+    const handlePress = () => {
+      onDismiss();
+      item.onPress();
+    };
+    return <MenuItem {...item} onPress={handlePress} />;
+  };
+
+  return (
+    <BottomSheet title={title} onDismiss={onDismiss}>
+      {availableItems.length > MAX_ITEMS_WITHOUT_SEARCH && (
+        <SearchInput
+          label={t('common.search')}
+          query={query}
+          onChangeQuery={setQuery}
+          style={styles.search}
+        />
+      )}
+      <FlatList
+        data={filterByQuery(availableItems, query, item => [
+          item.label,
+          item.detail,
+          item.keywords,
+        ])}
+        renderItem={renderItem}
+        initialNumToRender={MAX_ITEMS_WITHOUT_SEARCH}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={
+          <AppText color="secondaryText" align="center" style={styles.emptyText}>
+            {query === '' ? emptyText : t('common.noMatches')}
+          </AppText>
+        }
+      />
+    </BottomSheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.md, marginVertical: spacing.xs },
+  emptyText: { padding: spacing.xl },
+});
+
+export default MenuSheet;

@@ -1,0 +1,76 @@
+import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useLocale } from '../../i18n/locale';
+import Button from '../Button';
+import ButtonRow from '../ButtonRow';
+import Dialog from './Dialog';
+import MenuSheet from './MenuSheet';
+import { OverlayContext } from './overlayContext';
+
+/** Hosts every sheet and dialog, and hides the screen under them from screen readers. */
+const OverlayProvider = ({ children }) => {
+  const { t } = useLocale();
+  const [menu, setMenu] = useState(null);
+  const [dialog, setDialog] = useState(null);
+  const [openOverlayCount, setOpenOverlayCount] = useState(0);
+
+  const registerOverlay = useCallback(() => {
+    setOpenOverlayCount(count => count + 1);
+    return () => setOpenOverlayCount(count => count - 1);
+  }, []);
+
+  const overlay = useMemo(() => {
+    const showDialog = options => new Promise(resolve => setDialog({ ...options, resolve }));
+    const confirmAction = async ({
+      confirmLabel,
+      cancelLabel = t('common.cancel'),
+      isDestructive = false,
+      ...options
+    }) => {
+      const choices = [
+        { value: false, label: cancelLabel, variant: 'secondary' },
+        { value: true, label: confirmLabel, variant: isDestructive ? 'danger' : 'primary' },
+      ];
+      return (await showDialog({ ...options, choices })) === true;
+    };
+    return { showMenu: setMenu, showDialog, confirmAction, registerOverlay };
+  }, [t, registerOverlay]);
+
+  const closeDialog = value => {
+    setDialog(null);
+    dialog.resolve(value);
+  };
+
+  return (
+    <OverlayContext value={overlay}>
+      <Portal.Host>
+        {/* A flattened view would be recreated, with every screen in it, when aria-hidden changes. */}
+        <View collapsable={false} aria-hidden={openOverlayCount > 0} style={styles.content}>
+          {children}
+        </View>
+        {menu && <MenuSheet key={menu.title} {...menu} onDismiss={() => setMenu(null)} />}
+        {dialog && (
+          <Dialog title={dialog.title} message={dialog.message} onDismiss={() => closeDialog(null)}>
+            <ButtonRow>
+              {dialog.choices.map(({ value, label, variant }) => (
+                <Button
+                  key={label}
+                  label={label}
+                  variant={variant}
+                  onPress={() => closeDialog(value)}
+                />
+              ))}
+            </ButtonRow>
+          </Dialog>
+        )}
+      </Portal.Host>
+    </OverlayContext>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});
+
+export default OverlayProvider;
