@@ -1,0 +1,69 @@
+import { useWatch } from 'react-hook-form';
+import MoreDetails from '../../../components/form/MoreDetails';
+import SegmentedField from '../../../components/form/SegmentedField';
+import TextField from '../../../components/form/TextField';
+import { START_FORMATS } from '../../../domain/schemas/competitionSchema';
+import { useLocale } from '../../../i18n/locale';
+import DateTimeField from '../../core/components/DateTimeField';
+
+const CompetitionFields = ({ showsMoreDetails }) => {
+  const { t } = useLocale();
+  const [meetTime, firstTeeTime, startFormat] = useWatch({
+    name: ['meetTime', 'firstTeeTime', 'startFormat'],
+  });
+  return (
+    <>
+      <TextField
+        name="name"
+        label={t('competition.name')}
+        placeholder={t('competition.namePlaceholder')}
+        type="name"
+        isRequired
+      />
+      <DateTimeField name="date" mode="date" label={t('competition.date')} isRequired />
+      <TextField name="courseName" label={t('competition.courseName')} type="name" />
+      <TextField name="courseAddress" label={t('competition.courseAddress')} isLast />
+      <DateTimeField
+        name="meetTime"
+        mode="time"
+        label={t('competition.meetTime')}
+        suggestedValue={firstTeeTime}
+      />
+      <DateTimeField
+        name="firstTeeTime"
+        mode="time"
+        label={t('competition.firstTeeTime')}
+        suggestedValue={meetTime}
+      />
+      <TextField name="teeIntervalMin" label={t('competition.teeInterval')} type="integer" />
+      <TextField name="feeYen" label={t('competition.fee')} type="integer" />
+      <TextField
+        name="notes"
+        label={t('competition.notes')}
+        hint={t('competition.notesHint')}
+        type="multiline"
+      />
+      <MoreDetails isInitiallyExpanded={showsMoreDetails}>
+        <SegmentedField
+          name="startFormat"
+          label={t('competition.startFormat')}
+          hint={t(`competition.startFormatHints.${startFormat}`)}
+          options={START_FORMATS.map(value => ({
+            value,
+            label: t(`competition.startFormats.${value}`),
+          }))}
+        />
+        <DateTimeField name="replyDeadline" mode="date" label={t('competition.replyDeadline')} />
+        <TextField name="organizerName" label={t('competition.organizerName')} type="name" />
+        <TextField
+          name="organizerContact"
+          label={t('competition.organizerContact')}
+          hint={t('competition.organizerContactHint')}
+          isLast
+        />
+      </MoreDetails>
+    </>
+  );
+};
+
+export default CompetitionFields;

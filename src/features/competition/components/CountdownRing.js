@@ -1,0 +1,52 @@
+import { View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
+import { useLocale } from '../../../i18n/locale';
+import { useStyles } from '../../../theme/theme';
+import { radius, size, spacing } from '../../../theme/tokens';
+import { countDaysBetween } from '../../../utils/dateTime';
+import { useToday } from '../../core/useClock';
+
+const MIN_DIAMETER = 74;
+
+const CountdownRing = ({ date }) => {
+  const { t } = useLocale();
+  const styles = useStyles(buildStyles);
+  const dayCount = countDaysBetween(useToday(), date);
+
+  if (dayCount <= 0) {
+    const isToday = dayCount === 0;
+    return (
+      <View style={styles.ring}>
+        <Icon name={isToday ? 'golf' : 'flag-checkered'} size={size.iconLarge} color="accentText" />
+        <AppText variant="caption">
+          {isToday ? t('competition.today') : t('competition.finished')}
+        </AppText>
+      </View>
+    );
+  }
+  return (
+    <View style={styles.ring}>
+      <AppText variant="title">{dayCount}</AppText>
+      <AppText variant="caption" color="secondaryText">
+        {t('competition.daysToGo', { count: dayCount })}
+      </AppText>
+    </View>
+  );
+};
+
+const buildStyles = colors => ({
+  ring: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: MIN_DIAMETER,
+    minHeight: MIN_DIAMETER,
+    padding: spacing.xs,
+    borderWidth: 3,
+    borderColor: colors.accent,
+    borderRadius: radius.full,
+    backgroundColor: colors.surface,
+  },
+});
+
+export default CountdownRing;

@@ -1,0 +1,88 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import FloatingButton from '../../../components/FloatingButton';
+import List from '../../../components/List';
+import Screen from '../../../components/Screen';
+import SectionHeading from '../../../components/SectionHeading';
+import { useLocale } from '../../../i18n/locale';
+import DatabaseErrorScreen from '../../core/components/DatabaseErrorScreen';
+import { selectToasts } from '../../core/toastSlice';
+import { useToday } from '../../core/useClock';
+import { loadCompetitionList, selectCompetitionList } from '../competitionSlice';
+import CompetitionCard from '../components/CompetitionCard';
+
+const toSection = (headingKey, competitions) =>
+  competitions.length > 0 ? [{ id: headingKey, headingKey }, ...competitions] : [];
+
+/** Returns the next competition, the later ones ascending, then the past ones descending. */
+const buildRows = (competitions, today) => {
+  const upcoming = competitions.filter(({ date }) => date >= today);
+  const past = competitions.filter(({ date }) => date < today).reverse();
+  return [
+    ...upcoming.slice(0, 1),
+    ...toSection('competition.upcoming', upcoming.slice(1)),
+    ...toSection('competition.past', past),
+  ];
+};
+
+const CompetitionListScreen = ({ navigation }) => {
+  const { t } = useLocale();
+  const dispatch = useDispatch();
+  const today = useToday();
+  const isFocused = useIsFocused();
+  const { competitions, hasFailed } = useSelector(selectCompetitionList);
+  // A toast's Undo can write while this screen is focused, and then shows a new toast.
+  const visibleToasts = useSelector(state => (isFocused ? selectToasts(state) : null));
+  const rows = useMemo(() => buildRows(competitions, today), [competitions, today]);
+
+  useEffect(() => {
+    if (isFocused) {
+      dispatch(loadCompetitionList());
+    }
+  }, [dispatch, isFocused, visibleToasts]);
+
+  const handleCreate = () => navigation.navigate('NewCompetition');
+
+  const renderRow = ({ item, index }) =>
+    item.headingKey ? (
+      <SectionHeading title={t(item.headingKey)} />
+    ) : (
+      <CompetitionCard competition={item} isNext={index === 0} />
+    );
+
+  return (
+    <Screen
+      title={t('common.appName')}
+      variant="home"
+      action={{
+        icon: 'cog-outline',
+        label: t('common.settings'),
+        onPress: () => navigation.navigate('Settings'),
+      }}
+    >
+      {hasFailed ? (
+        <DatabaseErrorScreen onRetry={() => dispatch(loadCompetitionList())} />
+      ) : (
+        <List
+          data={rows}
+          renderItem={renderRow}
+          ListEmptyComponent={
+            <EmptyState
+              icon="golf"
+              title={t('competition.emptyTitle')}
+              message={t('competition.emptyMessage')}
+            >
+              <Button label={t('competition.create')} onPress={handleCreate} />
+            </EmptyState>
+          }
+        />
+      )}
+      <FloatingButton label={t('competition.newTitle')} onPress={handleCreate} />
+    </Screen>
+  );
+};
+
+export default CompetitionListScreen;

@@ -1,0 +1,47 @@
+import { useDispatch, useSelector } from 'react-redux';
+import FormScreen from '../../../components/form/FormScreen';
+import { useRecordForm } from '../../../components/form/useRecordForm';
+import { useOverlay } from '../../../components/overlay/overlayContext';
+import { competitionSchema } from '../../../domain/schemas/competitionSchema';
+import { hasOutdatedStartTimes } from '../../../domain/startTimes';
+import { useLocale } from '../../../i18n/locale';
+import { selectCompetition, selectGroups } from '../../core/selectors';
+import { updateCompetition } from '../competitionSlice';
+import CompetitionFields from '../components/CompetitionFields';
+
+/** The route parameter `showsMoreDetails` opens the form with its optional fields expanded. */
+const EditCompetitionScreen = ({ route }) => {
+  const { t } = useLocale();
+  const dispatch = useDispatch();
+  const { showDialog } = useOverlay();
+  const competition = useSelector(selectCompetition);
+  const groups = useSelector(selectGroups);
+  const form = useRecordForm(competitionSchema, competition);
+
+  const askToRecalculate = () =>
+    showDialog({
+      title: t('competition.recalculateTitle'),
+      message: t('competition.recalculateMessage'),
+      choices: [
+        { value: false, label: t('competition.keepTimes'), variant: 'secondary' },
+        { value: true, label: t('competition.recalculate') },
+      ],
+    });
+
+  const handleSave = async values => {
+    const shouldRecalculate =
+      hasOutdatedStartTimes(competition, values, groups) && (await askToRecalculate());
+    const isDismissed = shouldRecalculate === null;
+    return isDismissed
+      ? { isSaved: false }
+      : dispatch(updateCompetition({ values, shouldRecalculate }));
+  };
+
+  return (
+    <FormScreen title={t('competition.editTitle')} form={form} onSave={handleSave}>
+      <CompetitionFields showsMoreDetails={route.params?.showsMoreDetails} />
+    </FormScreen>
+  );
+};
+
+export default EditCompetitionScreen;

@@ -1,0 +1,27 @@
+import { useDispatch } from 'react-redux';
+import FormScreen from '../../../components/form/FormScreen';
+import { useRecordForm } from '../../../components/form/useRecordForm';
+import { competitionSchema } from '../../../domain/schemas/competitionSchema';
+import { useLocale } from '../../../i18n/locale';
+import { createCompetition } from '../competitionSlice';
+import CompetitionFields from '../components/CompetitionFields';
+import { useCompetitionActions } from '../useCompetitionActions';
+
+const NewCompetitionScreen = () => {
+  const { t } = useLocale();
+  const dispatch = useDispatch();
+  const { openNewCompetition } = useCompetitionActions();
+  const form = useRecordForm(competitionSchema);
+  return (
+    <FormScreen
+      title={t('competition.newTitle')}
+      form={form}
+      onSave={values => dispatch(createCompetition({ values }))}
+      onSaved={openNewCompetition}
+    >
+      <CompetitionFields />
+    </FormScreen>
+  );
+};
+
+export default NewCompetitionScreen;

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import Button from '../../../components/Button';
+import PickerField from '../../../components/form/PickerField';
+import BottomSheet from '../../../components/overlay/BottomSheet';
+import { useLocale } from '../../../i18n/locale';
+import { toDateObject, toDateString, toTimeString } from '../../../utils/dateTime';
+import { useServices } from '../services';
+import { showErrorToast } from '../toastSlice';
+
+/** A time picker needs a date. No time zone changes its clocks on this one. */
+const TIME_PICKER_DATE = '2001-01-10';
+
+const MODES = {
+  date: {
+    icon: 'calendar-blank-outline',
+    toPickerValue: date => toDateObject(date ?? toDateString(new Date())),
+    toFieldValue: toDateString,
+  },
+  time: {
+    icon: 'clock-outline',
+    toPickerValue: time => toDateObject(TIME_PICKER_DATE, time ?? '08:00'),
+    toFieldValue: toTimeString,
+  },
+};
+
+/** `mode` is "date" or "time". While the field is empty, the picker opens at `suggestedValue`. */
+const DateTimeField = ({ name, mode, suggestedValue, ...pickerProps }) => {
+  const { t, languageTag, formatDate } = useLocale();
+  const { dateTimePicker } = useServices();
+  const dispatch = useDispatch();
+  const { field, fieldState } = useController({ name });
+  // The spinner's Date while its sheet is open, otherwise null.
+  const [draft, setDraft] = useState(null);
+  const { icon, toPickerValue, toFieldValue } = MODES[mode];
+
+  const openAndroidDialog = async value => {
+    Keyboard.dismiss();
+    try {
+      const pickedValue = await dateTimePicker.openDialog({ mode, value });
+      if (pickedValue !== null) {
+        field.onChange(toFieldValue(pickedValue));
+      }
+    } catch (error) {
+      dispatch(showErrorToast(error, 'common.pickerUnavailable'));
+    }
+  };
+
+  const handlePress = () => {
+    const openPicker = Platform.OS === 'android' ? openAndroidDialog : setDraft;
+    openPicker(toPickerValue(field.value ?? suggestedValue));
+  };
+
+  const handleDone = () => {
+    field.onChange(toFieldValue(draft));
+    setDraft(null);
+  };
+
+  return (
+    <>
+      <PickerField
+        icon={icon}
+        valueText={field.value && mode === 'date' ? formatDate(field.value) : field.value}
+        error={fieldState.error}
+        onPress={handlePress}
+        onClear={pickerProps.isRequired ? undefined : () => field.onChange(null)}
+        {...pickerProps}
+      />
+      {draft && (
+        <BottomSheet
+          title={pickerProps.label}
+          footer={<Button label={t('common.done')} onPress={handleDone} />}
+          onDismiss={() => setDraft(null)}
+        >
+          <View style={styles.spinner}>
+            <dateTimePicker.Spinner
+              mode={mode}
+              value={draft}
+              locale={languageTag}
+              onChange={setDraft}
+            />
+          </View>
+        </BottomSheet>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  spinner: { alignItems: 'center' },
+});
+
+export default DateTimeField;

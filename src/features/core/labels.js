@@ -1,0 +1,20 @@
+// How groups, cars and players are named on every screen, in messages and on sheets.
+import { formatHandicap } from '../../domain/fieldValues';
+
+/** Joins the non-empty `parts` of one line of metadata. */
+export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
+
+export const getGroupName = (t, group) => t('common.groupName', { number: group.number });
+
+export const getCarName = (t, car) => car.label ?? t('common.carName', { number: car.number });
+
+/** Returns "OUT", "IN" or, in a shotgun start, the hole. */
+export const getTeeName = (t, { holeLabel, side }) =>
+  holeLabel ? t('common.hole', { hole: holeLabel }) : side;
+
+export const describeGroupStart = (t, groupView) =>
+  joinDetails(groupView.startTime ?? t('common.timeNotSet'), getTeeName(t, groupView));
+
+/** Returns null for a participant without a handicap. */
+export const describeHandicap = (t, { handicap }) =>
+  handicap === null ? null : t('common.handicapValue', { handicap: formatHandicap(handicap) });

@@ -1,0 +1,13 @@
+import { showErrorToast } from './toastSlice';
+
+/** Returns the result of the repository query `queryName`, or null after a toast when it fails. */
+export const runQuery =
+  (queryName, parameters) =>
+  (dispatch, _getState, { repository }) => {
+    try {
+      return repository[queryName](parameters);
+    } catch (error) {
+      dispatch(showErrorToast(error, 'common.couldNotLoad'));
+      return null;
+    }
+  };

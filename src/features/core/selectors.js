@@ -1,0 +1,55 @@
+import { createSelector } from '@reduxjs/toolkit';
+import {
+  buildCarViews,
+  buildGroupViews,
+  indexCarsByParticipantId,
+  indexGroupsByParticipantId,
+  isAttending,
+  listUngroupedPlayers,
+  listUnseatedPlayers,
+} from '../../domain/assignments';
+import { createListSelector } from './createListSelector';
+
+export const selectCompetitionData = state => state.competitionData;
+/** Null when no competition is open. */
+export const selectCompetition = state => state.competitionData.competition;
+export const selectParticipants = state => state.competitionData.participants;
+export const selectGroups = state => state.competitionData.groups;
+export const selectPrizes = state => state.competitionData.prizes;
+export const selectRunSheetItems = state => state.competitionData.runSheetItems;
+export const selectTasks = state => state.competitionData.tasks;
+const selectGroupMembers = state => state.competitionData.groupMembers;
+const selectCars = state => state.competitionData.cars;
+const selectCarPassengers = state => state.competitionData.carPassengers;
+
+export const selectAttendingPlayers = createListSelector([selectParticipants], participants =>
+  participants.filter(isAttending),
+);
+
+export const selectGroupViews = createListSelector(
+  [selectCompetition, selectParticipants, selectGroups, selectGroupMembers],
+  (competition, participants, groups, groupMembers) =>
+    buildGroupViews({ competition, participants, groups, groupMembers }),
+);
+
+export const selectCarViews = createListSelector(
+  [selectParticipants, selectCars, selectCarPassengers],
+  (participants, cars, carPassengers) => buildCarViews({ participants, cars, carPassengers }),
+);
+
+export const selectGroupsByParticipantId = createSelector(
+  [selectGroupViews],
+  indexGroupsByParticipantId,
+);
+
+export const selectCarsByParticipantId = createSelector([selectCarViews], indexCarsByParticipantId);
+
+export const selectUngroupedPlayers = createListSelector(
+  [selectParticipants, selectGroupMembers],
+  (participants, groupMembers) => listUngroupedPlayers({ participants, groupMembers }),
+);
+
+export const selectUnseatedPlayers = createListSelector(
+  [selectParticipants, selectCars, selectCarPassengers],
+  (participants, cars, carPassengers) => listUnseatedPlayers({ participants, cars, carPassengers }),
+);

@@ -1,0 +1,135 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useStore } from 'react-redux';
+import { useOverlay } from '../../components/overlay/overlayContext';
+import { GROUP_CAPACITY } from '../../domain/limits';
+import { useLocale } from '../../i18n/locale';
+import { describeGroupStart, describeHandicap, getGroupName, joinDetails } from '../core/labels';
+import {
+  selectAttendingPlayers,
+  selectGroupsByParticipantId,
+  selectGroupViews,
+  selectUngroupedPlayers,
+} from '../core/selectors';
+import { deleteGroup, moveToGroup, swapGroupMembers } from './groupThunks';
+
+// A menu reads the state when it opens, so no card has to subscribe to the other groups.
+const createGroupMenus = ({
+  store: { dispatch, getState },
+  locale: { t, formatList },
+  navigation,
+  showMenu,
+}) => {
+  const findGroup = player => selectGroupsByParticipantId(getState()).get(player.id);
+  const movePlayer = (player, groupId) =>
+    dispatch(moveToGroup({ participantId: player.id, groupId }));
+
+  const toPlayerItem = (player, onPress) => {
+    const group = findGroup(player);
+    const groupName = group ? getGroupName(t, group) : t('group.unassigned');
+    return {
+      label: player.name,
+      detail: joinDetails(groupName, describeHandicap(t, player)),
+      keywords: player.reading,
+      onPress,
+    };
+  };
+
+  const showMoveMenu = player =>
+    showMenu({
+      title: t('group.moveTitle', { name: player.name }),
+      emptyText: t('group.noOtherGroup'),
+      items: selectGroupViews(getState())
+        .filter(group => group !== findGroup(player))
+        .map(group => {
+          const freeSlotCount = GROUP_CAPACITY - group.members.length;
+          return {
+            label: getGroupName(t, group),
+            detail: joinDetails(
+              describeGroupStart(t, group),
+              formatList(group.members.map(({ name }) => name)),
+            ),
+            badge:
+              freeSlotCount === 0
+                ? { label: t('common.full') }
+                : { label: t('common.freeCount', { count: freeSlotCount }), tone: 'success' },
+            onPress: () => movePlayer(player, group.id),
+          };
+        }),
+    });
+
+  const showSwapMenu = player =>
+    showMenu({
+      title: t('group.swapTitle', { name: player.name }),
+      emptyText: t('group.noOtherPlayer'),
+      items: selectAttendingPlayers(getState())
+        .filter(other => findGroup(other) !== findGroup(player))
+        .map(other =>
+          toPlayerItem(other, () =>
+            dispatch(swapGroupMembers({ participantIds: [player.id, other.id] })),
+          ),
+        ),
+    });
+
+  const showPlayerMenu = player =>
+    showMenu({
+      title: player.name,
+      items: [
+        { icon: 'arrow-right', label: t('common.moveTo'), onPress: () => showMoveMenu(player) },
+        {
+          icon: 'swap-horizontal',
+          label: t('group.swapWith'),
+          onPress: () => showSwapMenu(player),
+        },
+        findGroup(player) && {
+          icon: 'account-minus-outline',
+          label: t('group.removeFromGroup'),
+          onPress: () => movePlayer(player, null),
+        },
+      ],
+    });
+
+  const showAddPlayerMenu = group => {
+    const otherGroups = selectGroupViews(getState()).filter(({ id }) => id !== group.id);
+    const players = [
+      ...selectUngroupedPlayers(getState()),
+      ...otherGroups.flatMap(({ members }) => members),
+    ];
+    showMenu({
+      title: t('group.addPlayerTo', { group: getGroupName(t, group) }),
+      emptyText: t('group.noOtherPlayer'),
+      items: players.map(player => toPlayerItem(player, () => movePlayer(player, group.id))),
+    });
+  };
+
+  const showGroupMenu = ({ id, number }) =>
+    showMenu({
+      title: getGroupName(t, { number }),
+      items: [
+        {
+          icon: 'clock-edit-outline',
+          label: t('group.editStart'),
+          onPress: () => navigation.navigate('GroupForm', { id }),
+        },
+        {
+          icon: 'trash-can-outline',
+          label: t('group.delete'),
+          isDestructive: true,
+          onPress: () => dispatch(deleteGroup({ id })),
+        },
+      ],
+    });
+
+  return { showPlayerMenu, showMoveMenu, showAddPlayerMenu, showGroupMenu };
+};
+
+export const useGroupMenus = () => {
+  const store = useStore();
+  const locale = useLocale();
+  const navigation = useNavigation();
+  const { showMenu } = useOverlay();
+  return useMemo(
+    () => createGroupMenus({ store, locale, navigation, showMenu }),
+    [store, locale, navigation, showMenu],
+  );
+};

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import IconTile from '../../../components/IconTile';
+import { spacing } from '../../../theme/tokens';
+
+/** Above this font scale a label no longer fits half of a small phone's width. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+
+const Tile = ({ routeName, icon, label, figure, needsAttention = false }) => {
+  const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Card
+      label={label}
+      accessibilityHint={figure}
+      onPress={() => navigation.navigate(routeName)}
+      style={[styles.tile, fontScale > MAX_TWO_COLUMN_FONT_SCALE && styles.fullWidth]}
+    >
+      <View style={styles.heading}>
+        <IconTile icon={icon} />
+        <AppText variant="bodyStrong" style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+      <AppText variant="detail" color={needsAttention ? 'warning' : 'secondaryText'}>
+        {figure}
+      </AppText>
+    </Card>
+  );
+};
+
+const MIN_LABEL_WIDTH = 92;
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexBasis: '40%', justifyContent: 'space-between', padding: spacing.sm },
+  fullWidth: { flexBasis: '100%' },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  label: { flexGrow: 1, flexBasis: MIN_LABEL_WIDTH },
+});
+
+export default memo(Tile);

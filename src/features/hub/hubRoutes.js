@@ -1,0 +1,3 @@
+import HubScreen from './screens/HubScreen';
+
+export default { Hub: HubScreen };

@@ -1,0 +1,41 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { isPrizeReady } from '../../domain/prizes';
+import { isTaskOverdue } from '../../domain/tasks';
+import { sumBy } from '../../utils/collections';
+import {
+  selectAttendingPlayers,
+  selectCarViews,
+  selectCompetitionData,
+  selectUngroupedPlayers,
+  selectUnseatedPlayers,
+} from '../core/selectors';
+
+/** Until a car exists, nobody counts as waiting for one. */
+const countPlayersWithoutRide = (carViews, unseatedPlayers) =>
+  carViews.length === 0
+    ? 0
+    : unseatedPlayers.length + sumBy(carViews, car => (car.driver ? 0 : car.passengers.length));
+
+export const selectHubCounts = createSelector(
+  [
+    selectCompetitionData,
+    selectAttendingPlayers,
+    selectUngroupedPlayers,
+    selectCarViews,
+    selectUnseatedPlayers,
+    (_state, today) => today,
+  ],
+  (data, attendingPlayers, ungroupedPlayers, carViews, unseatedPlayers, today) => ({
+    participantCount: data.participants.length,
+    attendingCount: attendingPlayers.length,
+    groupCount: data.groups.length,
+    ungroupedCount: ungroupedPlayers.length,
+    carCount: carViews.length,
+    noRideCount: countPlayersWithoutRide(carViews, unseatedPlayers),
+    prizeCount: data.prizes.length,
+    readyPrizeCount: data.prizes.filter(isPrizeReady).length,
+    runSheetItemCount: data.runSheetItems.length,
+    openTaskCount: data.tasks.filter(task => !task.done).length,
+    overdueTaskCount: data.tasks.filter(task => isTaskOverdue(task, today)).length,
+  }),
+);

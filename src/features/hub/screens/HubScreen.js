@@ -1,0 +1,37 @@
+import { useSelector } from 'react-redux';
+import Screen from '../../../components/Screen';
+import ScrollArea from '../../../components/ScrollArea';
+import { useLocale } from '../../../i18n/locale';
+import SummaryCard from '../../competition/components/SummaryCard';
+import { useCompetitionActions } from '../../competition/useCompetitionActions';
+import { selectCompetition } from '../../core/selectors';
+import HubTiles from '../components/HubTiles';
+
+const HubScreen = () => {
+  const { t, formatYen } = useLocale();
+  const { getMenuItems } = useCompetitionActions();
+  const competition = useSelector(selectCompetition);
+
+  // After Delete, the store is updated before this screen leaves the stack.
+  if (competition === null) {
+    return null;
+  }
+
+  const { meetTime, firstTeeTime, feeYen } = competition;
+  const facts = [
+    meetTime && { icon: 'clock-outline', text: t('hub.meetTime', { time: meetTime }) },
+    firstTeeTime && { icon: 'golf-tee', text: t('hub.firstTeeTime', { time: firstTeeTime }) },
+    feeYen !== null && { icon: 'wallet-outline', text: formatYen(feeYen) },
+  ].filter(Boolean);
+
+  return (
+    <Screen title={t('hub.title')} menuItems={getMenuItems(competition)}>
+      <ScrollArea>
+        <SummaryCard competition={competition} facts={facts} />
+        <HubTiles />
+      </ScrollArea>
+    </Screen>
+  );
+};
+
+export default HubScreen;

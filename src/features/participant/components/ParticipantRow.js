@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import AppText from '../../../components/AppText';
+import Avatar from '../../../components/Avatar';
+import RecordCard from '../../../components/RecordCard';
+import SegmentedControl from '../../../components/SegmentedControl';
+import { useLocale } from '../../../i18n/locale';
+import { callPhone, writeMailTo } from '../../core/deviceActions';
+import { describeHandicap, joinDetails } from '../../core/labels';
+import { getAttendanceOptions } from '../attendanceOptions';
+import { deleteParticipant, setAttendance } from '../participantThunks';
+
+const ParticipantRow = ({ participant }) => {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const { id, name, reading, phone, email, attendance, needsPickup } = participant;
+
+  const details = joinDetails(
+    reading,
+    describeHandicap(t, participant),
+    needsPickup && t('participant.needsPickup'),
+  );
+  const attendanceOptions = getAttendanceOptions(t).map(option => ({
+    ...option,
+    accessibilityLabel: `${name}: ${option.label}`,
+  }));
+  const getMenuItems = () => [
+    phone && {
+      icon: 'phone-outline',
+      label: t('common.call'),
+      detail: phone,
+      onPress: () => dispatch(callPhone(phone)),
+    },
+    email && {
+      icon: 'email-outline',
+      label: t('common.sendMail'),
+      detail: email,
+      onPress: () => dispatch(writeMailTo(email)),
+    },
+  ];
+
+  return (
+    <RecordCard
+      name={name}
+      hint={details}
+      onEdit={() => navigation.navigate('ParticipantForm', { id })}
+      onDelete={() => dispatch(deleteParticipant({ id }))}
+      getMenuItems={getMenuItems}
+      footer={
+        <SegmentedControl
+          options={attendanceOptions}
+          value={attendance}
+          onChange={value => dispatch(setAttendance({ ids: [id], attendance: value }))}
+        />
+      }
+    >
+      <Avatar name={name} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{name}</AppText>
+        {details !== '' && (
+          <AppText variant="detail" color="secondaryText">
+            {details}
+          </AppText>
+        )}
+      </View>
+    </RecordCard>
+  );
+};
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+});
+
+export default memo(ParticipantRow);

@@ -1,0 +1,4 @@
+import ParticipantFormScreen from './screens/ParticipantFormScreen';
+import ParticipantsScreen from './screens/ParticipantsScreen';
+
+export default { Participants: ParticipantsScreen, ParticipantForm: ParticipantFormScreen };

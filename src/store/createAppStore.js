@@ -1,0 +1,22 @@
+import { configureStore } from '@reduxjs/toolkit';
+import competitionList, { loadCompetitionList } from '../features/competition/competitionSlice';
+import competitionData from '../features/core/competitionDataSlice';
+import toasts from '../features/core/toastSlice';
+import settings from '../features/settings/settingsSlice';
+
+/** Thunks receive `dependencies`, `{ repository, services, i18n }`, as their third argument. */
+export const createAppStore = (dependencies, preloadedState) => {
+  const store = configureStore({
+    reducer: { competitionData, competitionList, settings, toasts },
+    preloadedState,
+    middleware: getDefaultMiddleware =>
+      // The two development checks walk every record on each action.
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+  store.dispatch(loadCompetitionList());
+  return store;
+};
