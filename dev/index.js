@@ -1,0 +1,27 @@
+import { AppRegistry } from 'react-native';
+import App from '../App';
+import { loadSample, SAMPLE_LANGUAGES } from './sample/loadSample';
+import { createBrowserServices } from './standIns/createBrowserServices';
+import { suppressClickAfterMouseDrag } from './suppressClickAfterMouseDrag';
+
+const query = new URLSearchParams(window.location.search);
+const sampleLanguage = SAMPLE_LANGUAGES.find(language => language === query.get('sample'));
+const playerCount = Number(query.get('players') ?? 24);
+
+const services = createBrowserServices(
+  sampleLanguage
+    ? {
+        storagePrefix: `fairday:sample-${sampleLanguage}-${playerCount}`,
+        languageTag: sampleLanguage,
+        fillNewDatabase: connection => loadSample(connection, sampleLanguage, playerCount),
+      }
+    : { storagePrefix: 'fairday', languageTag: navigator.language },
+);
+
+const PreviewApp = () => <App services={services} />;
+
+const rootTag = document.getElementById('phone');
+rootTag.lang = services.getSystemLanguageTag();
+suppressClickAfterMouseDrag(rootTag);
+AppRegistry.registerComponent('Fairday', () => PreviewApp);
+AppRegistry.runApplication('Fairday', { rootTag });

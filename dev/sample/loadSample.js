@@ -1,0 +1,78 @@
+import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { createRepository } from '../../src/database/createRepository';
+import { prepareDatabase } from '../../src/database/prepareDatabase';
+import { createPeople } from './createPeople';
+import sampleTexts from './sampleTexts.json';
+
+export const SAMPLE_LANGUAGES = Object.keys(sampleTexts);
+
+const SEATS_PER_CAR = 4;
+
+const getDateFromToday = dayCount => lightFormat(addDays(new Date(), dayCount), 'yyyy-MM-dd');
+
+const addCompetition = (repository, texts, { name, dayCount, people }) => {
+  const competitionId = repository.createCompetition({
+    values: {
+      ...texts.details,
+      name,
+      date: getDateFromToday(dayCount),
+      meetTime: '07:30',
+      firstTeeTime: '08:00',
+      feeYen: 5000,
+    },
+  });
+  const participantIds = repository.addParticipants({ competitionId, valuesList: people });
+  repository.autoFillGroups({ competitionId });
+  return { competitionId, participantIds };
+};
+
+/** Seats all of `playerIds` except the last four, who stay in the "No ride" tray. */
+const addCars = (repository, texts, competitionId, playerIds) => {
+  const carCount = Math.floor(playerIds.length / SEATS_PER_CAR) - 1;
+  for (let carIndex = 0; carIndex < carCount; carIndex += 1) {
+    const [driverParticipantId, ...passengerIds] = playerIds.slice(
+      carIndex * SEATS_PER_CAR,
+      (carIndex + 1) * SEATS_PER_CAR,
+    );
+    const carId = repository.addCar({
+      competitionId,
+      values: {
+        driverParticipantId,
+        departPlace: texts.areas[carIndex % texts.areas.length],
+        departTime: '06:00',
+        pickupNote: carIndex === 0 ? texts.pickupNote : null,
+      },
+    });
+    passengerIds.forEach(participantId =>
+      repository.moveToCar({ competitionId, participantId, carId }),
+    );
+  }
+};
+
+/** Writes two past competitions and an upcoming one, each with `playerCount` attending. */
+export const loadSample = (connection, language, playerCount) => {
+  prepareDatabase(connection);
+  const repository = createRepository(connection);
+  const texts = sampleTexts[language];
+  const [firstName, secondName, upcomingName] = texts.competitionNames;
+  const players = createPeople(texts, playerCount + 2);
+  const [undecided, declined] = players.splice(playerCount);
+
+  addCompetition(repository, texts, { name: firstName, dayCount: -180, people: players });
+  addCompetition(repository, texts, {
+    name: secondName,
+    dayCount: -75,
+    people: [...players].sort((first, second) => first.handicap - second.handicap),
+  });
+  const { competitionId, participantIds } = addCompetition(repository, texts, {
+    name: upcomingName,
+    dayCount: 22,
+    people: [
+      ...players,
+      { ...undecided, attendance: 'undecided' },
+      { ...declined, attendance: 'declined' },
+    ],
+  });
+  addCars(repository, texts, competitionId, participantIds.slice(0, playerCount));
+};
