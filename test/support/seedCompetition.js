@@ -1,0 +1,69 @@
+import { buildCarViews, buildGroupViews } from '../../src/domain/assignments';
+import { createRange } from '../../src/utils/collections';
+import { createInMemoryRepository } from './createInMemoryRepository';
+
+/** Returns the names "Player 1" to "Player <count>". */
+export const createPlayerNames = count => createRange(count, 1).map(number => `Player ${number}`);
+
+const toNames = participants => participants.map(participant => participant.name);
+
+/**
+ * Creates a database with the competition "Spring Cup" on 2027-05-15, first tee 08:00.
+ *
+ * - `details`: values that replace those.
+ * - `players`: names of attending players, or participant values.
+ * - `groups`: for each group, the names of its members.
+ * - `cars`: car values, with names in `driver` and `passengers`.
+ * - `database`: an earlier result, to add the competition to its database instead.
+ */
+export const seedCompetition = async ({
+  details,
+  players = [],
+  groups = [],
+  cars = [],
+  database,
+} = {}) => {
+  const { repository, connection } = database ?? (await createInMemoryRepository());
+  const competitionId = repository.createCompetition({
+    values: { name: 'Spring Cup', date: '2027-05-15', firstTeeTime: '08:00', ...details },
+  });
+  const write = (writeName, parameters) => repository[writeName]({ competitionId, ...parameters });
+  const getData = () => repository.getCompetitionData({ competitionId });
+  const getId = name => getData().participants.find(participant => participant.name === name).id;
+
+  write('addParticipants', {
+    valuesList: players.map(player => ({
+      attendance: 'attending',
+      ...(typeof player === 'string' ? { name: player } : player),
+    })),
+  });
+  const groupIds = groups.map(memberNames => {
+    const groupId = write('addGroup');
+    memberNames.forEach(name => write('moveToGroup', { participantId: getId(name), groupId }));
+    return groupId;
+  });
+  const carIds = cars.map(({ driver, passengers = [], ...values }) => {
+    const carId = write('addCar', {
+      values: { ...values, driverParticipantId: driver && getId(driver) },
+    });
+    passengers.forEach(name => write('moveToCar', { participantId: getId(name), carId }));
+    return carId;
+  });
+
+  return {
+    repository,
+    connection,
+    competitionId,
+    groupIds,
+    carIds,
+    write,
+    getData,
+    getId,
+    getGroupNames: () => buildGroupViews(getData()).map(group => toNames(group.members)),
+    getCarNames: () =>
+      buildCarViews(getData()).map(car => ({
+        driver: car.driver?.name ?? null,
+        passengers: toNames(car.passengers),
+      })),
+  };
+};
