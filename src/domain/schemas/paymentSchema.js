@@ -1,0 +1,25 @@
+import { object } from 'yup';
+import { MAX_PERSON_NAME_LENGTH, MAX_YEN } from '../limits';
+import { createBooleanField, createTextField, createYenField, REQUIRED } from './fields';
+
+/**
+ * `amountYen` is the money held from one payer. `participantId` is null after the payer's deletion.
+ * With `isKept`, the part that exceeds the payer's fee is income instead of a pending refund.
+ */
+export const paymentSchema = object({
+  participantId: createTextField(),
+  payerName: createTextField(MAX_PERSON_NAME_LENGTH).required(REQUIRED),
+  amountYen: createYenField(1).required(REQUIRED),
+  isKept: createBooleanField(),
+});
+
+/** The participant fields that Reception writes. A null `feeYen` means the competition's fee. */
+export const participantReceptionSchema = object({
+  feeYen: createYenField(),
+  hasArrived: createBooleanField(),
+});
+
+/** The competition field that Accounts writes. A negative value is a deficit. */
+export const broughtForwardSchema = object({
+  broughtForwardYen: createYenField(-MAX_YEN).required(REQUIRED).default(0),
+});
