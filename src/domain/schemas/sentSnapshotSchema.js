@@ -1,0 +1,51 @@
+import { array, object } from 'yup';
+import { MAX_PERSON_NAME_LENGTH, MAX_RECORD_COUNT } from '../limits';
+import { carSchema } from './carSchema';
+import { competitionSchema } from './competitionSchema';
+import { createBooleanField, createIntegerField, createTextField, REQUIRED } from './fields';
+import { groupSchema } from './groupSchema';
+
+/** The fields of a competition whose change concerns everyone attending. */
+export const SENT_DETAIL_FIELDS = [
+  'date',
+  'courseName',
+  'courseAddress',
+  'meetTime',
+  'firstTeeTime',
+  'feeYen',
+  'organizerContact',
+  'notes',
+];
+
+export const SENT_CAR_FIELDS = ['label', 'departPlace', 'departTime', 'pickupNote'];
+
+const recordNumberField = createIntegerField(1, MAX_RECORD_COUNT);
+
+const createListField = itemSchema => array(itemSchema).max(MAX_RECORD_COUNT).required(REQUIRED);
+
+/**
+ * The stored format of `sentSnapshots.content`, after JSON.parse: the details, the attending players,
+ * and the groups and cars that had people in them. It holds no record id, so a backup copies it
+ * unchanged.
+ */
+export const sentSnapshotContentSchema = object({
+  details: competitionSchema.pick(SENT_DETAIL_FIELDS),
+  players: createListField(
+    object({
+      personId: createTextField().required(REQUIRED),
+      name: createTextField(MAX_PERSON_NAME_LENGTH).required(REQUIRED),
+      groupNumber: recordNumberField,
+      carNumber: recordNumberField,
+      isDriver: createBooleanField(),
+    }),
+  ),
+  groups: createListField(
+    groupSchema.shape({
+      number: recordNumberField.required(REQUIRED),
+      holeLabel: createTextField(),
+    }),
+  ),
+  cars: createListField(
+    carSchema.pick(SENT_CAR_FIELDS).shape({ number: recordNumberField.required(REQUIRED) }),
+  ),
+});

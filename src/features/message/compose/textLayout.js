@@ -1,0 +1,24 @@
+// A message is an array of paragraphs of plain text. Nothing is aligned with spaces, because chat
+// apps use proportional fonts and wrap at any width.
+
+export const joinWords = (...words) => words.filter(Boolean).join(' ');
+
+export const joinLines = (...lines) => lines.filter(Boolean).join('\n');
+
+export const joinParagraphs = paragraphs => paragraphs.join('\n\n');
+
+/** Returns `value` after the label of `field`, or null when `value` is empty. */
+export const formatField = ({ t }, field, value, lineKey = 'message.text.field') =>
+  value ? t(lineKey, { label: t(`message.fields.${field}`), value }) : null;
+
+export const formatNames = ({ formatList }, people) => formatList(people.map(({ name }) => name));
+
+/** formatNames with an honorific, for text that has no heading to excuse its omission. */
+export const formatPoliteNames = ({ t, formatList }, people) =>
+  formatList(people.map(({ name }) => t('message.text.politeName', { name })));
+
+/** Returns the non-empty `paragraphs`, with `title` as a heading in the first. */
+export const buildSection = (title, paragraphs) =>
+  paragraphs
+    .filter(Boolean)
+    .map((paragraph, index) => (index === 0 ? joinLines(`■ ${title}`, paragraph) : paragraph));
