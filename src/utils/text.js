@@ -1,7 +1,6 @@
-import { toKatakana } from 'wanakana';
-
 const DASH_VARIANTS = /[‐-―−ー]/g;
-const HIRAGANA_RUNS = /[ぁ-ゖ]+/g;
+const HIRAGANA = /[ぁ-ゖ]/g;
+const KATAKANA_OFFSET = 'ァ'.charCodeAt(0) - 'ぁ'.charCodeAt(0);
 
 export const countCodePoints = text => Array.from(text).length;
 
@@ -18,4 +17,7 @@ export const toSearchKey = text =>
     .normalize('NFKC')
     .toLowerCase()
     .replace(/\s/g, '')
-    .replace(HIRAGANA_RUNS, run => toKatakana(run));
+    .replace(HIRAGANA, kana => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_OFFSET));
+
+/** Trims `text` and replaces each run of white space, of any width, with one ASCII space. */
+export const collapseWhitespace = text => text.replace(/\s+/g, ' ').trim();

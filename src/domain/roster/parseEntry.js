@@ -1,0 +1,153 @@
+// Reads one entry of a list: a name, and the details and remarks beside it.
+import { parseAttendance } from './attendance';
+import {
+  BRACKETED_TEXT,
+  hasCjkLetter,
+  hasLetter,
+  isKana,
+  isLikelyName,
+  MAX_NAME_WORD_COUNT,
+} from './names';
+import { isBlankValue } from './parseFields';
+import { ANSWER_WORD, ATTACHED_ATTENDANCE } from './vocabulary/attendanceVocabulary';
+import { HANDICAP_LABEL, HONORIFIC, PERSON_ATTRIBUTE } from './vocabulary/listVocabulary';
+import { toVocabularyKey } from './vocabulary/patterns';
+
+const MAX_REMARK_WORD_COUNT = 4;
+const DETAIL_PATTERNS = Object.entries({
+  email:
+    /(?:(?:e-?mail|メール|邮箱)[:： ]+)?(?<![\w.+'-])([\w.+'ａ-ｚ０-９．-]+[@＠][\wａ-ｚ０-９-]+[.．][\w.ａ-ｚ０-９．-]*[\wａ-ｚ])/i,
+  handicap: new RegExp(
+    `${HANDICAP_LABEL}[\\s:：=]{0,3}([+＋-]?[\\d０-９]+(?:[.,．][\\d０-９]+)?)`,
+    'i',
+  ),
+  phone:
+    /(?:(?:tel|phone|mobile|電話|携帯|电话|手机)[:： ]*)?((?:(?<![a-z一-鿿])[+＋]|\((?=\d+\) ?\d))?[\d０-９]{2}[\d０-９ ()－ー−-]{5,14}[\d０-９]{3})/i,
+});
+const REMARK_START = new RegExp(
+  `${HONORIFIC}(?![ぁ-ん])|${HONORIFIC}(?=[はもがで])|[:：→⇒…=—]| [-–] |[?？]$|${ATTACHED_ATTENDANCE.source}`,
+);
+const LEADING_MARKS = /^[\s◎★☆@＠]+(?=\S)/;
+const SENTENCE_CASE = /^[A-Z]\S* .+ [a-z]\S*$/;
+const LEADING_HONORIFIC = new RegExp(`^${HONORIFIC}`);
+const REMARK_PREFIX = new RegExp(`^${HONORIFIC}?[\\s:：→⇒…=—–-]*`);
+const SHARED_REMARK = /^([はもが]|are\b)/i;
+const EMOJI = /[☀-➿⬀-⯿]|\ufe0f|\u200d|[\ud83c-\ud83e][\udc00-\udfff]/g;
+const TRAILING_PUNCTUATION = /(?:[。!！+＋–-]|(?<=[a-z]{3})\.|(?<=\S)[+＋]\d)\s*$/i;
+const NUMBER = /^[+＋]?[\d０-９][\d０-９.,．]*$/;
+const NUMERIC_SUFFIX = /(?<=\D)[\d０-９]{1,4}$/;
+
+const isAttribute = word => NUMBER.test(word) || PERSON_ATTRIBUTE.test(toVocabularyKey(word));
+
+const isEntryName = text => isLikelyName(text.replace(NUMERIC_SUFFIX, ''));
+
+const extractDetails = text => {
+  const details = {};
+  let rest = text;
+  if (/[\d０-９@＠]/.test(text)) {
+    for (const [field, pattern] of DETAIL_PATTERNS) {
+      rest = rest.replace(pattern, (match, value) => {
+        details[field] = value;
+        return ' ';
+      });
+    }
+  }
+  return { details, rest };
+};
+
+const isCompleteName = words =>
+  !(words.length > 1 && ANSWER_WORD.test(words.at(-1))) &&
+  !SENTENCE_CASE.test(words.join(' ')) &&
+  isEntryName(words.join(' '));
+
+/** Returns the length of the longest run of leading `words` that forms a name. */
+const countNameWords = words => {
+  // The second word of a Latin name can equal an attribute, as in Tom Guest.
+  const attributeIndex = words.findIndex(
+    (word, index) => NUMBER.test(word) || ((index > 1 || hasCjkLetter(word)) && isAttribute(word)),
+  );
+  const candidates = attributeIndex === -1 ? words : words.slice(0, attributeIndex);
+  if (candidates.length > 2 && candidates.every(hasCjkLetter)) {
+    const endIndex = candidates.findIndex(word => !isEntryName(word));
+    return endIndex === -1 ? candidates.length : endIndex;
+  }
+  let count = Math.min(candidates.length, MAX_NAME_WORD_COUNT);
+  while (count > 0 && !isCompleteName(words.slice(0, count))) {
+    count -= 1;
+  }
+  return count;
+};
+
+/** A Japanese name has at most two words and a Chinese name one. More are a reading or people. */
+const splitNames = (words, { isChinese, isMarked }) => {
+  const maxWordCount = isChinese && !isMarked && words.every(word => word.length > 1) ? 1 : 2;
+  if (words.length <= maxWordCount || !words.every(hasCjkLetter)) {
+    return [{ name: words.join(' ') }];
+  }
+  if (words.length <= 4 && !isKana(words[0]) && isKana(words.slice(2).join(''))) {
+    return [{ name: words.slice(0, 2).join(' '), reading: words.slice(2).join(' ') }];
+  }
+  return words.map(name => ({ name }));
+};
+
+/** Splits `text` at the honorific, punctuation or attendance word that ends the name. */
+const splitRemark = text => {
+  const remarkIndex = REMARK_START.exec(text)?.index ?? text.length;
+  const words =
+    text
+      .slice(0, remarkIndex)
+      .replace(EMOJI, ' ')
+      .replace(TRAILING_PUNCTUATION, '')
+      .match(/\S+/g) ?? [];
+  const startsWithDepartment = words.length > 1 && hasCjkLetter(words[0]) && isAttribute(words[0]);
+  return { words: startsWithDepartment ? words.slice(1) : words, suffix: text.slice(remarkIndex) };
+};
+
+const isNickname = words =>
+  words.length === 1 &&
+  hasLetter(words[0]) &&
+  !isBlankValue(words[0]) &&
+  !parseAttendance(words[0]);
+
+/**
+ * @param options Those of parseEntries, and `allowsNickname`: any single word is a name.
+ * @returns `{ people, details, isProse, isExplicit, isRemarkShared }`. `details` holds field texts
+ *   for the last person on the line so far or, if `isRemarkShared`, for all of them.
+ */
+export const parseEntry = (text, options) => {
+  const { details, rest } = extractDetails(text);
+  const { words, suffix } = splitRemark(
+    rest.replace(BRACKETED_TEXT, ' ').replace(LEADING_MARKS, '').trim(),
+  );
+  const nameWordCount = options.allowsNickname && isNickname(words) ? 1 : countNameWords(words);
+  const otherWords = words.slice(nameWordCount);
+
+  const remark = [
+    ...otherWords.filter(word => !NUMBER.test(word)),
+    suffix.replace(REMARK_PREFIX, ''),
+  ]
+    .join(' ')
+    .trim();
+  const bracketedRemarks = (rest.match(BRACKETED_TEXT) ?? []).map(match => match.slice(1, -1));
+  const attendance = [remark, ...bracketedRemarks].map(parseAttendance).find(Boolean);
+  if (attendance) {
+    details.attendance = attendance;
+  }
+  const number = options.hasHandicaps && otherWords.find(word => NUMBER.test(word));
+  if (number) {
+    details.handicap ??= number;
+  }
+
+  const isExplicit = LEADING_HONORIFIC.test(suffix) || Object.keys(details).length > 0;
+  const hasFreeText = otherWords.some(word => hasLetter(word) && !isAttribute(word));
+  const isSubject = SHARED_REMARK.test(remark);
+  return {
+    people: nameWordCount > 0 ? splitNames(words.slice(0, nameWordCount), options) : [],
+    details,
+    isProse: isSubject
+      ? !attendance
+      : hasFreeText && !(isExplicit && otherWords.length <= MAX_REMARK_WORD_COUNT),
+    isExplicit: isExplicit && nameWordCount > 0,
+    isRemarkShared: isSubject,
+  };
+};

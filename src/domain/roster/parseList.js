@@ -1,0 +1,147 @@
+import { checkIgnoredLineCount, checkRowCount } from './createCollector';
+import { parseHeading, parseIntroduction } from './headings';
+import { hasCjkLetter, hasLetter } from './names';
+import { hasInvertedNames, parseFieldLine, parseLine, startsWithGroup } from './parseLine';
+import { SAMPLE_SIZE } from './records';
+import {
+  CLOSING,
+  EXAMPLE_LINE,
+  HANDICAP_FORMAT,
+  SIGN_UP_MARKER,
+  SIMPLIFIED_CHINESE,
+} from './vocabulary/listVocabulary';
+import { toVocabularyKey } from './vocabulary/patterns';
+
+// Shortening these keeps every pattern that scans white space linear in the length of a line.
+const LONG_SPACE_RUNS = /[^\S\n]{3,}/g;
+
+/** Attaches a labelled value to the person on the "氏名：…" line above it. */
+const readReplyField = (source, previousLine) => {
+  const respondent = previousLine?.respondent;
+  const fieldLine = respondent && parseFieldLine(source.text);
+  if (!fieldLine || fieldLine.field === 'name') {
+    return false;
+  }
+  respondent[fieldLine.field] = fieldLine.text;
+  return true;
+};
+
+const readSource = (source, section, options) => {
+  const heading = parseHeading(source.text, options);
+  const isHeading = heading !== null && !heading.content;
+  if (
+    isHeading ||
+    (heading ?? section)?.isDetail ||
+    !hasLetter(source.text) ||
+    EXAMPLE_LINE.test(source.text)
+  ) {
+    return { source, heading, isHeading, people: [] };
+  }
+  const line = parseLine(heading?.content ?? source.text, options);
+  const isReply =
+    heading && line.people.length === 1 && parseFieldLine(source.text)?.field === 'name';
+  return { ...line, source, heading, respondent: isReply ? line.people[0] : null };
+};
+
+/** Returns the heading that applies from `line` on. */
+const updateSection = (section, line, startsParagraph) => {
+  if (line.isHeading || line.heading?.attendance) {
+    return line.heading;
+  }
+  if (
+    line.people.length > 0 ||
+    line.isMarked ||
+    section?.isDetail ||
+    !hasLetter(line.source.text)
+  ) {
+    return section;
+  }
+  const attendance = parseIntroduction(line.source.text);
+  if (attendance) {
+    return { attendance };
+  }
+  // Unknown text that starts a paragraph may be a heading, so the previous status must not carry on.
+  return startsParagraph ? null : section;
+};
+
+/** Reads each line in the context of the heading above it. */
+const readLines = (sources, options) => {
+  const lines = [];
+  let section = null;
+  let personCount = 0;
+  let isAfterClosing = false;
+
+  for (const source of sources) {
+    const previousLine = lines.at(-1);
+    if (readReplyField(source, previousLine)) {
+      continue;
+    }
+    const startsParagraph = source.lineNumber - 1 !== previousLine?.source.lineNumber;
+    if (startsParagraph && section?.isDetail) {
+      section = null;
+    }
+    const line = readSource(source, section, options);
+    section = updateSection(section, line, startsParagraph);
+    if (line.isHeading) {
+      isAfterClosing = false;
+    } else if (line.people.length === 0 && personCount > 0) {
+      isAfterClosing ||= CLOSING.test(toVocabularyKey(source.text));
+    }
+    const attendance = section?.attendance;
+    const isListed = Boolean(line.isMarked || line.heading || (attendance && !isAfterClosing));
+    lines.push(Object.assign(line, { attendance, isListed, isAfterClosing }));
+    personCount += line.people.length;
+    // Some of the names may yet prove to be titles, but not half of them.
+    checkRowCount(personCount / 2);
+    checkIgnoredLineCount(lines.length - personCount);
+  }
+  return lines;
+};
+
+/** Adds the people in a chat message, a list of names or a recipient line to `collector`. */
+export const parseList = (text, collector) => {
+  const sources = text
+    .replace(LONG_SPACE_RUNS, '  ')
+    .split('\n')
+    .map((line, index) => ({ lineNumber: index + 1, text: line.trim() }))
+    .filter(source => source.text);
+  const sampleTexts = sources.slice(0, SAMPLE_SIZE).map(source => source.text);
+  const signUpMarkers = text.match(SIGN_UP_MARKER) ?? [];
+  const isSignUp = signUpMarkers.length > 0;
+  // Each message of a sign-up chain repeats the entries before it.
+  const isResponse = signUpMarkers.filter(marker => marker.startsWith('#')).length > 1;
+  const lines = readLines(sources, {
+    isSignUp,
+    hasCourseSides: hasCjkLetter(text) || sampleTexts.some(startsWithGroup),
+    hasInvertedNames: hasInvertedNames(sampleTexts),
+    isChinese: SIMPLIFIED_CHINESE.test(text),
+    hasHandicaps: sampleTexts.some(line => HANDICAP_FORMAT.test(toVocabularyKey(line))),
+  });
+
+  const entryLines = lines.filter(({ people }) => people.length > 0);
+  const listedLines = entryLines.filter(({ isListed }) => isListed);
+  const isStructured = listedLines.length > (isSignUp ? 0 : entryLines.length / 2);
+  // ○ is a mere bullet unless another line has △ or ×.
+  const hasAttendanceMarks = entryLines.some(({ mark }) => mark && mark !== 'attending');
+  const isEntry = line =>
+    line.isListed || (line.isExplicit && !isSignUp) || !(isStructured || line.isAfterClosing);
+
+  let previousEntryLineNumber;
+  for (const line of lines) {
+    const continuesList = line.source.lineNumber - 1 === previousEntryLineNumber;
+    if (line.people.length === 0 || !(isEntry(line) || continuesList)) {
+      collector.ignoreLine(line.source, line.isHeading ? 'heading' : 'noName');
+      continue;
+    }
+    previousEntryLineNumber = line.source.lineNumber;
+    const attendance =
+      (hasAttendanceMarks && line.mark) || line.attendance || (isSignUp && 'attending');
+    for (const person of line.people) {
+      collector.addRow(
+        line.source,
+        { ...person, attendance: person.attendance ?? attendance },
+        { isResponse },
+      );
+    }
+  }
+};

@@ -1,0 +1,107 @@
+import { groupBy, indexBy } from '../../utils/collections';
+import { collapseWhitespace, toSearchKey } from '../../utils/text';
+import { compareEmails, toEmailKey, toPhoneKey } from './identity';
+
+/** The answer that adds a row as another person with the same name. */
+export const NEW_PERSON = 'new';
+
+// A matched name differs at most in spelling, and the stored spelling stays.
+const UPDATED_FIELDS = ['reading', 'phone', 'email', 'handicap', 'attendance'];
+
+/** The details that tell namesakes apart, strongest first. */
+const DISTINGUISHING_KEYS = [
+  ({ email }) => email && toEmailKey(email),
+  ({ phone }) => phone && toPhoneKey(phone),
+];
+
+const toComparable = value => (typeof value === 'string' ? collapseWhitespace(value) : value);
+
+const listChanges = (values, participant) =>
+  UPDATED_FIELDS.filter(
+    field =>
+      (values[field] ?? '') !== '' &&
+      toComparable(values[field]) !== toComparable(participant[field]),
+  ).map(field => ({ field, oldValue: participant[field] ?? null, newValue: values[field] }));
+
+const createItem = (row, status, details) => ({
+  row,
+  status,
+  participant: null,
+  changes: [],
+  candidates: [],
+  ...details,
+});
+
+/** Plans the rows that have one name against the participants who have that name. */
+const planNamesakes = (rows, participants, answers) => {
+  const items = [];
+  const openRows = new Set(rows);
+  const openParticipants = indexBy(participants, 'id');
+  const resolveRow = (row, participant) => {
+    openRows.delete(row);
+    if (!participant) {
+      items.push(createItem(row, 'new'));
+      return;
+    }
+    openParticipants.delete(participant.id);
+    const changes = listChanges(row.values, participant);
+    items.push(
+      createItem(row, changes.length > 0 ? 'updated' : 'unchanged', { participant, changes }),
+    );
+  };
+
+  for (const row of rows) {
+    const answer = answers[row.index];
+    if (answer === NEW_PERSON || openParticipants.has(answer)) {
+      resolveRow(row, openParticipants.get(answer));
+    }
+  }
+
+  for (const getKey of DISTINGUISHING_KEYS) {
+    const participantsByKey = groupBy([...openParticipants.values()], getKey);
+    for (const [key, keyRows] of groupBy([...openRows], ({ values }) => getKey(values))) {
+      if (key && keyRows.length === 1 && participantsByKey.get(key)?.length === 1) {
+        resolveRow(keyRows[0], participantsByKey.get(key)[0]);
+      }
+    }
+  }
+
+  const remainingRows = [...openRows];
+  const candidates = [...openParticipants.values()];
+  // Several namesakes are paired in order only when that changes nothing, as in a repeated paste.
+  const isCertainMatch = ({ values }, index) =>
+    candidates.length === 1
+      ? compareEmails(values, candidates[0]) !== 'different'
+      : listChanges(values, candidates[index]).length === 0;
+  if (
+    candidates.length === 0 ||
+    (candidates.length === remainingRows.length && remainingRows.every(isCertainMatch))
+  ) {
+    remainingRows.forEach((row, index) => resolveRow(row, candidates[index]));
+    return items;
+  }
+  return [...items, ...remainingRows.map(row => createItem(row, 'ambiguous', { candidates }))];
+};
+
+/**
+ * Decides what importing each row would do. A blank never erases a value, and no two rows update
+ * one participant.
+ *
+ * @param rows The rows of parseRoster, or those of them that are selected.
+ * @param participants The competition's participants, in entry order.
+ * @param answers For ambiguous rows, by `row.index`: a candidate's id, or NEW_PERSON.
+ * @returns One `{ row, status, participant, changes, candidates }` per row, in order.
+ *   `status` is 'new', 'updated', 'unchanged', 'invalid' (see `row.error`) or 'ambiguous'.
+ *   `participant` is the match, and `changes` lists its `{ field, oldValue, newValue }`.
+ *   `candidates` are the participants that an ambiguous row could be.
+ */
+export const planRosterImport = (rows, participants, answers = {}) => {
+  const participantsByName = groupBy(participants, ({ name }) => toSearchKey(name));
+  const validRows = rows.filter(({ error }) => !error);
+  const items = [...groupBy(validRows, ({ values }) => toSearchKey(values.name))].flatMap(
+    ([nameKey, namesakeRows]) =>
+      planNamesakes(namesakeRows, participantsByName.get(nameKey) ?? [], answers),
+  );
+  const itemsByRow = indexBy(items, 'row');
+  return rows.map(row => itemsByRow.get(row) ?? createItem(row, 'invalid'));
+};
