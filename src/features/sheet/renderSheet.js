@@ -1,4 +1,5 @@
 import Mustache from 'mustache';
+import { toDateString, toTimeString } from '../../utils/dateTime';
 import { joinDetails } from '../core/labels';
 import { SHEET_TEMPLATE } from './sheetTemplate';
 
@@ -14,30 +15,40 @@ const toCellView = (cell, { align = 'left', isCheckbox = false }) => {
   };
 };
 
-const toTableView = ({ heading = '', columns, rows }) => ({
-  heading,
+const toTableView = ({ heading, isSpacious = false, columns, rows }) => ({
+  heading: heading ?? '',
+  isSpacious,
   columns: columns.map(({ label, width = '', align = 'left' }) => ({ label, width, align })),
-  rows: rows.map(({ cells, isTotal = false }) => ({
-    isTotal,
+  rows: rows.map(({ cells, isTotal = false, hasDivider = false }) => ({
+    rowClass: (isTotal && 'total') || (hasDivider && 'divider'),
     cells: columns.map((column, index) => toCellView(cells[index], column)),
   })),
 });
 
 /**
- * Returns the HTML of an A4 sheet, with all text escaped. `sheet` is plain data:
+ * Returns the HTML of an A4 sheet, with all text escaped and the current time as its revision.
+ * `sheet` is plain data:
  *
- *   { title, facts?: [text], tables: [table], notes?: [text] }
- *   table:  { heading?, columns: [column], rows: [{ cells: [cell], isTotal? }] }
+ *   { title, facts?: [text], tables: [table], notes?: [text], isSinglePage? }
+ *   table:  { heading?, isSpacious?, columns: [column], rows: [row] }
  *   column: { label, width? (percent), align? ("left", "center", "right"), isCheckbox? }
+ *   row:    { cells: [cell], isTotal?, hasDivider? }
  *   cell:   text, a number, null, or { text, detail?, isStrong? }
+ *
+ * `isSinglePage` reduces the text size to fit one page, `isSpacious` leaves room for handwriting,
+ * and `hasDivider` draws a heavy rule above the row.
  */
-export const renderSheet = (sheet, competition, { languageTag, formatDate }) =>
-  Mustache.render(SHEET_TEMPLATE, {
+export const renderSheet = (sheet, competition, { t, languageTag, formatDate }) => {
+  const now = new Date();
+  return Mustache.render(SHEET_TEMPLATE, {
     languageTag,
     title: sheet.title,
+    isSinglePage: sheet.isSinglePage ?? false,
+    revision: t('sheet.revision', { date: formatDate(toDateString(now)), time: toTimeString(now) }),
     competitionName: competition.name,
     subtitle: joinDetails(formatDate(competition.date), competition.courseName),
     facts: joinDetails(...(sheet.facts ?? [])),
     tables: sheet.tables.map(toTableView),
     notes: (sheet.notes ?? []).filter(Boolean),
   });
+};

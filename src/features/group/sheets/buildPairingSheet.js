@@ -1,0 +1,41 @@
+import { listUngroupedPlayers } from '../../../domain/assignments';
+import { GROUP_CAPACITY } from '../../../domain/limits';
+import { createRange } from '../../../utils/collections';
+import { describeHandicap } from '../../core/labels';
+import { describeOrganizer, getHonorificsNote, listTimeFacts } from '../../sheet/sheetTexts';
+import { listCountFacts, listStartCells, listStartColumns, listTeeBlocks } from './teeBlocks';
+
+const MAX_SINGLE_PAGE_PLAYER_COUNT = 48;
+
+/** The participants' copy of the groups: a block per tee and a row per group. */
+export const buildPairingSheet = (data, { t, language, formatList }) => {
+  const { competition, groupMembers } = data;
+  const ungroupedNames = listUngroupedPlayers(data).map(player => player.name);
+  const columns = [
+    ...listStartColumns(t, competition),
+    ...createRange(GROUP_CAPACITY).map(() => ({ label: t('participant.name') })),
+  ];
+  const toRow = group => ({
+    cells: [
+      ...listStartCells(group),
+      ...group.members.map(member => ({ text: member.name, detail: describeHandicap(t, member) })),
+    ],
+  });
+
+  return {
+    title: t('sheet.pairingSheet'),
+    isSinglePage: groupMembers.length <= MAX_SINGLE_PAGE_PLAYER_COUNT,
+    facts: [...listTimeFacts(t, competition), ...listCountFacts(t, data)],
+    tables: listTeeBlocks(t, data).map(({ heading, groups }) => ({
+      heading,
+      isSpacious: true,
+      columns,
+      rows: groups.map(toRow),
+    })),
+    notes: [
+      ungroupedNames.length > 0 && t('sheet.ungrouped', { names: formatList(ungroupedNames) }),
+      getHonorificsNote(language),
+      describeOrganizer(t, competition),
+    ],
+  };
+};

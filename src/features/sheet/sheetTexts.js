@@ -1,0 +1,15 @@
+// Facts and notes that several sheets carry. renderSheet drops the empty ones.
+import { joinDetails } from '../core/labels';
+
+export const listTimeFacts = (t, { meetTime, firstTeeTime }) => [
+  meetTime && t('hub.meetTime', { time: meetTime }),
+  firstTeeTime && t('hub.firstTeeTime', { time: firstTeeTime }),
+];
+
+export const describeOrganizer = (t, { organizerName, organizerContact }) => {
+  const organizer = joinDetails(organizerName, organizerContact);
+  return organizer && t('sheet.organizer', { organizer });
+};
+
+/** A Japanese table of names says that it omits honorifics. Other languages have no such note. */
+export const getHonorificsNote = language => (language === 'ja' ? '（敬称略）' : null);
