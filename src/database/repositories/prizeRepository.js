@@ -1,1 +1,38 @@
-export {};
+import { prizeSchema } from '../../domain/schemas/prizeSchema';
+import { deleteRecord } from '../deleteRecord';
+import { requireRecord, saveRecord, validateValues } from '../records';
+import { selectRows, upsertRows } from '../rows';
+
+/** Stores the order of `prizes`, which holds every prize of one competition. */
+const saveOrder = (connection, prizes) =>
+  upsertRows(
+    connection,
+    'prizes',
+    prizes
+      .map((prize, index) => ({ ...prize, sortOrder: index + 1 }))
+      .filter((prize, index) => prize.sortOrder !== prizes[index].sortOrder),
+  );
+
+/** Updates the prize `id`, or appends one when `id` is undefined. Returns the id. */
+export const savePrize = (connection, { competitionId, id, values }) => {
+  const prize = validateValues(prizeSchema, values);
+  if (prize.winnerParticipantId !== null) {
+    requireRecord(connection, 'participants', { competitionId, id: prize.winnerParticipantId });
+  }
+  return saveRecord(connection, 'prizes', { competitionId, id }, prize);
+};
+
+/** Moves the prize `id` to the zero-based `index` of the presentation order. */
+export const movePrize = (connection, { competitionId, id, index }) => {
+  const movedPrize = requireRecord(connection, 'prizes', { competitionId, id });
+  const otherPrizes = selectRows(connection, 'prizes', { competitionId }).filter(
+    prize => prize.id !== id,
+  );
+  saveOrder(connection, otherPrizes.toSpliced(index, 0, movedPrize));
+};
+
+export const reversePrizes = (connection, { competitionId }) =>
+  saveOrder(connection, selectRows(connection, 'prizes', { competitionId }).reverse());
+
+export const deletePrize = (connection, parameters) =>
+  deleteRecord(connection, 'prizes', parameters);

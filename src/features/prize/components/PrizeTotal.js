@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import { sumPrizeCosts } from '../../../domain/prizes';
+import { useLocale } from '../../../i18n/locale';
+import { joinDetails } from '../../core/labels';
+
+const PrizeTotal = ({ prizes }) => {
+  const { t, formatYen } = useLocale();
+  const unknownCostCount = prizes.filter(prize => prize.costYen === null).length;
+  return (
+    <View accessible style={styles.total}>
+      <AppText variant="detail" color="secondaryText">
+        {joinDetails(
+          t('prize.total'),
+          unknownCostCount > 0 && t('prize.unknownCostCount', { count: unknownCostCount }),
+        )}
+      </AppText>
+      <AppText variant="headline">{formatYen(sumPrizeCosts(prizes))}</AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  total: { maxWidth: '100%' },
+});
+
+export default PrizeTotal;

@@ -1,0 +1,8 @@
+import { buildPrizeViews } from '../../domain/prizes';
+import { createListSelector } from '../core/createListSelector';
+import { selectParticipants, selectPrizes } from '../core/selectors';
+
+export const selectPrizeViews = createListSelector(
+  [selectPrizes, selectParticipants],
+  (prizes, participants) => buildPrizeViews({ prizes, participants }),
+);

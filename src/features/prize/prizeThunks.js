@@ -1,0 +1,15 @@
+import { createWriteThunk } from '../core/createWriteThunk';
+
+export const savePrize = createWriteThunk('savePrize');
+export const movePrize = createWriteThunk('movePrize');
+export const reversePrizes = createWriteThunk('reversePrizes');
+
+// The new card can be below the visible part of the list, so a toast confirms it.
+export const quickAddPrize = createWriteThunk('savePrize', {
+  getMessage: ({ t, parameters }) => t('prize.added', { name: parameters.values.rankLabel }),
+});
+
+export const deletePrize = createWriteThunk('deletePrize', {
+  isUndoable: true,
+  getMessage: ({ t, result: prize }) => t('common.deleted', { name: prize.rankLabel }),
+});

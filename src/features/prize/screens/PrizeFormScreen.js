@@ -1,0 +1,53 @@
+import { useDispatch, useSelector } from 'react-redux';
+import FormScreen from '../../../components/form/FormScreen';
+import SegmentedField from '../../../components/form/SegmentedField';
+import SelectField from '../../../components/form/SelectField';
+import TextField from '../../../components/form/TextField';
+import { useRecordForm } from '../../../components/form/useRecordForm';
+import { prizeSchema } from '../../../domain/schemas/prizeSchema';
+import { useLocale } from '../../../i18n/locale';
+import { selectParticipants, selectPrizes } from '../../core/selectors';
+import { useEditedRecord } from '../../core/useEditedRecord';
+import { getStatusOptions, getWinnerOptions } from '../prizeOptions';
+import { savePrize } from '../prizeThunks';
+
+const PrizeFormScreen = () => {
+  const { t } = useLocale();
+  const dispatch = useDispatch();
+  const participants = useSelector(selectParticipants);
+  const prize = useEditedRecord(selectPrizes);
+  const form = useRecordForm(prizeSchema, prize);
+  return (
+    <FormScreen
+      title={prize ? t('prize.editTitle') : t('prize.add')}
+      form={form}
+      onSave={values => dispatch(savePrize({ id: prize?.id, values }))}
+    >
+      <TextField
+        name="rankLabel"
+        label={t('prize.rankLabel')}
+        placeholder={t('prize.rankPlaceholder')}
+        isRequired
+        autoFocus={!prize}
+      />
+      <TextField name="itemName" label={t('prize.itemName')} />
+      <TextField
+        name="costYen"
+        label={t('prize.cost')}
+        hint={t('prize.costHint')}
+        type="integer"
+        isLast
+      />
+      <SegmentedField name="status" label={t('prize.status')} options={getStatusOptions(t)} />
+      <SelectField
+        name="winnerParticipantId"
+        icon="trophy-outline"
+        label={t('prize.winner')}
+        options={getWinnerOptions(t, participants)}
+        emptyText={t('participant.emptyTitle')}
+      />
+    </FormScreen>
+  );
+};
+
+export default PrizeFormScreen;

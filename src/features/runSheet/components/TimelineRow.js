@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import AppText from '../../../components/AppText';
+import Badge from '../../../components/Badge';
+import IconText from '../../../components/IconText';
+import RecordCard from '../../../components/RecordCard';
+import { useLocale } from '../../../i18n/locale';
+import { useStyles } from '../../../theme/theme';
+import { radius, spacing } from '../../../theme/tokens';
+import { joinDetails } from '../../core/labels';
+import { deleteRunSheetItem } from '../runSheetThunks';
+
+const TIME_COLUMN_WIDTH = 50;
+const RAIL_WIDTH = 2;
+const MARKER_SIZE = 12;
+/** Above this font scale a time column leaves no room for the card, so the time goes on top. */
+const MAX_COLUMN_FONT_SCALE = 1.4;
+
+const TimelineRow = ({ item, isNext, isPast }) => {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const styles = useStyles(buildStyles);
+  const { fontScale } = useWindowDimensions();
+  const hasTimeColumn = fontScale <= MAX_COLUMN_FONT_SCALE;
+  const { id, time, title, place, ownerName, note } = item;
+  const textColor = isPast ? 'tertiaryText' : 'text';
+
+  return (
+    <View style={hasTimeColumn && styles.row}>
+      <AppText
+        variant="bodyStrong"
+        color={textColor}
+        style={hasTimeColumn && [styles.time, { minWidth: TIME_COLUMN_WIDTH * fontScale }]}
+      >
+        {time}
+      </AppText>
+      {hasTimeColumn && (
+        <View style={styles.railColumn}>
+          <View style={styles.rail} />
+          <View style={[styles.marker, isPast && styles.pastMarker, isNext && styles.nextMarker]} />
+        </View>
+      )}
+      <View style={hasTimeColumn && styles.cardColumn}>
+        <RecordCard
+          name={title}
+          hint={joinDetails(isNext && t('runSheet.next'), time, place, ownerName, note)}
+          onEdit={() => navigation.navigate('RunSheetItemForm', { id })}
+          onDelete={() => dispatch(deleteRunSheetItem({ id }))}
+          style={isNext && styles.nextCard}
+        >
+          <View style={styles.text}>
+            {isNext && <Badge label={t('runSheet.next')} tone="solid" />}
+            <AppText variant="bodyStrong" color={textColor} style={styles.paragraph}>
+              {title}
+            </AppText>
+            {place && <IconText icon="map-marker-outline" text={place} />}
+            {ownerName && <IconText icon="account-outline" text={ownerName} />}
+            {note && (
+              <AppText variant="detail" color="secondaryText" style={styles.paragraph}>
+                {note}
+              </AppText>
+            )}
+          </View>
+        </RecordCard>
+      </View>
+    </View>
+  );
+};
+
+const buildStyles = colors => ({
+  row: { flexDirection: 'row' },
+  time: { flexShrink: 0, paddingTop: spacing.sm, fontVariant: ['tabular-nums'] },
+  railColumn: { alignItems: 'center', marginRight: spacing.xs },
+  // It extends across the list's separator, and so joins the rail of the previous row.
+  rail: {
+    position: 'absolute',
+    top: -spacing.sm,
+    bottom: 0,
+    width: RAIL_WIDTH,
+    backgroundColor: colors.border,
+  },
+  marker: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    marginTop: spacing.xl - MARKER_SIZE / 2,
+    borderWidth: RAIL_WIDTH,
+    borderColor: colors.inputBorder,
+    borderRadius: radius.full,
+    backgroundColor: colors.background,
+  },
+  pastMarker: { backgroundColor: colors.inputBorder },
+  nextMarker: { borderColor: colors.accentText, backgroundColor: colors.accent },
+  cardColumn: { flex: 1 },
+  nextCard: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  text: { flex: 1, alignItems: 'flex-start', gap: spacing.xxs },
+  paragraph: { alignSelf: 'stretch' },
+});
+
+export default memo(TimelineRow);

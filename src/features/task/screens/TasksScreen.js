@@ -1,0 +1,60 @@
+import { useDispatch, useSelector } from 'react-redux';
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import FloatingButton from '../../../components/FloatingButton';
+import List from '../../../components/List';
+import Screen from '../../../components/Screen';
+import SectionHeading from '../../../components/SectionHeading';
+import { listDoneTasks, listOpenTasks } from '../../../domain/tasks';
+import { useLocale } from '../../../i18n/locale';
+import { selectTasks } from '../../core/selectors';
+import { useToday } from '../../core/useClock';
+import TaskProgress from '../components/TaskProgress';
+import TaskRow from '../components/TaskRow';
+import { addStarterTasks } from '../taskThunks';
+
+/** Returns the list items of one section: its heading and its `tasks`, or nothing without tasks. */
+const buildSection = (heading, tasks) =>
+  tasks.length === 0 ? [] : [{ id: heading, heading }, ...tasks];
+
+const TasksScreen = ({ navigation }) => {
+  const { t } = useLocale();
+  const dispatch = useDispatch();
+  const tasks = useSelector(selectTasks);
+  const today = useToday();
+  const doneTasks = listDoneTasks(tasks);
+  const hasTasks = tasks.length > 0;
+
+  const handleAdd = () => navigation.navigate('TaskForm');
+
+  const renderItem = ({ item }) =>
+    item.heading ? <SectionHeading title={item.heading} /> : <TaskRow task={item} today={today} />;
+
+  const emptyState = (
+    <EmptyState
+      icon="checkbox-marked-outline"
+      title={t('task.emptyTitle')}
+      message={t('task.emptyMessage')}
+    >
+      <Button label={t('task.addStarters')} onPress={() => dispatch(addStarterTasks(today))} />
+      <Button label={t('task.add')} variant="secondary" onPress={handleAdd} />
+    </EmptyState>
+  );
+
+  return (
+    <Screen title={t('hub.tasks')}>
+      {hasTasks && <TaskProgress doneCount={doneTasks.length} taskCount={tasks.length} />}
+      <List
+        data={[
+          ...buildSection(t('task.open'), listOpenTasks(tasks)),
+          ...buildSection(t('task.done'), doneTasks),
+        ]}
+        renderItem={renderItem}
+        ListEmptyComponent={emptyState}
+      />
+      {hasTasks && <FloatingButton label={t('task.add')} onPress={handleAdd} />}
+    </Screen>
+  );
+};
+
+export default TasksScreen;
