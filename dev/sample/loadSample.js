@@ -1,15 +1,13 @@
-import { addDays } from 'date-fns/addDays';
-import { lightFormat } from 'date-fns/lightFormat';
 import { createRepository } from '../../src/database/createRepository';
 import { prepareDatabase } from '../../src/database/prepareDatabase';
 import { createPeople } from './createPeople';
+import { getDateFromToday } from './getDateFromToday';
+import { addPrizes, addRunSheet, addTasks } from './sampleLists';
 import sampleTexts from './sampleTexts.json';
 
 export const SAMPLE_LANGUAGES = Object.keys(sampleTexts);
 
 const SEATS_PER_CAR = 4;
-
-const getDateFromToday = dayCount => lightFormat(addDays(new Date(), dayCount), 'yyyy-MM-dd');
 
 const addCompetition = (repository, texts, { name, dayCount, people }) => {
   const competitionId = repository.createCompetition({
@@ -24,6 +22,8 @@ const addCompetition = (repository, texts, { name, dayCount, people }) => {
   });
   const participantIds = repository.addParticipants({ competitionId, valuesList: people });
   repository.autoFillGroups({ competitionId });
+  addPrizes(repository, texts, competitionId, dayCount < 0 ? participantIds : null);
+  addRunSheet(repository, texts, competitionId);
   return { competitionId, participantIds };
 };
 
@@ -75,4 +75,5 @@ export const loadSample = (connection, language, playerCount) => {
     ],
   });
   addCars(repository, texts, competitionId, participantIds.slice(0, playerCount));
+  addTasks(repository, texts, competitionId);
 };
