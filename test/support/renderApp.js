@@ -53,7 +53,10 @@ export const getControl = name => screen.getByRole(/^(button|radio|checkbox)$/, 
 export const pressControls = async (...names) => {
   for (const name of names) {
     const control = getControl(name);
-    await runAction(() => fireEvent.press(control));
+    // The handler's promise is not awaited: it may be waiting for the answer to a dialog.
+    await runAction(() => {
+      fireEvent.press(control);
+    });
   }
 };
 

@@ -1,0 +1,84 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { pickDateTime, pressControls, renderHub, runAction } from '../../support/renderApp';
+import { createPlayerNames } from '../../support/seedCompetition';
+
+const renderGroups = async seed => {
+  const app = await renderHub(seed);
+  await pressControls('Groups');
+  return app;
+};
+
+const getTray = () => within(screen.getByTestId('tray'));
+
+test('the tray lists only attending players without a group', async () => {
+  await renderGroups({
+    players: ['Ann', 'Ben', { name: 'Cat', attendance: 'undecided' }],
+    groups: [['Ann']],
+  });
+  expect(getTray().getByText('Unassigned attending (1)')).toBeOnTheScreen();
+  expect(getTray().getByText('Ben')).toBeOnTheScreen();
+});
+
+test('"Move to…" moves a player', async () => {
+  const app = await renderGroups({ players: ['Ann'], groups: [['Ann'], []] });
+  await pressControls('Ann', 'Move to…', 'Group 2');
+  expect(app.getGroupNames()).toEqual([[], ['Ann']]);
+});
+
+test('"Move to…" a full group is refused', async () => {
+  const names = createPlayerNames(5);
+  await renderGroups({ players: names, groups: [names.slice(0, 4)] });
+  await pressControls('Player 5', 'Move to…', 'Group 1');
+  expect(screen.getByText('Group is full (4)')).toBeOnTheScreen();
+});
+
+test('"Swap with…" exchanges two players', async () => {
+  const app = await renderGroups({ players: ['Ann', 'Ben'], groups: [['Ann'], ['Ben']] });
+  await pressControls('Ann', 'Swap with…', 'Ben');
+  expect(app.getGroupNames()).toEqual([['Ben'], ['Ann']]);
+});
+
+test('"Remove from group" returns a player to the tray', async () => {
+  await renderGroups({ players: ['Ann'], groups: [['Ann']] });
+  await pressControls('Ann', 'Remove from group');
+  expect(getTray().getByText('Ann')).toBeOnTheScreen();
+});
+
+test('an empty slot takes the chosen player', async () => {
+  const app = await renderGroups({ players: ['Ann'], groups: [[]] });
+  await runAction(() => fireEvent.press(screen.getAllByLabelText('Add a player to Group 1')[0]));
+  await pressControls('Ann');
+  expect(app.getGroupNames()).toEqual([['Ann']]);
+});
+
+test('deleting a group returns its members to the tray', async () => {
+  await renderGroups({ players: ['Ann'], groups: [['Ann']] });
+  await pressControls('Menu for Group 1', 'Delete group');
+  expect(getTray().getByText('Ann')).toBeOnTheScreen();
+});
+
+test('without a first tee time a new group shows "Time not set"', async () => {
+  await renderGroups({ details: { firstTeeTime: null } });
+  await pressControls('Add group');
+  expect(screen.getByText('Time not set · OUT')).toBeOnTheScreen();
+});
+
+test('the time and side of a group can be changed', async () => {
+  await renderGroups({ groups: [[]] });
+  await pressControls('Menu for Group 1', 'Change start');
+  await pickDateTime('Start time', '08:03');
+  await pressControls('IN', 'Save');
+  expect(screen.getByText('08:03 · IN')).toBeOnTheScreen();
+});
+
+test('"Renumber groups" closes a gap', async () => {
+  await renderGroups({ groups: [[], []] });
+  await pressControls('Menu for Group 1', 'Delete group', 'Menu', 'Renumber groups', 'Renumber');
+  expect(screen.getByTestId('card:Group 1')).toHaveTextContent(/08:00/);
+});
+
+test('a shotgun card names the hole, with a letter only where two groups share it', async () => {
+  await renderGroups({ details: { startFormat: 'shotgun' }, groups: Array(19).fill([]) });
+  expect(screen.getByText('08:00 · Hole 1A')).toBeOnTheScreen();
+  expect(screen.getByText('08:00 · Hole 2')).toBeOnTheScreen();
+});
