@@ -35,15 +35,27 @@ export const assertFreeSeat = (connection, competitionId, carId) => {
   }
 };
 
-/** Removes everyone who does not attend from their group, passenger seat and driver role. */
-export const releaseAbsentParticipants = (connection, competitionId) => {
-  const absentIds =
-    "SELECT id FROM participants WHERE competitionId = ? AND attendance <> 'attending'";
-  for (const statement of [
-    `DELETE FROM groupMembers WHERE participantId IN (${absentIds})`,
-    `DELETE FROM carPassengers WHERE participantId IN (${absentIds})`,
-    `UPDATE cars SET driverParticipantId = NULL WHERE driverParticipantId IN (${absentIds})`,
-  ]) {
-    connection.executeSql(statement, [competitionId]);
-  }
-};
+const ABSENT_IDS =
+  "SELECT id FROM participants WHERE competitionId = ? AND attendance <> 'attending'";
+const GROUP_NUMBER = `SELECT number FROM groupMembers JOIN groups ON groups.id = groupId
+  WHERE participantId = participants.id`;
+const CAR_NUMBER = `SELECT number FROM carPassengers JOIN cars ON cars.id = carId
+  WHERE participantId = participants.id`;
+
+const RELEASE_STATEMENTS = [
+  `UPDATE participants SET vacatedGroupNumber = NULL, vacatedCarNumber = NULL
+    WHERE competitionId = ? AND attendance = 'attending'
+      AND coalesce(vacatedGroupNumber, vacatedCarNumber) IS NOT NULL`,
+  `UPDATE participants SET vacatedGroupNumber = (${GROUP_NUMBER}), vacatedCarNumber = (${CAR_NUMBER})
+    WHERE id IN (${ABSENT_IDS}) AND coalesce((${GROUP_NUMBER}), (${CAR_NUMBER})) IS NOT NULL`,
+  `DELETE FROM groupMembers WHERE participantId IN (${ABSENT_IDS})`,
+  `DELETE FROM carPassengers WHERE participantId IN (${ABSENT_IDS})`,
+  `UPDATE cars SET driverParticipantId = NULL WHERE driverParticipantId IN (${ABSENT_IDS})`,
+];
+
+/**
+ * Removes everyone who does not attend from their group, passenger seat and driver role, and
+ * records what they vacated. Runs after every change of attendance.
+ */
+export const releaseAbsentParticipants = (connection, competitionId) =>
+  RELEASE_STATEMENTS.forEach(statement => connection.executeSql(statement, [competitionId]));

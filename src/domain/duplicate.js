@@ -17,7 +17,12 @@ export const copyRecordsForDuplicate = (sourceData, duplicate, createId) => {
 
   return {
     participants: sourceData.participants.map(participant =>
-      copyRecord(participant, { attendance: 'undecided', hasArrived: false }),
+      copyRecord(participant, {
+        attendance: 'undecided',
+        hasArrived: false,
+        vacatedGroupNumber: null,
+        vacatedCarNumber: null,
+      }),
     ),
     pairRules: sourceData.pairRules.map(rule =>
       copyRecord(rule, {

@@ -11,6 +11,7 @@ import pairing from './translations/pairing.json';
 import participant from './translations/participant.json';
 import prize from './translations/prize.json';
 import reception from './translations/reception.json';
+import replacement from './translations/replacement.json';
 import roster from './translations/roster.json';
 import runSheet from './translations/runSheet.json';
 import settings from './translations/settings.json';
@@ -33,6 +34,7 @@ export const TRANSLATION_FILES = [
   participant,
   prize,
   reception,
+  replacement,
   roster,
   runSheet,
   settings,

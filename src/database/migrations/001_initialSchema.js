@@ -41,6 +41,7 @@ export default [
   'CREATE INDEX competitionsByDate ON competitions (date)',
 
   // personId identifies one person across competitions. A null feeYen means the competition's fee.
+  // The vacated numbers are the group and passenger seat that a substitute would take over.
   `CREATE TABLE participants (
     id TEXT PRIMARY KEY,
     ${COMPETITION_ID},
@@ -57,6 +58,8 @@ export default [
     note TEXT,
     feeYen INTEGER CHECK (feeYen >= 0),
     ${defineBoolean('hasArrived')},
+    vacatedGroupNumber INTEGER CHECK (vacatedGroupNumber >= 1),
+    vacatedCarNumber INTEGER CHECK (vacatedCarNumber >= 1),
     sortOrder INTEGER NOT NULL,
     UNIQUE (competitionId, id),
     UNIQUE (personId, competitionId)

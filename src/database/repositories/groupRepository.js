@@ -58,6 +58,7 @@ export const renumberGroups = (connection, { competitionId }) => {
     };
   });
   upsertRows(connection, 'groups', groups);
+  updateRows(connection, 'participants', { competitionId }, { vacatedGroupNumber: null });
 };
 
 /** Moves a player to the first free slot of `groupId`, or out of any group when it is null. */

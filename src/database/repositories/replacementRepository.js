@@ -1,1 +1,54 @@
-export {};
+import Refusal from '../../domain/Refusal';
+import { findVacancy, listSubstitutes } from '../../domain/replacement';
+import { getCompetitionData } from '../queries/competitionQueries';
+import { requireRecord } from '../records';
+import { updateRows } from '../rows';
+import { moveToCar } from './carRepository';
+import { moveToGroup } from './groupRepository';
+import { setAttendance } from './participantRepository';
+
+const hasOwnTransport = ({ cars, carPassengers }, { id, travelsIndependently }) =>
+  travelsIndependently ||
+  cars.some(car => car.driverParticipantId === id) ||
+  carPassengers.some(seat => seat.participantId === id);
+
+/**
+ * Declines participant `id`, and gives their group slot and passenger seat to `substituteId`, who
+ * then attends. A substitute with their own transport keeps it. Returns the `group` and `car` that
+ * the substitute joined.
+ */
+export const replaceParticipant = (connection, { competitionId, id, substituteId }) => {
+  requireRecord(connection, 'participants', { competitionId, id });
+  const substitute = requireRecord(connection, 'participants', { competitionId, id: substituteId });
+  const data = getCompetitionData(connection, { competitionId });
+  if (!listSubstitutes(data, id).some(candidate => candidate.id === substituteId)) {
+    throw new Refusal('SUBSTITUTE_UNAVAILABLE', { name: substitute.name });
+  }
+  const vacancy = findVacancy(data, id);
+  const group = vacancy.group;
+  const car = hasOwnTransport(data, substitute) ? undefined : vacancy.car;
+
+  setAttendance(connection, { competitionId, ids: [substituteId], attendance: 'attending' });
+  // Each update hands over an occupied position exactly; each move fills one vacated earlier.
+  if (group) {
+    updateRows(
+      connection,
+      'groupMembers',
+      { participantId: id },
+      { participantId: substituteId, isLocked: false },
+    );
+    moveToGroup(connection, { competitionId, participantId: substituteId, groupId: group.id });
+  }
+  if (car) {
+    updateRows(connection, 'carPassengers', { participantId: id }, { participantId: substituteId });
+    moveToCar(connection, { competitionId, participantId: substituteId, carId: car.id });
+  }
+  setAttendance(connection, { competitionId, ids: [id], attendance: 'declined' });
+  updateRows(
+    connection,
+    'participants',
+    { id },
+    { vacatedGroupNumber: null, vacatedCarNumber: null },
+  );
+  return { group, car };
+};

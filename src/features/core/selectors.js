@@ -8,6 +8,7 @@ import {
   listUngroupedPlayers,
   listUnseatedPlayers,
 } from '../../domain/assignments';
+import { indexBy } from '../../utils/collections';
 import { createListSelector } from './createListSelector';
 
 export const selectCompetitionData = state => state.competitionData;
@@ -21,6 +22,10 @@ export const selectTasks = state => state.competitionData.tasks;
 const selectGroupMembers = state => state.competitionData.groupMembers;
 const selectCars = state => state.competitionData.cars;
 const selectCarPassengers = state => state.competitionData.carPassengers;
+
+export const selectParticipantsById = createSelector([selectParticipants], participants =>
+  indexBy(participants, 'id'),
+);
 
 export const selectAttendingPlayers = createListSelector([selectParticipants], participants =>
   participants.filter(isAttending),
