@@ -1,1 +1,4 @@
-export default {};
+import MessageScreen from './screens/MessageScreen';
+import MessageTemplateScreen from './screens/MessageTemplateScreen';
+
+export default { Message: MessageScreen, MessageTemplate: MessageTemplateScreen };

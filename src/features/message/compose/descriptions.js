@@ -1,6 +1,7 @@
-// How details, starts and cars are written in every type of message.
+// How details, starts and cars are written in every type of message. A `get…Texts` function returns
+// the text of each field, for formatFields.
 import { getTeeName } from '../../core/labels';
-import { formatField, joinLines, joinWords } from './textLayout';
+import { formatFields, joinWords } from './textLayout';
 
 /** The fields of a competition that say when and where to arrive. */
 export const VENUE_FIELDS = ['date', 'courseName', 'courseAddress', 'meetTime'];
@@ -11,24 +12,21 @@ export const formatDetail = ({ formatDate, formatYen }, details, field) => {
   return details[field] === null ? null : formatValue(details[field]);
 };
 
+export const getDetailTexts = (locale, details, fields) =>
+  Object.fromEntries(fields.map(field => [field, formatDetail(locale, details, field)]));
+
 export const describeDetails = (locale, details, fields) =>
-  joinLines(
-    ...fields.map(field => formatField(locale, field, formatDetail(locale, details, field))),
-  );
+  formatFields(locale, getDetailTexts(locale, details, fields));
 
 export const formatStart = ({ t }, group) => joinWords(group.startTime, getTeeName(t, group));
 
-export const formatDeparture = car => joinWords(car.departTime, car.departPlace);
-
 /** `formatPeople` is formatNames or formatPoliteNames. */
+export const getCarTexts = (locale, car, formatPeople) => ({
+  driver: car.driver ? formatPeople(locale, [car.driver]) : locale.t('message.text.undecided'),
+  passengers: formatPeople(locale, car.passengers),
+  departure: joinWords(car.departTime, car.departPlace),
+  pickupNote: car.pickupNote,
+});
+
 export const describeCar = (locale, car, formatPeople) =>
-  joinLines(
-    formatField(
-      locale,
-      'driver',
-      car.driver ? formatPeople(locale, [car.driver]) : locale.t('message.text.undecided'),
-    ),
-    formatField(locale, 'passengers', formatPeople(locale, car.passengers)),
-    formatField(locale, 'departure', formatDeparture(car)),
-    formatField(locale, 'pickupNote', car.pickupNote),
-  );
+  formatFields(locale, getCarTexts(locale, car, formatPeople));

@@ -11,6 +11,13 @@ export const joinParagraphs = paragraphs => paragraphs.join('\n\n');
 export const formatField = ({ t }, field, value, lineKey = 'message.text.field') =>
   value ? t(lineKey, { label: t(`message.fields.${field}`), value }) : null;
 
+export const formatFields = (locale, textsByField) =>
+  joinLines(
+    ...Object.entries(textsByField).map(([field, text]) => formatField(locale, field, text)),
+  );
+
+export const formatHeading = title => `■ ${title}`;
+
 export const formatNames = ({ formatList }, people) => formatList(people.map(({ name }) => name));
 
 /** formatNames with an honorific, for text that has no heading to excuse its omission. */
@@ -21,4 +28,6 @@ export const formatPoliteNames = ({ t, formatList }, people) =>
 export const buildSection = (title, paragraphs) =>
   paragraphs
     .filter(Boolean)
-    .map((paragraph, index) => (index === 0 ? joinLines(`■ ${title}`, paragraph) : paragraph));
+    .map((paragraph, index) =>
+      index === 0 ? joinLines(formatHeading(title), paragraph) : paragraph,
+    );

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import Button from '../../../components/Button';
+import Footer from '../../../components/Footer';
+import SegmentedControl from '../../../components/SegmentedControl';
+import { useLocale } from '../../../i18n/locale';
+import { spacing } from '../../../theme/tokens';
+import { markChangesAsSent } from '../messageThunks';
+import { useMessage } from '../useMessage';
+import AffectedPlayerList from './AffectedPlayerList';
+import MessageText from './MessageText';
+import SendButtons from './SendButtons';
+
+/** The body and footer of the screen while there are `unsentChanges`. */
+const ChangeNotice = ({ unsentChanges }) => {
+  const { t } = useLocale();
+  const dispatch = useDispatch();
+  const [tab, setTab] = useState('text');
+  const message = useMessage('change_notice');
+
+  return (
+    <>
+      <View style={styles.tabs}>
+        <SegmentedControl
+          options={[
+            { value: 'text', label: t('message.changes.textTab') },
+            {
+              value: 'players',
+              label: t('message.changes.playersTab', { count: message.recipients.length }),
+            },
+          ]}
+          value={tab}
+          onChange={setTab}
+        />
+      </View>
+      {tab === 'text' ? (
+        <MessageText message={message} />
+      ) : (
+        <AffectedPlayerList
+          players={message.recipients}
+          joinedPlayers={unsentChanges.joinedPlayers}
+        />
+      )}
+      <Footer>
+        <SendButtons message={message} />
+        <Button
+          icon="check"
+          label={t('message.changes.markAsSent')}
+          variant="text"
+          isCompact
+          onPress={() => dispatch(markChangesAsSent())}
+        />
+      </Footer>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.xxs },
+});
+
+export default ChangeNotice;

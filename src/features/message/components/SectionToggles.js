@@ -1,0 +1,33 @@
+import Pill from '../../../components/Pill';
+import PillBar from '../../../components/PillBar';
+import { useLocale } from '../../../i18n/locale';
+
+/** `onChange` receives the new `hiddenSections`. */
+const SectionToggles = ({ sections, hiddenSections, onChange }) => {
+  const { t } = useLocale();
+  return (
+    <PillBar>
+      {sections.map(section => {
+        const isShown = !hiddenSections.includes(section);
+        return (
+          <Pill
+            key={section}
+            role="checkbox"
+            icon={isShown ? 'check' : 'plus'}
+            label={t(`message.sections.${section}`)}
+            isSelected={isShown}
+            onPress={() =>
+              onChange(
+                isShown
+                  ? [...hiddenSections, section]
+                  : hiddenSections.filter(hidden => hidden !== section),
+              )
+            }
+          />
+        );
+      })}
+    </PillBar>
+  );
+};
+
+export default SectionToggles;

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import Footer from '../../../components/Footer';
+import { saveFirstSentSnapshot } from '../messageThunks';
+import { useMessage } from '../useMessage';
+import MessageSuggestion from './MessageSuggestion';
+import MessageText from './MessageText';
+import SectionToggles from './SectionToggles';
+import SendButtons from './SendButtons';
+
+/** The body and footer of the screen for every `messageType` except the change notice. */
+const StandardMessage = ({ messageType }) => {
+  const dispatch = useDispatch();
+  const [hiddenSections, setHiddenSections] = useState([]);
+  const message = useMessage(messageType, hiddenSections);
+
+  const handleSent = () => {
+    if (messageType === 'final_details') {
+      dispatch(saveFirstSentSnapshot());
+    }
+  };
+
+  return (
+    <>
+      {message.availableSections.length > 0 && (
+        <SectionToggles
+          sections={message.availableSections}
+          hiddenSections={hiddenSections}
+          onChange={setHiddenSections}
+        />
+      )}
+      <MessageText message={message} header={<MessageSuggestion messageType={messageType} />} />
+      <Footer>
+        <SendButtons message={message} onSent={handleSent} />
+      </Footer>
+    </>
+  );
+};
+
+export default StandardMessage;

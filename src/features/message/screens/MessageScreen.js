@@ -1,0 +1,43 @@
+import { useSelector } from 'react-redux';
+import Screen from '../../../components/Screen';
+import { useLocale } from '../../../i18n/locale';
+import ChangeNotice from '../components/ChangeNotice';
+import MessageTypePicker from '../components/MessageTypePicker';
+import NoChanges from '../components/NoChanges';
+import StandardMessage from '../components/StandardMessage';
+import { selectUnsentChanges } from '../messageSelectors';
+
+/** The route parameter `messageType` is one of MESSAGE_TYPES. */
+const MessageScreen = ({ navigation, route }) => {
+  const { t } = useLocale();
+  const unsentChanges = useSelector(selectUnsentChanges);
+  const messageType = route.params?.messageType ?? 'final_details';
+  const setMessageType = type => navigation.setParams({ messageType: type });
+
+  const renderBody = () => {
+    if (messageType !== 'change_notice') {
+      return <StandardMessage key={messageType} messageType={messageType} />;
+    }
+    return unsentChanges ? (
+      <ChangeNotice unsentChanges={unsentChanges} />
+    ) : (
+      <NoChanges onOpenFinalDetails={() => setMessageType('final_details')} />
+    );
+  };
+
+  return (
+    <Screen
+      title={t('hub.message')}
+      action={{
+        icon: 'pencil-outline',
+        label: t('message.template.edit'),
+        onPress: () => navigation.navigate('MessageTemplate', { messageType }),
+      }}
+    >
+      <MessageTypePicker messageType={messageType} onChange={setMessageType} />
+      {renderBody()}
+    </Screen>
+  );
+};
+
+export default MessageScreen;
