@@ -1,1 +1,107 @@
-export {};
+import { calculateFeeStatus } from '../../domain/fees';
+import { accountEntrySchema } from '../../domain/schemas/accountEntrySchema';
+import {
+  broughtForwardSchema,
+  createRefundSchema,
+  feeAndPaymentSchema,
+} from '../../domain/schemas/paymentSchema';
+import { requireAttendingParticipant } from '../assignmentRules';
+import {
+  requireCompetition,
+  requireRecord,
+  saveRecord,
+  updateRecord,
+  validateValues,
+} from '../records';
+import { deleteRows, selectRows, updateRows } from '../rows';
+
+/** Sets the total held from `participant`. A total of 0 is stored as no payment. */
+const setPaidYen = (connection, participant, amountYen) => {
+  const { competitionId, id: participantId, name: payerName } = participant;
+  if (amountYen === 0) {
+    deleteRows(connection, 'payments', { participantId });
+    return;
+  }
+  const [payment] = selectRows(connection, 'payments', { participantId });
+  saveRecord(
+    connection,
+    'payments',
+    { competitionId, id: payment?.id },
+    { participantId, payerName, amountYen, isKept: false },
+  );
+};
+
+export const setArrival = (connection, { competitionId, id, hasArrived }) =>
+  updateRecord(connection, 'participants', { competitionId, id }, { hasArrived });
+
+/**
+ * Records that an attending participant has paid what they owed, or got back what they overpaid.
+ * Returns their name and their fee status before the write.
+ */
+export const settleFee = (connection, { competitionId, participantId }) => {
+  const participant = requireAttendingParticipant(connection, competitionId, participantId);
+  const [payment] = selectRows(connection, 'payments', { participantId });
+  const status = calculateFeeStatus(
+    requireCompetition(connection, competitionId),
+    participant,
+    payment?.amountYen ?? 0,
+  );
+  setPaidYen(connection, participant, status.paidYen + status.owedYen - status.refundYen);
+  return { name: participant.name, ...status };
+};
+
+/** Returns the participant's name. */
+export const saveFeeAndPayment = (connection, { competitionId, participantId, values }) => {
+  const participant = requireAttendingParticipant(connection, competitionId, participantId);
+  const { feeYen, paidYen } = validateValues(feeAndPaymentSchema, values);
+  updateRows(connection, 'participants', { id: participantId }, { feeYen });
+  setPaidYen(connection, participant, paidYen ?? 0);
+  return participant.name;
+};
+
+/** Returns the deleted payment. */
+export const deletePayment = (connection, { competitionId, id }) => {
+  const payment = requireRecord(connection, 'payments', { competitionId, id });
+  deleteRows(connection, 'payments', { id });
+  return payment;
+};
+
+/** Refunds `values.refundYen` to a payer who does not attend, and keeps the rest as income. */
+export const settleAbsenteePayment = (connection, { competitionId, id, values }) => {
+  const payment = requireRecord(connection, 'payments', { competitionId, id });
+  const { refundYen } = validateValues(createRefundSchema(payment), values);
+  const amountYen = payment.amountYen - refundYen;
+  if (amountYen === 0) {
+    deleteRows(connection, 'payments', { id });
+  } else {
+    updateRows(connection, 'payments', { id }, { amountYen, isKept: true });
+  }
+};
+
+export const markPaymentForRefund = (connection, { competitionId, id }) =>
+  updateRecord(connection, 'payments', { competitionId, id }, { isKept: false });
+
+export const setBroughtForward = (connection, { competitionId, values }) => {
+  requireCompetition(connection, competitionId);
+  updateRows(
+    connection,
+    'competitions',
+    { id: competitionId },
+    { ...validateValues(broughtForwardSchema, values), updatedAt: new Date().toISOString() },
+  );
+};
+
+export const saveAccountEntry = (connection, { competitionId, id, values }) =>
+  saveRecord(
+    connection,
+    'accountEntries',
+    { competitionId, id },
+    validateValues(accountEntrySchema, values),
+  );
+
+/** Returns the deleted entry. */
+export const deleteAccountEntry = (connection, { competitionId, id }) => {
+  const entry = requireRecord(connection, 'accountEntries', { competitionId, id });
+  deleteRows(connection, 'accountEntries', { id });
+  return entry;
+};

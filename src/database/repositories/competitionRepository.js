@@ -1,5 +1,8 @@
 import { v4 as createId } from 'uuid';
+import { calculateAccounts } from '../../domain/accounts';
 import { copyRecordsForDuplicate } from '../../domain/duplicate';
+import { MAX_YEN } from '../../domain/limits';
+import Refusal from '../../domain/Refusal';
 import { competitionSchema } from '../../domain/schemas/competitionSchema';
 import {
   assertGroupNumberAllowed,
@@ -57,17 +60,31 @@ export const updateCompetition = (
   upsertRows(connection, 'groups', recalculatedGroups);
 };
 
-/** Creates a competition with the details `values` and the reset records of `competitionId`. */
-export const duplicateCompetition = (connection, { competitionId, values }) => {
+const carryBalanceForward = (connection, sourceData, targetId) => {
+  const { balanceYen } = calculateAccounts(sourceData);
+  if (Math.abs(balanceYen) > MAX_YEN) {
+    throw new Refusal('BALANCE_TOO_LARGE', { max: MAX_YEN });
+  }
+  updateRows(connection, 'competitions', { id: targetId }, { broughtForwardYen: balanceYen });
+};
+
+/**
+ * Creates a competition with the details `values` and the reset records of `competitionId`. With
+ * `shouldCarryBalance`, its accounts open with the closing balance of `competitionId`.
+ */
+export const duplicateCompetition = (
+  connection,
+  { competitionId, values, shouldCarryBalance = false },
+) => {
   requireCompetition(connection, competitionId);
+  const sourceData = getCompetitionData(connection, { competitionId });
   const duplicate = requireCompetition(connection, createCompetition(connection, { values }));
-  const collections = copyRecordsForDuplicate(
-    getCompetitionData(connection, { competitionId }),
-    duplicate,
-    createId,
-  );
+  const collections = copyRecordsForDuplicate(sourceData, duplicate, createId);
   for (const [collection, records] of Object.entries(collections)) {
     insertRows(connection, collection, records);
+  }
+  if (shouldCarryBalance) {
+    carryBalanceForward(connection, sourceData, duplicate.id);
   }
   return duplicate.id;
 };

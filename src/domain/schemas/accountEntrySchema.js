@@ -1,5 +1,5 @@
 import { object } from 'yup';
-import { MAX_RECORD_COUNT, MAX_TITLE_LENGTH } from '../limits';
+import { MAX_RECORD_COUNT, MAX_TITLE_LENGTH, MAX_YEN } from '../limits';
 import {
   createEnumField,
   createIntegerField,
@@ -15,5 +15,13 @@ export const accountEntrySchema = object({
   kind: createEnumField(ACCOUNT_ENTRY_KINDS),
   label: createTextField(MAX_TITLE_LENGTH).required(REQUIRED),
   unitYen: createYenField().required(REQUIRED),
-  quantity: createIntegerField(1, MAX_RECORD_COUNT).required(REQUIRED).default(1),
+  quantity: createIntegerField(1, MAX_RECORD_COUNT)
+    .required(REQUIRED)
+    .default(1)
+    .test(
+      'amount',
+      { code: 'amountTooLarge', parameters: { max: MAX_YEN } },
+      (quantity, { parent }) =>
+        Number.isNaN(parent.unitYen) || parent.unitYen * quantity <= MAX_YEN,
+    ),
 });

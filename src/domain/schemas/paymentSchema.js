@@ -1,10 +1,17 @@
 import { object } from 'yup';
+import { parseYen } from '../fieldValues';
 import { MAX_PERSON_NAME_LENGTH, MAX_YEN } from '../limits';
-import { createBooleanField, createTextField, createYenField, REQUIRED } from './fields';
+import {
+  createBooleanField,
+  createIntegerField,
+  createTextField,
+  createYenField,
+  REQUIRED,
+} from './fields';
 
 /**
  * `amountYen` is the money held from one payer. `participantId` is null after the payer's deletion.
- * With `isKept`, the part that exceeds the payer's fee is income instead of a pending refund.
+ * With `isKept`, the money of a payer who does not attend is income instead of a pending refund.
  */
 export const paymentSchema = object({
   participantId: createTextField(),
@@ -23,3 +30,11 @@ export const participantReceptionSchema = object({
 export const broughtForwardSchema = object({
   broughtForwardYen: createYenField(-MAX_YEN).required(REQUIRED).default(0),
 });
+
+/** One participant's own fee and the total received from them. A null `paidYen` means none. */
+export const feeAndPaymentSchema = participantReceptionSchema
+  .pick(['feeYen'])
+  .shape({ paidYen: createYenField() });
+
+export const createRefundSchema = payment =>
+  object({ refundYen: createIntegerField(0, payment.amountYen, parseYen).required(REQUIRED) });

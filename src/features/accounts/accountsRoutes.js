@@ -1,1 +1,15 @@
-export default {};
+import AccountEntryFormScreen from './screens/AccountEntryFormScreen';
+import AccountsReportScreen from './screens/AccountsReportScreen';
+import AccountsScreen from './screens/AccountsScreen';
+import BroughtForwardFormScreen from './screens/BroughtForwardFormScreen';
+import PaymentFormScreen from './screens/PaymentFormScreen';
+import RefundFormScreen from './screens/RefundFormScreen';
+
+export default {
+  Accounts: AccountsScreen,
+  AccountEntryForm: AccountEntryFormScreen,
+  AccountsReport: AccountsReportScreen,
+  BroughtForwardForm: BroughtForwardFormScreen,
+  PaymentForm: PaymentFormScreen,
+  RefundForm: RefundFormScreen,
+};

@@ -1,1 +1,3 @@
-export default {};
+import ReceptionScreen from './screens/ReceptionScreen';
+
+export default { Reception: ReceptionScreen };

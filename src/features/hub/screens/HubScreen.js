@@ -6,6 +6,7 @@ import SummaryCard from '../../competition/components/SummaryCard';
 import { useCompetitionActions } from '../../competition/useCompetitionActions';
 import { selectCompetition } from '../../core/selectors';
 import HubTiles from '../components/HubTiles';
+import MoneyRows from '../components/MoneyRows';
 
 const HubScreen = () => {
   const { t, formatYen } = useLocale();
@@ -29,6 +30,7 @@ const HubScreen = () => {
       <ScrollArea>
         <SummaryCard competition={competition} facts={facts} />
         <HubTiles />
+        <MoneyRows />
       </ScrollArea>
     </Screen>
   );

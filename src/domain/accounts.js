@@ -1,0 +1,70 @@
+import { groupBy, sumBy } from '../utils/collections';
+import { listAbsenteePayments, listFeeStatuses } from './fees';
+
+export const calculateEntryYen = ({ unitYen, quantity }) => unitYen * quantity;
+
+/**
+ * Totals one amount per person, without the zeros. `breakdown` has the number of people for each
+ * distinct amount, highest amount first.
+ */
+const totalAmounts = amounts => {
+  const positiveAmounts = amounts.filter(amount => amount > 0);
+  const breakdown = Array.from(
+    groupBy(positiveAmounts, amount => amount),
+    ([unitYen, equalAmounts]) => ({ unitYen, quantity: equalAmounts.length }),
+  ).sort((first, second) => second.unitYen - first.unitYen);
+  return {
+    amountYen: sumBy(breakdown, calculateEntryYen),
+    personCount: positiveAmounts.length,
+    breakdown,
+  };
+};
+
+/**
+ * Returns the figures of one competition's accounts. Money to refund is listed in `refunds` and
+ * is part of no other figure. The expected figures assume that every fee is collected.
+ */
+export const calculateAccounts = data => {
+  const { broughtForwardYen } = data.competition;
+  const feeStatuses = listFeeStatuses(data);
+  const absenteePayments = listAbsenteePayments(data);
+  const incomeEntries = data.accountEntries.filter(entry => entry.kind === 'income');
+  const expenseEntries = data.accountEntries.filter(entry => entry.kind === 'expense');
+
+  const fees = totalAmounts(feeStatuses.map(status => status.paidYen - status.refundYen));
+  const keptFees = totalAmounts(
+    absenteePayments.filter(payment => payment.isKept).map(payment => payment.amountYen),
+  );
+  const uncollectedFees = totalAmounts(feeStatuses.map(status => status.owedYen));
+  const refunds = totalAmounts([
+    ...feeStatuses.map(status => status.refundYen),
+    ...absenteePayments.filter(payment => !payment.isKept).map(payment => payment.amountYen),
+  ]);
+
+  const prizeYen = sumBy(data.prizes, prize => prize.costYen ?? 0);
+  const incomeYen =
+    broughtForwardYen +
+    fees.amountYen +
+    keptFees.amountYen +
+    sumBy(incomeEntries, calculateEntryYen);
+  const expenseYen = prizeYen + sumBy(expenseEntries, calculateEntryYen);
+  const balanceYen = incomeYen - expenseYen;
+  const expectedBalanceYen = balanceYen + uncollectedFees.amountYen;
+
+  return {
+    broughtForwardYen,
+    fees,
+    keptFees,
+    uncollectedFees,
+    refunds,
+    incomeEntries,
+    expenseEntries,
+    prizeYen,
+    incomeYen,
+    expenseYen,
+    balanceYen,
+    expectedIncomeYen: incomeYen + uncollectedFees.amountYen,
+    expectedBalanceYen,
+    prizeBudgetYen: expectedBalanceYen + prizeYen,
+  };
+};

@@ -1,0 +1,93 @@
+// The accounts report is shared with everyone, so it holds totals and never a payer's name.
+import { calculateAccounts } from '../../domain/accounts';
+import { joinDetails } from '../core/labels';
+import { listBalanceNotes, listExpenseLines, listIncomeLines } from './ledgerLines';
+
+const isReported = line => line.isEntry || line.amountYen !== 0;
+
+const buildReport = (data, locale, today) => {
+  const { t, formatDate } = locale;
+  const { organizerName } = data.competition;
+  const accounts = calculateAccounts(data);
+  return {
+    sections: [
+      {
+        heading: t('accounts.income'),
+        lines: listIncomeLines(accounts, locale).filter(isReported),
+        total: { label: t('accounts.totalIncome'), amountYen: accounts.incomeYen },
+      },
+      {
+        heading: t('accounts.expenses'),
+        lines: listExpenseLines(accounts, locale).filter(isReported),
+        total: { label: t('accounts.totalExpenses'), amountYen: accounts.expenseYen },
+      },
+    ],
+    balance: {
+      label: accounts.balanceYen < 0 ? t('accounts.closingDeficit') : t('accounts.closingBalance'),
+      amountYen: accounts.balanceYen,
+    },
+    notes: listBalanceNotes(accounts, locale),
+    signature: [
+      formatDate(today),
+      organizerName && t('accounts.treasurer', { name: organizerName }),
+    ].filter(Boolean),
+  };
+};
+
+/** Returns text without space-aligned columns, which a chat app's font would misalign. */
+export const composeReportText = (data, locale, today) => {
+  const { t, formatDate, formatYen } = locale;
+  const { name, date, courseName } = data.competition;
+  const { sections, balance, notes, signature } = buildReport(data, locale, today);
+  const formatLine = ({ label, detail, amountYen }) =>
+    t(detail ? 'accounts.text.detailedLine' : 'accounts.text.line', {
+      label,
+      detail,
+      amount: formatYen(amountYen),
+    });
+
+  const paragraphs = [
+    [t('accounts.text.subject', { name }), joinDetails(formatDate(date), courseName)],
+    ...sections.map(({ heading, lines, total }) => [
+      t('accounts.text.heading', { heading }),
+      ...[...lines, total].map(formatLine),
+    ]),
+    [t('accounts.text.heading', { heading: formatLine(balance) }), ...notes],
+    signature,
+  ];
+  return paragraphs.map(lines => lines.join('\n')).join('\n\n');
+};
+
+export const buildReportSheet = (data, locale, today) => {
+  const { t, formatYen } = locale;
+  const { sections, balance, notes, signature } = buildReport(data, locale, today);
+  const toCells = ({ label, detail, amountYen }, heading) => [
+    heading,
+    label,
+    detail,
+    formatYen(amountYen),
+  ];
+  const toTotalRow = line => ({ cells: toCells(line), isTotal: true });
+
+  return {
+    title: t('accounts.report'),
+    tables: [
+      {
+        columns: [
+          { label: t('accounts.kind'), width: 13 },
+          { label: t('accounts.item'), width: 38 },
+          { label: t('accounts.breakdown'), width: 29 },
+          { label: t('accounts.amount'), width: 20, align: 'right' },
+        ],
+        rows: [
+          ...sections.flatMap(({ heading, lines, total }) => [
+            ...lines.map(line => ({ cells: toCells(line, heading) })),
+            toTotalRow(total),
+          ]),
+          toTotalRow(balance),
+        ],
+      },
+    ],
+    notes: [...notes, ...signature],
+  };
+};

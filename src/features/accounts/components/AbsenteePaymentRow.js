@@ -1,0 +1,20 @@
+import { memo } from 'react';
+import { useLocale } from '../../../i18n/locale';
+import { usePaymentMenus } from '../usePaymentMenus';
+import AmountCard from './AmountCard';
+
+const AbsenteePaymentRow = ({ payment }) => {
+  const { t, formatYen } = useLocale();
+  const { showAbsenteeMenu } = usePaymentMenus();
+  return (
+    <AmountCard
+      label={payment.payerName}
+      detail={t(`accounts.payerStatuses.${payment.payerStatus}`)}
+      amount={formatYen(payment.amountYen)}
+      amountColor={payment.isKept ? 'secondaryText' : 'warning'}
+      onPress={() => showAbsenteeMenu(payment)}
+    />
+  );
+};
+
+export default memo(AbsenteePaymentRow);

@@ -1,0 +1,93 @@
+import { useSelector } from 'react-redux';
+import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
+import Footer from '../../../components/Footer';
+import List from '../../../components/List';
+import Screen from '../../../components/Screen';
+import SectionHeading from '../../../components/SectionHeading';
+import { useLocale } from '../../../i18n/locale';
+import {
+  selectAbsenteePayments,
+  selectAccounts,
+  selectOverpaidStatuses,
+} from '../accountsSelectors';
+import AbsenteePaymentRow from '../components/AbsenteePaymentRow';
+import BalanceCard from '../components/BalanceCard';
+import LedgerRow from '../components/LedgerRow';
+import OverpaymentRow from '../components/OverpaymentRow';
+import { buildFeeLine, listExpenseLines, listIncomeLines } from '../ledgerLines';
+import { useIsForecast } from '../useIsForecast';
+
+// The list mixes headings and three kinds of row, so each item names its component.
+const renderItem = ({ item: { Component, props } }) => <Component {...props} />;
+
+const toLineItem = line => ({ id: line.id, Component: LedgerRow, props: line });
+
+const toAbsenteeItem = payment => ({
+  id: payment.id,
+  Component: AbsenteePaymentRow,
+  props: { payment },
+});
+
+const toOverpaymentItem = feeStatus => ({
+  id: feeStatus.id,
+  Component: OverpaymentRow,
+  props: { feeStatus },
+});
+
+const buildSection = (title, items) =>
+  items.length === 0 ? [] : [{ id: title, Component: SectionHeading, props: { title } }, ...items];
+
+const AccountsScreen = ({ navigation }) => {
+  const locale = useLocale();
+  const { t } = locale;
+  const accounts = useSelector(selectAccounts);
+  const absenteePayments = useSelector(selectAbsenteePayments);
+  const overpaidStatuses = useSelector(selectOverpaidStatuses);
+  const isForecast = useIsForecast();
+
+  const expectedLines =
+    isForecast && accounts.uncollectedFees.amountYen > 0
+      ? [{ ...buildFeeLine('uncollectedFees', accounts, locale), routeName: 'Reception' }]
+      : [];
+  const items = [
+    ...buildSection(t('accounts.toRefund'), [
+      ...absenteePayments.filter(payment => !payment.isKept).map(toAbsenteeItem),
+      ...overpaidStatuses.map(toOverpaymentItem),
+    ]),
+    ...buildSection(
+      t('accounts.income'),
+      [...listIncomeLines(accounts, locale), ...expectedLines].map(toLineItem),
+    ),
+    ...buildSection(t('accounts.expenses'), listExpenseLines(accounts, locale).map(toLineItem)),
+    ...buildSection(
+      t('accounts.keptPayments'),
+      absenteePayments.filter(payment => payment.isKept).map(toAbsenteeItem),
+    ),
+  ];
+
+  return (
+    <Screen title={t('accounts.title')}>
+      <List
+        data={items}
+        renderItem={renderItem}
+        ListHeaderComponent={<BalanceCard accounts={accounts} isForecast={isForecast} />}
+      />
+      <Footer>
+        <ButtonRow>
+          <Button
+            label={t('accounts.report')}
+            variant="secondary"
+            onPress={() => navigation.navigate('AccountsReport')}
+          />
+          <Button
+            label={t('accounts.addEntry')}
+            onPress={() => navigation.navigate('AccountEntryForm')}
+          />
+        </ButtonRow>
+      </Footer>
+    </Screen>
+  );
+};
+
+export default AccountsScreen;

@@ -1,0 +1,48 @@
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
+import Touchable from '../../../components/Touchable';
+import { useStyles } from '../../../theme/theme';
+import { radius, size, spacing } from '../../../theme/tokens';
+
+/** A check box that fills half a row. Screen readers announce `name` before `label`. */
+const CheckButton = ({ name, label, isChecked, ...touchableProps }) => {
+  const styles = useStyles(buildStyles);
+  return (
+    <Touchable
+      role="checkbox"
+      label={`${name}: ${label}`}
+      aria-checked={isChecked}
+      style={[styles.button, isChecked && styles.checked]}
+      {...touchableProps}
+    >
+      <Icon
+        name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        size={size.iconLarge}
+        color={isChecked ? 'success' : 'secondaryText'}
+      />
+      <AppText variant="bodyStrong" color={isChecked ? 'success' : 'text'}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+};
+
+const buildStyles = colors => ({
+  button: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minWidth: '48%',
+    maxWidth: '100%',
+    minHeight: size.input,
+    paddingHorizontal: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.lg,
+    backgroundColor: colors.raisedSurface,
+  },
+  checked: { borderColor: colors.success, backgroundColor: colors.successTint },
+});
+
+export default CheckButton;

@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import Badge from '../../../components/Badge';
+import Card from '../../../components/Card';
+import Icon from '../../../components/Icon';
+import IconButton from '../../../components/IconButton';
+import Touchable from '../../../components/Touchable';
+import { isFullyPaid } from '../../../domain/fees';
+import { useLocale } from '../../../i18n/locale';
+import { size, spacing } from '../../../theme/tokens';
+import { settleFee } from '../../accounts/accountsThunks';
+import AmountLine from '../../accounts/components/AmountLine';
+import { usePaymentMenus } from '../../accounts/usePaymentMenus';
+import { callPhone } from '../../core/deviceActions';
+import { describeGroupStart, getGroupName, joinDetails } from '../../core/labels';
+import { describePaymentDifference } from '../describePaymentDifference';
+import { setArrival } from '../receptionThunks';
+import CheckButton from './CheckButton';
+
+const ReceptionRow = ({ row: { id, player, group, feeStatus }, showsCallButton }) => {
+  const locale = useLocale();
+  const { t, formatYen } = locale;
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const { showAttendeeMenu } = usePaymentMenus();
+  const { name, phone, hasArrived } = player;
+  const { feeYen, paidYen, owedYen } = feeStatus;
+
+  const start = group
+    ? joinDetails(getGroupName(t, group), describeGroupStart(t, group))
+    : t('reception.noGroup');
+  const fee = feeYen === null && paidYen === 0 ? '' : formatYen(feeYen ?? paidYen);
+  const difference = describePaymentDifference(feeStatus, locale);
+  const isExempt = feeYen === 0 && paidYen === 0;
+
+  const handleEdit = () => navigation.navigate('PaymentForm', { id });
+
+  const handlePaid = () => {
+    if (owedYen > 0) {
+      dispatch(settleFee({ participantId: id }));
+    } else if (paidYen > 0) {
+      showAttendeeMenu(feeStatus);
+    } else {
+      handleEdit();
+    }
+  };
+
+  return (
+    <Card isPadded={false}>
+      <View style={styles.heading}>
+        <Touchable
+          label={name}
+          accessibilityHint={joinDetails(start, fee, t('accounts.editPayment'))}
+          onPress={handleEdit}
+          style={styles.details}
+        >
+          <AmountLine label={name} detail={start} amount={fee} />
+          <Icon name="pencil-outline" size={size.iconSmall} color="secondaryText" />
+        </Touchable>
+        {showsCallButton && phone && (
+          <IconButton
+            icon="phone-outline"
+            color="accentText"
+            label={t('common.callPerson', { name })}
+            onPress={() => dispatch(callPhone(phone))}
+          />
+        )}
+      </View>
+      <View style={styles.controls}>
+        <CheckButton
+          name={name}
+          label={t('reception.arrived')}
+          isChecked={hasArrived}
+          onPress={() => dispatch(setArrival({ id, hasArrived: !hasArrived }))}
+        />
+        <CheckButton
+          name={name}
+          label={isExempt ? t('reception.noFee') : t('reception.paid')}
+          isChecked={isFullyPaid(feeStatus)}
+          isDisabled={isExempt}
+          onPress={handlePaid}
+        />
+        {difference && <Badge label={difference} tone="warning" />}
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center' },
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingBottom: spacing.xs,
+  },
+});
+
+export default memo(ReceptionRow);

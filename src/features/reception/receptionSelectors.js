@@ -1,0 +1,45 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { sortByReading } from '../../domain/participantOrder';
+import { indexBy, pickFields, sumBy } from '../../utils/collections';
+import { selectFeeStatuses } from '../accounts/accountsSelectors';
+import { createListSelector } from '../core/createListSelector';
+import { selectAttendingPlayers, selectGroupsByParticipantId } from '../core/selectors';
+
+/** Excludes the group's members, so that one player's arrival does not change their rows. */
+const GROUP_FIELDS = ['number', 'startTime', 'side', 'holeLabel'];
+
+const selectPlayerNames = createListSelector([selectAttendingPlayers], players =>
+  players.map(({ id, name, reading }) => ({ id, name, reading })),
+);
+
+/** Depends on the names alone, so a check-in neither sorts nor searches the list again. */
+export const selectSortedPlayerNames = createSelector([selectPlayerNames], sortByReading);
+
+/** Each attending player in reading order, with their fee status and `group` (or undefined). */
+export const selectReceptionRows = createListSelector(
+  [selectSortedPlayerNames, selectAttendingPlayers, selectFeeStatuses, selectGroupsByParticipantId],
+  (sortedNames, players, feeStatuses, groupsByParticipantId) => {
+    const playersById = indexBy(players, 'id');
+    const feeStatusesById = indexBy(feeStatuses, 'id');
+    return sortedNames.map(({ id }) => {
+      const group = groupsByParticipantId.get(id);
+      return {
+        id,
+        player: playersById.get(id),
+        feeStatus: feeStatusesById.get(id),
+        group: group && pickFields(group, GROUP_FIELDS),
+      };
+    });
+  },
+);
+
+export const selectReceptionTotals = createSelector(
+  [selectAttendingPlayers, selectFeeStatuses],
+  (players, feeStatuses) => ({
+    playerCount: players.length,
+    arrivedCount: players.filter(player => player.hasArrived).length,
+    unpaidCount: feeStatuses.filter(status => status.owedYen > 0).length,
+    paidYen: sumBy(feeStatuses, status => status.paidYen),
+    owedYen: sumBy(feeStatuses, status => status.owedYen),
+  }),
+);

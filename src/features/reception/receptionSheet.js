@@ -1,0 +1,44 @@
+import { isFullyPaid } from '../../domain/fees';
+import { sumBy } from '../../utils/collections';
+import { getTeeName, joinDetails } from '../core/labels';
+import { describePaymentDifference } from './describePaymentDifference';
+
+const CHECK_MARK = '✓';
+
+const toCells = ({ player, group, feeStatus }, locale) => [
+  { text: player.name, detail: player.reading, isStrong: true },
+  group?.number,
+  group && joinDetails(group.startTime, getTeeName(locale.t, group)),
+  feeStatus.feeYen === null ? null : locale.formatYen(feeStatus.owedYen),
+  player.hasArrived ? CHECK_MARK : null,
+  isFullyPaid(feeStatus) ? CHECK_MARK : null,
+  { detail: describePaymentDifference(feeStatus, locale) },
+];
+
+/** Returns the reception list for `rows`, from selectReceptionRows. */
+export const buildReceptionSheet = (rows, locale) => {
+  const { t, formatYen } = locale;
+  const owedYen = sumBy(rows, row => row.feeStatus.owedYen);
+  return {
+    title: t('reception.sheet.title'),
+    facts: [
+      t('reception.sheet.playerCount', { count: rows.length }),
+      t('reception.sheet.totalDue', { amount: formatYen(owedYen) }),
+    ],
+    tables: [
+      {
+        columns: [
+          { label: t('reception.sheet.name'), width: 27 },
+          { label: t('reception.sheet.group'), width: 8, align: 'center' },
+          { label: t('reception.sheet.start'), width: 21, align: 'center' },
+          { label: t('reception.sheet.due'), width: 14, align: 'right' },
+          { label: t('reception.sheet.arrived'), width: 9, align: 'center', isCheckbox: true },
+          { label: t('reception.sheet.paid'), width: 7, align: 'center', isCheckbox: true },
+          { label: t('reception.sheet.gifts'), width: 14 },
+        ],
+        rows: rows.map(row => ({ cells: toCells(row, locale) })),
+      },
+    ],
+    notes: [t('reception.sheet.note')],
+  };
+};

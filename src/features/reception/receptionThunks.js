@@ -1,0 +1,3 @@
+import { createWriteThunk } from '../core/createWriteThunk';
+
+export const setArrival = createWriteThunk('setArrival');

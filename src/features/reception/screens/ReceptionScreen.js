@@ -1,0 +1,89 @@
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import List from '../../../components/List';
+import Pill from '../../../components/Pill';
+import PillBar from '../../../components/PillBar';
+import Screen from '../../../components/Screen';
+import SearchInput from '../../../components/SearchInput';
+import { useLocale } from '../../../i18n/locale';
+import { spacing } from '../../../theme/tokens';
+import { exportSheet } from '../../sheet/exportSheet';
+import ReceptionRow from '../components/ReceptionRow';
+import ReceptionTotals from '../components/ReceptionTotals';
+import { selectReceptionRows } from '../receptionSelectors';
+import { buildReceptionSheet } from '../receptionSheet';
+import { FILTER_PREDICATES, useReceptionFilter } from '../useReceptionFilter';
+
+const renderRow = ({ item }) => <ReceptionRow row={item} />;
+
+const renderRowWithCallButton = ({ item }) => <ReceptionRow row={item} showsCallButton />;
+
+const ReceptionScreen = ({ navigation }) => {
+  const locale = useLocale();
+  const { t } = locale;
+  const dispatch = useDispatch();
+  const rows = useSelector(selectReceptionRows);
+  const { visibleRows, filter, selectFilter, query, setQuery } = useReceptionFilter(rows);
+
+  if (rows.length === 0) {
+    return (
+      <Screen title={t('reception.title')}>
+        <EmptyState
+          icon="clipboard-check-outline"
+          title={t('reception.emptyTitle')}
+          message={t('reception.emptyMessage')}
+        >
+          <Button
+            label={t('common.openParticipants')}
+            onPress={() => navigation.navigate('Participants')}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const exportItem = {
+    icon: 'file-pdf-box',
+    label: t('reception.exportSheet'),
+    onPress: () => dispatch(exportSheet(() => buildReceptionSheet(rows, locale))),
+  };
+
+  return (
+    <Screen title={t('reception.title')} menuItems={[exportItem]}>
+      <ReceptionTotals />
+      <SearchInput
+        label={t('common.search')}
+        query={query}
+        onChangeQuery={setQuery}
+        style={styles.search}
+      />
+      <PillBar>
+        {Object.entries(FILTER_PREDICATES).map(([value, predicate]) => (
+          <Pill
+            key={value}
+            role="radio"
+            label={t(`reception.filters.${value}`)}
+            count={rows.filter(predicate).length}
+            isSelected={value === filter}
+            onPress={() => selectFilter(value)}
+          />
+        ))}
+      </PillBar>
+      <List
+        data={visibleRows}
+        renderItem={filter === 'notArrived' ? renderRowWithCallButton : renderRow}
+        ListEmptyComponent={
+          <EmptyState icon="account-search-outline" title={t('common.noMatches')} />
+        }
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.md, marginTop: spacing.sm },
+});
+
+export default ReceptionScreen;
