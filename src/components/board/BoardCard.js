@@ -1,36 +1,44 @@
 import { View } from 'react-native';
 import { useLocale } from '../../i18n/locale';
 import { useStyles } from '../../theme/theme';
-import { size, spacing } from '../../theme/tokens';
+import { radius, size, spacing } from '../../theme/tokens';
 import AppText from '../AppText';
 import Card from '../Card';
 import Icon from '../Icon';
 import Touchable from '../Touchable';
+import DropTarget from './DropTarget';
 
 /** A group or a car: a header strip that opens its menu, over its players and empty slots. */
-const BoardCard = ({ title, detail, onPressMenu, children }) => {
+const BoardCard = ({ targetId, isFull, title, detail, onPressMenu, children }) => {
   const { t } = useLocale();
   const styles = useStyles(buildStyles);
   return (
-    <Card isPadded={false} testID={`card:${title}`}>
-      <Touchable
-        label={t('common.menuFor', { name: title })}
-        accessibilityHint={detail}
-        onPress={onPressMenu}
-        style={styles.header}
-      >
-        <View style={styles.headerText}>
-          <AppText variant="bodyStrong" color="onInverse">
-            {title}
-          </AppText>
-          <AppText variant="bodyStrong" color="accent">
-            {detail}
-          </AppText>
-        </View>
-        <Icon name="dots-vertical" size={size.iconLarge} color="onInverse" />
-      </Touchable>
-      <View style={styles.body}>{children}</View>
-    </Card>
+    <DropTarget
+      testID={`card:${title}`}
+      targetId={targetId}
+      isFull={isFull}
+      borderRadius={radius.card}
+    >
+      <Card isPadded={false}>
+        <Touchable
+          label={t('common.menuFor', { name: title })}
+          accessibilityHint={detail}
+          onPress={onPressMenu}
+          style={styles.header}
+        >
+          <View style={styles.headerText}>
+            <AppText variant="bodyStrong" color="onInverse">
+              {title}
+            </AppText>
+            <AppText variant="bodyStrong" color="accent">
+              {detail}
+            </AppText>
+          </View>
+          <Icon name="dots-vertical" size={size.iconLarge} color="onInverse" />
+        </Touchable>
+        <View style={styles.body}>{children}</View>
+      </Card>
+    </DropTarget>
   );
 };
 

@@ -3,22 +3,30 @@ import { size, spacing } from '../../theme/tokens';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
 import Touchable from '../Touchable';
+import DraggablePlayer from './DraggablePlayer';
 
-/** A player on a BoardCard. `children` follow the name, and `hint` says them to a screen reader. */
-const BoardPlayer = ({ player, hint, onPress, children }) => (
-  <Touchable
-    label={player.name}
-    accessibilityHint={hint}
-    onPress={() => onPress(player)}
-    style={styles.row}
-  >
-    <Avatar name={player.name} isSmall />
-    <AppText variant="bodyStrong" style={styles.name}>
-      {player.name}
-    </AppText>
-    {children}
-  </Touchable>
-);
+/**
+ * A player on a BoardCard. `children` follow the name, and `hint` says them to a screen reader.
+ * `onMove(player)` is the accessibility action that replaces dragging.
+ */
+const BoardPlayer = ({ player, hint, isDraggable = true, onPress, onMove, children }) => {
+  const Row = isDraggable ? DraggablePlayer : Touchable;
+  return (
+    <Row
+      label={player.name}
+      accessibilityHint={hint}
+      onPress={() => onPress(player)}
+      style={styles.row}
+      {...(isDraggable && { player, onMove })}
+    >
+      <Avatar name={player.name} isSmall />
+      <AppText variant="bodyStrong" style={styles.name}>
+        {player.name}
+      </AppText>
+      {children}
+    </Row>
+  );
+};
 
 const styles = StyleSheet.create({
   row: {

@@ -4,12 +4,14 @@ import { radius, size, spacing } from '../../theme/tokens';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
 import Badge from '../Badge';
-import Touchable from '../Touchable';
+import DraggablePlayer from './DraggablePlayer';
 
-const TrayPlayer = ({ player, badge, onPress }) => {
+const TrayPlayer = ({ player, badge, onPress, onMove }) => {
   const styles = useStyles(buildStyles);
   return (
-    <Touchable
+    <DraggablePlayer
+      player={player}
+      onMove={onMove}
       label={player.name}
       accessibilityHint={badge}
       onPress={() => onPress(player)}
@@ -18,7 +20,7 @@ const TrayPlayer = ({ player, badge, onPress }) => {
       <Avatar name={player.name} isSmall />
       <AppText variant="bodyStrong">{player.name}</AppText>
       {badge && <Badge label={badge} tone="warning" />}
-    </Touchable>
+    </DraggablePlayer>
   );
 };
 
