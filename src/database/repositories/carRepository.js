@@ -1,11 +1,19 @@
 import { v4 as createId } from 'uuid';
-import { countPassengerSeats } from '../../domain/assignments';
+import { buildCarViews, countPassengerSeats, listUnseatedPlayers } from '../../domain/assignments';
+import { countMissingSeats, planCarSeats } from '../../domain/carSeats';
 import Refusal from '../../domain/Refusal';
 import { carSchema } from '../../domain/schemas/carSchema';
 import { findFreeNumbers } from '../../utils/collections';
 import { assertCanEnterCar, assertFreeSeat } from '../assignmentRules';
-import { assertRecordLimit, getNextSortOrder, updateRecord, validateValues } from '../records';
-import { countRows, deleteRows, insertRows, selectRows, updateRows } from '../rows';
+import { getCompetitionData } from '../queries/competitionQueries';
+import {
+  assertRecordLimit,
+  getNextSortOrder,
+  requireRecord,
+  updateRecord,
+  validateValues,
+} from '../records';
+import { countRows, deleteRows, insertRows, selectRows, updateRows, upsertRows } from '../rows';
 
 /** A new driver leaves their passenger seat. A null `participantId` leaves the car driverless. */
 export const setDriver = (connection, { competitionId, id, participantId }) => {
@@ -30,12 +38,12 @@ export const addCar = (connection, { competitionId, values }) => {
 
 export const updateCar = (connection, { competitionId, id, values }) => {
   const { driverParticipantId, ...details } = validateValues(carSchema, values);
+  setDriver(connection, { competitionId, id, participantId: driverParticipantId });
   const passengerCount = countRows(connection, 'carPassengers', { competitionId, carId: id });
   if (passengerCount > countPassengerSeats(details)) {
     throw new Refusal('CAPACITY_BELOW_OCCUPANCY', { min: passengerCount + 1 });
   }
   updateRecord(connection, 'cars', { competitionId, id }, details);
-  setDriver(connection, { competitionId, id, participantId: driverParticipantId });
 };
 
 export const deleteCar = (connection, { competitionId, id }) =>
@@ -53,4 +61,37 @@ export const moveToCar = (connection, { competitionId, participantId, carId }) =
     const sortOrder = getNextSortOrder(connection, 'carPassengers', competitionId);
     insertRows(connection, 'carPassengers', [{ participantId, competitionId, carId, sortOrder }]);
   }
+};
+
+export const releasePassengers = (connection, { competitionId, id }) =>
+  deleteRows(connection, 'carPassengers', { competitionId, carId: id });
+
+const seatPlayers = (connection, data, players) => {
+  const competitionId = data.competition.id;
+  const firstSortOrder = getNextSortOrder(connection, 'carPassengers', competitionId);
+  const seats = planCarSeats(data, players).map((seat, index) => ({
+    ...seat,
+    competitionId,
+    sortOrder: firstSortOrder + index,
+  }));
+  upsertRows(connection, 'carPassengers', seats);
+  // Each seated player uses up one free seat, so the shortage is the same before and after.
+  return { seatedCount: seats.length, missingSeatCount: countMissingSeats(data) };
+};
+
+/** Seats the players who have no seat. Returns `{ seatedCount, missingSeatCount }`. */
+export const arrangeCars = (connection, { competitionId }) => {
+  const data = getCompetitionData(connection, { competitionId });
+  return seatPlayers(connection, data, listUnseatedPlayers(data));
+};
+
+/**
+ * Moves the passengers of the driverless car `id` to other cars; those who get no seat stay.
+ * Returns `{ seatedCount, missingSeatCount }`.
+ */
+export const reseatPassengers = (connection, { competitionId, id }) => {
+  requireRecord(connection, 'cars', { competitionId, id });
+  const data = getCompetitionData(connection, { competitionId });
+  const { driver, passengers } = buildCarViews(data).find(car => car.id === id);
+  return seatPlayers(connection, data, driver ? [] : passengers);
 };

@@ -11,3 +11,17 @@ export const carSchema = object({
   departTime: createTimeField(),
   pickupNote: createTextField(MAX_NOTE_LENGTH),
 });
+
+/** carSchema for a car with `passengers`. One who is chosen as the driver frees a seat. */
+export const createOccupiedCarSchema = passengers =>
+  carSchema.shape({
+    capacity: carSchema.fields.capacity.test('occupancy', (capacity, { parent, createError }) => {
+      const min = passengers.filter(({ id }) => id !== parent.driverParticipantId).length + 1;
+      // A capacity below 1 gets the field's own range message.
+      const isBelowOccupancy = capacity >= 1 && capacity < min;
+      return (
+        !isBelowOccupancy ||
+        createError({ message: { code: 'capacityBelowOccupancy', parameters: { min } } })
+      );
+    }),
+  });

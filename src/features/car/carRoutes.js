@@ -1,1 +1,4 @@
-export default {};
+import CarFormScreen from './screens/CarFormScreen';
+import CarsScreen from './screens/CarsScreen';
+
+export default { Cars: CarsScreen, CarForm: CarFormScreen };

@@ -1,0 +1,64 @@
+import {
+  buildCarViews,
+  indexCarsByParticipantId,
+  isAttending,
+  listUnseatedPlayers,
+} from '../../domain/assignments';
+import { getCarName, joinDetails } from '../core/labels';
+import { getPickupBadge } from './carOptions';
+
+const describePassenger = (t, player) => {
+  const pickup = joinDetails(getPickupBadge(t, player), player.pickupArea);
+  return pickup ? t('car.sheet.passenger', { name: player.name, pickup }) : player.name;
+};
+
+const toCarRow = (t, car) => ({
+  cells: [
+    { text: getCarName(t, car), isStrong: true },
+    { text: car.driver?.name ?? t('car.noDriver'), isStrong: car.driver !== null },
+    [car.departTime, car.departPlace].filter(Boolean).join('\n'),
+    car.passengers.map(player => describePassenger(t, player)).join('\n'),
+    car.pickupNote,
+  ],
+});
+
+/** The car list, for exportSheet. It is handed out, so it holds no contact details. */
+export const buildCarSheet = (data, { t, formatList }) => {
+  const { meetTime } = data.competition;
+  const cars = buildCarViews(data);
+  const carsByParticipantId = indexCarsByParticipantId(cars);
+  const independentPlayers = data.participants.filter(
+    player =>
+      isAttending(player) && player.travelsIndependently && !carsByParticipantId.has(player.id),
+  );
+
+  const carTable = {
+    columns: [
+      { label: t('car.sheet.car'), width: 11 },
+      { label: t('car.driver'), width: 18 },
+      { label: t('car.sheet.departure'), width: 15 },
+      { label: t('car.sheet.passengers') },
+      cars.some(car => car.pickupNote) && { label: t('car.pickupNote'), width: 18 },
+    ].filter(Boolean),
+    rows: cars.map(car => toCarRow(t, car)),
+  };
+  const nameTables = [
+    { label: t('car.noRide'), players: listUnseatedPlayers(data) },
+    { label: t('participant.travelsIndependently'), players: independentPlayers },
+  ]
+    .filter(({ players }) => players.length > 0)
+    .map(({ label, players }) => ({
+      columns: [{ label }],
+      rows: [{ cells: [formatList(players.map(({ name }) => name))] }],
+    }));
+
+  return {
+    title: t('car.sheet.title'),
+    facts: [
+      meetTime && t('car.sheet.meetTime', { time: meetTime }),
+      t('hub.carCount', { count: cars.length }),
+    ],
+    tables: [carTable, ...nameTables],
+    notes: [t('car.sheet.footnote')],
+  };
+};

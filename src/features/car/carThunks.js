@@ -1,0 +1,46 @@
+import { createWriteThunk } from '../core/createWriteThunk';
+import { getCarName, joinDetails } from '../core/labels';
+import { selectCarViews, selectParticipants } from '../core/selectors';
+
+const findCar = (state, carId) => selectCarViews(state).find(({ id }) => id === carId);
+
+const describeSeating = ({ t, result: { seatedCount, missingSeatCount } }) =>
+  joinDetails(
+    seatedCount > 0 && t('car.seated', { count: seatedCount }),
+    missingSeatCount > 0 && t('car.seatsMissing', { count: missingSeatCount }),
+  ) || t('car.nobodyToSeat');
+
+export const addCar = createWriteThunk('addCar');
+export const updateCar = createWriteThunk('updateCar');
+export const moveToCar = createWriteThunk('moveToCar');
+
+export const setDriver = createWriteThunk('setDriver', {
+  isUndoable: true,
+  getMessage: ({ t, parameters: { id, participantId }, previousState }) => {
+    const car = getCarName(t, findCar(previousState, id));
+    const driver = selectParticipants(previousState).find(player => player.id === participantId);
+    return driver ? t('car.driverSet', { name: driver.name, car }) : t('car.driverless', { car });
+  },
+});
+
+export const deleteCar = createWriteThunk('deleteCar', {
+  isUndoable: true,
+  getMessage: ({ t, parameters, previousState }) =>
+    t('common.deleted', { name: getCarName(t, findCar(previousState, parameters.id)) }),
+});
+
+export const releasePassengers = createWriteThunk('releasePassengers', {
+  isUndoable: true,
+  getMessage: ({ t, parameters, previousState }) =>
+    t('car.released', { count: findCar(previousState, parameters.id).passengers.length }),
+});
+
+export const reseatPassengers = createWriteThunk('reseatPassengers', {
+  isUndoable: true,
+  getMessage: describeSeating,
+});
+
+export const arrangeCars = createWriteThunk('arrangeCars', {
+  isUndoable: true,
+  getMessage: describeSeating,
+});

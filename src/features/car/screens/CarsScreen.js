@@ -1,0 +1,74 @@
+import { useDispatch, useSelector } from 'react-redux';
+import Board from '../../../components/board/Board';
+import Tray from '../../../components/board/Tray';
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import Pill from '../../../components/Pill';
+import PillBar from '../../../components/PillBar';
+import Screen from '../../../components/Screen';
+import { useLocale } from '../../../i18n/locale';
+import { selectCarViews, selectUnseatedPlayers } from '../../core/selectors';
+import { exportSheet } from '../../sheet/exportSheet';
+import { buildCarSheet } from '../buildCarSheet';
+import { getPickupBadge } from '../carOptions';
+import { arrangeCars, moveToCar } from '../carThunks';
+import CarCard from '../components/CarCard';
+import { useCarMenus } from '../useCarMenus';
+
+const renderCar = ({ item }) => <CarCard car={item} />;
+
+const CarsScreen = ({ navigation }) => {
+  const { t } = useLocale();
+  const dispatch = useDispatch();
+  const { showMoveMenu } = useCarMenus();
+  const cars = useSelector(selectCarViews);
+  const unseatedPlayers = useSelector(selectUnseatedPlayers);
+
+  const handleAdd = () => navigation.navigate('CarForm');
+
+  return (
+    <Screen
+      title={t('hub.cars')}
+      menuItems={[
+        {
+          icon: 'file-pdf-box',
+          label: t('car.exportSheet'),
+          isDisabled: cars.length === 0,
+          onPress: () => dispatch(exportSheet(buildCarSheet)),
+        },
+      ]}
+    >
+      {cars.length > 0 && (
+        <PillBar>
+          <Pill icon="auto-fix" label={t('car.arrange')} onPress={() => dispatch(arrangeCars())} />
+          <Pill icon="plus" label={t('car.add')} onPress={handleAdd} />
+        </PillBar>
+      )}
+      <Board
+        data={cars}
+        renderItem={renderCar}
+        ListEmptyComponent={
+          <EmptyState
+            icon="car-outline"
+            title={t('car.emptyTitle')}
+            message={t('car.emptyMessage')}
+          >
+            <Button label={t('car.add')} onPress={handleAdd} />
+          </EmptyState>
+        }
+        onDrop={(participantId, carId) => dispatch(moveToCar({ participantId, carId }))}
+        tray={
+          <Tray
+            title={t('car.trayTitle', { count: unseatedPlayers.length })}
+            players={unseatedPlayers}
+            getBadge={player => getPickupBadge(t, player)}
+            onPressPlayer={showMoveMenu}
+            onMove={showMoveMenu}
+          />
+        }
+      />
+    </Screen>
+  );
+};
+
+export default CarsScreen;

@@ -1,0 +1,157 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useStore } from 'react-redux';
+import { useOverlay } from '../../components/overlay/overlayContext';
+import { useLocale } from '../../i18n/locale';
+import { getCarName, joinDetails } from '../core/labels';
+import { selectCarsByParticipantId, selectCarViews } from '../core/selectors';
+import { listDriverOptions, listPassengerOptions } from './carOptions';
+import { deleteCar, moveToCar, releasePassengers, reseatPassengers, setDriver } from './carThunks';
+
+const createCarMenus = ({ store: { dispatch, getState }, t, navigation, showMenu }) => {
+  const movePlayer = (participantId, carId) => dispatch(moveToCar({ participantId, carId }));
+
+  const showMoveMenu = player => {
+    const currentCar = selectCarsByParticipantId(getState()).get(player.id);
+    showMenu({
+      title: t('car.moveTitle', { name: player.name }),
+      emptyText: t('car.noOtherCar'),
+      items: selectCarViews(getState())
+        .filter(car => car !== currentCar)
+        .map(car => ({
+          label: getCarName(t, car),
+          detail: joinDetails(
+            car.driver?.name ?? t('car.noDriver'),
+            car.departTime,
+            car.departPlace,
+          ),
+          badge:
+            car.freeSeatCount === 0
+              ? { label: t('common.full') }
+              : { label: t('common.freeCount', { count: car.freeSeatCount }), tone: 'success' },
+          onPress: () => movePlayer(player.id, car.id),
+        })),
+    });
+  };
+
+  const showPassengerMenu = (player, car) =>
+    showMenu({
+      title: player.name,
+      items: [
+        { icon: 'arrow-right', label: t('common.moveTo'), onPress: () => showMoveMenu(player) },
+        {
+          icon: 'steering',
+          label: t('car.makeDriver'),
+          onPress: () => dispatch(setDriver({ id: car.id, participantId: player.id })),
+        },
+        {
+          icon: 'account-minus-outline',
+          label: t('car.removeFromCar'),
+          onPress: () => movePlayer(player.id, null),
+        },
+      ],
+    });
+
+  const showAddPassengerMenu = car =>
+    showMenu({
+      title: t('car.addPassengerTo', { car: getCarName(t, car) }),
+      emptyText: t('car.nobodyToChoose'),
+      items: listPassengerOptions(t, getState(), car.id).map(option => ({
+        ...option,
+        onPress: () => movePlayer(option.value, car.id),
+      })),
+    });
+
+  const showChooseDriverMenu = car =>
+    showMenu({
+      title: t('car.driverOf', { car: getCarName(t, car) }),
+      emptyText: t('car.nobodyToChoose'),
+      items: listDriverOptions(t, getState(), car.id).map(option => ({
+        ...option,
+        isSelected: option.value === car.driverParticipantId,
+        onPress: () => dispatch(setDriver({ id: car.id, participantId: option.value })),
+      })),
+    });
+
+  const showDriverMenu = car =>
+    showMenu({
+      title: car.driver.name,
+      items: [
+        {
+          icon: 'steering',
+          label: t('car.changeDriver'),
+          onPress: () => showChooseDriverMenu(car),
+        },
+        {
+          icon: 'account-minus-outline',
+          label: t('car.removeFromCar'),
+          onPress: () => dispatch(setDriver({ id: car.id, participantId: null })),
+        },
+      ],
+    });
+
+  /** The repairs for a driverless `car` that has passengers. */
+  const showRepairMenu = car =>
+    showMenu({
+      title: t('car.driverless', { car: getCarName(t, car) }),
+      items: [
+        {
+          icon: 'steering',
+          label: t('car.chooseDriver'),
+          onPress: () => showChooseDriverMenu(car),
+        },
+        {
+          icon: 'seat-passenger',
+          label: t('car.reseat'),
+          detail: t('car.reseatDetail'),
+          onPress: () => dispatch(reseatPassengers({ id: car.id })),
+        },
+        {
+          icon: 'account-multiple-minus-outline',
+          label: t('car.release'),
+          detail: t('car.releaseDetail'),
+          onPress: () => dispatch(releasePassengers({ id: car.id })),
+        },
+      ],
+    });
+
+  const showCarMenu = car =>
+    showMenu({
+      title: getCarName(t, car),
+      items: [
+        {
+          icon: 'pencil-outline',
+          label: t('car.edit'),
+          onPress: () => navigation.navigate('CarForm', { id: car.id }),
+        },
+        {
+          icon: 'trash-can-outline',
+          label: t('car.delete'),
+          isDestructive: true,
+          onPress: () => dispatch(deleteCar({ id: car.id })),
+        },
+      ],
+    });
+
+  return {
+    showAddPassengerMenu,
+    showCarMenu,
+    showChooseDriverMenu,
+    showDriverMenu,
+    showMoveMenu,
+    showPassengerMenu,
+    showRepairMenu,
+  };
+};
+
+/** Returns stable functions that open the car menus. A menu reads the state when it opens. */
+export const useCarMenus = () => {
+  const store = useStore();
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { showMenu } = useOverlay();
+  return useMemo(
+    () => createCarMenus({ store, t, navigation, showMenu }),
+    [store, t, navigation, showMenu],
+  );
+};
