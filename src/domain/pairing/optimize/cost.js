@@ -1,0 +1,41 @@
+/** The typical ratio of the spread to the root of the summed squared group deviations. */
+const SPREAD_PER_NORM = 1.2;
+
+/** Prefers the more even of two arrangements with equal spread, as when locks fix the extremes. */
+const TIE_BREAK_WEIGHT = 0.01;
+
+/**
+ * Returns the `cost` that the search minimises, and its parts. Each past meeting of two players in
+ * one group costs as much as one stroke of spread (the highest group mean minus the lowest).
+ */
+export const scoreArrangement = ({ groups }) => {
+  let repeatCost = 0;
+  let squareSum = 0;
+  let highest = 0;
+  let lowest = 0;
+  for (let index = 0; index < groups.length; index++) {
+    const { members, size, meetingTotals, deviation } = groups[index];
+    for (let slot = 0; slot < size; slot++) {
+      repeatCost += meetingTotals[members[slot]];
+    }
+    squareSum += deviation * deviation;
+    highest = deviation > highest ? deviation : highest;
+    lowest = deviation < lowest ? deviation : lowest;
+  }
+  // Both players of a pair counted it.
+  repeatCost /= 2;
+  const cost = repeatCost + (highest - lowest) + TIE_BREAK_WEIGHT * Math.sqrt(squareSum);
+  return { cost, repeatCost, squareSum };
+};
+
+/**
+ * Estimates the spread after `strokes` of handicap pass from `otherGroup` to `group`. The true
+ * spread depends on two groups only, so it would rank most swaps as equal.
+ */
+export const estimateSpread = (squareSum, group, otherGroup, strokes) => {
+  const rise = strokes / group.size;
+  const fall = strokes / otherGroup.size;
+  const nextSquareSum =
+    squareSum + rise * (rise + 2 * group.deviation) + fall * (fall - 2 * otherGroup.deviation);
+  return nextSquareSum > 0 ? SPREAD_PER_NORM * Math.sqrt(nextSquareSum) : 0;
+};

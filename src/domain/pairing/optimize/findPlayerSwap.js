@@ -1,0 +1,47 @@
+import { estimateSpread } from './cost';
+
+/**
+ * Returns the best permitted swap of `player` with one other player, or null when none costs less
+ * than `maxCost`. It is `findUnitSwap` for a unit of one, as an indexed loop: the solver spends
+ * most of its time here, and Hermes has no JIT compiler.
+ */
+export const findPlayerSwap = (arrangement, player, { score, iteration, offset }, maxCost) => {
+  const { groups, deviations, canMoveAlone } = arrangement;
+  const { repeatCost, squareSum } = score;
+  const group = arrangement.groupByPlayer[player];
+  const { meetingTotals, forbiddenTotals, tabuExpiries } = group;
+  const meetingCounts = arrangement.meetingCounts[player];
+  const costWithoutPlayer = repeatCost - meetingTotals[player];
+  const groupCount = groups.length;
+  let bestCost = maxCost;
+  let bestOther = null;
+
+  for (let index = 0; index < groupCount; index++) {
+    const otherGroup = groups[(index + offset) % groupCount];
+    if (otherGroup === group || otherGroup.tabuExpiries[player] > iteration) {
+      continue;
+    }
+    const { members, size, meetingTotals: otherTotals } = otherGroup;
+    const costAfterMove = costWithoutPlayer + otherTotals[player];
+
+    for (let slot = 0; slot < size; slot++) {
+      const other = members[slot];
+      // Both totals include the meetings of the two swapped players, who do not end up together.
+      let cost =
+        costAfterMove + meetingTotals[other] - otherTotals[other] - 2 * meetingCounts[other];
+      if (cost >= bestCost || !canMoveAlone[other] || tabuExpiries[other] > iteration) {
+        continue;
+      }
+      cost += estimateSpread(squareSum, group, otherGroup, deviations[other] - deviations[player]);
+      if (cost >= bestCost) {
+        continue;
+      }
+      const mutualCount = arrangement.forbiddenPartners[player].has(other) ? 2 : 0;
+      if (otherGroup.forbiddenTotals[player] + forbiddenTotals[other] === mutualCount) {
+        bestCost = cost;
+        bestOther = other;
+      }
+    }
+  }
+  return bestOther === null ? null : { cost: bestCost, players: [player], others: [bestOther] };
+};
