@@ -1,5 +1,6 @@
 import { AppRegistry } from 'react-native';
 import App from '../App';
+import { blockInputDuringDrag } from './blockInputDuringDrag';
 import { loadSample, SAMPLE_LANGUAGES } from './sample/loadSample';
 import { createBrowserServices } from './standIns/createBrowserServices';
 import { suppressClickAfterMouseDrag } from './suppressClickAfterMouseDrag';
@@ -22,6 +23,7 @@ const PreviewApp = () => <App services={services} />;
 
 const rootTag = document.getElementById('phone');
 rootTag.lang = services.getSystemLanguageTag();
+blockInputDuringDrag(rootTag);
 suppressClickAfterMouseDrag(rootTag);
 AppRegistry.registerComponent('Fairday', () => PreviewApp);
 AppRegistry.runApplication('Fairday', { rootTag });

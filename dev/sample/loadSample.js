@@ -1,5 +1,6 @@
 import { createRepository } from '../../src/database/createRepository';
 import { prepareDatabase } from '../../src/database/prepareDatabase';
+import { addAccounts } from './addAccounts';
 import { createPeople } from './createPeople';
 import { getDateFromToday } from './getDateFromToday';
 import { addPrizes, addRunSheet, addTasks } from './sampleLists';
@@ -76,4 +77,7 @@ export const loadSample = (connection, language, playerCount) => {
   });
   addCars(repository, texts, competitionId, participantIds.slice(0, playerCount));
   addTasks(repository, texts, competitionId);
+  for (const { id } of repository.listCompetitions()) {
+    addAccounts(repository, language, id, { isPast: id !== competitionId });
+  }
 };

@@ -10,7 +10,7 @@ import Screen from '../../../components/Screen';
 import { useLocale } from '../../../i18n/locale';
 import { selectGroupViews, selectUngroupedPlayers } from '../../core/selectors';
 import GroupCard from '../components/GroupCard';
-import { addGroup, autoFillGroups, renumberGroups } from '../groupThunks';
+import { addGroup, autoFillGroups, moveToGroup, renumberGroups } from '../groupThunks';
 import { useGroupMenus } from '../useGroupMenus';
 
 const renderGroup = ({ item }) => <GroupCard group={item} />;
