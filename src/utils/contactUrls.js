@@ -1,7 +1,9 @@
 import { toHalfWidth } from './text';
 
 /** The first run of digits and separators, without an extension or a second number after it. */
-const PHONE_NUMBER_PATTERN = /\+?\(?\d[\d\s().-]*/;
+const PHONE_NUMBER_PATTERN = /\+?\(?\d[\d\s().・-]*/;
+/** The "(0)" of "+81 (0)90…", which is not dialled after a country code. */
+const TRUNK_PREFIX_PATTERN = /^(\+\d+)[\s-]*\(0\)/;
 
 // RFC 6068: line breaks are CRLF and a space is %20, which rules out URLSearchParams.
 const encodeValue = text => encodeURIComponent(text.toWellFormed().replace(/\r?\n/g, '\r\n'));
@@ -22,5 +24,5 @@ export const buildMailtoUrl = ({ to = '', bcc = [], subject = '', body = '' }) =
 
 export const buildTelUrl = phone => {
   const [number] = PHONE_NUMBER_PATTERN.exec(toHalfWidth(phone)) ?? [''];
-  return `tel:${number.replace(/[^+\d]/g, '')}`;
+  return `tel:${number.replace(TRUNK_PREFIX_PATTERN, '$1').replace(/[^+\d]/g, '')}`;
 };

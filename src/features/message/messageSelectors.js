@@ -59,7 +59,7 @@ export const selectMessageSource = createSelector(
     groups,
     ungroupedPlayers,
     cars,
-    unseatedPlayers,
+    waitingPlayers: unseatedPlayers.filter(player => player.needsPickup),
     awardedPrizes,
     unsentChanges,
   }),

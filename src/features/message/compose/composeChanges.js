@@ -41,14 +41,14 @@ const describeFieldChange = (locale, field, oldTexts, newTexts) => {
     : formatField(locale, field, joinOldAndNew(oldText, newText));
 };
 
-const hasNewPerson = (before, after) =>
-  after.people.some(({ personId }) => !before.people.some(person => person.personId === personId));
+const includesPerson = (people, { personId }) =>
+  people.some(person => person.personId === personId);
 
 const describeUpdate = (locale, { before, after, changedFields }, { getName, getTexts }) => {
   const [oldName, newName] = [before, after].map(record => getName(locale.t, record));
   const [oldTexts, newTexts] = [before, after].map(record => getTexts(locale, record));
   // Without the unchanged fields, a person new to the group or car would not know when to be there.
-  const showsUnchangedFields = hasNewPerson(before, after);
+  const showsUnchangedFields = after.people.some(person => !includesPerson(before.people, person));
   return joinLines(
     formatHeading(oldName === newName ? newName : joinOldAndNew(oldName, newName)),
     ...Object.keys(newTexts).map(field =>
@@ -88,21 +88,30 @@ const describeDetailChanges = (locale, { before, after, changedFields }) => {
 };
 
 /** Returns the paragraphs of the change notice for `unsentChanges`, a result of compareSnapshots. */
-export const composeChanges = (locale, { competition, unsentChanges }) => {
+export const composeChanges = (locale, { competition, unsentChanges, waitingPlayers }) => {
   const { t } = locale;
-  const describePlayers = field =>
-    formatField(locale, field, formatPoliteNames(locale, unsentChanges[field]));
+  const { details, groups, cars, unseatedPlayers } = unsentChanges;
+  const describePlayers = (field, players) =>
+    formatField(locale, field, formatPoliteNames(locale, players));
+  const isWaiting = player => includesPerson(waitingPlayers, player);
   return [
     joinLines(
       formatHeading(t('message.headings.changes', { name: competition.name })),
-      describeDetailChanges(locale, unsentChanges.details),
-      describePlayers('withdrawnPlayers'),
-      describePlayers('joinedPlayers'),
+      describeDetailChanges(locale, details),
+      describePlayers('withdrawnPlayers', unsentChanges.withdrawnPlayers),
+      describePlayers('joinedPlayers', unsentChanges.joinedPlayers),
     ),
-    ...unsentChanges.groups.map(change => describeRecordChange(locale, change, GROUP_FORMAT)),
-    ...unsentChanges.cars.map(change => describeRecordChange(locale, change, CAR_FORMAT)),
+    ...groups.map(change => describeRecordChange(locale, change, GROUP_FORMAT)),
+    ...cars.map(change => describeRecordChange(locale, change, CAR_FORMAT)),
     ...buildSection(t('message.headings.otherChanges'), [
-      joinLines(describePlayers('ungroupedPlayers'), describePlayers('unseatedPlayers')),
+      joinLines(
+        describePlayers('ungroupedPlayers', unsentChanges.ungroupedPlayers),
+        describePlayers('waitingPlayers', unseatedPlayers.filter(isWaiting)),
+        describePlayers(
+          'unseatedPlayers',
+          unseatedPlayers.filter(player => !isWaiting(player)),
+        ),
+      ),
     ]),
   ];
 };

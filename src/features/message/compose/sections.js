@@ -57,9 +57,8 @@ const composeGroups = (locale, { competition, groups, ungroupedPlayers }) => {
   ]);
 };
 
-const composeCars = (locale, { cars, unseatedPlayers }) => {
+const composeCars = (locale, { cars, waitingPlayers }) => {
   const { t } = locale;
-  const waitingPlayers = unseatedPlayers.filter(player => player.needsPickup);
   return buildSection(t('message.headings.cars'), [
     ...cars
       .filter(car => listOccupants(car).length > 0)

@@ -1,0 +1,68 @@
+import { sentSnapshotContentSchema } from '../../src/domain/schemas/sentSnapshotSchema';
+import { seedCompetition } from '../support/seedCompetition';
+
+const SEED = {
+  players: ['Ann', 'Ben', { name: 'Cat', attendance: 'declined' }],
+  groups: [['Ann'], []],
+  cars: [{ driver: 'Ben', passengers: ['Ann'], departTime: '06:00' }],
+};
+
+const saveSnapshot = async () => {
+  const { write, getData } = await seedCompetition(SEED);
+  write('saveSentSnapshot');
+  const { participants, sentSnapshots } = getData();
+  return { participants, content: JSON.parse(sentSnapshots[0].content) };
+};
+
+test('the snapshot refers to people by personId, and to groups and cars by number', async () => {
+  const { participants, content } = await saveSnapshot();
+  const [ann, ben] = participants;
+  expect(content).toEqual({
+    details: {
+      date: '2027-05-15',
+      courseName: null,
+      courseAddress: null,
+      meetTime: null,
+      firstTeeTime: '08:00',
+      feeYen: null,
+      organizerContact: null,
+      notes: null,
+    },
+    players: [
+      { personId: ann.personId, name: 'Ann', groupNumber: 1, carNumber: 1, isDriver: false },
+      { personId: ben.personId, name: 'Ben', groupNumber: null, carNumber: 1, isDriver: true },
+    ],
+    groups: [{ number: 1, startTime: '08:00', side: 'OUT', holeLabel: null }],
+    cars: [{ number: 1, label: null, departPlace: null, departTime: '06:00', pickupNote: null }],
+  });
+});
+
+test('the schema passes a stored snapshot unchanged', async () => {
+  const { content } = await saveSnapshot();
+  expect(sentSnapshotContentSchema.validateSync(content, { stripUnknown: true })).toEqual(content);
+});
+
+test.each(['details', 'players', 'groups', 'cars'])(
+  'the schema rejects a snapshot without %s',
+  async field => {
+    const { content } = await saveSnapshot();
+    expect(sentSnapshotContentSchema.isValidSync({ ...content, [field]: undefined })).toBe(false);
+  },
+);
+
+test('no first snapshot is taken while no group has a player', async () => {
+  const { write, getData } = await seedCompetition({ players: ['Ann'], groups: [[]] });
+  write('saveFirstSentSnapshot');
+  expect(getData().sentSnapshots).toEqual([]);
+});
+
+test('saving a template again replaces the earlier wording', async () => {
+  const { write, getData } = await seedCompetition();
+  write('saveMessageTemplate', {
+    values: { messageType: 'thanks', language: 'en', opening: 'Hi' },
+  });
+  write('saveMessageTemplate', {
+    values: { messageType: 'thanks', language: 'en', opening: 'Hello' },
+  });
+  expect(getData().messageTemplates.map(template => template.opening)).toEqual(['Hello']);
+});
