@@ -5,6 +5,7 @@ import { useOverlay } from '../../components/overlay/overlayContext';
 import { useLocale } from '../../i18n/locale';
 import { getCarName, joinDetails } from '../core/labels';
 import { selectCarsByParticipantId, selectCarViews } from '../core/selectors';
+import { shareCarMessage } from '../message/messageThunks';
 import { listDriverOptions, listPassengerOptions } from './carOptions';
 import { deleteCar, moveToCar, releasePassengers, reseatPassengers, setDriver } from './carThunks';
 
@@ -123,6 +124,11 @@ const createCarMenus = ({ store: { dispatch, getState }, t, navigation, showMenu
           icon: 'pencil-outline',
           label: t('car.edit'),
           onPress: () => navigation.navigate('CarForm', { id: car.id }),
+        },
+        {
+          icon: 'share-variant-outline',
+          label: t('common.share'),
+          onPress: () => dispatch(shareCarMessage(car.id)),
         },
         {
           icon: 'trash-can-outline',
