@@ -1,3 +1,5 @@
+import { MAX_HANDICAP } from './limits';
+
 // The Chinese collation orders Han characters by pinyin, kana by the syllabary and Latin letters
 // alphabetically, so it serves a roster in any of the three languages.
 const collator = new Intl.Collator('zh');
@@ -16,3 +18,16 @@ export const sortByReading = participants =>
         first.isHan - second.isHan || collator.compare(first.sortKey, second.sortKey),
     )
     .map(({ participant }) => participant);
+
+const getHandicapRank = ({ handicap }) => handicap ?? MAX_HANDICAP + 1;
+
+/** Sorts from the lowest handicap. Participants without one come last. */
+export const sortByHandicap = participants =>
+  [...participants].sort((first, second) => getHandicapRank(first) - getHandicapRank(second));
+
+/** The sort function of each order that the organiser can choose. The input is in entry order. */
+export const PARTICIPANT_ORDERS = {
+  entry: participants => participants,
+  reading: sortByReading,
+  handicap: sortByHandicap,
+};

@@ -44,3 +44,13 @@ export const findEarlierPeople = (valuesList, earlierPeopleIndex) => {
   }
   return people;
 };
+
+/** Returns `values` with the id of `person`, whose details fill the blanks. */
+export const linkToPerson = (values, person) => ({
+  ...values,
+  personId: person.personId,
+  reading: values.reading ?? person.reading,
+  phone: values.phone ?? person.phone,
+  email: values.email ?? person.email,
+  handicap: values.handicap ?? person.handicap,
+});

@@ -43,6 +43,7 @@ const separateFullNames = text => {
  * @param options.hasHandicaps The list says that a number after a name is the handicap.
  * @param options.isSignUp The list is a WeChat sign-up chain, where every numbered line is a
  *   person, even if the nickname reads like a phrase.
+ * @param options.isNameLine The organiser says that the line holds names, whatever its words.
  * @param options.isChinese The list is in Chinese, where a space separates people.
  * @returns `{ people, isExplicit }`: the field texts of each person, and whether an honorific, a
  *   detail or a second name shows that the line is not a title or signature.

@@ -29,6 +29,7 @@ const REMARK_START = new RegExp(
 );
 const LEADING_MARKS = /^[\s◎★☆@＠]+(?=\S)/;
 const SENTENCE_CASE = /^[A-Z]\S* .+ [a-z]\S*$/;
+const TITLE_CASE_PAIR = /^[A-Z]\S* [A-Z][a-z]+$/;
 const LEADING_HONORIFIC = new RegExp(`^${HONORIFIC}`);
 const REMARK_PREFIX = new RegExp(`^${HONORIFIC}?[\\s:：→⇒…=—–-]*`);
 const SHARED_REMARK = /^([はもが]|are\b)/i;
@@ -109,6 +110,23 @@ const isNickname = words =>
   !isBlankValue(words[0]) &&
   !parseAttendance(words[0]);
 
+const countAcceptedWords = (words, { isNameLine, allowsNickname }) => {
+  if (allowsNickname && isNickname(words)) {
+    return 1;
+  }
+  if (isNameLine) {
+    return words.findLastIndex(word => hasLetter(word) && !parseAttendance(word)) + 1;
+  }
+  return countNameWords(words);
+};
+
+/** Whether a family name that is also a common word follows the given name, as in Will Sunday. */
+const hasCommonFamilyName = (words, nameWordCount) =>
+  nameWordCount === 1 &&
+  TITLE_CASE_PAIR.test(words.slice(0, 2).join(' ')) &&
+  !parseAttendance(words[1]) &&
+  words.slice(2).every(word => isAttribute(word) || parseAttendance(word));
+
 /**
  * @param options Those of parseEntries, and `allowsNickname`: any single word is a name.
  * @returns `{ people, details, isProse, isExplicit, isRemarkShared }`. `details` holds field texts
@@ -119,7 +137,9 @@ export const parseEntry = (text, options) => {
   const { words, suffix } = splitRemark(
     rest.replace(BRACKETED_TEXT, ' ').replace(LEADING_MARKS, '').trim(),
   );
-  const nameWordCount = options.allowsNickname && isNickname(words) ? 1 : countNameWords(words);
+  const nameWordCount = countAcceptedWords(words, options);
+  // The common word stays in `otherWords` too, so that a title such as Spring Cup is still prose.
+  const nameWords = words.slice(0, hasCommonFamilyName(words, nameWordCount) ? 2 : nameWordCount);
   const otherWords = words.slice(nameWordCount);
 
   const remark = [
@@ -142,7 +162,7 @@ export const parseEntry = (text, options) => {
   const hasFreeText = otherWords.some(word => hasLetter(word) && !isAttribute(word));
   const isSubject = SHARED_REMARK.test(remark);
   return {
-    people: nameWordCount > 0 ? splitNames(words.slice(0, nameWordCount), options) : [],
+    people: nameWordCount > 0 ? splitNames(nameWords, options) : [],
     details,
     isProse: isSubject
       ? !attendance

@@ -27,6 +27,13 @@ const readReplyField = (source, previousLine) => {
 };
 
 const readSource = (source, section, options) => {
+  if (options.nameLineNumbers.includes(source.lineNumber)) {
+    return {
+      ...parseLine(source.text, { ...options, isNameLine: true }),
+      source,
+      isNameLine: true,
+    };
+  }
   const heading = parseHeading(source.text, options);
   const isHeading = heading !== null && !heading.content;
   if (
@@ -99,7 +106,7 @@ const readLines = (sources, options) => {
 };
 
 /** Adds the people in a chat message, a list of names or a recipient line to `collector`. */
-export const parseList = (text, collector) => {
+export const parseList = (text, { nameLineNumbers = [] }, collector) => {
   const sources = text
     .replace(LONG_SPACE_RUNS, '  ')
     .split('\n')
@@ -112,19 +119,23 @@ export const parseList = (text, collector) => {
   const isResponse = signUpMarkers.filter(marker => marker.startsWith('#')).length > 1;
   const lines = readLines(sources, {
     isSignUp,
+    nameLineNumbers,
     hasCourseSides: hasCjkLetter(text) || sampleTexts.some(startsWithGroup),
     hasInvertedNames: hasInvertedNames(sampleTexts),
     isChinese: SIMPLIFIED_CHINESE.test(text),
     hasHandicaps: sampleTexts.some(line => HANDICAP_FORMAT.test(toVocabularyKey(line))),
   });
 
-  const entryLines = lines.filter(({ people }) => people.length > 0);
+  const entryLines = lines.filter(({ people, isNameLine }) => people.length > 0 && !isNameLine);
   const listedLines = entryLines.filter(({ isListed }) => isListed);
   const isStructured = listedLines.length > (isSignUp ? 0 : entryLines.length / 2);
   // ○ is a mere bullet unless another line has △ or ×.
   const hasAttendanceMarks = entryLines.some(({ mark }) => mark && mark !== 'attending');
   const isEntry = line =>
-    line.isListed || (line.isExplicit && !isSignUp) || !(isStructured || line.isAfterClosing);
+    line.isListed ||
+    line.isNameLine ||
+    (line.isExplicit && !isSignUp) ||
+    !(isStructured || line.isAfterClosing);
 
   let previousEntryLineNumber;
   for (const line of lines) {

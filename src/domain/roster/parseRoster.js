@@ -2,6 +2,7 @@ import { countCodePoints } from '../../utils/text';
 import Refusal from '../Refusal';
 import { createCollector } from './createCollector';
 import { detectLayout } from './detectLayout';
+import { hasLetter } from './names';
 import { mayHaveJapaneseNumbers } from './parseFields';
 import { parseList } from './parseList';
 import { parseNamesAcross } from './parsePoll';
@@ -92,9 +93,14 @@ const readTable = (table, options, collector) => {
     ...column,
     meaning: options.columnMeanings?.[column.index] ?? getDetectedMeaning(column),
   }));
-  table.titleRecords.forEach(record => collector.ignoreLine(record, 'title'));
+  const { nameLineNumbers = [] } = options;
+  const isNameLine = ({ lineNumber }) => nameLineNumbers.includes(lineNumber);
+  const body = [...table.titleRecords.filter(isNameLine), ...table.body];
+  table.titleRecords
+    .filter(record => !isNameLine(record))
+    .forEach(record => collector.ignoreLine(record, 'title'));
   table.headerRecords.forEach(record => collector.ignoreLine(record, 'header'));
-  parseTable({ body: table.body, columns }, collector);
+  parseTable({ body, columns, isNameLine }, collector);
   return { layout: pollDates.length > 0 ? 'poll' : 'table', columns, pollDates, pollDateIndex };
 };
 
@@ -109,7 +115,7 @@ const readLayout = (text, options, collector) => {
     parseNamesAcross(layout, pollDateIndex, collector);
     return { layout: 'poll', pollDates, pollDateIndex };
   }
-  parseList(text, collector);
+  parseList(text, options, collector);
   return { layout: 'list' };
 };
 
@@ -122,6 +128,7 @@ const readLayout = (text, options, collector) => {
  * @param {Object<number, string>} [options.columnMeanings] One of COLUMN_MEANINGS by column index.
  * @param {number} [options.pollDateIndex] The chosen index of `pollDates`.
  * @param {string} [options.competitionDate] YYYY-MM-DD; preselects that date of a poll.
+ * @param {number[]} [options.nameLineNumbers] Ignored lines that the organiser says are people.
  * @returns {Roster}
  */
 export const parseRoster = (text, options = {}) => {
@@ -144,3 +151,9 @@ export const parseRoster = (text, options = {}) => {
     throw error;
   }
 };
+
+/** Whether the option `nameLineNumbers` applies to an ignored line of `roster`. */
+export const canBeNameLine = ({ layout, columns }, { text, reason }) =>
+  (layout === 'list' || columns.length > 0) &&
+  (reason.code === 'noName' || reason.code === 'title') &&
+  hasLetter(text);

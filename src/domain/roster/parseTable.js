@@ -81,7 +81,7 @@ export const isReservedName = text => {
   return BLANK_VALUE.test(key) || TOTAL_LABEL.test(key) || TALLY_CELL.test(key);
 };
 
-/** Under a name header, any text beside other values is a name. Elsewhere it must resemble one. */
+/** Unless `isNameExpected`, as under a header or beside another person, a name must resemble one. */
 const isPerson = ({ name, email, phone }, isNameExpected) => {
   if (name.startsWith(LITERAL_PREFIX) || email?.includes('@') || /\d{4}/.test(phone)) {
     return true;
@@ -92,8 +92,11 @@ const isPerson = ({ name, email, phone }, isNameExpected) => {
   return isNameExpected || isLikelyName(cleanName(name).replace(/[0-9０-９]{1,3}$/, ''));
 };
 
-/** Adds the people in the records of `body` to `collector`. */
-export const parseTable = ({ body, columns }, collector) => {
+/**
+ * Adds the people in the records of `body` to `collector`. Where `isNameLine(record)`, any text in
+ * a name column is a name.
+ */
+export const parseTable = ({ body, columns, isNameLine }, collector) => {
   const columnGroups = groupColumnsByPerson(annotateColumns(columns));
   const headers = new Set(columns.map(({ header }) => header).filter(Boolean));
   const isResponse = columns.some(
@@ -119,10 +122,12 @@ export const parseTable = ({ body, columns }, collector) => {
       collector.ignoreLine(record, 'heading');
       continue;
     }
-    const isNameExpected = headers.size > 0 && filledCells.length > 1;
-    const people = columnGroups
-      .map(group => readPerson(cells, group))
-      .filter(person => isPerson(person, isNameExpected));
+    const candidates = columnGroups.map(group => readPerson(cells, group));
+    const isNameExpected =
+      (headers.size > 0 && filledCells.length > 1) ||
+      isNameLine(record) ||
+      (candidates.length > 1 && candidates.some(person => isPerson(person, false)));
+    const people = candidates.filter(person => isPerson(person, isNameExpected));
     for (const person of people) {
       person.attendance ??= sectionAttendance;
       collector.addRow(record, person, { isResponse });

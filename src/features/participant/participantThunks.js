@@ -1,30 +1,10 @@
 import { createWriteThunk } from '../core/createWriteThunk';
-import { getCarName, getGroupName } from '../core/labels';
-import {
-  selectCarsByParticipantId,
-  selectGroupsByParticipantId,
-  selectParticipants,
-} from '../core/selectors';
+import { selectParticipantsById } from '../core/selectors';
+import { describeRemovals } from './assignmentLabels';
 
-const findName = (state, id) =>
-  selectParticipants(state).find(participant => participant.id === id).name;
-
-/** Names the group and the car that participant `id` had in `previousState`, or returns null. */
-const describeRemoval = ({ t, previousState }, id) => {
-  const group = selectGroupsByParticipantId(previousState).get(id);
-  const car = selectCarsByParticipantId(previousState).get(id);
-  const [first, second] = [group && getGroupName(t, group), car && getCarName(t, car)].filter(
-    Boolean,
-  );
-  if (!first) {
-    return null;
-  }
-  const name = findName(previousState, id);
-  return t(second ? 'participant.removedFromBoth' : 'participant.removedFrom', {
-    name,
-    first,
-    second,
-  });
+const describeAttendanceRemovals = context => {
+  const { ids, attendance } = context.parameters;
+  return attendance === 'attending' ? null : describeRemovals(context, ids);
 };
 
 export const addParticipants = createWriteThunk('addParticipants');
@@ -33,20 +13,30 @@ export const updateParticipant = createWriteThunk('updateParticipant', {
   isUndoable: true,
   getMessage: context => {
     const { id, values } = context.parameters;
-    return values.attendance === 'attending' ? null : describeRemoval(context, id);
+    return values.attendance === 'attending' ? null : describeRemovals(context, [id]);
   },
 });
 
 export const setAttendance = createWriteThunk('setAttendance', {
   isUndoable: true,
+  getMessage: describeAttendanceRemovals,
+});
+
+/** Unlike setAttendance, it offers Undo even when nobody left a group or car. */
+export const setAttendanceInBulk = createWriteThunk('setAttendance', {
+  isUndoable: true,
   getMessage: context => {
-    const { ids, attendance } = context.parameters;
-    return attendance === 'attending' ? null : describeRemoval(context, ids[0]);
+    const { t, parameters } = context;
+    const summary = t('participant.attendanceSet', {
+      count: parameters.ids.length,
+      status: t(`participant.attendanceStatuses.${parameters.attendance}`),
+    });
+    return [summary, describeAttendanceRemovals(context)].filter(Boolean).join('\n');
   },
 });
 
 export const deleteParticipant = createWriteThunk('deleteParticipant', {
   isUndoable: true,
   getMessage: ({ t, parameters, previousState }) =>
-    t('common.deleted', { name: findName(previousState, parameters.id) }),
+    t('common.deleted', { name: selectParticipantsById(previousState).get(parameters.id).name }),
 });

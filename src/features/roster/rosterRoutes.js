@@ -1,1 +1,9 @@
-export default {};
+import EarlierPeopleScreen from './screens/EarlierPeopleScreen';
+import PasteRosterScreen from './screens/PasteRosterScreen';
+import RosterPreviewScreen from './screens/RosterPreviewScreen';
+
+export default {
+  PasteRoster: PasteRosterScreen,
+  RosterPreview: RosterPreviewScreen,
+  EarlierPeople: EarlierPeopleScreen,
+};

@@ -1,12 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressControls, renderHub } from '../../support/renderApp';
+import { fillField, pressControls } from '../../support/renderApp';
 import { createPlayerNames } from '../../support/seedCompetition';
-
-const renderParticipants = async seed => {
-  const app = await renderHub(seed);
-  await pressControls('Participants');
-  return app;
-};
+import { renderParticipants } from './renderParticipants';
 
 const ANN = { name: 'Ann', phone: '０９０-0000-0001', email: 'ann@example.com' };
 

@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Avatar from '../../../components/Avatar';
+import { useOverlay } from '../../../components/overlay/overlayContext';
 import RecordCard from '../../../components/RecordCard';
 import SegmentedControl from '../../../components/SegmentedControl';
 import { useLocale } from '../../../i18n/locale';
 import { callPhone, writeMailTo } from '../../core/deviceActions';
 import { describeHandicap, joinDetails } from '../../core/labels';
+import { getReplacementMenuItem } from '../../replacement/getReplacementMenuItem';
 import { getAttendanceOptions } from '../attendanceOptions';
 import { deleteParticipant, setAttendance } from '../participantThunks';
 
@@ -16,6 +18,8 @@ const ParticipantRow = ({ participant }) => {
   const { t } = useLocale();
   const navigation = useNavigation();
   const dispatch = useDispatch();
+  const store = useStore();
+  const { showMenu } = useOverlay();
   const { id, name, reading, phone, email, attendance, needsPickup } = participant;
 
   const details = joinDetails(
@@ -40,6 +44,7 @@ const ParticipantRow = ({ participant }) => {
       detail: email,
       onPress: () => dispatch(writeMailTo(email)),
     },
+    getReplacementMenuItem(participant, { store, t, navigation, showMenu }),
   ];
 
   return (

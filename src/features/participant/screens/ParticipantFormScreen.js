@@ -1,16 +1,21 @@
 import { useState } from 'react';
 import { selectParticipants } from '../../core/selectors';
 import { useEditedRecord } from '../../core/useEditedRecord';
-import ParticipantForm from '../components/ParticipantForm';
+import EditParticipantForm from '../components/EditParticipantForm';
+import NewParticipantForm from '../components/NewParticipantForm';
 
-const ParticipantFormScreen = () => {
+/** The route parameter `id` edits a participant, and `replacedId` adds a substitute for one. */
+const ParticipantFormScreen = ({ route }) => {
   const participant = useEditedRecord(selectParticipants);
   // The inputs are uncontrolled, so "Save and add another" clears them by remounting the form.
   const [formKey, setFormKey] = useState(0);
+  if (participant) {
+    return <EditParticipantForm participant={participant} />;
+  }
   return (
-    <ParticipantForm
+    <NewParticipantForm
       key={formKey}
-      participant={participant}
+      replacedId={route.params?.replacedId}
       onAddAnother={() => setFormKey(formKey + 1)}
     />
   );

@@ -1,65 +1,73 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
-import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import FloatingButton from '../../../components/FloatingButton';
 import List from '../../../components/List';
-import Pill from '../../../components/Pill';
-import PillBar from '../../../components/PillBar';
 import Screen from '../../../components/Screen';
+import ScrollArea from '../../../components/ScrollArea';
+import SearchInput from '../../../components/SearchInput';
+import { PARTICIPANT_ORDERS } from '../../../domain/participantOrder';
 import { useLocale } from '../../../i18n/locale';
 import { selectParticipants } from '../../core/selectors';
-import { getAttendanceOptions } from '../attendanceOptions';
+import AttendanceFilter from '../components/AttendanceFilter';
+import NoParticipants from '../components/NoParticipants';
 import ParticipantRow from '../components/ParticipantRow';
+import { filterByAttendance, filterByName } from '../participantFilters';
+import { useParticipantsMenu } from '../useParticipantsMenu';
+
+const MAX_COUNT_WITHOUT_SEARCH = 5;
 
 const renderParticipant = ({ item }) => <ParticipantRow participant={item} />;
-
-const filterByAttendance = (participants, filter) =>
-  filter === 'all' ? participants : participants.filter(({ attendance }) => attendance === filter);
 
 const ParticipantsScreen = ({ navigation }) => {
   const { t } = useLocale();
   const participants = useSelector(selectParticipants);
   const [filter, setFilter] = useState('all');
-  const isEmpty = participants.length === 0;
-  const filters = [{ value: 'all', label: t('common.all') }, ...getAttendanceOptions(t)];
+  const [order, setOrder] = useState('entry');
+  const [query, setQuery] = useState('');
 
-  const handleAdd = () => navigation.navigate('ParticipantForm');
-
-  const emptyState = isEmpty ? (
-    <EmptyState
-      icon="account-group-outline"
-      title={t('participant.emptyTitle')}
-      message={t('participant.emptyMessage')}
-    >
-      <Button label={t('participant.add')} onPress={handleAdd} />
-    </EmptyState>
-  ) : (
-    <EmptyState icon="account-search-outline" title={t('common.noMatches')} />
+  const sortedParticipants = useMemo(
+    () => PARTICIPANT_ORDERS[order](participants),
+    [order, participants],
   );
+  const visibleParticipants = filterByName(filterByAttendance(sortedParticipants, filter), query);
+  const menuItems = useParticipantsMenu({
+    visibleParticipants,
+    filter,
+    order,
+    onChangeOrder: setOrder,
+  });
 
+  if (participants.length === 0) {
+    return (
+      <Screen title={t('hub.participants')}>
+        <ScrollArea>
+          <NoParticipants />
+        </ScrollArea>
+      </Screen>
+    );
+  }
+
+  const hasSearch = participants.length > MAX_COUNT_WITHOUT_SEARCH || query !== '';
   return (
-    <Screen title={t('hub.participants')}>
-      {!isEmpty && (
-        <PillBar>
-          {filters.map(({ value, label }) => (
-            <Pill
-              key={value}
-              role="radio"
-              label={label}
-              count={filterByAttendance(participants, value).length}
-              isSelected={value === filter}
-              onPress={() => setFilter(value)}
-            />
-          ))}
-        </PillBar>
-      )}
+    <Screen title={t('hub.participants')} menuItems={menuItems}>
+      <AttendanceFilter participants={participants} filter={filter} onChange={setFilter} />
       <List
-        data={filterByAttendance(participants, filter)}
+        data={visibleParticipants}
         renderItem={renderParticipant}
-        ListEmptyComponent={emptyState}
+        ListHeaderComponent={
+          hasSearch ? (
+            <SearchInput label={t('participant.search')} query={query} onChangeQuery={setQuery} />
+          ) : null
+        }
+        ListEmptyComponent={
+          <EmptyState icon="account-search-outline" title={t('common.noMatches')} />
+        }
       />
-      {!isEmpty && <FloatingButton label={t('participant.add')} onPress={handleAdd} />}
+      <FloatingButton
+        label={t('participant.add')}
+        onPress={() => navigation.navigate('ParticipantForm')}
+      />
     </Screen>
   );
 };

@@ -1,60 +1,36 @@
 import { useDispatch } from 'react-redux';
 import CheckboxField from '../../../components/form/CheckboxField';
-import FormScreen from '../../../components/form/FormScreen';
 import MoreDetails from '../../../components/form/MoreDetails';
 import SegmentedField from '../../../components/form/SegmentedField';
 import TextField from '../../../components/form/TextField';
-import { useRecordForm } from '../../../components/form/useRecordForm';
 import { formatHandicap } from '../../../domain/fieldValues';
-import { participantSchema } from '../../../domain/schemas/participantSchema';
 import { useLocale } from '../../../i18n/locale';
 import { callPhone, writeMailTo } from '../../core/deviceActions';
-import { showToast } from '../../core/toastSlice';
 import { getAttendanceOptions } from '../attendanceOptions';
-import { addParticipants, updateParticipant } from '../participantThunks';
 import ContactField from './ContactField';
 
-/** Edits `participant`, or adds one when it is undefined. */
-const ParticipantForm = ({ participant, onAddAnother }) => {
+/** `linkOffer` is shown under the name. */
+const ParticipantFields = ({ autoFocus = false, hasAttendance = true, linkOffer }) => {
   const { t } = useLocale();
   const dispatch = useDispatch();
-  const form = useRecordForm(participantSchema, participant);
-  const isNew = participant === undefined;
-
-  const handleSave = values =>
-    dispatch(
-      isNew
-        ? addParticipants({ valuesList: [values] })
-        : updateParticipant({ id: participant.id, values }),
-    );
-
-  const handleAddAnother = () => {
-    dispatch(showToast(t('participant.added', { name: form.getValues('name').trim() })));
-    onAddAnother();
-  };
-
   return (
-    <FormScreen
-      title={isNew ? t('participant.add') : t('participant.editTitle')}
-      form={form}
-      onSave={handleSave}
-      secondarySave={
-        isNew && { label: t('participant.saveAndAddAnother'), onSaved: handleAddAnother }
-      }
-    >
+    <>
       <TextField
         name="name"
         label={t('participant.name')}
         type="name"
         isRequired
-        autoFocus={isNew}
+        autoFocus={autoFocus}
       />
+      {linkOffer}
       <TextField name="reading" label={t('participant.reading')} />
-      <SegmentedField
-        name="attendance"
-        label={t('participant.attendance')}
-        options={getAttendanceOptions(t)}
-      />
+      {hasAttendance && (
+        <SegmentedField
+          name="attendance"
+          label={t('participant.attendance')}
+          options={getAttendanceOptions(t)}
+        />
+      )}
       <ContactField
         name="phone"
         label={t('participant.phone')}
@@ -98,8 +74,8 @@ const ParticipantForm = ({ participant, onAddAnother }) => {
           hint={t('participant.travelsIndependentlyHint')}
         />
       </MoreDetails>
-    </FormScreen>
+    </>
   );
 };
 
-export default ParticipantForm;
+export default ParticipantFields;

@@ -1,0 +1,65 @@
+import { View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Touchable from '../../../components/Touchable';
+import { useLocale } from '../../../i18n/locale';
+import { useStyles } from '../../../theme/theme';
+import { radius, size, spacing } from '../../../theme/tokens';
+import { getAttendanceOptions } from '../attendanceOptions';
+import { filterByAttendance } from '../participantFilters';
+
+/** The totals of `participants` as filters. Each count is under its label, so all four fit. */
+const AttendanceFilter = ({ participants, filter, onChange }) => {
+  const { t } = useLocale();
+  const styles = useStyles(buildStyles);
+  const options = [{ value: 'all', label: t('common.all') }, ...getAttendanceOptions(t)];
+
+  return (
+    <View role="radiogroup" style={styles.bar}>
+      {options.map(({ value, label }) => {
+        const count = filterByAttendance(participants, value).length;
+        const isSelected = value === filter;
+        return (
+          <Touchable
+            key={value}
+            role="radio"
+            label={`${label} ${count}`}
+            aria-checked={isSelected}
+            onPress={() => onChange(value)}
+            style={[styles.option, isSelected && styles.selected]}
+          >
+            <AppText variant="label" color={isSelected ? 'onAccent' : 'secondaryText'}>
+              {label}
+            </AppText>
+            <AppText variant="bodyStrong" color={isSelected ? 'onAccent' : 'text'}>
+              {count}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+const buildStyles = colors => ({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xxs,
+  },
+  option: {
+    flexGrow: 1,
+    alignItems: 'center',
+    minWidth: size.touchTarget,
+    padding: spacing.xxs,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.lg,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accent },
+});
+
+export default AttendanceFilter;

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useDispatch } from 'react-redux';
+import ChoiceCard from '../../../components/ChoiceCard';
+import FormScreen from '../../../components/form/FormScreen';
+import { useRecordForm } from '../../../components/form/useRecordForm';
+import { findEarlierPerson, linkToPerson } from '../../../domain/roster/findEarlierPerson';
+import { participantSchema } from '../../../domain/schemas/participantSchema';
+import { useLocale } from '../../../i18n/locale';
+import { showToast } from '../../core/toastSlice';
+import { replaceParticipant } from '../../replacement/replacementThunks';
+import { addParticipants } from '../participantThunks';
+import { describeLink, describePerson } from '../personLabels';
+import { useEarlierPeopleIndex } from '../useEarlierPeople';
+import ParticipantFields from './ParticipantFields';
+
+/** With `replacedId`, the new participant is the substitute for that participant. */
+const NewParticipantForm = ({ replacedId, onAddAnother }) => {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const form = useRecordForm(participantSchema);
+  const isSubstitute = replacedId !== undefined;
+
+  const earlierPeopleIndex = useEarlierPeopleIndex();
+  const [name, phone, email] = useWatch({
+    control: form.control,
+    name: ['name', 'phone', 'email'],
+  });
+  const earlierPerson = findEarlierPerson({ name, phone, email }, earlierPeopleIndex);
+  const [declinedPersonId, setDeclinedPersonId] = useState(null);
+  const isLinked = earlierPerson !== null && earlierPerson.personId !== declinedPersonId;
+
+  const handleSave = values =>
+    dispatch(
+      addParticipants({ valuesList: [isLinked ? linkToPerson(values, earlierPerson) : values] }),
+    );
+
+  const handleSaved = ([id]) => {
+    if (isSubstitute) {
+      dispatch(replaceParticipant({ id: replacedId, substituteId: id }));
+    }
+    navigation.goBack();
+  };
+
+  const handleAddAnother = () => {
+    dispatch(showToast(t('participant.added', { name: name.trim() })));
+    onAddAnother();
+  };
+
+  const details = earlierPerson && describePerson(t, earlierPerson);
+  const linkOffer = earlierPerson && (
+    <ChoiceCard
+      role="checkbox"
+      label={describeLink(t, earlierPerson)}
+      detail={details && t('participant.samePersonHint', { details })}
+      isSelected={isLinked}
+      onPress={() => setDeclinedPersonId(isLinked ? earlierPerson.personId : null)}
+    />
+  );
+
+  return (
+    <FormScreen
+      title={isSubstitute ? t('participant.addSubstitute') : t('participant.add')}
+      form={form}
+      onSave={handleSave}
+      onSaved={handleSaved}
+      secondarySave={
+        !isSubstitute && { label: t('participant.saveAndAddAnother'), onSaved: handleAddAnother }
+      }
+    >
+      <ParticipantFields autoFocus hasAttendance={!isSubstitute} linkOffer={linkOffer} />
+    </FormScreen>
+  );
+};
+
+export default NewParticipantForm;

@@ -1,0 +1,100 @@
+import { memo, useCallback, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import ChoiceCard from '../../../components/ChoiceCard';
+import EmptyState from '../../../components/EmptyState';
+import List from '../../../components/List';
+import SearchInput from '../../../components/SearchInput';
+import { useLocale } from '../../../i18n/locale';
+import { spacing } from '../../../theme/tokens';
+import { filterByName } from '../participantFilters';
+
+const PersonOption = memo(({ personId, onSelect, ...cardProps }) => (
+  <ChoiceCard
+    role="checkbox"
+    onPress={() => onSelect([personId], !cardProps.isSelected)}
+    {...cardProps}
+  />
+));
+
+const getPersonId = person => person.personId;
+
+/**
+ * A searchable multiple choice of `people`. `selectedPersonIds` is a Set, and
+ * `setSelectedPersonIds` is its state setter. A selection stays while a search hides it.
+ */
+const PersonPicker = ({ people, getDetail, selectedPersonIds, setSelectedPersonIds }) => {
+  const { t } = useLocale();
+  const [query, setQuery] = useState('');
+  const matches = useMemo(() => filterByName(people, query), [people, query]);
+  const areAllSelected =
+    matches.length > 0 && matches.every(({ personId }) => selectedPersonIds.has(personId));
+
+  const handleSelect = useCallback(
+    (personIds, isSelected) =>
+      setSelectedPersonIds(previousIds => {
+        const nextIds = new Set(previousIds);
+        personIds.forEach(id => (isSelected ? nextIds.add(id) : nextIds.delete(id)));
+        return nextIds;
+      }),
+    [setSelectedPersonIds],
+  );
+
+  const renderPerson = ({ item: person }) => (
+    <PersonOption
+      personId={person.personId}
+      label={person.name}
+      detail={getDetail(person)}
+      isSelected={selectedPersonIds.has(person.personId)}
+      onSelect={handleSelect}
+    />
+  );
+
+  return (
+    <>
+      <SearchInput
+        label={t('participant.search')}
+        query={query}
+        onChangeQuery={setQuery}
+        style={styles.search}
+      />
+      <View style={styles.selection}>
+        <AppText variant="label" color="secondaryText">
+          {t('participant.selectedCount', { total: selectedPersonIds.size })}
+        </AppText>
+        <Button
+          label={areAllSelected ? t('participant.deselectAll') : t('participant.selectAll')}
+          variant="text"
+          isCompact
+          isDisabled={matches.length === 0}
+          onPress={() => handleSelect(matches.map(getPersonId), !areAllSelected)}
+        />
+      </View>
+      <List
+        data={matches}
+        keyExtractor={getPersonId}
+        renderItem={renderPerson}
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          <EmptyState icon="account-search-outline" title={t('common.noMatches')} />
+        }
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.md, marginTop: spacing.sm },
+  selection: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xxs,
+  },
+  list: { paddingTop: 0 },
+});
+
+export default PersonPicker;

@@ -1,0 +1,8 @@
+import { describeHandicap, joinDetails } from '../core/labels';
+
+/** Returns one line with the details that tell people apart. Any of them can be absent. */
+export const describePerson = (t, { reading, phone, email, handicap = null }) =>
+  joinDetails(reading, describeHandicap(t, { handicap }), phone, email);
+
+export const describeLink = (t, earlierPerson) =>
+  t('participant.samePerson', { competition: earlierPerson.competitionName });

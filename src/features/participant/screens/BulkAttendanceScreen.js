@@ -1,0 +1,68 @@
+import { useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
+import Footer from '../../../components/Footer';
+import Screen from '../../../components/Screen';
+import { PARTICIPANT_ORDERS } from '../../../domain/participantOrder';
+import { useLocale } from '../../../i18n/locale';
+import { joinDetails } from '../../core/labels';
+import { selectParticipants } from '../../core/selectors';
+import { getAttendanceOptions } from '../attendanceOptions';
+import AttendanceFilter from '../components/AttendanceFilter';
+import PersonPicker from '../components/PersonPicker';
+import { filterByAttendance } from '../participantFilters';
+import { setAttendanceInBulk } from '../participantThunks';
+import { useSaveAndReturn } from '../useSaveAndReturn';
+
+/** The route parameters are the `filter` and `order` that the participant list had. */
+const BulkAttendanceScreen = ({ route: { params } }) => {
+  const { t } = useLocale();
+  const saveAndReturn = useSaveAndReturn();
+  const participants = useSelector(selectParticipants);
+  const [filter, setFilter] = useState(params.filter);
+  const [selectedPersonIds, setSelectedPersonIds] = useState(new Set());
+
+  const people = useMemo(
+    () => PARTICIPANT_ORDERS[params.order](filterByAttendance(participants, filter)),
+    [params.order, participants, filter],
+  );
+  const ids = participants
+    .filter(({ personId }) => selectedPersonIds.has(personId))
+    .map(({ id }) => id);
+
+  return (
+    <Screen title={t('participant.bulkAttendance')} variant="form">
+      <AttendanceFilter participants={participants} filter={filter} onChange={setFilter} />
+      <PersonPicker
+        people={people}
+        getDetail={({ attendance, reading }) =>
+          joinDetails(t(`participant.attendanceStatuses.${attendance}`), reading)
+        }
+        selectedPersonIds={selectedPersonIds}
+        setSelectedPersonIds={setSelectedPersonIds}
+      />
+      <Footer>
+        <AppText variant="label" color="secondaryText">
+          {t('participant.changeTo')}
+        </AppText>
+        <ButtonRow>
+          {getAttendanceOptions(t).map(({ value, label }) => (
+            <Button
+              key={value}
+              label={label}
+              aria-label={t('participant.setTo', { status: label })}
+              variant={value === 'attending' ? 'primary' : 'secondary'}
+              isCompact
+              isDisabled={ids.length === 0}
+              onPress={() => saveAndReturn(setAttendanceInBulk({ ids, attendance: value }))}
+            />
+          ))}
+        </ButtonRow>
+      </Footer>
+    </Screen>
+  );
+};
+
+export default BulkAttendanceScreen;

@@ -1,0 +1,28 @@
+import { useLayoutEffect, useMemo, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { indexEarlierPeople } from '../../domain/roster/findEarlierPerson';
+import { runQuery } from '../core/runQuery';
+import { selectCompetition, selectParticipants } from '../core/selectors';
+
+/** Returns the people of other competitions who are not in the open one. */
+export const useEarlierPeople = () => {
+  const dispatch = useDispatch();
+  const competitionId = useSelector(selectCompetition).id;
+  const participants = useSelector(selectParticipants);
+  const [people, setPeople] = useState([]);
+
+  // A layout effect runs before the first paint, so an empty list is never shown.
+  useLayoutEffect(() => {
+    setPeople(dispatch(runQuery('listEarlierPeople', { competitionId })) ?? []);
+  }, [dispatch, competitionId]);
+
+  return useMemo(() => {
+    const enteredIds = new Set(participants.map(({ personId }) => personId));
+    return people.filter(({ personId }) => !enteredIds.has(personId));
+  }, [people, participants]);
+};
+
+export const useEarlierPeopleIndex = () => {
+  const people = useEarlierPeople();
+  return useMemo(() => indexEarlierPeople(people), [people]);
+};

@@ -1,0 +1,44 @@
+import { useSelector } from 'react-redux';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import Footer from '../../../components/Footer';
+import { MAX_RECORD_COUNT } from '../../../domain/limits';
+import { listSelectedItems, toImportParameters } from '../../../domain/roster/buildRosterPreview';
+import { useLocale } from '../../../i18n/locale';
+import { selectParticipants } from '../../core/selectors';
+import { useSaveAndReturn } from '../../participant/useSaveAndReturn';
+import { importRoster } from '../rosterThunks';
+
+/** The button that imports the selected `items`, with the reason while it is disabled. */
+const ImportFooter = ({ items, needsPollDate }) => {
+  const { t } = useLocale();
+  const saveAndReturn = useSaveAndReturn();
+  const participantCount = useSelector(selectParticipants).length;
+
+  const { additions, updates } = toImportParameters(items);
+  const count = additions.length + updates.length;
+  const questionCount = listSelectedItems(items, 'ambiguous').length;
+  const excessCount = participantCount + additions.length - MAX_RECORD_COUNT;
+  const problem = [
+    needsPollDate && t('roster.choosePollDate'),
+    questionCount > 0 && t('roster.openQuestions', { count: questionCount }),
+    excessCount > 0 && t('roster.overLimit', { max: MAX_RECORD_COUNT, excessCount }),
+  ].find(Boolean);
+
+  return (
+    <Footer>
+      {problem && (
+        <AppText variant="label" color="warning" role="alert" aria-live="polite">
+          {problem}
+        </AppText>
+      )}
+      <Button
+        label={count > 0 || problem ? t('roster.import', { count }) : t('roster.closeUnchanged')}
+        isDisabled={problem !== undefined}
+        onPress={() => saveAndReturn(importRoster({ additions, updates }))}
+      />
+    </Footer>
+  );
+};
+
+export default ImportFooter;

@@ -1,0 +1,136 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import PickerField from '../../../components/form/PickerField';
+import IconText from '../../../components/IconText';
+import { useOverlay } from '../../../components/overlay/overlayContext';
+import Pill from '../../../components/Pill';
+import { COLUMN_MEANINGS } from '../../../domain/roster/parseRoster';
+import { assignColumnMeaning } from '../../../domain/roster/previewChoices';
+import { useLocale } from '../../../i18n/locale';
+import { spacing } from '../../../theme/tokens';
+import { getFieldLabel, toExcerpt } from '../rosterLabels';
+import IgnoredLinesSheet from './IgnoredLinesSheet';
+
+/** Shows what was left out of `roster`, and edits the `options` of parseRoster that produced it. */
+const ParserControls = ({ roster, options, onChange }) => {
+  const { t, formatList } = useLocale();
+  const { showMenu } = useOverlay();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { ignoredLines, pollDates, pollDateIndex } = roster;
+  const columns = roster.columns.filter(
+    ({ header, sample }) => sample !== '' && !pollDates.includes(header),
+  );
+  const unusedColumns = columns.filter(({ meaning }) => meaning === 'ignored');
+  const unreadLines = ignoredLines.filter(({ reason }) => reason.code === 'noName');
+
+  const updateOptions = changes => onChange({ ...options, ...changes });
+
+  const getColumnName = ({ header, index }) =>
+    toExcerpt(header) || t('roster.columnNumber', { number: index + 1 });
+
+  const setColumnMeaning = (column, meaning) =>
+    updateOptions({
+      columnMeanings: {
+        ...options.columnMeanings,
+        ...assignColumnMeaning(columns, column.index, meaning),
+      },
+    });
+
+  const showMeanings = column =>
+    showMenu({
+      title: getColumnName(column),
+      items: COLUMN_MEANINGS.map(meaning => ({
+        label: getFieldLabel(t, meaning),
+        isSelected: meaning === column.meaning,
+        onPress: () => setColumnMeaning(column, meaning),
+      })),
+    });
+
+  const showColumns = () =>
+    showMenu({
+      title: t('roster.columns'),
+      items: columns.map(column => ({
+        label: getColumnName(column),
+        detail: toExcerpt(column.sample),
+        badge: {
+          label: getFieldLabel(t, column.meaning),
+          tone: column.meaning === 'ignored' ? 'neutral' : 'accent',
+        },
+        onPress: () => showMeanings(column),
+      })),
+    });
+
+  const showPollDates = () =>
+    showMenu({
+      title: t('roster.pollDate'),
+      items: pollDates.map((date, index) => ({
+        label: toExcerpt(date),
+        isSelected: index === pollDateIndex,
+        onPress: () => updateOptions({ pollDateIndex: index }),
+      })),
+    });
+
+  const handleAddName = lineNumber => {
+    setIsSheetOpen(false);
+    updateOptions({ nameLineNumbers: [...options.nameLineNumbers, lineNumber] });
+  };
+
+  return (
+    <>
+      {pollDates.length > 0 && (
+        <PickerField
+          icon="calendar-outline"
+          label={t('roster.pollDate')}
+          valueText={pollDateIndex === null ? null : toExcerpt(pollDates[pollDateIndex])}
+          isRequired={pollDateIndex === null}
+          onPress={showPollDates}
+        />
+      )}
+      {unusedColumns.length > 0 && (
+        <IconText
+          icon="information-outline"
+          text={t('roster.unusedColumns', {
+            names: toExcerpt(formatList(unusedColumns.map(getColumnName))),
+          })}
+        />
+      )}
+      {unreadLines.length > 0 && (
+        <IconText
+          icon="alert-outline"
+          color="warning"
+          text={t('roster.unreadLines', {
+            texts: toExcerpt(unreadLines.map(({ text }) => text).join(' / ')),
+          })}
+        />
+      )}
+      {(columns.length > 0 || ignoredLines.length > 0) && (
+        <View style={styles.pills}>
+          {columns.length > 0 && (
+            <Pill icon="view-column-outline" label={t('roster.columns')} onPress={showColumns} />
+          )}
+          {ignoredLines.length > 0 && (
+            <Pill
+              icon="eye-off-outline"
+              label={t('roster.ignoredLines')}
+              count={ignoredLines.length}
+              onPress={() => setIsSheetOpen(true)}
+            />
+          )}
+        </View>
+      )}
+      {isSheetOpen && (
+        <IgnoredLinesSheet
+          roster={roster}
+          onAddName={handleAddName}
+          onDismiss={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+});
+
+export default ParserControls;

@@ -1,0 +1,25 @@
+import { createWriteThunk } from '../core/createWriteThunk';
+import { describeRemovals } from '../participant/assignmentLabels';
+
+export const importRoster = createWriteThunk('importRoster', {
+  isUndoable: true,
+  getMessage: context => {
+    const { t } = context;
+    const { additions, updates } = context.parameters;
+    const absentIds = updates
+      .filter(({ values }) => values.attendance && values.attendance !== 'attending')
+      .map(({ id }) => id);
+    return [
+      additions.length > 0 && t('roster.added', { count: additions.length }),
+      updates.length > 0 && t('roster.updated', { count: updates.length }),
+      describeRemovals(context, absentIds),
+    ]
+      .filter(Boolean)
+      .join('\n');
+  },
+});
+
+export const addEarlierPeople = createWriteThunk('addParticipants', {
+  isUndoable: true,
+  getMessage: ({ t, result: ids }) => t('roster.added', { count: ids.length }),
+});

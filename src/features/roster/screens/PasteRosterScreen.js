@@ -1,0 +1,105 @@
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useDispatch } from 'react-redux';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
+import Footer from '../../../components/Footer';
+import { useConfirmDiscard } from '../../../components/form/useConfirmDiscard';
+import Input from '../../../components/Input';
+import Screen from '../../../components/Screen';
+import { MAX_ROSTER_LENGTH } from '../../../domain/roster/parseRoster';
+import { useLocale } from '../../../i18n/locale';
+import { spacing } from '../../../theme/tokens';
+import { useServices } from '../../core/services';
+import { showToast } from '../../core/toastSlice';
+
+const PasteRosterScreen = ({ navigation }) => {
+  const { t } = useLocale();
+  const dispatch = useDispatch();
+  const { clipboard } = useServices();
+  const confirmDiscard = useConfirmDiscard();
+  const isFocused = useIsFocused();
+  const [text, setText] = useState('');
+  const [isEdited, setIsEdited] = useState(false);
+  const [inputKey, setInputKey] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const isEmpty = text.trim() === '';
+
+  // A finished import removes this screen from under the preview, which needs no question.
+  usePreventRemove(isFocused && isEdited && !isEmpty, async ({ data }) => {
+    if (await confirmDiscard()) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  const replaceText = nextText => {
+    setText(nextText);
+    setIsEdited(false);
+    setInputKey(key => key + 1);
+  };
+
+  const showPreview = previewText => {
+    Keyboard.dismiss();
+    navigation.navigate('RosterPreview', { text: previewText });
+  };
+
+  const handleChangeText = nextText => {
+    setText(nextText);
+    setIsEdited(true);
+  };
+
+  const handlePaste = async () => {
+    const clipboardText = await clipboard.readText().catch(() => '');
+    if (clipboardText.trim() === '') {
+      dispatch(showToast(t('roster.clipboardEmpty')));
+      return;
+    }
+    // The preview refuses a longer text at once, whereas the input would first lay all of it out.
+    if (clipboardText.length <= MAX_ROSTER_LENGTH) {
+      replaceText(clipboardText);
+    }
+    showPreview(clipboardText);
+  };
+
+  return (
+    <Screen title={t('roster.paste')} variant="form">
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + spacing.xxl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <AppText color="secondaryText">{t('roster.pasteHint')}</AppText>
+        <Input
+          key={inputKey}
+          label={t('roster.text')}
+          placeholder={t('roster.example')}
+          initialText={text}
+          multiline
+          autoCorrect={false}
+          onChangeText={handleChangeText}
+          style={styles.input}
+        />
+      </KeyboardAwareScrollView>
+      <Footer onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+        {isEmpty ? (
+          <Button label={t('roster.pasteClipboard')} icon="content-paste" onPress={handlePaste} />
+        ) : (
+          <ButtonRow>
+            <Button label={t('roster.clear')} variant="secondary" onPress={() => replaceText('')} />
+            <Button label={t('roster.preview')} onPress={() => showPreview(text)} />
+          </ButtonRow>
+        )}
+      </Footer>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.sm, padding: spacing.md },
+  input: { flexGrow: 1 },
+});
+
+export default PasteRosterScreen;

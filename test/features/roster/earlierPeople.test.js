@@ -1,0 +1,96 @@
+import { screen } from '@testing-library/react-native';
+import { fillField, pressControls } from '../../support/renderApp';
+import { seedCompetition } from '../../support/seedCompetition';
+import { renderParticipants } from '../participant/renderParticipants';
+import { pasteRoster } from './pasteRoster';
+
+const ANN = { personId: 'ann', name: 'Ann', email: 'ann@example.com', handicap: 12 };
+const UNLINKED_ANN = { personId: expect.not.stringMatching(/^ann$/), name: 'Ann', email: null };
+const LINK_LABEL = 'Same person as in Autumn Cup';
+
+const seedAutumnCup = () =>
+  seedCompetition({
+    details: { name: 'Autumn Cup', date: '2026-10-10' },
+    players: [ANN, { name: '加藤', reading: 'カトウ' }],
+  });
+
+const renderAfterAutumnCup = async seed =>
+  renderParticipants({ ...seed, database: await seedAutumnCup() });
+
+describe('Add from past competitions', () => {
+  test('adds the selected person as Undecided, with their details', async () => {
+    const app = await renderAfterAutumnCup();
+    await pressControls('Add from past competitions', 'Ann', 'Add 1 person');
+    expect(app.getData().participants).toMatchObject([{ ...ANN, attendance: 'undecided' }]);
+  });
+
+  test('selects all of the search results only', async () => {
+    const app = await renderAfterAutumnCup();
+    await pressControls('Add from past competitions');
+    await fillField('Search by name or reading', 'かとう');
+    await pressControls('Select all', 'Add 1 person');
+    expect(app.getData().participants).toMatchObject([{ name: '加藤' }]);
+  });
+
+  test('has Undo', async () => {
+    const app = await renderAfterAutumnCup();
+    await pressControls('Add from past competitions', 'Select all', 'Add 2 people', 'Undo');
+    expect(app.getData().participants).toEqual([]);
+  });
+
+  test('omits those who are already entered', async () => {
+    await renderAfterAutumnCup({ players: [ANN] });
+    await pressControls('Menu', 'Add from past competitions');
+    expect(screen.getByRole('checkbox')).toHaveAccessibleName('加藤');
+  });
+});
+
+describe("typing an earlier person's name", () => {
+  const typeName = async () => {
+    const app = await renderAfterAutumnCup();
+    await pressControls('Add participant');
+    await fillField('Name', 'Ann');
+    return app;
+  };
+
+  test('links the participant and fills the blank fields', async () => {
+    const app = await typeName();
+    await fillField('Handicap', '0');
+    await pressControls('Save');
+    expect(app.getData().participants).toMatchObject([{ ...ANN, handicap: 0 }]);
+  });
+
+  test('offers a link that can be declined', async () => {
+    const app = await typeName();
+    await pressControls(LINK_LABEL, 'Save');
+    expect(app.getData().participants).toMatchObject([UNLINKED_ANN]);
+  });
+
+  test('offers no link once the address differs', async () => {
+    await typeName();
+    await fillField('E-mail', 'other@example.com');
+    expect(screen.queryByText(LINK_LABEL)).not.toBeOnTheScreen();
+  });
+
+  test('links only the first of two namesakes', async () => {
+    const app = await typeName();
+    await pressControls('Save and add another');
+    await fillField('Name', 'Ann');
+    await pressControls('Save');
+    expect(app.getData().participants).toMatchObject([ANN, UNLINKED_ANN]);
+  });
+});
+
+describe("pasting an earlier person's name", () => {
+  test('links the participant and fills the blank fields', async () => {
+    const app = await pasteRoster('Ann', { database: await seedAutumnCup() });
+    await pressControls('Import 1 person');
+    expect(app.getData().participants).toMatchObject([ANN]);
+  });
+
+  test('offers a link that can be declined', async () => {
+    const app = await pasteRoster('Ann', { database: await seedAutumnCup() });
+    await pressControls(`Ann: ${LINK_LABEL}`, 'Import 1 person');
+    expect(app.getData().participants).toMatchObject([UNLINKED_ANN]);
+  });
+});

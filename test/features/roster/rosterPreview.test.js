@@ -1,0 +1,110 @@
+import { screen } from '@testing-library/react-native';
+import { getControl, pressControls } from '../../support/renderApp';
+import { pasteRoster } from './pasteRoster';
+
+const ASSIGNED_ANN = {
+  players: [{ name: 'Ann', handicap: 12 }],
+  groups: [['Ann']],
+  cars: [{ driver: 'Ann' }],
+};
+
+test.each([
+  ['a change', 'Name,Handicap\nAnn,+1', 'Handicap: 12 → +1'],
+  ['an unchanged row', 'Name,Handicap\nANN,12', 'Unchanged 1'],
+  [
+    'why a row is invalid',
+    'Name,Handicap\nBen,10\nCat,11\nDan,60',
+    'Handicap: Enter a handicap from +10 to 54, such as 18.5',
+  ],
+  [
+    'an unread value',
+    'Name,Handicap\nBen,10\nCat,11\nDan,beginner',
+    'Handicap: could not read “beginner”',
+  ],
+  ['a removal', 'Name,Attendance\nAnn,No', 'Will be removed from Group 1, Car 1'],
+  ['an unused column', 'Name,Department\nBen,Sales', 'Columns not used: Department'],
+  ['a line without a name', 'Hi all\nBen', 'No name found in: Hi all'],
+])('the preview shows %s', async (_description, text, expectedText) => {
+  await pasteRoster(text, ASSIGNED_ANN);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a deselected row is not imported', async () => {
+  const app = await pasteRoster('Ann\nBen');
+  await pressControls('Ann', 'Import 1 person');
+  expect(app.getNames()).toEqual(['Ben']);
+});
+
+test('one tap sets the attendance of the new rows that have none', async () => {
+  const app = await pasteRoster('Ann\nBen\nCat (declined)', {
+    players: [{ name: 'Ann', attendance: 'undecided' }],
+  });
+  await pressControls('Attending', 'Import 2 people');
+  expect(app.getData().participants.map(({ attendance }) => attendance)).toEqual([
+    'undecided',
+    'attending',
+    'declined',
+  ]);
+});
+
+test('each ignored line is listed with its reason', async () => {
+  await pasteRoster('Name,Handicap\nAnn,10\nTotal,1');
+  await pressControls('Ignored lines 2');
+  expect(screen.getByText('Line 1 · Column headings')).toBeOnTheScreen();
+  expect(screen.getByText('Line 3 · Total')).toBeOnTheScreen();
+});
+
+test('an ignored line can be added as a name, and earlier choices stay', async () => {
+  const app = await pasteRoster('Ann Lee\nWill Sunday\nBen Cox\nCat Day');
+  await pressControls('Ben Cox', 'Ignored lines 1', 'Will Sunday: Add as a name');
+  await pressControls('Import 3 people');
+  expect(app.getNames()).toEqual(['Ann Lee', 'Will Sunday', 'Cat Day']);
+});
+
+test('a column takes over the meaning that the organiser gives it', async () => {
+  const app = await pasteRoster('Name,Handicap,Revised\nAnn,12,9');
+  await pressControls('Columns', 'Revised', 'Handicap', 'Import 1 person');
+  expect(app.getData().participants).toMatchObject([{ handicap: 9 }]);
+});
+
+describe('a poll with several dates', () => {
+  const POLL = 'Name,5/8,5/15\nAnn,×,○';
+
+  test("reads the competition's date", async () => {
+    const app = await pasteRoster(POLL);
+    await pressControls('Import 1 person');
+    expect(app.getData().participants).toMatchObject([{ attendance: 'attending' }]);
+  });
+
+  test("needs a choice when no date is the competition's", async () => {
+    const app = await pasteRoster(POLL, { details: { date: '2027-06-01' } });
+    expect(getControl('Import 1 person')).toBeDisabled();
+
+    await pressControls('Poll date', '5/8', 'Import 1 person');
+    expect(app.getData().participants).toMatchObject([{ attendance: 'declined' }]);
+  });
+});
+
+describe('a known name with another address', () => {
+  const pasteNamesake = () =>
+    pasteRoster('Ann <new@example.com>, Ben <ben@example.com>', {
+      players: [{ name: 'Ann', email: 'old@example.com' }],
+    });
+
+  test('blocks the import while it is selected and unanswered', async () => {
+    await pasteNamesake();
+    expect(getControl('Import 1 person')).toBeDisabled();
+
+    await pressControls('Ann');
+    expect(getControl('Import 1 person')).toBeEnabled();
+  });
+
+  test.each([
+    ['Ann', ['new@example.com', 'ben@example.com']],
+    ['Someone else with this name', ['old@example.com', 'new@example.com', 'ben@example.com']],
+  ])('is imported according to the answer "%s"', async (answer, expectedEmails) => {
+    const app = await pasteNamesake();
+    await pressControls('Which Ann is this?', answer, 'Import 2 people');
+    expect(app.getData().participants.map(({ email }) => email)).toEqual(expectedEmails);
+  });
+});
