@@ -1,0 +1,32 @@
+import { planCompetitionEvenOut } from '../../src/domain/groupArrangement';
+import { seedCompetition } from '../support/seedCompetition';
+
+const FOUR_AND_TWO = [
+  ['Ann', 'Ben', 'Cat', 'Dan'],
+  ['Eve', 'Fay'],
+];
+
+const seedGroups = groups => seedCompetition({ players: groups.flat(), groups });
+
+test('a four and a two become two threes with one move', async () => {
+  const seed = await seedGroups(FOUR_AND_TWO);
+  expect(seed.write('evenOutGroups')).toMatchObject([
+    { fromGroup: { number: 1 }, toGroup: { number: 2 } },
+  ]);
+  expect(seed.getGroupNames().map(names => names.length)).toEqual([3, 3]);
+});
+
+test('a group that loses its last player stays, with its time', async () => {
+  const seed = await seedGroups([['Ann', 'Ben', 'Cat'], ['Dan']]);
+  seed.write('evenOutGroups');
+  expect(seed.getGroupNames()).toEqual([['Ann', 'Ben', 'Cat', 'Dan'], []]);
+  expect(seed.getData().groups[1].startTime).toBe('08:08');
+});
+
+test('five players in a three and a two cannot be repaired', async () => {
+  const seed = await seedGroups([
+    ['Ann', 'Ben', 'Cat'],
+    ['Dan', 'Eve'],
+  ]);
+  expect(planCompetitionEvenOut(seed.getData())).toEqual([]);
+});
