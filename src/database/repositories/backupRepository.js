@@ -1,1 +1,52 @@
-export {};
+import { v4 as createId } from 'uuid';
+import { assertConsistentCompetitions } from '../../domain/backup/backupFile';
+import { copyWithNewIds } from '../../domain/backup/competitionCopies';
+import { RECORD_SCHEMAS } from '../../domain/backup/recordSchemas';
+import { COLLECTIONS } from '../../domain/competitionData';
+import Refusal from '../../domain/Refusal';
+import { pickFields } from '../../utils/collections';
+import { listImportStatuses } from '../queries/backupQueries';
+import { deleteRows, insertRows } from '../rows';
+
+// insertRows puts a row's keys into SQL, so they come from the schema and never from the file.
+const toRow = (table, record) => pickFields(record, Object.keys(RECORD_SCHEMAS[table].fields));
+
+const insertCompetitionData = (connection, data) => {
+  const { id: competitionId, name } = data.competition;
+  try {
+    insertRows(connection, 'competitions', [toRow('competitions', data.competition)]);
+    for (const collection of COLLECTIONS) {
+      const rows = data[collection].map(record => ({
+        ...toRow(collection, record),
+        competitionId,
+      }));
+      insertRows(connection, collection, rows);
+    }
+  } catch (error) {
+    if (error.message.includes('UNIQUE constraint failed')) {
+      throw new Refusal('BACKUP_ID_IN_USE', { name });
+    }
+    throw error;
+  }
+};
+
+/**
+ * Imports the `competitions` that parseBackup returned, and returns how many were written. For one
+ * that differs from the stored version, `resolutions` maps its id to "replace", "keepBoth" or, by
+ * default, "keepMine".
+ */
+export const importCompetitions = (connection, { competitions, resolutions = {} }) => {
+  assertConsistentCompetitions(competitions);
+  const statuses = listImportStatuses(connection, { competitions });
+  const listByStatus = status => competitions.filter((_data, index) => statuses[index] === status);
+  const listByResolution = resolution =>
+    listByStatus('different').filter(data => resolutions[data.competition.id] === resolution);
+
+  const replacements = listByResolution('replace');
+  const copies = listByResolution('keepBoth').map(data => copyWithNewIds(data, createId));
+  const additions = [...listByStatus('new'), ...replacements, ...copies];
+
+  replacements.forEach(data => deleteRows(connection, 'competitions', { id: data.competition.id }));
+  additions.forEach(data => insertCompetitionData(connection, data));
+  return additions.length;
+};

@@ -1,0 +1,92 @@
+// The backup file, as docs/backup-format.md describes it. In memory, a backup is
+// `{ createdOn, competitions }`, where `competitions` is an array of competition data.
+/* global TextEncoder */
+import { mapCollections } from '../competitionData';
+import { findRuleViolation } from '../findRuleViolation';
+import Refusal from '../Refusal';
+import { validateFields } from './validateFields';
+
+const FORMAT_NAME = 'fairday-backup';
+const FORMAT_VERSION = 1;
+
+export const MAX_BACKUP_MEGABYTES = 20;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1000 * 1000;
+
+export const assertBackupSize = byteCount => {
+  if (byteCount > MAX_BACKUP_BYTES) {
+    throw new Refusal('BACKUP_TOO_LARGE', { max: MAX_BACKUP_MEGABYTES });
+  }
+};
+
+const encodeText = text => new TextEncoder().encode(text);
+
+const mapRecords = (data, convertRecord) => ({
+  competition: data.competition,
+  ...mapCollections(collection => data[collection].map(convertRecord)),
+});
+
+const removeCompetitionIds = data => mapRecords(data, ({ competitionId, ...record }) => record);
+
+const addCompetitionIds = data =>
+  mapRecords(data, record => ({ ...record, competitionId: data.competition.id }));
+
+/** Returns the file's bytes, or null when they would exceed MAX_BACKUP_BYTES. */
+export const serializeBackup = ({ createdOn, competitions }) => {
+  const bytes = encodeText(
+    JSON.stringify({
+      format: FORMAT_NAME,
+      version: FORMAT_VERSION,
+      createdOn,
+      competitions: competitions.map(removeCompetitionIds),
+    }),
+  );
+  return bytes.length <= MAX_BACKUP_BYTES ? bytes : null;
+};
+
+const parseJson = text => {
+  if (text === '') {
+    throw new Refusal('BACKUP_EMPTY');
+  }
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new Refusal(text.includes(`"${FORMAT_NAME}"`) ? 'BACKUP_TRUNCATED' : 'BACKUP_FOREIGN');
+  }
+};
+
+const assertSupportedFormat = file => {
+  if (file?.format !== FORMAT_NAME) {
+    throw new Refusal('BACKUP_FOREIGN');
+  }
+  if (file.version > FORMAT_VERSION) {
+    throw new Refusal('BACKUP_TOO_NEW');
+  }
+  if (file.version !== FORMAT_VERSION) {
+    throw new Refusal('BACKUP_INVALID_VALUE', { path: 'version' });
+  }
+};
+
+/** Refuses a competition that breaks a rule, or that occurs twice in `competitions`. */
+export const assertConsistentCompetitions = competitions => {
+  const previousIds = new Set();
+  for (const data of competitions) {
+    const { id, name } = data.competition;
+    const violation = previousIds.has(id) ? 'duplicateRecord' : findRuleViolation(data);
+    if (violation !== null) {
+      throw new Refusal('BACKUP_INCONSISTENT', { name, violation });
+    }
+    previousIds.add(id);
+  }
+};
+
+/** Returns the backup that `text` holds, or throws a Refusal that names what is wrong with it. */
+export const parseBackup = text => {
+  assertBackupSize(encodeText(text).length);
+  // trim also removes a byte order mark.
+  const file = parseJson(text.trim());
+  assertSupportedFormat(file);
+  const backup = validateFields(file);
+  const competitions = backup.competitions.map(addCompetitionIds);
+  assertConsistentCompetitions(competitions);
+  return { createdOn: backup.createdOn, competitions };
+};

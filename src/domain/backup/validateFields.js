@@ -1,0 +1,44 @@
+import { object } from 'yup';
+import { pickFields } from '../../utils/collections';
+import { mapCollections } from '../competitionData';
+import Refusal from '../Refusal';
+import { createDateField } from '../schemas/fields';
+import { RECORD_SCHEMAS } from './recordSchemas';
+
+const headerSchema = object({ createdOn: createDateField().required() });
+
+const validateRecord = (schema, record, pathPrefix) => {
+  // Not stripUnknown: with it, yup throws a TypeError for a field named "constructor".
+  const values = pickFields(record ?? {}, Object.keys(schema.fields));
+  try {
+    return schema.validateSync(values);
+  } catch (error) {
+    throw new Refusal('BACKUP_INVALID_VALUE', { path: pathPrefix + (error.path ?? '') });
+  }
+};
+
+const validateArray = (items, path, validateItem) => {
+  if (!Array.isArray(items)) {
+    throw new Refusal('BACKUP_INVALID_VALUE', { path });
+  }
+  return items.map((item, index) => validateItem(item, `${path}[${index}].`));
+};
+
+const validateCompetition = (data, pathPrefix) => ({
+  competition: validateRecord(
+    RECORD_SCHEMAS.competitions,
+    data?.competition,
+    `${pathPrefix}competition.`,
+  ),
+  ...mapCollections(collection =>
+    validateArray(data[collection], pathPrefix + collection, (record, recordPrefix) =>
+      validateRecord(RECORD_SCHEMAS[collection], record, recordPrefix),
+    ),
+  ),
+});
+
+/** Returns the parsed JSON `file` as the record schemas cast it, without unknown fields. */
+export const validateFields = file => ({
+  ...validateRecord(headerSchema, file, ''),
+  competitions: validateArray(file.competitions, 'competitions', validateCompetition),
+});

@@ -1,0 +1,202 @@
+import { parseBackup } from '../../src/domain/backup/backupFile';
+import { COLLECTIONS } from '../../src/domain/competitionData';
+import {
+  createBackupText,
+  dumpTables,
+  importBackupText,
+  seedFullCompetition,
+} from '../support/backupFixtures';
+import { createInMemoryRepository } from '../support/createInMemoryRepository';
+import { seedCompetition } from '../support/seedCompetition';
+
+const listColumns = ({ connection }, table) => connection.executeSql(`PRAGMA table_info(${table})`);
+
+const listNames = ({ repository }) => repository.listCompetitions().map(({ name }) => name);
+
+const listStatuses = ({ repository }, text) => repository.listImportStatuses(parseBackup(text));
+
+describe('completeness', () => {
+  test('the fixture has a value other than the default in every column of every table', async () => {
+    const database = await seedFullCompetition();
+
+    const unusedColumns = Object.entries(dumpTables(database)).flatMap(([table, rows]) =>
+      listColumns(database, table)
+        .filter(column => rows.every(row => String(row[column.name]) === String(column.dflt_value)))
+        .map(column => `${table}.${column.name}`),
+    );
+
+    expect(unusedColumns).toEqual([]);
+  });
+
+  test('export then import restores every table and column', async () => {
+    const source = await seedFullCompetition();
+    await seedFullCompetition({ database: source, details: { name: 'Autumn Cup' } });
+    const target = await createInMemoryRepository();
+
+    importBackupText(target, createBackupText(source));
+
+    expect(dumpTables(target)).toEqual(dumpTables(source));
+  });
+
+  test.each(["O'Brien", '<b>&', '=1+1', '{{count}}', '$t(x)', '100%', '𠮷田', '🏌️‍♀️', '\uFA19田'])(
+    'the name %s stays as typed',
+    async name => {
+      const target = await createInMemoryRepository();
+
+      importBackupText(target, createBackupText(await seedCompetition({ players: [name] })));
+
+      expect(dumpTables(target).participants).toMatchObject([{ name }]);
+    },
+  );
+});
+
+test('a competition that is already there unchanged is skipped, even with Keep both', async () => {
+  const database = await seedFullCompetition();
+  const resolutions = { [database.competitionId]: 'keepBoth' };
+
+  expect(importBackupText(database, createBackupText(database), resolutions)).toBe(0);
+  expect(listNames(database)).toEqual(['Spring Cup']);
+});
+
+test('a competition that differs only in updatedAt is unchanged', async () => {
+  const database = await seedFullCompetition();
+  const text = createBackupText(database, file => {
+    file.competitions[0].competition.updatedAt = '2020-01-01T00:00:00.000Z';
+  });
+
+  expect(listStatuses(database, text)).toEqual(['unchanged']);
+});
+
+test.each(COLLECTIONS)('a competition with other %s is different', async collection => {
+  const database = await seedFullCompetition();
+  const text = createBackupText(database);
+
+  database.connection.executeSql(`DELETE FROM ${collection}`);
+
+  expect(listStatuses(database, text)).toEqual(['different']);
+});
+
+describe('a competition that differs', () => {
+  const createConflict = async () => {
+    const database = await seedFullCompetition();
+    const text = createBackupText(database);
+    const backedUpTables = dumpTables(database);
+    database.write('deleteParticipant', { id: database.getId('Ben') });
+    database.write('addParticipants', { valuesList: [{ name: 'Eve' }] });
+    const resolveConflict = resolution =>
+      importBackupText(database, text, { [database.competitionId]: resolution });
+    return { database, text, backedUpTables, resolveConflict };
+  };
+
+  const getCopy = ({ repository, competitionId }) =>
+    repository.getCompetitionData({
+      competitionId: repository.listCompetitions().find(({ id }) => id !== competitionId).id,
+    });
+
+  test.each([undefined, 'keepMine'])('stays as it is with the resolution %s', async resolution => {
+    const { database, resolveConflict } = await createConflict();
+    const previousTables = dumpTables(database);
+
+    resolveConflict(resolution);
+
+    expect(dumpTables(database)).toEqual(previousTables);
+  });
+
+  test("becomes exactly the file's version with Replace", async () => {
+    const { database, backedUpTables, resolveConflict } = await createConflict();
+
+    resolveConflict('replace');
+
+    expect(dumpTables(database)).toEqual(backedUpTables);
+  });
+
+  test('stays as it is beside the copy with Keep both', async () => {
+    const { database, resolveConflict } = await createConflict();
+    const previousData = database.getData();
+
+    resolveConflict('keepBoth');
+
+    expect(database.getData()).toEqual(previousData);
+    expect(getCopy(database).participants.map(({ name }) => name)).toEqual([
+      'Ann',
+      'Ben',
+      'Cy',
+      'Dee',
+    ]);
+  });
+
+  test('has the same originId and people as its kept copy', async () => {
+    const { database, resolveConflict } = await createConflict();
+
+    resolveConflict('keepBoth');
+
+    const copy = getCopy(database);
+    expect(copy.competition.originId).toBe(database.competitionId);
+    expect(copy.participants[0].personId).toBe(database.getData().participants[0].personId);
+  });
+
+  test('gives a kept copy whose optional links point to its own participants', async () => {
+    const { database, resolveConflict } = await createConflict();
+
+    resolveConflict('keepBoth');
+
+    const copy = getCopy(database);
+    const [, ben, , dee] = copy.participants;
+    expect(copy).toMatchObject({
+      cars: [{ driverParticipantId: ben.id }],
+      prizes: [{ winnerParticipantId: ben.id }],
+      payments: [{ participantId: dee.id }],
+    });
+  });
+
+  test('is not copied again when the same file is imported twice', async () => {
+    const { database, resolveConflict } = await createConflict();
+
+    resolveConflict('keepBoth');
+    resolveConflict('keepBoth');
+
+    expect(listNames(database)).toEqual(['Spring Cup', 'Spring Cup']);
+  });
+
+  test('is restored together with its kept copy', async () => {
+    const { database, resolveConflict } = await createConflict();
+    resolveConflict('keepBoth');
+    const target = await createInMemoryRepository();
+
+    importBackupText(target, createBackupText(database));
+
+    expect(dumpTables(target)).toEqual(dumpTables(database));
+  });
+});
+
+test('a record id that another competition uses refuses the whole import', async () => {
+  const source = await seedFullCompetition();
+  await seedFullCompetition({
+    database: source,
+    details: { name: 'Autumn Cup', date: '2027-10-02' },
+  });
+  const text = createBackupText(source, ({ competitions }) => {
+    competitions[1].tasks[0].id = competitions[0].tasks[0].id;
+  });
+  const target = await createInMemoryRepository();
+
+  expect(() => importBackupText(target, text)).toThrow('BACKUP_ID_IN_USE {"name":"Autumn Cup"}');
+  expect(listNames(target)).toEqual([]);
+});
+
+test('the repository checks the rules itself', async () => {
+  const data = (await seedFullCompetition()).getData();
+  data.participants[0].attendance = 'declined';
+  const { repository } = await createInMemoryRepository();
+
+  expect(() => repository.importCompetitions({ competitions: [data] })).toThrow('notAttending');
+});
+
+test('a field that is not a column never reaches SQL', async () => {
+  const data = (await seedFullCompetition()).getData();
+  data.competition['not a column'] = 1;
+  data.participants[0]['not a column'] = 1;
+  const { repository } = await createInMemoryRepository();
+
+  expect(repository.importCompetitions({ competitions: [data] })).toBe(1);
+});

@@ -1,0 +1,131 @@
+import { insertRows, updateRows } from '../../src/database/rows';
+import { parseBackup, serializeBackup } from '../../src/domain/backup/backupFile';
+import { sentSnapshotContentSchema } from '../../src/domain/schemas/sentSnapshotSchema';
+import { seedCompetition } from './seedCompetition';
+
+const TIMESTAMP = '2027-03-30T01:02:03.000Z';
+
+const SEED = {
+  details: {
+    courseName: 'Lakeside',
+    courseAddress: '1 Lake Road',
+    meetTime: '07:30',
+    teeIntervalMin: 7,
+    startFormat: 'out_in',
+    feeYen: 5000,
+    notes: 'Jacket required\nSoft spikes only',
+    replyDeadline: '2027-04-15',
+    organizerName: 'Ann',
+    organizerContact: 'ann@example.com',
+  },
+  players: [
+    {
+      name: 'Ann',
+      reading: 'アン',
+      phone: '090-0000-0001',
+      email: 'ann@example.com',
+      handicap: -2.1,
+      needsPickup: true,
+      pickupArea: 'North',
+      note: 'Nut allergy',
+    },
+    'Ben',
+    { name: 'Cy', travelsIndependently: true },
+    { name: 'Dee', attendance: 'declined' },
+  ],
+  groups: [['Ann', 'Ben'], ['Cy']],
+  cars: [
+    {
+      driver: 'Ben',
+      passengers: ['Ann'],
+      label: 'Van',
+      capacity: 6,
+      departPlace: 'Station',
+      departTime: '06:00',
+      pickupNote: 'East exit',
+    },
+  ],
+};
+
+const buildRecords = ({ getId }) => ({
+  pairRules: { kind: 'apart', firstParticipantId: getId('Ann'), secondParticipantId: getId('Cy') },
+  prizes: {
+    rankLabel: 'Winner',
+    itemName: 'Putter',
+    costYen: 9000,
+    status: 'ready',
+    winnerParticipantId: getId('Ben'),
+  },
+  runSheetItems: {
+    time: '07:00',
+    title: 'Check-in',
+    place: 'Lobby',
+    ownerName: 'Cy',
+    note: 'Change',
+  },
+  tasks: { title: 'Book the course', dueDate: '2027-03-31', done: true, doneAt: TIMESTAMP },
+  payments: { participantId: getId('Dee'), payerName: 'Dee', amountYen: 5000, isKept: true },
+  accountEntries: { kind: 'income', label: 'Sponsor', unitYen: 10000, quantity: 2 },
+});
+
+/** seedCompetition with a row in every table, and a value other than the default in every column. */
+export const seedFullCompetition = async ({ details, database: sharedDatabase } = {}) => {
+  const database = await seedCompetition({
+    ...SEED,
+    details: { ...SEED.details, ...details },
+    database: sharedDatabase,
+  });
+  const { connection, competitionId, getId, getData } = database;
+  const insertRow = (table, values) =>
+    insertRows(connection, table, [{ ...values, competitionId }]);
+
+  updateRows(connection, 'competitions', { id: competitionId }, { broughtForwardYen: -800 });
+  updateRows(connection, 'participants', { id: getId('Ann') }, { feeYen: 0, hasArrived: true });
+  updateRows(
+    connection,
+    'participants',
+    { id: getId('Dee') },
+    { vacatedGroupNumber: 2, vacatedCarNumber: 1 },
+  );
+  updateRows(connection, 'groups', { id: database.groupIds[0] }, { isStartTimeOverridden: true });
+  updateRows(connection, 'groupMembers', { participantId: getId('Ann') }, { isLocked: true });
+  for (const [table, values] of Object.entries(buildRecords(database))) {
+    insertRow(table, { ...values, id: `${competitionId}-${table}`, sortOrder: 1 });
+  }
+  insertRow('messageTemplates', {
+    id: `${competitionId}-template`,
+    messageType: 'thanks',
+    language: 'en',
+    opening: 'Dear all',
+    closing: 'Regards',
+  });
+  const content = sentSnapshotContentSchema.cast(
+    { details: getData().competition, players: [], groups: [], cars: [] },
+    { stripUnknown: true },
+  );
+  insertRow('sentSnapshots', { content: JSON.stringify(content), sentAt: TIMESTAMP });
+  return database;
+};
+
+/** Returns the text of a backup of the whole `database`, after `editFile(file)` has changed it. */
+export const createBackupText = ({ repository }, editFile = () => {}) => {
+  const competitionIds = repository.listCompetitions().map(({ id }) => id);
+  const bytes = serializeBackup({
+    createdOn: '2027-03-31',
+    competitions: repository.exportCompetitions({ competitionIds }),
+  });
+  const file = JSON.parse(Buffer.from(bytes));
+  editFile(file);
+  return JSON.stringify(file);
+};
+
+export const importBackupText = ({ repository }, text, resolutions) =>
+  repository.importCompetitions({ competitions: parseBackup(text).competitions, resolutions });
+
+/** Returns the rows of every table that SQLite lists, by table name. */
+export const dumpTables = ({ connection }) =>
+  Object.fromEntries(
+    connection
+      .executeSql("SELECT name FROM sqlite_schema WHERE type = 'table'")
+      .map(({ name }) => [name, connection.executeSql(`SELECT * FROM ${name} ORDER BY 1`)]),
+  );
