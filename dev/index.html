@@ -14,6 +14,7 @@
       <p>
         The phone app in a browser, with stand-ins for the device. Each link has its own database.
       </p>
+      <p>Drop a backup file on this page to open it with the app.</p>
       <nav>
         <a href="/">Your own data</a>
         <a href="/?sample=en">English sample</a>

@@ -1,5 +1,7 @@
 import { decode, encode, toUint8Array } from 'js-base64';
+import { createTabIcon } from './createTabIcon';
 import { showDocument, showDownload, showText } from './deviceDialog';
+import { readDroppedFile, subscribeToDroppedFiles } from './droppedFiles';
 import { openBrowserDatabase } from './openBrowserDatabase';
 import Spinner from './Spinner';
 
@@ -14,6 +16,7 @@ const shareFile = async ({ baseName, extension, mimeType, base64 }) => {
 
 /** The browser's counterpart of src/services/deviceServices.js. */
 export const createBrowserServices = ({ storagePrefix, languageTag, fillNewDatabase }) => ({
+  appIcon: createTabIcon(`${storagePrefix}:icon`),
   clipboard: {
     readText: () => navigator.clipboard.readText(),
     writeText: text => navigator.clipboard.writeText(text),
@@ -27,10 +30,12 @@ export const createBrowserServices = ({ storagePrefix, languageTag, fillNewDatab
     showText(url.startsWith('tel:') ? 'Dialer' : 'Mail app', decodeURIComponent(url));
     return true;
   },
+  readLocalFile: readDroppedFile,
   settingsStorage: {
     readSettings: async () => JSON.parse(localStorage.getItem(`${storagePrefix}:settings`)),
     writeSettings: async settings =>
       localStorage.setItem(`${storagePrefix}:settings`, JSON.stringify(settings)),
   },
   shareSheet: { shareText: async ({ text }) => showText('Share sheet', text), shareFile },
+  subscribeToOpenedFiles: subscribeToDroppedFiles,
 });

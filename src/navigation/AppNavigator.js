@@ -1,8 +1,14 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import accountsRoutes from '../features/accounts/accountsRoutes';
 import backupRoutes from '../features/backup/backupRoutes';
+import { useOpenedFiles } from '../features/backup/useOpenedFiles';
 import carRoutes from '../features/car/carRoutes';
 import competitionRoutes from '../features/competition/competitionRoutes';
 import groupRoutes from '../features/group/groupRoutes';
@@ -15,6 +21,7 @@ import receptionRoutes from '../features/reception/receptionRoutes';
 import rosterRoutes from '../features/roster/rosterRoutes';
 import runSheetRoutes from '../features/runSheet/runSheetRoutes';
 import settingsRoutes from '../features/settings/settingsRoutes';
+import { useSystemLanguage } from '../features/settings/useSystemLanguage';
 import taskRoutes from '../features/task/taskRoutes';
 import { useAppTheme } from '../theme/theme';
 
@@ -50,9 +57,17 @@ const AppNavigator = () => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   }, [isDark, colors]);
+  const navigationRef = useNavigationContainerRef();
+
+  useOpenedFiles(navigationRef);
+  useSystemLanguage();
 
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator initialRouteName="CompetitionList" screenOptions={SCREEN_OPTIONS}>
         {Object.entries(ROUTES).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />

@@ -1,19 +1,25 @@
+import { appIcon } from './appIcon';
 import { clipboard } from './clipboard';
 import { createPdf } from './createPdf';
 import { dateTimePicker } from './dateTimePicker';
 import { getSystemLanguageTag } from './getSystemLanguageTag';
 import { openDatabase } from './openDatabase';
 import { openUrl } from './openUrl';
+import { readLocalFile } from './readLocalFile';
 import { settingsStorage } from './settingsStorage';
 import { shareSheet } from './shareSheet';
+import { subscribeToOpenedFiles } from './subscribeToOpenedFiles';
 
 export const deviceServices = {
+  appIcon,
   clipboard,
   createPdf,
   dateTimePicker,
   getSystemLanguageTag,
   openDatabase,
   openUrl,
+  readLocalFile,
   settingsStorage,
   shareSheet,
+  subscribeToOpenedFiles,
 };

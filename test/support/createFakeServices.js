@@ -1,13 +1,29 @@
 import { View } from 'react-native';
 
-/** The test counterpart of src/services/deviceServices.js. Each function is a jest.fn. */
+/**
+ * The test counterpart of src/services/deviceServices.js. Each function is a jest.fn. `files` maps
+ * URLs to their text, and `initialUrl` is the file that started the app.
+ */
 export const createFakeServices = (
   connection,
-  { systemLanguageTag = 'en', settings = null } = {},
+  {
+    systemLanguageTag = 'en',
+    settings = null,
+    iconVariant = 'default',
+    files = {},
+    initialUrl = null,
+  } = {},
 ) => {
   let clipboardText = '';
   let storedSettings = settings;
+  let currentIconVariant = iconVariant;
   return {
+    appIcon: {
+      getVariant: jest.fn(async () => currentIconVariant),
+      setVariant: jest.fn(async variant => {
+        currentIconVariant = variant;
+      }),
+    },
     clipboard: {
       readText: jest.fn(async () => clipboardText),
       writeText: jest.fn(text => {
@@ -22,6 +38,13 @@ export const createFakeServices = (
     getSystemLanguageTag: jest.fn(() => systemLanguageTag),
     openDatabase: jest.fn(async () => connection),
     openUrl: jest.fn(async () => true),
+    readLocalFile: jest.fn(async (url, maxByteCount) => {
+      if (!(url in files)) {
+        throw new Error(`No file at ${url}`);
+      }
+      const byteCount = Buffer.byteLength(files[url]);
+      return { byteCount, text: byteCount <= maxByteCount ? files[url] : null };
+    }),
     settingsStorage: {
       readSettings: jest.fn(async () => storedSettings),
       writeSettings: jest.fn(async nextSettings => {
@@ -29,5 +52,11 @@ export const createFakeServices = (
       }),
     },
     shareSheet: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+    subscribeToOpenedFiles: jest.fn(onOpen => {
+      if (initialUrl !== null) {
+        onOpen(initialUrl);
+      }
+      return () => {};
+    }),
   };
 };

@@ -47,6 +47,11 @@ export const useCompetitionActions = () => {
       onPress: () => openCompetition(competition.id, 'DuplicateCompetition'),
     },
     {
+      icon: 'account-arrow-right-outline',
+      label: t('backup.handOver'),
+      onPress: () => openCompetition(competition.id, 'Handover'),
+    },
+    {
       icon: 'trash-can-outline',
       label: t('common.delete'),
       isDestructive: true,

@@ -5,12 +5,18 @@ export const LANGUAGE_SETTINGS = ['system', ...LANGUAGES];
 
 const toValidValue = (values, value) => (values.includes(value) ? value : values[0]);
 
-/** Unreadable settings, and each unknown value, give the defaults. */
-export const readSettings = async ({ settingsStorage }) => {
-  const stored = await settingsStorage.readSettings().catch(() => null);
+/**
+ * Unreadable settings, and each unknown value, give the defaults. The icon that the system reports
+ * takes precedence over the stored one, which is saved before the system is asked.
+ */
+export const readSettings = async ({ appIcon, settingsStorage }) => {
+  const [stored, systemIconVariant] = await Promise.all([
+    settingsStorage.readSettings().catch(() => null),
+    appIcon.getVariant().catch(() => null),
+  ]);
   return {
     language: toValidValue(LANGUAGE_SETTINGS, stored?.language),
-    iconVariant: toValidValue(ICON_VARIANTS, stored?.iconVariant),
+    iconVariant: toValidValue(ICON_VARIANTS, systemIconVariant ?? stored?.iconVariant),
   };
 };
 

@@ -1,1 +1,3 @@
-export default {};
+import SettingsScreen from './screens/SettingsScreen';
+
+export default { Settings: SettingsScreen };

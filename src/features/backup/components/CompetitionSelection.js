@@ -1,0 +1,99 @@
+import { memo, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import ChoiceCard from '../../../components/ChoiceCard';
+import Footer from '../../../components/Footer';
+import IconText from '../../../components/IconText';
+import List from '../../../components/List';
+import { MAX_BACKUP_MEGABYTES } from '../../../domain/backup/backupFile';
+import { useLocale } from '../../../i18n/locale';
+import { spacing } from '../../../theme/tokens';
+import { showToast } from '../../core/toastSlice';
+import { shareBackup } from '../backupThunks';
+
+const CompetitionChoice = memo(({ competition, isSelected, onToggle }) => {
+  const { formatDate } = useLocale();
+  return (
+    <ChoiceCard
+      role="checkbox"
+      label={competition.name}
+      detail={formatDate(competition.date)}
+      isSelected={isSelected}
+      onPress={() => onToggle(competition.id)}
+    />
+  );
+});
+
+/**
+ * Shares a file with `requiredIds` and the selected ones of `competitions`. `children` introduce
+ * the list.
+ */
+const CompetitionSelection = ({ competitions, requiredIds = [], children }) => {
+  const { t } = useLocale();
+  const dispatch = useDispatch();
+  const [selectedIds, setSelectedIds] = useState([]);
+  const isAllSelected = selectedIds.length === competitions.length;
+  const sharedIds = [...requiredIds, ...selectedIds];
+
+  const handleToggle = useCallback(
+    id =>
+      setSelectedIds(ids => (ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id])),
+    [],
+  );
+
+  const handleShare = async () => {
+    const { isTooLarge } = await dispatch(shareBackup(sharedIds));
+    if (isTooLarge) {
+      dispatch(showToast(t('backup.selectionTooLarge', { max: MAX_BACKUP_MEGABYTES })));
+    }
+  };
+
+  const renderChoice = ({ item }) => (
+    <CompetitionChoice
+      competition={item}
+      isSelected={selectedIds.includes(item.id)}
+      onToggle={handleToggle}
+    />
+  );
+
+  const header = (
+    <View style={styles.header}>
+      <Card>
+        <IconText icon="shield-lock-outline" color="warning" text={t('backup.privacyNotice')} />
+      </Card>
+      {children}
+      {competitions.length > 1 && (
+        <Button
+          label={isAllSelected ? t('backup.selectNone') : t('backup.selectAll')}
+          variant="text"
+          isCompact
+          onPress={() => setSelectedIds(isAllSelected ? [] : competitions.map(({ id }) => id))}
+          style={styles.selectAll}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <>
+      <List data={competitions} renderItem={renderChoice} ListHeaderComponent={header} />
+      <Footer>
+        <Button
+          label={t('backup.shareCount', { count: sharedIds.length })}
+          icon="share-variant-outline"
+          isDisabled={sharedIds.length === 0}
+          onPress={handleShare}
+        />
+      </Footer>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xs },
+  selectAll: { alignSelf: 'flex-end' },
+});
+
+export default CompetitionSelection;

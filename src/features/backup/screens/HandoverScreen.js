@@ -1,0 +1,32 @@
+import { useSelector } from 'react-redux';
+import AppText from '../../../components/AppText';
+import Screen from '../../../components/Screen';
+import SectionHeading from '../../../components/SectionHeading';
+import { useLocale } from '../../../i18n/locale';
+import { selectCompetition } from '../../core/selectors';
+import CompetitionSelection from '../components/CompetitionSelection';
+import { useStoredCompetitions } from '../useStoredCompetitions';
+
+const HandoverScreen = () => {
+  const { t } = useLocale();
+  const competition = useSelector(selectCompetition);
+  const earlierCompetitions = useStoredCompetitions().filter(
+    ({ id, date }) => id !== competition.id && date <= competition.date,
+  );
+  return (
+    <Screen title={t('backup.handOver')}>
+      <CompetitionSelection competitions={earlierCompetitions} requiredIds={[competition.id]}>
+        <SectionHeading title={competition.name} />
+        <AppText color="secondaryText">{t('backup.handOverMessage')}</AppText>
+        {earlierCompetitions.length > 0 && (
+          <>
+            <SectionHeading title={t('backup.earlierCompetitions')} />
+            <AppText color="secondaryText">{t('backup.earlierCompetitionsHint')}</AppText>
+          </>
+        )}
+      </CompetitionSelection>
+    </Screen>
+  );
+};
+
+export default HandoverScreen;

@@ -1,0 +1,46 @@
+import { Platform, StyleSheet } from 'react-native';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import IconTile from '../../../components/IconTile';
+import Screen from '../../../components/Screen';
+import ScrollArea from '../../../components/ScrollArea';
+import SectionHeading from '../../../components/SectionHeading';
+import { useLocale } from '../../../i18n/locale';
+import { spacing } from '../../../theme/tokens';
+
+const RestoreScreen = ({ navigation }) => {
+  const { t } = useLocale();
+  const steps = [
+    t('backup.stepFind'),
+    Platform.OS === 'android' ? t('backup.stepOpenAndroid') : t('backup.stepOpenIos'),
+    t('backup.stepConfirm'),
+  ];
+  return (
+    <Screen title={t('backup.restore')}>
+      <ScrollArea>
+        <SectionHeading title={t('backup.fromFile')} />
+        {steps.map((step, index) => (
+          <Card key={step} style={styles.step}>
+            <IconTile icon={`numeric-${index + 1}-circle-outline`} />
+            <AppText>{step}</AppText>
+          </Card>
+        ))}
+        <SectionHeading title={t('backup.fromClipboard')} />
+        <AppText color="secondaryText">{t('backup.fromClipboardHint')}</AppText>
+        <Button
+          label={t('backup.paste')}
+          icon="content-paste"
+          variant="secondary"
+          onPress={() => navigation.navigate('ImportBackup', { source: { type: 'clipboard' } })}
+        />
+      </ScrollArea>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  step: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});
+
+export default RestoreScreen;

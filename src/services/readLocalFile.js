@@ -1,0 +1,22 @@
+/* global Response */
+
+const LOCAL_URL_PATTERN = /^(file|content):\/\//;
+
+/**
+ * Resolves to the `byteCount` and `text` of a file on the phone. `text` is null when `byteCount`
+ * exceeds `maxByteCount` and, on iOS, when the file is not valid UTF-8.
+ */
+export const readLocalFile = async (url, maxByteCount) => {
+  if (!LOCAL_URL_PATTERN.test(url)) {
+    throw new Error('url must have the scheme file or content');
+  }
+  // React Native serves both schemes from the device, without a network request.
+  const response = await fetch(url);
+  const blob = await response.blob();
+  try {
+    const text = blob.size <= maxByteCount ? await new Response(blob).text() : null;
+    return { byteCount: blob.size, text: text ?? null };
+  } finally {
+    blob.close();
+  }
+};
