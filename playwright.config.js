@@ -1,7 +1,7 @@
 const { defineConfig } = require('@playwright/test');
 const { launchOptions, phoneOptions } = require('./test/e2e/support/browserOptions');
 
-const port = process.env.E2E_PORT ?? '5183';
+const port = process.env.E2E_PORT ?? '5173';
 const baseURL = `http://127.0.0.1:${port}`;
 
 module.exports = defineConfig({
@@ -12,5 +12,5 @@ module.exports = defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: { baseURL, launchOptions, ...phoneOptions },
-  webServer: { command: `npm run dev -- --port ${port} --strictPort`, url: baseURL },
+  webServer: { command: `npm run dev -- --port ${port} --strictPort`, url: baseURL, reuseExistingServer: !process.env.CI },
 });

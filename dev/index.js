@@ -1,4 +1,4 @@
-import { AppRegistry } from 'react-native';
+import { AppRegistry, InteractionManager } from 'react-native';
 import App from '../App';
 import { blockInputDuringDrag } from './blockInputDuringDrag';
 import { loadSample, SAMPLE_LANGUAGES } from './sample/loadSample';
@@ -18,6 +18,10 @@ const services = createBrowserServices(
       }
     : { storagePrefix: 'fairday', languageTag: navigator.language },
 );
+
+// Without a deadline, react-native-web's lists render more rows only while the browser is idle,
+// which it may never be during a drag. With one they use a timer, as on a phone.
+InteractionManager.setDeadline(16);
 
 const PreviewApp = () => <App services={services} />;
 

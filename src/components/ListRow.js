@@ -6,14 +6,15 @@ import Icon from './Icon';
 import IconTile from './IconTile';
 
 /** A card that opens a screen or starts an action. */
-const ListRow = ({ icon, label, detail, isDestructive = false, onPress }) => (
-  <Card
-    label={label}
-    accessibilityHint={detail}
-    isPadded={false}
-    onPress={onPress}
-    style={styles.row}
-  >
+const ListRow = ({
+  icon,
+  label,
+  detail,
+  isDestructive = false,
+  trailingIcon = 'chevron-right',
+  ...cardProps
+}) => (
+  <Card label={label} accessibilityHint={detail} isPadded={false} style={styles.row} {...cardProps}>
     <IconTile icon={icon} isDestructive={isDestructive} />
     <View style={styles.text}>
       <AppText variant="bodyStrong" color={isDestructive ? 'error' : 'text'}>
@@ -25,7 +26,7 @@ const ListRow = ({ icon, label, detail, isDestructive = false, onPress }) => (
         </AppText>
       )}
     </View>
-    <Icon name="chevron-right" color="secondaryText" />
+    <Icon name={trailingIcon} color="secondaryText" />
   </Card>
 );
 

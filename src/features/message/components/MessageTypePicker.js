@@ -1,14 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import AppText from '../../../components/AppText';
-import Card from '../../../components/Card';
-import Icon from '../../../components/Icon';
-import IconTile from '../../../components/IconTile';
+import ListRow from '../../../components/ListRow';
 import { useOverlay } from '../../../components/overlay/overlayContext';
 import { MESSAGE_TYPES } from '../../../domain/schemas/messageTemplateSchema';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
-import { joinDetails } from '../../core/labels';
 import { selectMessageSource } from '../messageSelectors';
 import { listRecipients, MESSAGE_DEFINITIONS } from '../messageTypes';
 
@@ -34,38 +30,22 @@ const MessageTypePicker = ({ messageType, onChange }) => {
       })),
     });
 
-  const { icon, label, detail } = describeType(messageType);
+  const currentType = describeType(messageType);
   return (
-    <Card
-      label={t('message.type')}
-      aria-valuetext={joinDetails(label, detail)}
-      isPadded={false}
-      onPress={handlePress}
-      style={styles.picker}
-    >
-      <IconTile icon={icon} />
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{label}</AppText>
-        <AppText variant="detail" color="secondaryText">
-          {detail}
-        </AppText>
-      </View>
-      <Icon name="chevron-down" color="secondaryText" />
-    </Card>
+    <View style={styles.picker}>
+      <ListRow
+        {...currentType}
+        trailingIcon="chevron-down"
+        aria-label={t('message.type')}
+        aria-valuetext={currentType.label}
+        onPress={handlePress}
+      />
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  picker: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginHorizontal: spacing.md,
-    marginTop: spacing.sm,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
-  },
-  text: { flex: 1 },
+  picker: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
 });
 
 export default MessageTypePicker;

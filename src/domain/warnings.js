@@ -1,0 +1,58 @@
+import { groupBy } from '../utils/collections';
+import { buildCarViews, buildGroupViews, listUngroupedPlayers, listUnseatedPlayers } from './assignments';
+import { countMissingSeats } from './carSeats';
+import { planCompetitionEvenOut } from './groupArrangement';
+import { MIN_GROUP_SIZE } from './pairing/evenOut/sizeCounts';
+
+/** A warning about one group or car has that `record`; any other has a `count` or no subject. */
+const createWarning = (type, subject = {}) => ({ id: `${type}:${subject.record?.id ?? ''}`, type, ...subject });
+
+const warnAboutEach = (type, records) => records.map(record => createWarning(type, { record }));
+
+const warnAboutCount = (type, count) => (count > 0 ? [createWarning(type, { count })] : []);
+
+const listRepairableGroups = data => {
+  const changedGroupIds = new Set(planCompetitionEvenOut(data).flatMap(move => [move.fromGroup.id, move.toGroup.id]));
+  return buildGroupViews(data).filter(({ id, members }) => members.length < MIN_GROUP_SIZE && changedGroupIds.has(id));
+};
+
+/** Of the groups that share a tee and a time, lists all but one: the first with a calculated time. */
+const listClashingGroups = ({ competition, groups }) => {
+  // A shotgun group's number decides its hole, and a hole's A and B groups start together.
+  if (competition.startFormat === 'shotgun') {
+    return [];
+  }
+  const timedGroups = groups
+    .filter(group => group.startTime !== null)
+    .sort((first, second) => first.isStartTimeOverridden - second.isStartTimeOverridden);
+  const groupsByStart = groupBy(timedGroups, ({ side, startTime }) => `${side} ${startTime}`);
+  return [...groupsByStart.values()].flatMap(([first, ...others]) => others.map(group => ({ ...group, otherNumber: first.number })));
+};
+
+const listGroupWarnings = data => [
+  ...warnAboutEach('smallGroup', listRepairableGroups(data)),
+  ...warnAboutCount('ungroupedPlayers', listUngroupedPlayers(data).length),
+  ...warnAboutEach('teeClash', listClashingGroups(data)),
+];
+
+const isLater = (time, otherTime) => time !== null && otherTime !== null && time > otherTime;
+
+const listCarWarnings = data => {
+  const cars = buildCarViews(data);
+  return [
+    ...warnAboutEach('driverlessCar', cars.filter(car => car.driver === null && car.passengers.length > 0)),
+    ...warnAboutCount('unseatedPickups', listUnseatedPlayers(data).filter(player => player.needsPickup).length),
+    ...warnAboutCount('missingSeats', countMissingSeats(data)),
+    ...warnAboutEach('lateDeparture', cars.filter(car => isLater(car.departTime, data.competition.meetTime))),
+  ];
+};
+
+/** Lists what the organiser should repair in competition `data`. */
+export const listWarnings = data => {
+  const { meetTime, firstTeeTime } = data.competition;
+  return [
+    ...(data.groups.length > 0 ? listGroupWarnings(data) : []),
+    ...(data.cars.length > 0 ? listCarWarnings(data) : []),
+    ...(isLater(meetTime, firstTeeTime) ? [createWarning('lateMeeting')] : []),
+  ];
+};

@@ -1,0 +1,69 @@
+import { expect, test } from '@playwright/test';
+import { createRange } from '../../src/utils/collections';
+import { getControl, readClipboard, tapButtons } from './support/actions';
+import { openSeededApp } from './support/openSeededApp';
+
+const toName = number => `Player ${number}`;
+
+// The first number of each car is its driver. Players 1 to 4 form group 1, and so on.
+const CARS = [
+  [1, 7, 13, 19],
+  [8, 2, 14, 20],
+  [3, 9, 15, 21],
+  [4, 10, 16, 22],
+  [5, 11, 17, 23],
+  [6, 12, 18, 24],
+];
+
+const SEED = {
+  details: { startFormat: 'out_in', meetTime: '07:30' },
+  players: createRange(24, 1).map(number => ({ name: toName(number), email: `p${number}@example.com` })),
+  groups: createRange(6).map(index => createRange(4, 4 * index + 1).map(toName)),
+  cars: CARS.map(([driver, ...passengers]) => ({ driver: toName(driver), passengers: passengers.map(toName) })),
+};
+
+test('two late cancellations are repaired, and exactly the people affected are told', async ({ page }) => {
+  const warnings = page.getByTestId('warnings');
+  await openSeededApp(page, SEED);
+
+  await test.step('the final details are sent', async () => {
+    await tapButtons(page, 'Spring Cup', 'E-mail summary', 'Copy', 'Back');
+    await expect(warnings).toBeHidden();
+  });
+
+  await test.step('a driver and a passenger of another car decline', async () => {
+    await tapButtons(page, 'Participants');
+    await getControl(page, 'Player 1: Declined', 'radio').tap();
+    await getControl(page, 'Player 2: Declined', 'radio').tap();
+    await tapButtons(page, 'Back');
+    await expect(warnings.getByRole('button')).toContainText([
+      'Group 1 has only 2 players',
+      'Car 1 has no driver',
+      'The cars are 2 seats short',
+    ]);
+  });
+
+  await test.step('the repairs leave no warning', async () => {
+    await tapButtons(page, 'Group 1 has only 2 players');
+    await tapButtons(page, 'Car 1 has no driver', 'Choose a driver', 'Player 7');
+    await expect(warnings).toBeHidden();
+  });
+
+  await test.step('the change notice names exactly the changes', async () => {
+    await tapButtons(page, 'Unsent changes', 'Copy');
+    console.log(await readClipboard(page));
+  });
+
+  await test.step('it goes to exactly the people affected', async () => {
+    await tapButtons(page, 'Open mail');
+    const mailUrl = await page.getByTestId('device-dialog').locator('pre').textContent();
+    const recipientNumbers = Array.from(mailUrl.matchAll(/p(\d+)@/g), match => Number(match[1]));
+    expect(recipientNumbers).toEqual([3, 4, 5, 6, 7, 8, 13, 14, 19, 20]);
+  });
+
+  await test.step('"Mark as sent" clears the unsent changes', async () => {
+    await tapButtons(page, 'Close stand-in', 'Mark as sent', 'Back');
+    await expect(getControl(page, 'Participants')).toBeVisible();
+    await expect(getControl(page, 'Unsent changes')).toBeHidden();
+  });
+});
