@@ -17,12 +17,41 @@ const CARS = [
 
 const SEED = {
   details: { startFormat: 'out_in', meetTime: '07:30' },
-  players: createRange(24, 1).map(number => ({ name: toName(number), email: `p${number}@example.com` })),
+  players: createRange(24, 1).map(number => ({
+    name: toName(number),
+    email: `p${number}@example.com`,
+  })),
   groups: createRange(6).map(index => createRange(4, 4 * index + 1).map(toName)),
-  cars: CARS.map(([driver, ...passengers]) => ({ driver: toName(driver), passengers: passengers.map(toName) })),
+  cars: CARS.map(([driver, ...passengers]) => ({
+    driver: toName(driver),
+    passengers: passengers.map(toName),
+  })),
 };
 
-test('two late cancellations are repaired, and exactly the people affected are told', async ({ page }) => {
+const EXPECTED_CHANGES = `■ Changes to Spring Cup
+No longer playing: Player 1, Player 2
+
+■ Group 1
+Start (unchanged): 08:00 OUT
+Players before: Player 1, Player 2, Player 3, Player 4
+Players now: Player 8, Player 3, Player 4
+
+■ Group 2
+Players before: Player 5, Player 6, Player 7, Player 8
+Players now: Player 5, Player 6, Player 7
+
+■ Car 1
+Driver: Player 1 → Player 7
+Passengers before: Player 7, Player 13, Player 19
+Passengers now: Player 13, Player 19
+
+■ Car 2
+Passengers before: Player 2, Player 14, Player 20
+Passengers now: Player 14, Player 20`;
+
+test('two late cancellations are repaired, and exactly the people affected are told', async ({
+  page,
+}) => {
   const warnings = page.getByTestId('warnings');
   await openSeededApp(page, SEED);
 
@@ -51,7 +80,8 @@ test('two late cancellations are repaired, and exactly the people affected are t
 
   await test.step('the change notice names exactly the changes', async () => {
     await tapButtons(page, 'Unsent changes', 'Copy');
-    console.log(await readClipboard(page));
+    const sections = (await readClipboard(page)).split('\n\n').filter(text => text.startsWith('■'));
+    expect(sections.join('\n\n')).toBe(EXPECTED_CHANGES);
   });
 
   await test.step('it goes to exactly the people affected', async () => {

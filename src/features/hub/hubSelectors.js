@@ -1,7 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isPrizeReady } from '../../domain/prizes';
 import { isTaskOverdue } from '../../domain/tasks';
+import { listWarnings } from '../../domain/warnings';
 import { sumBy } from '../../utils/collections';
+import { createListSelector } from '../core/createListSelector';
 import {
   selectAttendingPlayers,
   selectCarViews,
@@ -38,4 +40,8 @@ export const selectHubCounts = createSelector(
     openTaskCount: data.tasks.filter(task => !task.done).length,
     overdueTaskCount: data.tasks.filter(task => isTaskOverdue(task, today)).length,
   }),
+);
+
+export const selectWarnings = createListSelector([selectCompetitionData], data =>
+  data.competition === null ? [] : listWarnings(data),
 );

@@ -19,7 +19,7 @@ const HubTiles = () => {
   });
 
   return (
-    <View style={styles.grid}>
+    <View testID="tiles" style={styles.grid}>
       <Tile
         routeName="Participants"
         icon="account-group-outline"

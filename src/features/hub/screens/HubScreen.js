@@ -7,6 +7,8 @@ import { useCompetitionActions } from '../../competition/useCompetitionActions';
 import { selectCompetition } from '../../core/selectors';
 import HubTiles from '../components/HubTiles';
 import MoneyRows from '../components/MoneyRows';
+import UnsentChangesRow from '../components/UnsentChangesRow';
+import WarningCard from '../components/WarningCard';
 
 const HubScreen = () => {
   const { t, formatYen } = useLocale();
@@ -29,6 +31,8 @@ const HubScreen = () => {
     <Screen title={t('hub.title')} menuItems={getMenuItems(competition)}>
       <ScrollArea>
         <SummaryCard competition={competition} facts={facts} />
+        <WarningCard />
+        <UnsentChangesRow />
         <HubTiles />
         <MoneyRows />
       </ScrollArea>
