@@ -1,5 +1,6 @@
 import { groupBy, sumBy } from '../utils/collections';
 import { listAbsenteePayments, listFeeStatuses } from './fees';
+import { sumPrizeCosts } from './prizes';
 
 export const calculateEntryYen = ({ unitYen, quantity }) => unitYen * quantity;
 
@@ -41,7 +42,7 @@ export const calculateAccounts = data => {
     ...absenteePayments.filter(payment => !payment.isKept).map(payment => payment.amountYen),
   ]);
 
-  const prizeYen = sumBy(data.prizes, prize => prize.costYen ?? 0);
+  const prizeYen = sumPrizeCosts(data.prizes);
   const incomeYen =
     broughtForwardYen +
     fees.amountYen +

@@ -6,6 +6,7 @@ import {
   feeAndPaymentSchema,
 } from '../../domain/schemas/paymentSchema';
 import { requireAttendingParticipant } from '../assignmentRules';
+import { deleteRecord } from '../deleteRecord';
 import {
   requireCompetition,
   requireRecord,
@@ -59,12 +60,8 @@ export const saveFeeAndPayment = (connection, { competitionId, participantId, va
   return participant.name;
 };
 
-/** Returns the deleted payment. */
-export const deletePayment = (connection, { competitionId, id }) => {
-  const payment = requireRecord(connection, 'payments', { competitionId, id });
-  deleteRows(connection, 'payments', { id });
-  return payment;
-};
+export const deletePayment = (connection, parameters) =>
+  deleteRecord(connection, 'payments', parameters);
 
 /** Refunds `values.refundYen` to a payer who does not attend, and keeps the rest as income. */
 export const settleAbsenteePayment = (connection, { competitionId, id, values }) => {
@@ -99,9 +96,5 @@ export const saveAccountEntry = (connection, { competitionId, id, values }) =>
     validateValues(accountEntrySchema, values),
   );
 
-/** Returns the deleted entry. */
-export const deleteAccountEntry = (connection, { competitionId, id }) => {
-  const entry = requireRecord(connection, 'accountEntries', { competitionId, id });
-  deleteRows(connection, 'accountEntries', { id });
-  return entry;
-};
+export const deleteAccountEntry = (connection, parameters) =>
+  deleteRecord(connection, 'accountEntries', parameters);

@@ -1,6 +1,5 @@
 // The accounts report is shared with everyone, so it holds totals and never a payer's name.
 import { calculateAccounts } from '../../domain/accounts';
-import { joinDetails } from '../core/labels';
 import { listBalanceNotes, listExpenseLines, listIncomeLines } from './ledgerLines';
 
 const isReported = line => line.isEntry || line.amountYen !== 0;
@@ -47,7 +46,7 @@ export const composeReportText = (data, locale, today) => {
     });
 
   const paragraphs = [
-    [t('accounts.text.subject', { name }), joinDetails(formatDate(date), courseName)],
+    [t('accounts.text.subject', { name }), formatDate(date), courseName].filter(Boolean),
     ...sections.map(({ heading, lines, total }) => [
       t('accounts.text.heading', { heading }),
       ...[...lines, total].map(formatLine),

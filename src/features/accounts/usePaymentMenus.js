@@ -17,10 +17,15 @@ export const usePaymentMenus = () => {
   const { showMenu } = useOverlay();
 
   /** Takes an item of listFeeStatuses that has a payment. */
-  const showAttendeeMenu = ({ id, name, paymentId, paidYen, refundYen }) =>
+  const showAttendeeMenu = ({ id, name, paymentId, paidYen, owedYen, refundYen }) =>
     showMenu({
       title: name,
       items: [
+        owedYen > 0 && {
+          icon: 'cash-plus',
+          label: t('accounts.collectRemainder', { amount: formatYen(owedYen) }),
+          onPress: () => dispatch(settleFee({ participantId: id })),
+        },
         refundYen > 0 && {
           icon: 'cash-refund',
           label: t('accounts.recordRefund', { amount: formatYen(refundYen) }),

@@ -4,9 +4,11 @@ import { getTeeName, joinDetails } from '../core/labels';
 import { describePaymentDifference } from './describePaymentDifference';
 
 const CHECK_MARK = '✓';
+/** More rows than this are too small on one page to tick by hand. */
+const MAX_SINGLE_PAGE_ROW_COUNT = 32;
 
 const toCells = ({ player, group, feeStatus }, locale) => [
-  { text: player.name, detail: player.reading, isStrong: true },
+  { text: player.name, isStrong: true },
   group?.number,
   group && joinDetails(group.startTime, getTeeName(locale.t, group)),
   feeStatus.feeYen === null ? null : locale.formatYen(feeStatus.owedYen),
@@ -21,20 +23,21 @@ export const buildReceptionSheet = (rows, locale) => {
   const owedYen = sumBy(rows, row => row.feeStatus.owedYen);
   return {
     title: t('reception.sheet.title'),
+    isSinglePage: rows.length <= MAX_SINGLE_PAGE_ROW_COUNT,
     facts: [
-      t('reception.sheet.playerCount', { count: rows.length }),
+      t('sheet.playerCount', { count: rows.length }),
       t('reception.sheet.totalDue', { amount: formatYen(owedYen) }),
     ],
     tables: [
       {
         columns: [
-          { label: t('reception.sheet.name'), width: 27 },
-          { label: t('reception.sheet.group'), width: 8, align: 'center' },
-          { label: t('reception.sheet.start'), width: 21, align: 'center' },
+          { label: t('reception.sheet.name'), width: 24 },
+          { label: t('sheet.group'), width: 8, align: 'center' },
+          { label: t('sheet.startTime'), width: 20, align: 'center' },
           { label: t('reception.sheet.due'), width: 14, align: 'right' },
           { label: t('reception.sheet.arrived'), width: 9, align: 'center', isCheckbox: true },
           { label: t('reception.sheet.paid'), width: 7, align: 'center', isCheckbox: true },
-          { label: t('reception.sheet.gifts'), width: 14 },
+          { label: t('reception.sheet.gifts'), width: 18 },
         ],
         rows: rows.map(row => ({ cells: toCells(row, locale) })),
       },

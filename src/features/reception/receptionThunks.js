@@ -1,3 +1,12 @@
 import { createWriteThunk } from '../core/createWriteThunk';
 
 export const setArrival = createWriteThunk('setArrival');
+
+/**
+ * Its toast has no Undo button, which could cover a Paid button and receive the next tap. The
+ * payment's menu reverses it instead.
+ */
+export const collectFee = createWriteThunk('settleFee', {
+  getMessage: ({ t, formatYen, result: { name, feeYen } }) =>
+    t('reception.feeCollected', { name, amount: formatYen(feeYen) }),
+});

@@ -10,13 +10,12 @@ import Touchable from '../../../components/Touchable';
 import { isFullyPaid } from '../../../domain/fees';
 import { useLocale } from '../../../i18n/locale';
 import { size, spacing } from '../../../theme/tokens';
-import { settleFee } from '../../accounts/accountsThunks';
 import AmountLine from '../../accounts/components/AmountLine';
 import { usePaymentMenus } from '../../accounts/usePaymentMenus';
 import { callPhone } from '../../core/deviceActions';
 import { describeGroupStart, getGroupName, joinDetails } from '../../core/labels';
 import { describePaymentDifference } from '../describePaymentDifference';
-import { setArrival } from '../receptionThunks';
+import { collectFee, setArrival } from '../receptionThunks';
 import CheckButton from './CheckButton';
 
 const ReceptionRow = ({ row: { id, player, group, feeStatus }, showsCallButton }) => {
@@ -38,10 +37,10 @@ const ReceptionRow = ({ row: { id, player, group, feeStatus }, showsCallButton }
   const handleEdit = () => navigation.navigate('PaymentForm', { id });
 
   const handlePaid = () => {
-    if (owedYen > 0) {
-      dispatch(settleFee({ participantId: id }));
-    } else if (paidYen > 0) {
+    if (paidYen > 0) {
       showAttendeeMenu(feeStatus);
+    } else if (owedYen > 0) {
+      dispatch(collectFee({ participantId: id }));
     } else {
       handleEdit();
     }

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { useLocale } from '../../../i18n/locale';
 import { useStyles } from '../../../theme/theme';
@@ -6,12 +7,14 @@ import { spacing } from '../../../theme/tokens';
 import StatisticRow from '../../accounts/components/StatisticRow';
 import { selectReceptionTotals } from '../receptionSelectors';
 
+/** Unlike a Footer it stays behind the keyboard, which leaves room for the search results. */
 const ReceptionTotals = () => {
   const { t, formatYen } = useLocale();
   const styles = useStyles(buildStyles);
+  const insets = useSafeAreaInsets();
   const totals = useSelector(selectReceptionTotals);
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, { paddingBottom: insets.bottom + spacing.xs }]}>
       <StatisticRow
         statistics={[
           { label: t('reception.arrived'), value: t('reception.arrivedRatio', totals) },
@@ -26,7 +29,9 @@ const ReceptionTotals = () => {
 const buildStyles = colors => ({
   bar: {
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingTop: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
     backgroundColor: colors.raisedSurface,
   },
 });

@@ -52,7 +52,6 @@ const ReceptionScreen = ({ navigation }) => {
 
   return (
     <Screen title={t('reception.title')} menuItems={[exportItem]}>
-      <ReceptionTotals />
       <SearchInput
         label={t('common.search')}
         query={query}
@@ -78,6 +77,7 @@ const ReceptionScreen = ({ navigation }) => {
           <EmptyState icon="account-search-outline" title={t('common.noMatches')} />
         }
       />
+      <ReceptionTotals />
     </Screen>
   );
 };

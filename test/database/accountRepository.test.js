@@ -1,0 +1,179 @@
+import { seedAccounts } from '../support/seedAccounts';
+
+const settleFee = (database, name) =>
+  database.write('settleFee', { participantId: database.getId(name) });
+
+describe('fees', () => {
+  test.each([
+    ['no payment', 0, { incomeYen: 0, owedYen: 5000, refundYen: 0 }],
+    ['a partial payment', 3000, { incomeYen: 3000, owedYen: 2000, refundYen: 0 }],
+    ['a full payment', 5000, { incomeYen: 5000, owedYen: 0, refundYen: 0 }],
+    ['an overpayment', 10000, { incomeYen: 5000, owedYen: 0, refundYen: 5000 }],
+  ])('%s is split into income, uncollected and to refund', async (_title, paidYen, expected) => {
+    const database = await seedAccounts({ players: ['Ann'], payments: { Ann: paidYen } });
+    const { incomeYen, uncollectedFees, refunds } = database.getAccounts();
+    expect({ incomeYen, owedYen: uncollectedFees.amountYen, refundYen: refunds.amountYen }).toEqual(
+      expected,
+    );
+  });
+
+  test.each([0, 3000, 5000, 10000])(
+    'settling after %i yen leaves exactly the fee',
+    async paidYen => {
+      const database = await seedAccounts({ payments: { Ann: paidYen } });
+      settleFee(database, 'Ann');
+      expect(database.getPaidAmounts()).toEqual([5000]);
+    },
+  );
+
+  test('a fee change does not rewrite a payment', async () => {
+    const database = await seedAccounts({ payments: { Ann: 5000 } });
+    database.setFee(6000);
+    expect(database.getPaidAmounts()).toEqual([5000]);
+  });
+
+  test.each([
+    [6000, { balanceYen: 5000, uncollectedFees: { amountYen: 1000 }, refunds: { amountYen: 0 } }],
+    [4000, { balanceYen: 4000, uncollectedFees: { amountYen: 0 }, refunds: { amountYen: 1000 } }],
+    [null, { balanceYen: 5000, uncollectedFees: { amountYen: 0 }, refunds: { amountYen: 0 } }],
+  ])('a fee changed to %s after payment shows the difference', async (feeYen, expected) => {
+    const database = await seedAccounts({ players: ['Ann'], payments: { Ann: 5000 } });
+    database.setFee(feeYen);
+    expect(database.getAccounts()).toMatchObject(expected);
+  });
+
+  test('a guest with a fee of 0 owes nothing', async () => {
+    const { write, getId, getAccounts } = await seedAccounts();
+    write('saveFeeAndPayment', { participantId: getId('Ann'), values: { feeYen: 0 } });
+    expect(getAccounts().uncollectedFees).toMatchObject({ amountYen: 5000, personCount: 1 });
+  });
+
+  test('a payment from someone who does not attend is refused', async () => {
+    const database = await seedAccounts({ declinedNames: ['Ann'] });
+    expect(() => settleFee(database, 'Ann')).toThrow('NOT_ATTENDING');
+  });
+});
+
+describe('a payer who does not attend', () => {
+  const seedDeclinedPayer = () =>
+    seedAccounts({ players: ['Ann'], payments: { Ann: 5000 }, declinedNames: ['Ann'] });
+
+  const recordRefund = ({ write, getData }, refundYen) =>
+    write('settleAbsenteePayment', { id: getData().payments[0].id, values: { refundYen } });
+
+  test('their money is to refund, and in no balance', async () => {
+    const database = await seedDeclinedPayer();
+    expect(database.getAccounts()).toMatchObject({
+      refunds: { amountYen: 5000 },
+      balanceYen: 0,
+      expectedBalanceYen: 0,
+      prizeBudgetYen: 0,
+    });
+  });
+
+  test.each([
+    [5000, 0],
+    [2000, 3000],
+    [0, 5000],
+  ])('a refund of %i leaves %i as income', async (refundYen, incomeYen) => {
+    const database = await seedDeclinedPayer();
+    recordRefund(database, refundYen);
+    expect(database.getAccounts()).toMatchObject({ incomeYen, refunds: { amountYen: 0 } });
+  });
+
+  test('a refund above the payment is rejected', async () => {
+    const database = await seedDeclinedPayer();
+    expect(() => recordRefund(database, 5001)).toThrow(
+      expect.objectContaining({ path: 'refundYen' }),
+    );
+  });
+
+  test('kept money counts once, as their fee, when they attend again', async () => {
+    const database = await seedDeclinedPayer();
+    recordRefund(database, 0);
+    database.write('setAttendance', { ids: [database.getId('Ann')], attendance: 'attending' });
+    expect(database.getAccounts()).toMatchObject({
+      fees: { amountYen: 5000 },
+      expectedIncomeYen: 5000,
+    });
+  });
+
+  test('the money of deleted payers stays, to refund', async () => {
+    const { write, getId, getAccounts } = await seedAccounts({
+      payments: { Ann: 5000, Ben: 3000 },
+    });
+    write('deleteParticipant', { id: getId('Ann') });
+    write('deleteParticipant', { id: getId('Ben') });
+    expect(getAccounts().refunds).toMatchObject({ amountYen: 8000, personCount: 2 });
+  });
+});
+
+describe('balances', () => {
+  const PARTY = { kind: 'expense', label: 'Party', unitYen: 2200, quantity: 2 };
+
+  test('expenses are the known prize costs and the entries', async () => {
+    const { getAccounts } = await seedAccounts({
+      prizeCosts: [3000, null, 2000],
+      entries: [PARTY],
+    });
+    expect(getAccounts().expenseYen).toBe(9400);
+  });
+
+  test('the balance is negative when expenses exceed the income received', async () => {
+    const { getAccounts } = await seedAccounts({ payments: { Ann: 3000 }, entries: [PARTY] });
+    expect(getAccounts().balanceYen).toBe(-1400);
+  });
+
+  test('the forecast assumes that every fee is collected', async () => {
+    const { getAccounts } = await seedAccounts({
+      payments: { Ann: 3000 },
+      prizeCosts: [1000],
+      entries: [PARTY],
+    });
+    expect(getAccounts()).toMatchObject({ expectedBalanceYen: 4600, prizeBudgetYen: 5600 });
+  });
+});
+
+describe('Duplicate', () => {
+  const duplicateCompetition = ({ write, repository }, shouldCarryBalance) =>
+    repository.getCompetitionData({
+      competitionId: write('duplicateCompetition', {
+        values: { name: 'Autumn Cup', date: '2027-10-16' },
+        shouldCarryBalance,
+      }),
+    });
+
+  test('resets arrivals, payments, entries and the balance brought forward', async () => {
+    const database = await seedAccounts({
+      players: ['Ann'],
+      payments: { Ann: 5000 },
+      broughtForwardYen: 8400,
+      entries: [{ label: 'Sundries', unitYen: 1800 }],
+    });
+    database.write('setArrival', { id: database.getId('Ann'), hasArrived: true });
+    expect(duplicateCompetition(database, false)).toMatchObject({
+      competition: { broughtForwardYen: 0 },
+      participants: [{ hasArrived: false }],
+      payments: [],
+      accountEntries: [],
+    });
+  });
+
+  test.each([
+    ['without uncollected fees', { payments: { Ann: 5000 }, broughtForwardYen: 400 }, 5400],
+    [
+      'without money to refund',
+      { payments: { Ann: 5000, Ben: 5000 }, declinedNames: ['Ben'] },
+      5000,
+    ],
+    ['when it is negative', { prizeCosts: [3000] }, -3000],
+  ])('carries the balance forward %s', async (_title, seed, expected) => {
+    const duplicate = duplicateCompetition(await seedAccounts(seed), true);
+    expect(duplicate.competition.broughtForwardYen).toBe(expected);
+  });
+
+  test('refuses to carry a balance above the limit', async () => {
+    const database = await seedAccounts({ broughtForwardYen: 99999999, payments: { Ann: 1 } });
+    expect(() => duplicateCompetition(database, true)).toThrow('BALANCE_TOO_LARGE');
+  });
+});

@@ -1,0 +1,163 @@
+import { screen } from '@testing-library/react-native';
+import { selectReceptionRows } from '../../../src/features/reception/receptionSelectors';
+import { fillField, getControl, pressControls, renderApp } from '../../support/renderApp';
+import { seedAccounts } from '../../support/seedAccounts';
+
+const renderReception = async seed => {
+  const app = await renderApp({ database: await seedAccounts(seed) });
+  await pressControls('Spring Cup', 'Reception');
+  return app;
+};
+
+const listNames = () =>
+  screen
+    .queryAllByRole('checkbox', { name: /: Arrived$/ })
+    .map(checkbox => checkbox.props.accessibilityLabel.split(':')[0]);
+
+test('lists attending players in reading order', async () => {
+  await renderReception({
+    players: [
+      { name: '渡辺', reading: 'わたなべ' },
+      { name: '青柳', reading: 'アオヤギ' },
+      { name: '加藤', attendance: 'declined' },
+    ],
+  });
+  expect(listNames()).toEqual(['青柳', '渡辺']);
+});
+
+test('a row shows the group and tee time', async () => {
+  await renderReception({ groups: [['Ann']] });
+  expect(screen.getByText('Group 1 · 08:00 · OUT')).toBeOnTheScreen();
+});
+
+test('search matches the reading', async () => {
+  await renderReception({ players: [{ name: '青柳', reading: 'アオヤギ' }, 'Ben'] });
+  await fillField('Search', 'あお');
+  expect(listNames()).toEqual(['青柳']);
+});
+
+test('one tap marks an arrival', async () => {
+  await renderReception();
+  await pressControls('Ann: Arrived');
+  expect(screen.getByLabelText('Arrived: 1 of 2')).toBeOnTheScreen();
+});
+
+test('a second tap takes an arrival back', async () => {
+  await renderReception();
+  await pressControls('Ann: Arrived', 'Ann: Arrived');
+  expect(getControl('Ann: Arrived')).not.toBeChecked();
+});
+
+test('one tap collects the fee', async () => {
+  await renderReception();
+  await pressControls('Ann: Paid');
+  expect(screen.getByLabelText('Collected: ¥5,000')).toBeOnTheScreen();
+});
+
+test('no Undo button appears where the next tap on Paid could land', async () => {
+  await renderReception();
+  await pressControls('Ann: Paid');
+  expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
+});
+
+test('collecting the remainder completes a partial payment', async () => {
+  const app = await renderReception({ payments: { Ann: 3000 } });
+  await pressControls('Ann: Paid', 'Collect the remaining ¥2,000');
+  expect(app.getPaidAmounts()).toEqual([5000]);
+});
+
+test('Undo after collecting the remainder restores the partial payment', async () => {
+  const app = await renderReception({ payments: { Ann: 3000 } });
+  await pressControls('Ann: Paid', 'Collect the remaining ¥2,000', 'Undo');
+  expect(app.getPaidAmounts()).toEqual([3000]);
+});
+
+test('a second tap on Paid does not erase the payment', async () => {
+  const app = await renderReception();
+  await pressControls('Ann: Paid', 'Ann: Paid');
+  expect(app.getPaidAmounts()).toEqual([5000]);
+});
+
+test('Mark as unpaid removes the payment', async () => {
+  const app = await renderReception({ payments: { Ann: 5000 } });
+  await pressControls('Ann: Paid', 'Mark as unpaid');
+  expect(app.getPaidAmounts()).toEqual([]);
+});
+
+test('Undo restores a removed payment to its payer', async () => {
+  await renderReception({ payments: { Ann: 5000 } });
+  await pressControls('Ann: Paid', 'Mark as unpaid', 'Undo');
+  expect(getControl('Ann: Paid')).toBeChecked();
+});
+
+test('a partial payment shows what is still owed', async () => {
+  await renderReception();
+  await pressControls('Ann');
+  await fillField('Amount received (yen)', '３，０００円');
+  await pressControls('Save');
+  expect(screen.getByText('¥2,000 still owed')).toBeOnTheScreen();
+});
+
+test('a guest with a fee of 0 is not listed as unpaid', async () => {
+  await renderReception();
+  await pressControls('Ann');
+  await fillField('This person’s fee (yen)', '0');
+  await pressControls('Save', 'Unpaid 1');
+  expect(listNames()).toEqual(['Ben']);
+});
+
+test('Paid asks for the amount when no fee is set', async () => {
+  await renderReception({ details: { feeYen: null } });
+  await pressControls('Ann: Paid');
+  expect(screen.getByLabelText('Amount received (yen)')).toBeOnTheScreen();
+});
+
+test('a checked-in row stays in place under a filter', async () => {
+  await renderReception();
+  await pressControls('Not arrived 2', 'Ann: Arrived');
+  expect(listNames()).toEqual(['Ann', 'Ben']);
+});
+
+test('selecting the filter again removes those who have arrived', async () => {
+  await renderReception();
+  await pressControls('Not arrived 2', 'Ann: Arrived', 'Not arrived 1');
+  expect(listNames()).toEqual(['Ben']);
+});
+
+test('someone who has not arrived can be called', async () => {
+  const app = await renderReception({ players: [{ name: 'Ann', phone: '090-0000-0001' }] });
+  await pressControls('Not arrived 1', 'Call Ann');
+  expect(app.services.openUrl).toHaveBeenCalledWith('tel:09000000001');
+});
+
+test('the hub shows the running totals', async () => {
+  await renderReception({ payments: { Ann: 5000 } });
+  await pressControls('Ann: Arrived', 'Back');
+  expect(screen.getByText('1 of 2 arrived · 1 unpaid')).toBeOnTheScreen();
+});
+
+test('a check-in changes the props of that row only', async () => {
+  const { write, getId, getData } = await seedAccounts({ groups: [['Ann', 'Ben']] });
+  const previousRows = selectReceptionRows({ competitionData: getData() });
+  write('setArrival', { id: getId('Ann'), hasArrived: true });
+  const changedRows = selectReceptionRows({ competitionData: getData() }).filter(
+    row => !previousRows.includes(row),
+  );
+  expect(changedRows).toMatchObject([{ player: { name: 'Ann' } }]);
+});
+
+describe('the reception list', () => {
+  const exportHtml = async seed => {
+    const app = await renderReception(seed);
+    await pressControls('Menu', 'Reception list (PDF)');
+    return app.services.createPdf.mock.calls[0][0];
+  };
+
+  test('has two boxes for each player', async () => {
+    expect((await exportHtml()).match(/class="checkbox"/g)).toHaveLength(4);
+  });
+
+  test('asks only for what is still owed', async () => {
+    expect(await exportHtml({ payments: { Ann: 3000 } })).toContain('¥7,000 to collect');
+  });
+});

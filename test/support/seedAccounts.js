@@ -1,0 +1,42 @@
+import { calculateAccounts } from '../../src/domain/accounts';
+import { seedCompetition } from './seedCompetition';
+
+/**
+ * seedCompetition with a fee of 5,000 yen and, by default, the players Ann and Ben.
+ *
+ * - `payments`: the amount received from each name.
+ * - `declinedNames`: who declines after those payments.
+ * - `entries`: account entry values.
+ * - `prizeCosts`: the cost of each prize.
+ */
+export const seedAccounts = async ({
+  details,
+  payments = {},
+  declinedNames = [],
+  entries = [],
+  prizeCosts = [],
+  broughtForwardYen = 0,
+  ...seed
+} = {}) => {
+  const database = await seedCompetition({
+    players: ['Ann', 'Ben'],
+    details: { feeYen: 5000, ...details },
+    ...seed,
+  });
+  const { write, getId, getData } = database;
+
+  for (const [name, paidYen] of Object.entries(payments)) {
+    write('saveFeeAndPayment', { participantId: getId(name), values: { paidYen } });
+  }
+  write('setAttendance', { ids: declinedNames.map(getId), attendance: 'declined' });
+  write('setBroughtForward', { values: { broughtForwardYen } });
+  entries.forEach(values => write('saveAccountEntry', { values }));
+  prizeCosts.forEach(costYen => write('savePrize', { values: { rankLabel: 'Prize', costYen } }));
+
+  return {
+    ...database,
+    getAccounts: () => calculateAccounts(getData()),
+    getPaidAmounts: () => getData().payments.map(payment => payment.amountYen),
+    setFee: feeYen => write('updateCompetition', { values: { ...getData().competition, feeYen } }),
+  };
+};
