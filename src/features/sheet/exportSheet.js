@@ -7,14 +7,20 @@ import { renderSheet } from './renderSheet';
 // The PDF library fails, or never settles, when two conversions overlap, as after a double tap.
 let isConverting = false;
 
-const convertExclusively = async convert => {
-  isConverting = true;
-  try {
-    return await convert();
-  } finally {
-    isConverting = false;
-  }
-};
+/** Resolves to the PDF in base64, or to null after a toast when the conversion fails. */
+const convertToPdf =
+  html =>
+  async (dispatch, _getState, { services }) => {
+    isConverting = true;
+    try {
+      return await services.createPdf(html);
+    } catch (error) {
+      dispatch(showErrorToast(error, 'common.couldNotExport'));
+      return null;
+    } finally {
+      isConverting = false;
+    }
+  };
 
 /**
  * Shares a sheet of the open competition as a PDF; the share sheet also offers printing.
@@ -28,10 +34,12 @@ export const exportSheet =
     }
     const data = selectCompetitionData(getState());
     const locale = getLocale(i18n);
+    const sheet = buildSheet(data, locale);
+    const base64 = await dispatch(convertToPdf(renderSheet(sheet, data.competition, locale)));
+    if (base64 === null) {
+      return;
+    }
     try {
-      const sheet = buildSheet(data, locale);
-      const html = renderSheet(sheet, data.competition, locale);
-      const base64 = await convertExclusively(() => services.createPdf(html));
       await services.shareSheet.shareFile({
         baseName: toFileBaseName(`${sheet.title} ${data.competition.name}`),
         extension: 'pdf',
@@ -39,6 +47,6 @@ export const exportSheet =
         base64,
       });
     } catch (error) {
-      dispatch(showErrorToast(error, 'common.couldNotExport'));
+      dispatch(showErrorToast(error, 'common.couldNotShare'));
     }
   };

@@ -1,5 +1,3 @@
-/** A4 less its 12 mm margins, rounded down. */
-export const CONTENT_WIDTH_MM = 185;
 /** Slightly below the printable 273 mm, because print layout rounds differently. */
 const CONTENT_HEIGHT_MM = 266;
 /** Android's web view does not draw text below 8 px, which the smallest text reaches here. */
@@ -52,11 +50,9 @@ const insertPageBreaks = body => {
 
 document.addEventListener('DOMContentLoaded', () => {
   const { body } = document;
-  body.style.width = '${CONTENT_WIDTH_MM}mm';
   if (body.classList.contains('single-page')) {
     shrinkToOnePage(body);
   }
   insertPageBreaks(body);
-  body.style.width = '';
 });
 `;

@@ -35,7 +35,7 @@ const toTableView = ({ heading, isSpacious = false, columns, rows }) => ({
  *   row:    { cells: [cell], isTotal?, hasDivider? }
  *   cell:   text, a number, null, or { text, detail?, isStrong? }
  *
- * `isSinglePage` reduces the text size to fit one page, `isSpacious` leaves room for handwriting,
+ * `isSinglePage` adjusts the text size to fit one page, `isSpacious` leaves room for handwriting,
  * and `hasDivider` draws a heavy rule above the row.
  */
 export const renderSheet = (sheet, competition, { t, languageTag, formatDate }) => {

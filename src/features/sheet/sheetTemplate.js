@@ -1,16 +1,17 @@
-import { CONTENT_WIDTH_MM, PAGINATION_SCRIPT } from './paginationScript';
+import { PAGINATION_SCRIPT } from './paginationScript';
 
 // Black and greys only, for office printers. Sizes are in em, so that one font size scales a sheet.
+// The body always has the printable width, so the pagination script measures the printed layout.
 // Only iOS supports -webkit-touch-callout; there the margins come from createPdf instead of @page.
 const STYLES = `
   @supports not (-webkit-touch-callout: none) { @page { size: A4; margin: 12mm; } }
-  @media print { body { width: ${CONTENT_WIDTH_MM}mm; } }
   * { box-sizing: border-box; }
   body {
-    margin: 0 auto; color: #000; background: #fff; font: 10.5pt/1.35 sans-serif;
+    width: 185mm; margin: 0 auto; color: #000; background: #fff; font: 10.5pt/1.35 sans-serif;
     overflow-wrap: break-word; font-variant-numeric: tabular-nums; -webkit-text-size-adjust: none;
     -webkit-print-color-adjust: exact; print-color-adjust: exact;
   }
+  .single-page { font-size: 12pt; }
   h1, h2, p { margin: 0; }
   p, th, td { white-space: pre-line; }
   header { padding-bottom: 0.6em; border-bottom: 2pt solid #000; }

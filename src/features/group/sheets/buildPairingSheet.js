@@ -1,5 +1,4 @@
 import { listUngroupedPlayers } from '../../../domain/assignments';
-import { GROUP_CAPACITY } from '../../../domain/limits';
 import { createRange } from '../../../utils/collections';
 import { describeHandicap } from '../../core/labels';
 import { describeOrganizer, getHonorificsNote, listTimeFacts } from '../../sheet/sheetTexts';
@@ -11,9 +10,11 @@ const MAX_SINGLE_PAGE_PLAYER_COUNT = 48;
 export const buildPairingSheet = (data, { t, language, formatList }) => {
   const { competition, groupMembers } = data;
   const ungroupedNames = listUngroupedPlayers(data).map(player => player.name);
+  const blocks = listTeeBlocks(t, data);
+  const groupSizes = blocks.flatMap(block => block.groups.map(group => group.members.length));
   const columns = [
     ...listStartColumns(t, competition),
-    ...createRange(GROUP_CAPACITY).map(() => ({ label: t('participant.name') })),
+    ...createRange(Math.max(0, ...groupSizes)).map(() => ({ label: t('participant.name') })),
   ];
   const toRow = group => ({
     cells: [
@@ -26,7 +27,7 @@ export const buildPairingSheet = (data, { t, language, formatList }) => {
     title: t('sheet.pairingSheet'),
     isSinglePage: groupMembers.length <= MAX_SINGLE_PAGE_PLAYER_COUNT,
     facts: [...listTimeFacts(t, competition), ...listCountFacts(t, data)],
-    tables: listTeeBlocks(t, data).map(({ heading, groups }) => ({
+    tables: blocks.map(({ heading, groups }) => ({
       heading,
       isSpacious: true,
       columns,

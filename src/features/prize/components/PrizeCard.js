@@ -66,7 +66,9 @@ const PrizeCard = ({ prize }) => {
     >
       <View style={styles.text}>
         <View style={styles.titleRow}>
-          <AppText variant="bodyStrong">{rankLabel}</AppText>
+          <AppText variant="bodyStrong" style={styles.title}>
+            {rankLabel}
+          </AppText>
           <Badge {...badge} />
         </View>
         {details !== '' && <IconText icon="gift-outline" text={details} />}
@@ -78,6 +80,7 @@ const PrizeCard = ({ prize }) => {
 
 const buildStyles = colors => ({
   text: { flex: 1, gap: spacing.xxs },
+  title: { maxWidth: '100%' },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -89,6 +92,7 @@ const buildStyles = colors => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
+    marginHorizontal: -spacing.xs,
     marginBottom: -spacing.xs,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.border,
