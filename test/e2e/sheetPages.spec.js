@@ -1,0 +1,60 @@
+import { expect, test } from '@playwright/test';
+import { buildMemberList } from '../../src/features/group/sheets/buildMemberList';
+import { buildPairingSheet } from '../../src/features/group/sheets/buildPairingSheet';
+import { renderSheet } from '../../src/features/sheet/renderSheet';
+import { createRange } from '../../src/utils/collections';
+import { seedCompetition } from '../support/seedCompetition';
+import { createSheetLocale } from '../support/sheetContent';
+
+/** Loads a sheet for `groupCount` groups into `page`, and returns the players' names. */
+const loadSheet = async (page, buildSheet, { startFormat, groupCount, groupSize, namePrefix }) => {
+  const groups = createRange(groupCount).map(groupIndex =>
+    createRange(groupSize, groupIndex * groupSize + 1).map(number => `${namePrefix} ${number}`),
+  );
+  const names = groups.flat();
+  const { getData } = await seedCompetition({
+    details: { startFormat, meetTime: '07:30', organizerName: 'Ann' },
+    players: names.map(name => ({ name, handicap: 18.5 })),
+    groups,
+  });
+  const data = getData();
+  const locale = createSheetLocale('ja');
+  await page.setContent(renderSheet(buildSheet(data, locale), data.competition, locale));
+  return names;
+};
+
+const countPdfPages = async page => {
+  const pdf = await page.pdf({ preferCSSPageSize: true });
+  return pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
+};
+
+for (const startFormat of ['one_tee', 'out_in', 'shotgun']) {
+  for (const groupSize of [2, 3, 4]) {
+    test(`48 long names in groups of ${groupSize} fit one ${startFormat} pairing sheet`, async ({
+      page,
+    }) => {
+      await loadSheet(page, buildPairingSheet, {
+        startFormat,
+        groupCount: 48 / groupSize,
+        groupSize,
+        namePrefix: 'Alexandra Montgomery',
+      });
+      expect(await countPdfPages(page)).toBe(1);
+    });
+  }
+}
+
+test.describe('a member list of 144 players', () => {
+  const FIELD = { startFormat: 'one_tee', groupCount: 36, groupSize: 4, namePrefix: 'Player' };
+
+  test('has a header row for each page', async ({ page }) => {
+    await loadSheet(page, buildMemberList, FIELD);
+    expect(await countPdfPages(page)).toBe(5);
+    await expect(page.locator('thead')).toHaveCount(5);
+  });
+
+  test('keeps every row, in order, when it is split into pages', async ({ page }) => {
+    const names = await loadSheet(page, buildMemberList, FIELD);
+    await expect(page.locator('td:nth-child(3)')).toHaveText(names);
+  });
+});

@@ -1,0 +1,12 @@
+import { createI18n } from '../../src/i18n/createI18n';
+import { getLocale } from '../../src/i18n/locale';
+
+export const createSheetLocale = (language = 'en') => {
+  const i18n = createI18n();
+  i18n.changeLanguage(language);
+  return getLocale(i18n);
+};
+
+/** Returns the main text of each cell of a sheet's `table`, row by row. */
+export const listCellTexts = table =>
+  table.rows.map(row => row.cells.map(cell => (cell instanceof Object ? cell.text : cell)));
