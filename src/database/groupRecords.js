@@ -1,8 +1,8 @@
 // Steps on groups that more than one repository uses.
 import { v4 as createId } from 'uuid';
+import { planNewGroups } from '../domain/groupArrangement';
 import { GROUP_CAPACITY } from '../domain/limits';
 import Refusal from '../domain/Refusal';
-import { assertGroupNumberAllowed, calculateStartTime, getDefaultSide } from '../domain/startTimes';
 import { findFreeNumbers, groupBy, indexBy } from '../utils/collections';
 import { assertRecordLimit, requireCompetition } from './records';
 import { deleteRows, insertRows, selectRows } from './rows';
@@ -11,21 +11,14 @@ import { deleteRows, insertRows, selectRows } from './rows';
 export const createGroups = (connection, competitionId, groupCount) => {
   assertRecordLimit(connection, 'groups', competitionId, groupCount);
   const competition = requireCompetition(connection, competitionId);
-  const usedNumbers = selectRows(connection, 'groups', { competitionId }).map(
-    group => group.number,
-  );
-  const groups = findFreeNumbers(usedNumbers, groupCount).map(number => {
-    assertGroupNumberAllowed(competition, number);
-    return {
-      id: createId(),
-      competitionId,
-      number,
-      startTime: calculateStartTime(competition, number),
-      side: getDefaultSide(competition, number),
-    };
-  });
-  insertRows(connection, 'groups', groups);
-  return groups;
+  const groups = selectRows(connection, 'groups', { competitionId });
+  const newGroups = planNewGroups({ competition, groups }, groupCount).map(group => ({
+    ...group,
+    id: createId(),
+    competitionId,
+  }));
+  insertRows(connection, 'groups', newGroups);
+  return newGroups;
 };
 
 /**

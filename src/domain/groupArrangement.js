@@ -1,6 +1,12 @@
 // Applies the planners in pairing/ to competition data. Their player ids are participant ids.
-import { groupBy } from '../utils/collections';
+// An "arrangement" is a list of groups, each with its `number` and `memberIds`.
+import { findFreeNumbers, groupBy, indexBy } from '../utils/collections';
+import { buildGroupViews, isAttending } from './assignments';
+import { filterPairs } from './pairing/pairs';
 import { planEvenOut } from './pairing/planEvenOut';
+import { planGroups } from './pairing/planGroups';
+import { summarizeGroups } from './pairing/summarizeGroups';
+import { assertGroupNumberAllowed, calculateStartTime, getDefaultSide } from './startTimes';
 
 const listMemberIds = ({ groups, groupMembers }) => {
   const membersByGroupId = groupBy(groupMembers, member => member.groupId);
@@ -32,3 +38,99 @@ export const planCompetitionEvenOut = ({ groups, groupMembers, pairRules }) =>
     fromGroup: groups[fromGroupIndex],
     toGroup: groups[toGroupIndex],
   }));
+
+/**
+ * Returns the `number`, `startTime` and `side` of the next `groupCount` groups, which take the
+ * lowest free numbers. Refuses a 37th shotgun group and a start after 23:59.
+ */
+export const planNewGroups = ({ competition, groups }, groupCount) => {
+  const usedNumbers = groups.map(group => group.number);
+  return findFreeNumbers(usedNumbers, groupCount).map(number => {
+    assertGroupNumberAllowed(competition, number);
+    return {
+      number,
+      startTime: calculateStartTime(competition, number),
+      side: getDefaultSide(competition, number),
+    };
+  });
+};
+
+/** Returns every existing and new group in number order, with its members in `plan` (planGroups). */
+const toArrangement = (data, plan) => {
+  const memberIdsByIndex = new Map(
+    plan.existingGroupIndexes.map((groupIndex, index) => [groupIndex, plan.groups[index]]),
+  );
+  const existingGroups = data.groups.map((group, groupIndex) => ({
+    ...group,
+    memberIds: memberIdsByIndex.get(groupIndex) ?? [],
+  }));
+  const newMemberIds = plan.groups.filter((_, index) => plan.existingGroupIndexes[index] === null);
+  const newGroups = planNewGroups(data, newMemberIds.length).map((group, index) => ({
+    ...group,
+    id: `new:${group.number}`,
+    memberIds: newMemberIds[index],
+  }));
+  return [...existingGroups, ...newGroups].sort((first, second) => first.number - second.number);
+};
+
+/**
+ * Plans groups for everyone attending, without changing `data`. The options are those of
+ * planGroups. Existing groups keep their number and start, which are booked with the course, even
+ * when no player is left for them.
+ *
+ * @returns {{ arrangement: ?object[], conflict: ?object }} One of them is null. Each group of
+ *   `arrangement` also has the fields of buildGroupViews and summarizeGroups.
+ */
+export const planArrangement = (data, { pastGroups, objective, seed, rejectedArrangements }) => {
+  const players = data.participants.filter(isAttending);
+  const constraints = listConstraints(data);
+  const plan = planGroups({
+    players,
+    pastGroups,
+    objective,
+    seed,
+    rejectedArrangements,
+    existingGroups: listMemberIds(data),
+    ...constraints,
+  });
+  if (plan.conflict) {
+    return { arrangement: null, conflict: plan.conflict };
+  }
+
+  const groups = toArrangement(data, plan);
+  const lockedIds = new Set(constraints.lockedPlayerIds);
+  const groupMembers = groups.flatMap(({ id: groupId, memberIds }) =>
+    memberIds.map(id => ({ groupId, participantId: id, isLocked: lockedIds.has(id) })),
+  );
+  const summaries = summarizeGroups({
+    groups: groups.map(group => group.memberIds),
+    players,
+    pastGroups,
+  });
+  const arrangement = buildGroupViews({ ...data, groups, groupMembers }).map((view, index) => ({
+    ...view,
+    ...summaries[index],
+  }));
+  return { arrangement, conflict: null };
+};
+
+/** Whether `arrangement` has each attending player once, and breaks no pair rule or lock. */
+export const isValidArrangement = (data, arrangement) => {
+  const entries = arrangement.flatMap(({ number, memberIds }) => memberIds.map(id => [id, number]));
+  const numbersById = new Map(entries);
+  const players = data.participants.filter(isAttending);
+  const groupsById = indexBy(data.groups, 'id');
+  const { requiredPairs, forbiddenPairs } = listConstraints(data);
+  const isTogether = ([firstId, secondId]) =>
+    numbersById.get(firstId) === numbersById.get(secondId);
+  const keepsGroup = ({ participantId, groupId }) =>
+    numbersById.get(participantId) === groupsById.get(groupId).number;
+
+  return (
+    entries.length === players.length &&
+    players.every(player => numbersById.has(player.id)) &&
+    filterPairs(requiredPairs, numbersById).every(isTogether) &&
+    !filterPairs(forbiddenPairs, numbersById).some(isTogether) &&
+    data.groupMembers.filter(member => member.isLocked).every(keepsGroup)
+  );
+};

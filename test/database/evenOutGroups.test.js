@@ -1,5 +1,6 @@
 import { planCompetitionEvenOut } from '../../src/domain/groupArrangement';
 import { seedCompetition } from '../support/seedCompetition';
+import { addPairRule, listGroupSizes, lockPlayers } from '../support/seedPairing';
 
 const FOUR_AND_TWO = [
   ['Ann', 'Ben', 'Cat', 'Dan'],
@@ -13,7 +14,7 @@ test('a four and a two become two threes with one move', async () => {
   expect(seed.write('evenOutGroups')).toMatchObject([
     { fromGroup: { number: 1 }, toGroup: { number: 2 } },
   ]);
-  expect(seed.getGroupNames().map(names => names.length)).toEqual([3, 3]);
+  expect(listGroupSizes(seed)).toEqual([3, 3]);
 });
 
 test('a group that loses its last player stays, with its time', async () => {
@@ -29,4 +30,21 @@ test('five players in a three and a two cannot be repaired', async () => {
     ['Dan', 'Eve'],
   ]);
   expect(planCompetitionEvenOut(seed.getData())).toEqual([]);
+});
+
+test.each([
+  ['locks', seed => lockPlayers(seed, 'Ann', 'Cat', 'Dan')],
+  [
+    'keep-apart rules',
+    seed => ['Ann', 'Cat', 'Dan'].forEach(name => addPairRule(seed, 'apart', name, 'Eve')),
+  ],
+  [
+    'keep-together rules',
+    seed => ['Cat', 'Dan'].forEach(name => addPairRule(seed, 'together', name, 'Ann')),
+  ],
+])('only the player whom the %s leave free moves', async (_name, addConstraints) => {
+  const seed = await seedGroups(FOUR_AND_TWO);
+  addConstraints(seed);
+  seed.write('evenOutGroups');
+  expect(seed.getGroupNames()[1]).toEqual(['Eve', 'Fay', 'Ben']);
 });

@@ -1,6 +1,16 @@
-import { planCompetitionEvenOut } from '../../domain/groupArrangement';
-import { assignToGroups } from '../groupRecords';
+import {
+  getRulePair,
+  isValidArrangement,
+  planCompetitionEvenOut,
+} from '../../domain/groupArrangement';
+import Refusal from '../../domain/Refusal';
+import { pairRuleSchema } from '../../domain/schemas/pairRuleSchema';
+import { indexBy } from '../../utils/collections';
+import { deleteRecord } from '../deleteRecord';
+import { assignToGroups, createGroups } from '../groupRecords';
 import { getCompetitionData } from '../queries/competitionQueries';
+import { requireRecord, saveRecord, validateValues } from '../records';
+import { selectRows, updateRows } from '../rows';
 
 /** Makes the moves of planCompetitionEvenOut, and returns them. */
 export const evenOutGroups = (connection, { competitionId }) => {
@@ -12,3 +22,53 @@ export const evenOutGroups = (connection, { competitionId }) => {
   );
   return moves;
 };
+
+/**
+ * Stores `arrangement` (see planArrangement) and creates the groups that it adds. Refuses one that
+ * a later write has made invalid.
+ */
+export const applyArrangement = (connection, { competitionId, arrangement }) => {
+  const data = getCompetitionData(connection, { competitionId });
+  const existingNumbers = new Set(data.groups.map(group => group.number));
+  const newGroupCount = arrangement.filter(({ number }) => !existingNumbers.has(number)).length;
+  const newGroups = createGroups(connection, competitionId, newGroupCount);
+  const groupsByNumber = indexBy([...data.groups, ...newGroups], 'number');
+  const hasEveryGroup = arrangement.every(({ number }) => groupsByNumber.has(number));
+  if (!hasEveryGroup || !isValidArrangement(data, arrangement)) {
+    throw new Refusal('ARRANGEMENT_OUTDATED');
+  }
+  assignToGroups(
+    connection,
+    competitionId,
+    arrangement.flatMap(({ number, memberIds }) =>
+      memberIds.map(participantId => ({ participantId, groupId: groupsByNumber.get(number).id })),
+    ),
+  );
+};
+
+export const setMemberLock = (connection, { competitionId, participantId, isLocked }) => {
+  requireRecord(connection, 'groupMembers', { competitionId, participantId });
+  updateRows(connection, 'groupMembers', { participantId }, { isLocked });
+};
+
+/** Updates the rule `id`, or adds one when `id` is undefined. Two people have at most one rule. */
+export const savePairRule = (connection, { competitionId, id, values }) => {
+  const rule = validateValues(pairRuleSchema, values);
+  const pair = getRulePair(rule);
+  const [first, second] = pair.map(
+    participantId =>
+      requireRecord(connection, 'participants', { competitionId, id: participantId }).name,
+  );
+  const hasOtherRule = selectRows(connection, 'pairRules', {
+    competitionId,
+    firstParticipantId: pair,
+    secondParticipantId: pair,
+  }).some(otherRule => otherRule.id !== id);
+  if (hasOtherRule) {
+    throw new Refusal('PAIR_RULE_EXISTS', { first, second });
+  }
+  return saveRecord(connection, 'pairRules', { competitionId, id }, rule);
+};
+
+export const deletePairRule = (connection, { competitionId, id }) =>
+  deleteRecord(connection, 'pairRules', { competitionId, id });

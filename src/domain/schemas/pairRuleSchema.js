@@ -6,5 +6,11 @@ export const PAIR_RULE_KINDS = ['together', 'apart'];
 export const pairRuleSchema = object({
   kind: createEnumField(PAIR_RULE_KINDS),
   firstParticipantId: createTextField().required(REQUIRED),
-  secondParticipantId: createTextField().required(REQUIRED),
+  secondParticipantId: createTextField()
+    .required(REQUIRED)
+    .test(
+      'distinct',
+      { code: 'samePlayer' },
+      (id, { parent }) => id === null || id !== parent.firstParticipantId,
+    ),
 });

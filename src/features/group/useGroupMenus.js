@@ -11,15 +11,13 @@ import {
   selectGroupViews,
   selectUngroupedPlayers,
 } from '../core/selectors';
+import { setMemberLock } from '../pairing/pairingThunks';
+import { getReplacementMenuItem } from '../replacement/getReplacementMenuItem';
 import { deleteGroup, moveToGroup, swapGroupMembers } from './groupThunks';
 
 // A menu reads the state when it opens, so no card has to subscribe to the other groups.
-const createGroupMenus = ({
-  store: { dispatch, getState },
-  locale: { t, formatList },
-  navigation,
-  showMenu,
-}) => {
+const createGroupMenus = ({ store, locale: { t, formatList }, navigation, showMenu }) => {
+  const { dispatch, getState } = store;
   const findGroup = player => selectGroupsByParticipantId(getState()).get(player.id);
   const movePlayer = (player, groupId) =>
     dispatch(moveToGroup({ participantId: player.id, groupId }));
@@ -71,6 +69,15 @@ const createGroupMenus = ({
         ),
     });
 
+  const getLockItem = player => {
+    const isLocked = findGroup(player).lockedIds.includes(player.id);
+    const onPress = () =>
+      dispatch(setMemberLock({ participantId: player.id, isLocked: !isLocked }));
+    return isLocked
+      ? { icon: 'lock-open-variant-outline', label: t('group.unlock'), onPress }
+      : { icon: 'lock-outline', label: t('group.lock'), detail: t('group.lockHint'), onPress };
+  };
+
   const showPlayerMenu = player =>
     showMenu({
       title: player.name,
@@ -81,6 +88,8 @@ const createGroupMenus = ({
           label: t('group.swapWith'),
           onPress: () => showSwapMenu(player),
         },
+        findGroup(player) && getLockItem(player),
+        getReplacementMenuItem(player, { store, t, navigation, showMenu }),
         findGroup(player) && {
           icon: 'account-minus-outline',
           label: t('group.removeFromGroup'),

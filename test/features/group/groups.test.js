@@ -1,5 +1,11 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { pickDateTime, pressControls, renderHub, runAction } from '../../support/renderApp';
+import {
+  getControl,
+  pickDateTime,
+  pressControls,
+  renderHub,
+  runAction,
+} from '../../support/renderApp';
 import { createPlayerNames } from '../../support/seedCompetition';
 
 const renderGroups = async seed => {
@@ -81,4 +87,49 @@ test('a shotgun card names the hole, with a letter only where two groups share i
   await renderGroups({ details: { startFormat: 'shotgun' }, groups: Array(19).fill([]) });
   expect(screen.getByText('08:00 · Hole 1A')).toBeOnTheScreen();
   expect(screen.getByText('08:00 · Hole 2')).toBeOnTheScreen();
+});
+
+test.each([
+  ['a card', [[], ['Ann']]],
+  ['the tray', [[], []]],
+])('the accessibility action moves a player from %s', async (_source, groups) => {
+  const app = await renderGroups({ players: ['Ann'], groups });
+  const control = getControl('Ann');
+  await runAction(() =>
+    fireEvent(control, 'accessibilityAction', { nativeEvent: { actionName: 'Move to…' } }),
+  );
+  await pressControls('Group 1');
+  expect(app.getGroupNames()).toEqual([['Ann'], []]);
+});
+
+test('"Lock" marks the player on the card', async () => {
+  await renderGroups({ players: ['Ann'], groups: [['Ann']] });
+  await pressControls('Ann', 'Lock');
+  expect(getControl('Ann')).toHaveTextContent(/Locked/);
+});
+
+test('"Unlock" removes the mark', async () => {
+  await renderGroups({ players: ['Ann'], groups: [['Ann']] });
+  await pressControls('Ann', 'Lock', 'Ann', 'Unlock');
+  expect(getControl('Ann')).not.toHaveTextContent(/Locked/);
+});
+
+test('"Replace with…" gives the slot to a substitute', async () => {
+  const app = await renderGroups({
+    players: ['Ann', { name: 'Ben', attendance: 'undecided' }],
+    groups: [['Ann']],
+  });
+  await pressControls('Ann', 'Replace with…', 'Ben');
+  expect(app.getGroupNames()).toEqual([['Ben']]);
+});
+
+test.each([
+  ['Pairing sheet (PDF)', /^Pairing.sheet/],
+  ['Member list for the course (PDF)', /^Member.list/],
+])('"%s" shares that sheet', async (menuLabel, expectedName) => {
+  const { services } = await renderGroups({ players: ['Ann'], groups: [['Ann']] });
+  await pressControls('Menu', menuLabel);
+  expect(services.shareSheet.shareFile).toHaveBeenCalledWith(
+    expect.objectContaining({ baseName: expect.stringMatching(expectedName), extension: 'pdf' }),
+  );
 });

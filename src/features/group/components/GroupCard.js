@@ -1,17 +1,16 @@
 import { memo } from 'react';
-import AppText from '../../../components/AppText';
 import BoardCard from '../../../components/board/BoardCard';
-import BoardPlayer from '../../../components/board/BoardPlayer';
 import EmptySlot from '../../../components/board/EmptySlot';
 import { GROUP_CAPACITY } from '../../../domain/limits';
 import { useLocale } from '../../../i18n/locale';
 import { createRange } from '../../../utils/collections';
-import { describeGroupStart, describeHandicap, getGroupName } from '../../core/labels';
+import { describeGroupStart, getGroupName } from '../../core/labels';
 import { useGroupMenus } from '../useGroupMenus';
+import GroupMember from './GroupMember';
 
 const GroupCard = ({ group }) => {
   const { t } = useLocale();
-  const { showGroupMenu, showPlayerMenu, showAddPlayerMenu } = useGroupMenus();
+  const { showGroupMenu, showPlayerMenu, showMoveMenu, showAddPlayerMenu } = useGroupMenus();
   const groupName = getGroupName(t, group);
   return (
     <BoardCard
@@ -22,16 +21,13 @@ const GroupCard = ({ group }) => {
       onPressMenu={() => showGroupMenu(group)}
     >
       {group.members.map(player => (
-        <BoardPlayer
+        <GroupMember
           key={player.id}
           player={player}
-          hint={describeHandicap(t, player)}
+          isLocked={group.lockedIds.includes(player.id)}
           onPress={showPlayerMenu}
-        >
-          <AppText variant="detail" color="secondaryText">
-            {describeHandicap(t, player)}
-          </AppText>
-        </BoardPlayer>
+          onMove={showMoveMenu}
+        />
       ))}
       {createRange(GROUP_CAPACITY - group.members.length).map(index => (
         <EmptySlot

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import Board from '../../../components/board/Board';
 import Tray from '../../../components/board/Tray';
@@ -8,9 +9,19 @@ import Pill from '../../../components/Pill';
 import PillBar from '../../../components/PillBar';
 import Screen from '../../../components/Screen';
 import { useLocale } from '../../../i18n/locale';
-import { selectGroupViews, selectUngroupedPlayers } from '../../core/selectors';
+import {
+  selectAttendingPlayers,
+  selectGroupViews,
+  selectUngroupedPlayers,
+} from '../../core/selectors';
+import ArrangeSheet from '../../pairing/components/ArrangeSheet';
+import { selectCanEvenOut } from '../../pairing/pairingSelectors';
+import { evenOutGroups } from '../../pairing/pairingThunks';
+import { exportSheet } from '../../sheet/exportSheet';
 import GroupCard from '../components/GroupCard';
 import { addGroup, autoFillGroups, moveToGroup, renumberGroups } from '../groupThunks';
+import { buildMemberList } from '../sheets/buildMemberList';
+import { buildPairingSheet } from '../sheets/buildPairingSheet';
 import { useGroupMenus } from '../useGroupMenus';
 
 const renderGroup = ({ item }) => <GroupCard group={item} />;
@@ -19,9 +30,14 @@ const GroupsScreen = ({ navigation }) => {
   const { t } = useLocale();
   const dispatch = useDispatch();
   const { confirmAction } = useOverlay();
-  const { showPlayerMenu } = useGroupMenus();
+  const { showPlayerMenu, showMoveMenu } = useGroupMenus();
   const groups = useSelector(selectGroupViews);
   const ungroupedPlayers = useSelector(selectUngroupedPlayers);
+  const hasPlayers = useSelector(state => selectAttendingPlayers(state).length > 0);
+  const canEvenOut = useSelector(selectCanEvenOut);
+  const [isArrangeSheetOpen, setIsArrangeSheetOpen] = useState(false);
+
+  const handleArrange = () => setIsArrangeSheetOpen(true);
 
   const handleRenumber = async () => {
     const isConfirmed = await confirmAction({
@@ -34,22 +50,35 @@ const GroupsScreen = ({ navigation }) => {
     }
   };
 
-  const emptyState =
-    ungroupedPlayers.length > 0 ? (
-      <EmptyState icon="golf" title={t('group.emptyTitle')} message={t('group.emptyMessage')} />
-    ) : (
-      <EmptyState icon="golf" title={t('group.emptyTitle')} message={t('group.noAttendingMessage')}>
-        <Button
-          label={t('common.openParticipants')}
-          onPress={() => navigation.navigate('Participants')}
-        />
-      </EmptyState>
-    );
+  const emptyState = hasPlayers ? (
+    <EmptyState icon="golf" title={t('group.emptyTitle')} message={t('group.emptyMessage')}>
+      <Button icon="auto-fix" label={t('pairing.arrange')} onPress={handleArrange} />
+    </EmptyState>
+  ) : (
+    <EmptyState icon="golf" title={t('group.emptyTitle')} message={t('group.noAttendingMessage')}>
+      <Button
+        label={t('common.openParticipants')}
+        onPress={() => navigation.navigate('Participants')}
+      />
+    </EmptyState>
+  );
 
   return (
     <Screen
       title={t('hub.groups')}
       menuItems={[
+        {
+          icon: 'file-pdf-box',
+          label: t('sheet.exportPairingSheet'),
+          isDisabled: groups.every(group => group.members.length === 0),
+          onPress: () => dispatch(exportSheet(buildPairingSheet)),
+        },
+        {
+          icon: 'file-pdf-box',
+          label: t('sheet.exportMemberList'),
+          isDisabled: !hasPlayers,
+          onPress: () => dispatch(exportSheet(buildMemberList)),
+        },
         {
           icon: 'sort-numeric-ascending',
           label: t('group.renumber'),
@@ -59,6 +88,16 @@ const GroupsScreen = ({ navigation }) => {
       ]}
     >
       <PillBar>
+        {hasPlayers && groups.length > 0 && (
+          <Pill icon="auto-fix" label={t('pairing.arrange')} onPress={handleArrange} />
+        )}
+        {canEvenOut && (
+          <Pill
+            icon="scale-balance"
+            label={t('pairing.evenOut')}
+            onPress={() => dispatch(evenOutGroups())}
+          />
+        )}
         <Pill
           icon="format-list-numbered"
           label={t('group.autoFill')}
@@ -76,9 +115,11 @@ const GroupsScreen = ({ navigation }) => {
             title={t('group.trayTitle', { count: ungroupedPlayers.length })}
             players={ungroupedPlayers}
             onPressPlayer={showPlayerMenu}
+            onMove={showMoveMenu}
           />
         }
       />
+      {isArrangeSheetOpen && <ArrangeSheet onDismiss={() => setIsArrangeSheetOpen(false)} />}
     </Screen>
   );
 };

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import AppText from '../../../components/AppText';
+import IconTile from '../../../components/IconTile';
+import RecordCard from '../../../components/RecordCard';
+import { isAttending } from '../../../domain/assignments';
+import { useLocale } from '../../../i18n/locale';
+import { joinDetails } from '../../core/labels';
+import { getPairName } from '../pairingLabels';
+import { deletePairRule } from '../pairingThunks';
+
+const KIND_ICONS = { together: 'link-variant', apart: 'arrow-split-vertical' };
+
+const PairRuleRow = ({ rule: { id, kind, players } }) => {
+  const { t } = useLocale();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const pairName = getPairName(t, players);
+  const detail = joinDetails(
+    t(`pairing.ruleKinds.${kind}`),
+    !players.every(isAttending) && t('pairing.ruleInactive'),
+  );
+  return (
+    <RecordCard
+      name={pairName}
+      hint={detail}
+      onEdit={() => navigation.navigate('PairRuleForm', { id })}
+      onDelete={() => dispatch(deletePairRule({ id }))}
+    >
+      <IconTile icon={KIND_ICONS[kind]} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{pairName}</AppText>
+        <AppText variant="detail" color="secondaryText">
+          {detail}
+        </AppText>
+      </View>
+    </RecordCard>
+  );
+};
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+});
+
+export default memo(PairRuleRow);

@@ -1,0 +1,21 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { getRulePair, planCompetitionEvenOut } from '../../domain/groupArrangement';
+import { createListSelector } from '../core/createListSelector';
+import { selectCompetitionData, selectParticipantsById } from '../core/selectors';
+
+export const selectPairRules = state => selectCompetitionData(state).pairRules;
+
+/** Each rule with its two `players`. */
+export const selectPairRuleViews = createListSelector(
+  [selectPairRules, selectParticipantsById],
+  (rules, participantsById) =>
+    rules.map(rule => ({
+      ...rule,
+      players: getRulePair(rule).map(id => participantsById.get(id)),
+    })),
+);
+
+export const selectCanEvenOut = createSelector(
+  [selectCompetitionData],
+  data => planCompetitionEvenOut(data).length > 0,
+);

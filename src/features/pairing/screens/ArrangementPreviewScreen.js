@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
+import Footer from '../../../components/Footer';
+import List from '../../../components/List';
+import Screen from '../../../components/Screen';
+import { useLocale } from '../../../i18n/locale';
+import ArrangementSummary from '../components/ArrangementSummary';
+import PreviewGroupCard from '../components/PreviewGroupCard';
+import { applyArrangement } from '../pairingThunks';
+import { useArrangementRequest } from '../useArrangementRequest';
+
+const INITIAL_CARD_COUNT = 4;
+
+const renderGroup = ({ item }) => <PreviewGroupCard group={item} />;
+
+/** The route parameters are the `objective` and the first `arrangement` planned for it. */
+const ArrangementPreviewScreen = ({ navigation, route: { params } }) => {
+  const { t } = useLocale();
+  const dispatch = useDispatch();
+  const requestArrangement = useArrangementRequest();
+  const [shownArrangements, setShownArrangements] = useState([params.arrangement]);
+  const arrangement = shownArrangements.at(-1);
+
+  const handleTryAnother = () => {
+    const nextArrangement = requestArrangement(params.objective, shownArrangements);
+    if (nextArrangement) {
+      setShownArrangements([...shownArrangements, nextArrangement]);
+    }
+  };
+
+  const handleApply = () => {
+    if (dispatch(applyArrangement({ arrangement })).isSaved) {
+      // Unlike goBack, popTo ends on the same screen after a double tap.
+      navigation.popTo('Groups');
+    }
+  };
+
+  return (
+    <Screen title={t('pairing.previewTitle')} variant="form">
+      <List
+        data={arrangement}
+        renderItem={renderGroup}
+        initialNumToRender={INITIAL_CARD_COUNT}
+        ListHeaderComponent={<ArrangementSummary arrangement={arrangement} />}
+      />
+      <Footer>
+        <ButtonRow>
+          <Button variant="secondary" label={t('pairing.tryAnother')} onPress={handleTryAnother} />
+          <Button label={t('pairing.apply')} onPress={handleApply} />
+        </ButtonRow>
+      </Footer>
+    </Screen>
+  );
+};
+
+export default ArrangementPreviewScreen;

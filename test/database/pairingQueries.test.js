@@ -1,0 +1,88 @@
+import { updateRows } from '../../src/database/rows';
+import { indexBy } from '../../src/utils/collections';
+import { seedCompetition } from '../support/seedCompetition';
+import { seedOtherRound } from '../support/seedPairing';
+
+const seedField = () => seedCompetition({ players: ['Ann', 'Ben', 'Cat'] });
+
+const listPastNames = seed => {
+  const participantsById = indexBy(seed.getData().participants, 'id');
+  return seed.repository
+    .listPastGroups({ competitionId: seed.competitionId })
+    .map(ids => ids.map(id => participantsById.get(id).name).sort());
+};
+
+const markAsCopy = (copy, original) =>
+  updateRows(
+    copy.connection,
+    'competitions',
+    { id: copy.competitionId },
+    { originId: original.competitionId },
+  );
+
+test('each earlier competition contributes its groups', async () => {
+  const seed = await seedField();
+  await seedOtherRound(seed, [['Ann', 'Ben'], ['Cat']]);
+  await seedOtherRound(seed, [['Ann', 'Ben']], '2027-02-10');
+  expect(listPastNames(seed)).toEqual([
+    ['Ann', 'Ben'],
+    ['Ann', 'Ben'],
+  ]);
+});
+
+test('a later competition is not history', async () => {
+  const seed = await seedField();
+  await seedOtherRound(seed, [['Ann', 'Ben']], '2027-05-16');
+  expect(listPastNames(seed)).toEqual([]);
+});
+
+test('a round on the same date is history when it was created first', async () => {
+  const seed = await seedField();
+  const { competitionId: id } = await seedOtherRound(seed, [['Ann', 'Ben']], '2027-05-15');
+  updateRows(seed.connection, 'competitions', { id }, { createdAt: '2020-01-01T00:00:00.000Z' });
+  expect(listPastNames(seed)).toEqual([['Ann', 'Ben']]);
+});
+
+test('other people with the same names are not history', async () => {
+  const seed = await seedField();
+  await seedCompetition({
+    database: seed,
+    details: { date: '2027-01-10' },
+    players: ['Ann', 'Ben'],
+    groups: [['Ann', 'Ben']],
+  });
+  expect(listPastNames(seed)).toEqual([]);
+});
+
+test('of two copies of one competition, only the latest counts', async () => {
+  const seed = await seedField();
+  const original = await seedOtherRound(seed, [['Ann', 'Ben']]);
+  markAsCopy(await seedOtherRound(seed, [['Ann', 'Cat']]), original);
+  expect(listPastNames(seed)).toEqual([['Ann', 'Cat']]);
+});
+
+test('a copy without groups does not hide the original', async () => {
+  const seed = await seedField();
+  const original = await seedOtherRound(seed, [['Ann', 'Ben']]);
+  markAsCopy(await seedOtherRound(seed, []), original);
+  expect(listPastNames(seed)).toEqual([['Ann', 'Ben']]);
+});
+
+test('a copy of the competition itself is not history, even with an earlier date', async () => {
+  const seed = await seedField();
+  markAsCopy(await seedOtherRound(seed, [['Ann', 'Ben']]), seed);
+  expect(listPastNames(seed)).toEqual([]);
+});
+
+test('history is one statement that searches participants and members by index', async () => {
+  const seed = await seedField();
+  const executeSql = jest.spyOn(seed.connection, 'executeSql');
+  seed.repository.listPastGroups({ competitionId: seed.competitionId });
+  expect(executeSql).toHaveBeenCalledTimes(1);
+
+  const [sql, parameters] = executeSql.mock.calls[0];
+  const steps = seed.connection.executeSql(`EXPLAIN QUERY PLAN ${sql}`, parameters);
+  expect(steps.map(step => step.detail).join('\n')).not.toMatch(
+    /SCAN (player|pastPlayer|groupMembers)/,
+  );
+});
