@@ -34,6 +34,8 @@ const getTargetCenter = testId => ({
 /** Long-presses the control `name`. A target's `testId` is "card:<title>" or "tray". */
 export const liftPlayer = async name => {
   measure.mockImplementation(measureStackedView);
+  // Reanimated times its animations with performance.now, which renderApp leaves real.
+  jest.spyOn(performance, 'now').mockImplementation(() => Date.now());
   const gesture = createGestureController('drag');
   const control = getControl(name);
   await runAction(() => {

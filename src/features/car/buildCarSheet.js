@@ -5,10 +5,10 @@ import {
   listUnseatedPlayers,
 } from '../../domain/assignments';
 import { getCarName, joinDetails } from '../core/labels';
-import { getPickupBadge } from './carOptions';
+import { describeOrganizer, getHonorificsNote, listTimeFacts } from '../sheet/sheetTexts';
 
 const describePassenger = (t, player) => {
-  const pickup = joinDetails(getPickupBadge(t, player), player.pickupArea);
+  const pickup = joinDetails(player.needsPickup && t('car.sheet.needsPickup'), player.pickupArea);
   return pickup ? t('car.sheet.passenger', { name: player.name, pickup }) : player.name;
 };
 
@@ -23,8 +23,7 @@ const toCarRow = (t, car) => ({
 });
 
 /** The car list, for exportSheet. It is handed out, so it holds no contact details. */
-export const buildCarSheet = (data, { t, formatList }) => {
-  const { meetTime } = data.competition;
+export const buildCarSheet = (data, { t, language, formatList }) => {
   const cars = buildCarViews(data);
   const carsByParticipantId = indexCarsByParticipantId(cars);
   const independentPlayers = data.participants.filter(
@@ -54,11 +53,12 @@ export const buildCarSheet = (data, { t, formatList }) => {
 
   return {
     title: t('car.sheet.title'),
-    facts: [
-      meetTime && t('car.sheet.meetTime', { time: meetTime }),
-      t('hub.carCount', { count: cars.length }),
-    ],
+    facts: [...listTimeFacts(t, data.competition), t('hub.carCount', { count: cars.length })],
     tables: [carTable, ...nameTables],
-    notes: [t('car.sheet.footnote')],
+    notes: [
+      t('car.sheet.footnote'),
+      describeOrganizer(t, data.competition),
+      getHonorificsNote(language),
+    ],
   };
 };
