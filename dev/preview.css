@@ -87,8 +87,9 @@ dialog pre {
 dialog iframe {
   box-sizing: border-box;
   width: 100%;
-  height: 60dvh;
+  height: 150dvh;
   padding: 16px;
+  zoom: 0.4;
   border: 1px solid gray;
   background: white;
   color-scheme: light;
