@@ -38,6 +38,20 @@ describe('completeness', () => {
     expect(dumpTables(target)).toEqual(dumpTables(source));
   });
 
+  test('export then import restores null in every optional column', async () => {
+    const source = await seedFullCompetition();
+    for (const table of Object.keys(dumpTables(source))) {
+      for (const { name } of listColumns(source, table).filter(column => !column.notnull)) {
+        source.connection.executeSql(`UPDATE ${table} SET ${name} = NULL`);
+      }
+    }
+    const target = await createInMemoryRepository();
+
+    importBackupText(target, createBackupText(source));
+
+    expect(dumpTables(target)).toEqual(dumpTables(source));
+  });
+
   test.each(["O'Brien", '<b>&', '=1+1', '{{count}}', '$t(x)', '100%', '𠮷田', '🏌️‍♀️', '\uFA19田'])(
     'the name %s stays as typed',
     async name => {

@@ -82,6 +82,14 @@ test.each([
   ).toThrow(`BACKUP_INVALID_VALUE {"path":"competitions[0].${collection}[0].${field}"}`);
 });
 
+test("a form's rule across two fields applies to a file too", () => {
+  expect(() =>
+    parseEditedBackup(file =>
+      Object.assign(file.competitions[0].accountEntries[0], { unitYen: 99999999, quantity: 2 }),
+    ),
+  ).toThrow('competitions[0].accountEntries[0].quantity');
+});
+
 test('a competition that breaks a rule is refused with its name and the rule', () => {
   expect(() =>
     parseEditedBackup(file => Object.assign(file.competitions[0].cars[0], { capacity: 1 })),

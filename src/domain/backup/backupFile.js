@@ -20,6 +20,9 @@ export const assertBackupSize = byteCount => {
 
 const encodeText = text => new TextEncoder().encode(text);
 
+// Every optional field defaults to null when it is read.
+const omitNull = (_key, value) => value ?? undefined;
+
 const mapRecords = (data, convertRecord) => ({
   competition: data.competition,
   ...mapCollections(collection => data[collection].map(convertRecord)),
@@ -32,14 +35,13 @@ const addCompetitionIds = data =>
 
 /** Returns the file's bytes, or null when they would exceed MAX_BACKUP_BYTES. */
 export const serializeBackup = ({ createdOn, competitions }) => {
-  const bytes = encodeText(
-    JSON.stringify({
-      format: FORMAT_NAME,
-      version: FORMAT_VERSION,
-      createdOn,
-      competitions: competitions.map(removeCompetitionIds),
-    }),
-  );
+  const file = {
+    format: FORMAT_NAME,
+    version: FORMAT_VERSION,
+    createdOn,
+    competitions: competitions.map(removeCompetitionIds),
+  };
+  const bytes = encodeText(JSON.stringify(file, omitNull));
   return bytes.length <= MAX_BACKUP_BYTES ? bytes : null;
 };
 

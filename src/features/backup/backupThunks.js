@@ -63,7 +63,8 @@ export const importBackup =
   ({ competitions, resolutions }) =>
   (dispatch, _getState, { i18n }) => {
     const { isSaved, result: count } = dispatch(importCompetitions({ competitions, resolutions }));
-    if (isSaved) {
+    // The second tap of a double tap finds nothing left to import.
+    if (isSaved && count > 0) {
       // A pending Undo would put records of a replaced competition into its replacement.
       dispatch(clearToasts());
       dispatch(showToast(i18n.t('backup.imported', { count })));

@@ -22,7 +22,7 @@ const RestoreScreen = ({ navigation }) => {
         <SectionHeading title={t('backup.fromFile')} />
         {steps.map((step, index) => (
           <Card key={step} style={styles.step}>
-            <IconTile icon={`numeric-${index + 1}-circle-outline`} />
+            <IconTile icon={`numeric-${index + 1}-circle`} />
             <AppText>{step}</AppText>
           </Card>
         ))}
