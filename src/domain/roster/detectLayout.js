@@ -1,7 +1,7 @@
 import { MAX_RECORD_COUNT } from '../limits';
 import { detectColumns } from './detectColumns';
 import { findHeaderIndex, hasStatusColumns, isNameMeaning, MAX_TITLE_ROW_COUNT } from './headers';
-import { cleanName, isLikelyName } from './names';
+import { cleanName, isLikelyName, isPossibleName } from './names';
 import { hasListSyntax } from './parseLine';
 import { detectNamesAcross, findDateColumns, findDateHeader } from './parsePoll';
 import { countColumns, SAMPLE_SIZE, splitRecords } from './records';
@@ -83,7 +83,7 @@ const detectHeaderlessTable = ({ records, delimiter }) => {
   const meanings = table.columns.map(({ meaning }) => meaning);
   // Commas between nothing but names separate the entries of a list.
   const hasValues = table.columns.some(({ meaning, sample }) =>
-    meaning === 'ignored' ? !isLikelyName(cleanName(sample)) : !isNameMeaning(meaning),
+    meaning === 'ignored' ? !isPossibleName(cleanName(sample)) : !isNameMeaning(meaning),
   );
   return meanings.some(isNameMeaning) && (hasValues || delimiter === '\t') ? table : null;
 };

@@ -26,6 +26,7 @@ const NON_NAME_PATTERNS = [
   BLANK_VALUE,
 ];
 const CAPITALIZED_WORDS = /^[A-Z]\S*( [A-Z]\S*){1,2}$/;
+const TITLE_CASE_PAIR = /^[A-Z]\S* [A-Z][a-z]+$/;
 const LEADING_MARKS = /^[◎○◯●★☆◆◇■□*＊①-⑳]+ ?/;
 const TRAILING_MARKS = / ?[◎★☆*＊※]{1,3}$/;
 const TRAILING_HONORIFIC = new RegExp(`( ?${HONORIFIC}| [殿氏君])$`);
@@ -66,5 +67,14 @@ export const isLikelyName = text => {
     !NON_NAME_PATTERNS.some(pattern => pattern.test(key)) &&
     (!FUNCTION_WORD.test(key) || CAPITALIZED_WORDS.test(text)) &&
     !parseAttendance(key)
+  );
+};
+
+/** Also accepts a family name that is a common word: Will Sunday, but equally Spring Cup. */
+export const isPossibleName = text => {
+  const [givenName, familyName] = text.split(' ');
+  return (
+    isLikelyName(text) ||
+    (TITLE_CASE_PAIR.test(text) && isLikelyName(givenName) && !parseAttendance(familyName))
   );
 };

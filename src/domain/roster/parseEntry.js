@@ -6,6 +6,7 @@ import {
   hasLetter,
   isKana,
   isLikelyName,
+  isPossibleName,
   MAX_NAME_WORD_COUNT,
 } from './names';
 import { isBlankValue } from './parseFields';
@@ -29,13 +30,13 @@ const REMARK_START = new RegExp(
 );
 const LEADING_MARKS = /^[\s◎★☆@＠]+(?=\S)/;
 const SENTENCE_CASE = /^[A-Z]\S* .+ [a-z]\S*$/;
-const TITLE_CASE_PAIR = /^[A-Z]\S* [A-Z][a-z]+$/;
 const LEADING_HONORIFIC = new RegExp(`^${HONORIFIC}`);
 const REMARK_PREFIX = new RegExp(`^${HONORIFIC}?[\\s:：→⇒…=—–-]*`);
 const SHARED_REMARK = /^([はもが]|are\b)/i;
 const EMOJI = /[☀-➿⬀-⯿]|\ufe0f|\u200d|[\ud83c-\ud83e][\udc00-\udfff]/g;
 const TRAILING_PUNCTUATION = /(?:[。!！+＋–-]|(?<=[a-z]{3})\.|(?<=\S)[+＋]\d)\s*$/i;
 const NUMBER = /^[+＋]?[\d０-９][\d０-９.,．]*$/;
+const PLUS_SIGN = /^[+＋]/;
 const NUMERIC_SUFFIX = /(?<=\D)[\d０-９]{1,4}$/;
 
 const isAttribute = word => NUMBER.test(word) || PERSON_ATTRIBUTE.test(toVocabularyKey(word));
@@ -57,6 +58,7 @@ const extractDetails = text => {
 };
 
 const isCompleteName = words =>
+  !PLUS_SIGN.test(words.at(-1)) &&
   !(words.length > 1 && ANSWER_WORD.test(words.at(-1))) &&
   !SENTENCE_CASE.test(words.join(' ')) &&
   isEntryName(words.join(' '));
@@ -121,10 +123,12 @@ const countAcceptedWords = (words, { isNameLine, allowsNickname }) => {
 };
 
 /** Whether a family name that is also a common word follows the given name, as in Will Sunday. */
-const hasCommonFamilyName = (words, nameWordCount) =>
-  nameWordCount === 1 &&
-  TITLE_CASE_PAIR.test(words.slice(0, 2).join(' ')) &&
-  !parseAttendance(words[1]) &&
+const hasCommonFamilyName = (words, acceptedWordCount) =>
+  acceptedWordCount === 1 &&
+  words.length > 1 &&
+  !hasCjkLetter(words[1]) &&
+  !ANSWER_WORD.test(words[1]) &&
+  isPossibleName(words.slice(0, 2).join(' ')) &&
   words.slice(2).every(word => isAttribute(word) || parseAttendance(word));
 
 /**
@@ -137,9 +141,9 @@ export const parseEntry = (text, options) => {
   const { words, suffix } = splitRemark(
     rest.replace(BRACKETED_TEXT, ' ').replace(LEADING_MARKS, '').trim(),
   );
-  const nameWordCount = countAcceptedWords(words, options);
-  // The common word stays in `otherWords` too, so that a title such as Spring Cup is still prose.
-  const nameWords = words.slice(0, hasCommonFamilyName(words, nameWordCount) ? 2 : nameWordCount);
+  const acceptedWordCount = countAcceptedWords(words, options);
+  const isDoubtfulName = hasCommonFamilyName(words, acceptedWordCount);
+  const nameWordCount = isDoubtfulName ? 2 : acceptedWordCount;
   const otherWords = words.slice(nameWordCount);
 
   const remark = [
@@ -153,16 +157,20 @@ export const parseEntry = (text, options) => {
   if (attendance) {
     details.attendance = attendance;
   }
-  const number = options.hasHandicaps && otherWords.find(word => NUMBER.test(word));
-  if (number) {
+  const number = [...otherWords, ...bracketedRemarks, remark].find(word => NUMBER.test(word));
+  if (number && options.hasHandicaps) {
     details.handicap ??= number;
   }
-
   const isExplicit = LEADING_HONORIFIC.test(suffix) || Object.keys(details).length > 0;
-  const hasFreeText = otherWords.some(word => hasLetter(word) && !isAttribute(word));
+  if (number && !options.hasHandicaps) {
+    details.number = number;
+  }
+
+  const hasFreeText =
+    isDoubtfulName || otherWords.some(word => hasLetter(word) && !isAttribute(word));
   const isSubject = SHARED_REMARK.test(remark);
   return {
-    people: nameWordCount > 0 ? splitNames(nameWords, options) : [],
+    people: nameWordCount > 0 ? splitNames(words.slice(0, nameWordCount), options) : [],
     details,
     isProse: isSubject
       ? !attendance

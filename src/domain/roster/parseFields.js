@@ -92,7 +92,8 @@ const findError = values => {
 };
 
 /**
- * @param texts The trimmed text of each of ROSTER_FIELDS that the source has.
+ * @param texts The trimmed text of each of ROSTER_FIELDS that the source has, and
+ *   `number`, an unlabelled number beside a name in a list.
  * @param hasJapaneseNumbers Restores the zero that a spreadsheet drops from a mobile number.
  */
 export const parseFields = (texts, hasJapaneseNumbers) => {
@@ -106,6 +107,9 @@ export const parseFields = (texts, hasJapaneseNumbers) => {
     } else if (text && !isBlankValue(text)) {
       unreadValues.push({ field, text });
     }
+  }
+  if (texts.number) {
+    unreadValues.push({ field: 'number', text: texts.number });
   }
   if (hasJapaneseNumbers && texts.phone && MOBILE_WITHOUT_ZERO.test(toHalfWidth(texts.phone))) {
     values.phone = `0${values.phone}`;

@@ -106,7 +106,7 @@ const readLines = (sources, options) => {
 };
 
 /** Adds the people in a chat message, a list of names or a recipient line to `collector`. */
-export const parseList = (text, { nameLineNumbers = [] }, collector) => {
+export const parseList = (text, { nameLineNumbers = [], hasHandicaps = false }, collector) => {
   const sources = text
     .replace(LONG_SPACE_RUNS, '  ')
     .split('\n')
@@ -123,7 +123,8 @@ export const parseList = (text, { nameLineNumbers = [] }, collector) => {
     hasCourseSides: hasCjkLetter(text) || sampleTexts.some(startsWithGroup),
     hasInvertedNames: hasInvertedNames(sampleTexts),
     isChinese: SIMPLIFIED_CHINESE.test(text),
-    hasHandicaps: sampleTexts.some(line => HANDICAP_FORMAT.test(toVocabularyKey(line))),
+    hasHandicaps:
+      hasHandicaps || sampleTexts.some(line => HANDICAP_FORMAT.test(toVocabularyKey(line))),
   });
 
   const entryLines = lines.filter(({ people, isNameLine }) => people.length > 0 && !isNameLine);

@@ -38,6 +38,7 @@ const INVISIBLE_CHARACTERS = /[\ufeff\u200b\u200e\u200f\u202a-\u202e\u2060-\u206
  * @property {object} values The fields found: name, reading, phone, email, handicap, attendance.
  * @property {?{field, code, parameters}} error Why the row is invalid, as `validation.<code>`.
  * @property {{field, text}[]} unreadValues Text left out of a row, such as the handicap "beginner".
+ *   The field of an unlabelled number in a list is 'number'.
  *
  * @typedef {object} Roster
  * @property {?{code, parameters}} refusal ROSTER_TOO_LONG, ROSTER_TOO_MANY_PARTICIPANTS or
@@ -129,6 +130,7 @@ const readLayout = (text, options, collector) => {
  * @param {number} [options.pollDateIndex] The chosen index of `pollDates`.
  * @param {string} [options.competitionDate] YYYY-MM-DD; preselects that date of a poll.
  * @param {number[]} [options.nameLineNumbers] Ignored lines that the organiser says are people.
+ * @param {boolean} [options.hasHandicaps] An unlabelled number in a list is a handicap.
  * @returns {Roster}
  */
 export const parseRoster = (text, options = {}) => {

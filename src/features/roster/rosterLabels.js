@@ -35,6 +35,14 @@ export const describeValues = (t, values) =>
     describePerson(t, values),
   );
 
+/** Returns the line under the name of a preview item. An update shows only its changes. */
+export const describeItem = (t, { row, status, values = row.values }) => {
+  if (status === 'invalid') {
+    return joinDetails(t('roster.lineNumber', { lineNumber: row.lineNumber }), toExcerpt(row.text));
+  }
+  return status === 'updated' ? '' : describeValues(t, values);
+};
+
 export const getFieldLabel = (t, field) => t(`roster.columnMeanings.${field}`);
 
 const formatValue = (t, field, value) => {
@@ -82,7 +90,10 @@ export const listItemNotes = (
     ...unreadValues.map(({ field, text }) => ({
       icon: 'alert-outline',
       color: 'warning',
-      text: t('roster.unreadValue', { field: getFieldLabel(t, field), text: toExcerpt(text) }),
+      text:
+        field === 'number'
+          ? t('roster.unusedNumber', { text: toExcerpt(text) })
+          : t('roster.unreadValue', { field: getFieldLabel(t, field), text: toExcerpt(text) }),
     })),
     hasNamesake && { icon: 'alert-outline', color: 'warning', text: t('roster.repeatedName') },
   ].filter(Boolean);

@@ -11,7 +11,11 @@ export const useRosterPreview = text => {
   const competitionDate = useSelector(selectCompetition).date;
   const participants = useSelector(selectParticipants);
   const earlierPeopleIndex = useEarlierPeopleIndex();
-  const [parserOptions, setParserOptions] = useState({ columnMeanings: {}, nameLineNumbers: [] });
+  const [parserOptions, setParserOptions] = useState({
+    columnMeanings: {},
+    nameLineNumbers: [],
+    hasHandicaps: false,
+  });
   const [rowChoices, setRowChoices] = useState({});
   const [defaultAttendance, setDefaultAttendance] = useState('undecided');
 

@@ -106,3 +106,19 @@ describe('recipients', () => {
     expect(rows.map(({ error }) => error?.code)).toEqual(['required', undefined, 'required']);
   });
 });
+
+test('a plus sign before a remark is not part of the name', () => {
+  expect(parseNames('1. Ann Lee + guest')).toEqual(['Ann Lee']);
+});
+
+describe.each(['Ann Lee 14.2', 'Ann Lee (14.2)', 'Ann Lee - 14.2'])('the number in "%s"', text => {
+  test('is reported as unread', () => {
+    expect(parseRoster(text).rows[0].unreadValues).toEqual([{ field: 'number', text: '14.2' }]);
+  });
+
+  test('is the handicap on request', () => {
+    expect(parseRoster(text, { hasHandicaps: true }).participants).toEqual([
+      { name: 'Ann Lee', handicap: 14.2 },
+    ]);
+  });
+});

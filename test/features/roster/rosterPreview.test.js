@@ -23,6 +23,7 @@ test.each([
   ],
   ['a removal', 'Name,Attendance\nAnn,No', 'Will be removed from Group 1, Car 1'],
   ['an unused column', 'Name,Department\nBen,Sales', 'Columns not used: Department'],
+  ['an unused number', 'Ben 18', 'Number not used: 18'],
   ['a line without a name', 'Hi all\nBen', 'No name found in: Hi all'],
 ])('the preview shows %s', async (_description, text, expectedText) => {
   await pasteRoster(text, ASSIGNED_ANN);
@@ -65,6 +66,12 @@ test('a column takes over the meaning that the organiser gives it', async () => 
   const app = await pasteRoster('Name,Handicap,Revised\nAnn,12,9');
   await pressControls('Columns', 'Revised', 'Handicap', 'Import 1 person');
   expect(app.getData().participants).toMatchObject([{ handicap: 9 }]);
+});
+
+test('one tap reads the numbers of a list as handicaps', async () => {
+  const app = await pasteRoster('Ann 12\nBen 7');
+  await pressControls('The numbers are handicaps', 'Import 2 people');
+  expect(app.getData().participants).toMatchObject([{ handicap: 12 }, { handicap: 7 }]);
 });
 
 describe('a poll with several dates', () => {

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import ChoiceCard from '../../../components/ChoiceCard';
 import PickerField from '../../../components/form/PickerField';
 import IconText from '../../../components/IconText';
 import { useOverlay } from '../../../components/overlay/overlayContext';
 import Pill from '../../../components/Pill';
-import { COLUMN_MEANINGS } from '../../../domain/roster/parseRoster';
+import { canBeNameLine, COLUMN_MEANINGS } from '../../../domain/roster/parseRoster';
 import { assignColumnMeaning } from '../../../domain/roster/previewChoices';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
@@ -21,7 +22,12 @@ const ParserControls = ({ roster, options, onChange }) => {
     ({ header, sample }) => sample !== '' && !pollDates.includes(header),
   );
   const unusedColumns = columns.filter(({ meaning }) => meaning === 'ignored');
-  const unreadLines = ignoredLines.filter(({ reason }) => reason.code === 'noName');
+  const unreadLines = ignoredLines.filter(
+    line => line.reason.code === 'noName' && canBeNameLine(roster, line),
+  );
+  const hasUnusedNumbers = roster.rows.some(({ unreadValues }) =>
+    unreadValues.some(({ field }) => field === 'number'),
+  );
 
   const updateOptions = changes => onChange({ ...options, ...changes });
 
@@ -117,6 +123,14 @@ const ParserControls = ({ roster, options, onChange }) => {
             />
           )}
         </View>
+      )}
+      {(hasUnusedNumbers || options.hasHandicaps) && (
+        <ChoiceCard
+          role="checkbox"
+          label={t('roster.numbersAreHandicaps')}
+          isSelected={options.hasHandicaps}
+          onPress={() => updateOptions({ hasHandicaps: !options.hasHandicaps })}
+        />
       )}
       {isSheetOpen && (
         <IgnoredLinesSheet

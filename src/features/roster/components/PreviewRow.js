@@ -12,7 +12,7 @@ import { joinDetails } from '../../core/labels';
 import { listAssignmentNames } from '../../participant/assignmentLabels';
 import { describeLink } from '../../participant/personLabels';
 import {
-  describeValues,
+  describeItem,
   getDisplayedStatus,
   getStatusBadge,
   listItemNotes,
@@ -34,9 +34,7 @@ const PreviewRow = ({ item, onChoose }) => {
 
   const name = toExcerpt(row.values.name ?? t('roster.unnamed'));
   const badge = getStatusBadge(t, getDisplayedStatus(item));
-  const details = row.error
-    ? joinDetails(t('roster.lineNumber', { lineNumber: row.lineNumber }), toExcerpt(row.text))
-    : describeValues(t, item.values ?? row.values);
+  const details = describeItem(t, item);
   const notes = listItemNotes(t, item, lostAssignments);
 
   const summary = (

@@ -1,0 +1,29 @@
+import { parseRoster } from '../../../src/domain/roster/parseRoster';
+
+const parseNames = (text, options) =>
+  parseRoster(text, options).participants.map(({ name }) => name);
+
+test.each([
+  ['a numbered list', '1. Ann Lee\n2. Ben Cox\n3. Will Sunday'],
+  ['a line of names', 'Ann Lee, Ben Cox, Will Sunday'],
+  ['a list of replies', 'Ann Lee - yes\nBen Cox - no\nWill Sunday - yes'],
+  [
+    'a pairing sheet without a header',
+    'Ann Lee\tBen Cox\tCat Day\nDan Fox\tEve Orr\tFay Poe\nGus Roe\tWill Sunday',
+  ],
+])('%s keeps a family name that is a common word', (_description, text) => {
+  expect(parseNames(text).at(-1)).toBe('Will Sunday');
+});
+
+test('a title of two capitalised words is not a name', () => {
+  expect(parseNames('Spring Cup\nAnn Lee')).toEqual(['Ann Lee']);
+});
+
+test.each([
+  ['under a heading', 'Maybe:\nWill Sunday\nAnn Lee', 2, { attendance: 'undecided' }],
+  ['in a table', 'Ann Lee\t12.5\nWill Sunday\t18\nBen Cox\t9', 2, { handicap: 18 }],
+  ['above a table', 'Will Sunday\nAnn Lee\t12\nBen Cox\t9', 1, {}],
+])('a line %s is read as a person on request', (_description, text, lineNumber, expectedValues) => {
+  const { participants } = parseRoster(text, { nameLineNumbers: [lineNumber] });
+  expect(participants).toContainEqual({ name: 'Will Sunday', ...expectedValues });
+});
