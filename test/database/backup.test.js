@@ -214,3 +214,17 @@ test('a field that is not a column never reaches SQL', async () => {
 
   expect(repository.importCompetitions({ competitions: [data] })).toBe(1);
 });
+
+test('a kept copy does not count twice in pairing history', async () => {
+  const database = await seedCompetition({ players: ['Ann', 'Ben'], groups: [['Ann', 'Ben']] });
+  const text = createBackupText(database);
+  const competitionId = database.write('duplicateCompetition', {
+    values: { name: 'Autumn Cup', date: '2027-10-02' },
+  });
+  database.write('addGroup');
+
+  importBackupText(database, text, { [database.competitionId]: 'keepBoth' });
+
+  expect(listNames(database)).toEqual(['Spring Cup', 'Spring Cup', 'Autumn Cup']);
+  expect(database.repository.listPastGroups({ competitionId })).toHaveLength(1);
+});
