@@ -8,8 +8,8 @@ import { spacing } from '../../theme/tokens';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import Footer from '../Footer';
-import { useOverlay } from '../overlay/overlayContext';
 import Screen from '../Screen';
+import { useConfirmDiscard } from './useConfirmDiscard';
 
 /**
  * A screen for `form` (from useRecordForm), with Save and a question before changes are discarded.
@@ -20,19 +20,11 @@ import Screen from '../Screen';
 const FormScreen = ({ title, form, saveLabel, onSave, onSaved, secondarySave, children }) => {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const { confirmAction } = useOverlay();
+  const confirmDiscard = useConfirmDiscard();
   const { isDirty } = useFormState({ control: form.control });
   const [footerHeight, setFooterHeight] = useState(0);
   // A ref, not state: the second tap of a double tap can arrive before the next render.
   const statusRef = useRef('editing');
-
-  const confirmDiscard = () =>
-    confirmAction({
-      title: t('common.discardTitle'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      isDestructive: true,
-    });
 
   usePreventRemove(isDirty, async ({ data }) => {
     if (statusRef.current === 'saved' || (await confirmDiscard())) {

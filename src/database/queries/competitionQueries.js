@@ -5,6 +5,7 @@ import { selectRows } from '../rows';
 export const listCompetitions = connection =>
   connection.executeSql(`
     SELECT id, name, date, courseName,
+      id <> originId AND originId IN (SELECT id FROM competitions) AS isImportedCopy,
       (SELECT count(*) FROM participants WHERE competitionId = competitions.id) AS participantCount,
       (SELECT count(*) FROM participants
         WHERE competitionId = competitions.id AND attendance = 'attending') AS attendingCount,

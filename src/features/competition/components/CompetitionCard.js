@@ -28,7 +28,8 @@ const CompetitionCard = ({ competition, isNext }) => {
       icon: 'checkbox-marked-outline',
       text: t('competition.openTaskCount', { count: openTaskCount }),
     },
-  ];
+    competition.isImportedCopy && { icon: 'tray-arrow-down', text: t('competition.importedCopy') },
+  ].filter(Boolean);
   const handleMenu = () => showMenu({ title: name, items: getMenuItems(competition) });
   const cardProps = {
     label: name,
