@@ -145,6 +145,13 @@ describe('Even out', () => {
     expect(screen.getByText('Moved Cat to Group 2')).toBeOnTheScreen();
   });
 
+  test('counts the moves that do not fit in the toast', async () => {
+    const names = createPlayerNames(8);
+    await renderGroups({ players: names, groups: names.map(name => [name]) });
+    await pressControls('Even out');
+    expect(screen.getByText(/^Moved (Player \d to Group \d, ){4}and 2 more$/)).toBeOnTheScreen();
+  });
+
   test('Undo reverts the moves', async () => {
     const seed = await renderGroups({ players: PLAYERS, groups: FOUR_AND_TWO });
     await pressControls('Even out', 'Undo');
