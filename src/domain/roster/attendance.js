@@ -1,8 +1,15 @@
-import { ATTENDANCE_RULES, MAIN_EVENT, ONLY, SIDE_EVENT } from './vocabulary/attendanceVocabulary';
+import {
+  ATTENDANCE_RULES,
+  MAIN_EVENT,
+  ONLY,
+  SIDE_EVENT,
+  UNRELATED_PHRASES,
+} from './vocabulary/attendanceVocabulary';
 import { toVocabularyKey } from './vocabulary/patterns';
 
 const STATUSES = new Set(ATTENDANCE_RULES.map(({ status }) => status));
 const CLAUSE_SEPARATOR = /[,、。.!;:()[\]【】]| [-–—] /;
+const ARROW = /[→⇒➡]|[-=]>/;
 // Doodle writes "if need be" as a yes in parentheses.
 const CONDITIONAL_YES = /^\((ok|yes|✓)\)$/;
 
@@ -22,7 +29,10 @@ const findClauseStatus = clause => {
   );
 };
 
-/** Returns the status in the first clause of `text` that states one, or undefined. */
+/**
+ * Returns the status in the first clause of `text` that states one, or undefined. A changed answer,
+ * such as 未定→参加, is read from its end.
+ */
 export const parseAttendance = text => {
   if (!text) {
     return undefined;
@@ -37,7 +47,10 @@ export const parseAttendance = text => {
   return (
     findAnswerStatus(key) ??
     key
-      .split(CLAUSE_SEPARATOR)
+      .replace(UNRELATED_PHRASES, '')
+      .split(ARROW)
+      .reverse()
+      .flatMap(answer => answer.split(CLAUSE_SEPARATOR))
       .map(clause => clause && findClauseStatus(clause.trim()))
       .find(Boolean)
   );

@@ -58,6 +58,8 @@ export const createCollector = ({ hasJapaneseNumbers }) => {
     if (earlierRow) {
       ignoreLine(earlierRow, 'superseded', { lineNumber });
       const values = earlierRow.error ? row.values : { ...earlierRow.values, ...row.values };
+      // A blank keeps the earlier value, but an unreadable answer has withdrawn it.
+      row.unreadValues.forEach(({ field }) => delete values[field]);
       Object.assign(earlierRow, row, { index: earlierRow.index, values });
       return;
     }

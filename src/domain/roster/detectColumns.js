@@ -12,17 +12,17 @@ import {
   toHeaderKey,
 } from './headers';
 import { cleanName, hasCjkLetter, isKana, isLikelyName } from './names';
-import { isBlankValue } from './parseFields';
+import { isBlankValue, isPhoneNumber } from './parseFields';
 import { countColumns, isMajority, sampleColumn } from './records';
 import { COURSE_SIDE } from './vocabulary/attendanceVocabulary';
 import { CONTACT_HEADER, MOBILE_HEADER } from './vocabulary/columnVocabulary';
 
-const PHONE_NUMBER =
-  /^'?([+(][\d ()-]{9,18}|0[1-9][\d ()-]{8,12}|[789]0\d{8}|1[3-9]\d{9}|\d{3}[-. ]\d{3,4}[-. ]\d{4})$/;
 const EXPLICIT_ATTENDANCE = /参加|出席|欠席|attending|declined/i;
 const MAX_CJK_NAME_PART_LENGTH = 2;
 
-const isPhoneNumber = cell => PHONE_NUMBER.test(toHalfWidth(cell));
+const isEmailCell = cell => isEmailAddress(toHalfWidth(cell));
+
+const isContactCell = cell => isPhoneNumber(cell) || isEmailCell(cell);
 
 const isAnswer = cell =>
   !COURSE_SIDE.test(cell) && parseAttendance(cell) && !isLikelyName(cleanName(cell));
@@ -48,10 +48,10 @@ const hasHandicaps = cells =>
 
 const inferValueMeaning = ({ key, samples }) => {
   const cells = samples.filter(cell => !isBlankValue(cell));
-  if (isMajority(cells, cell => isEmailAddress(toHalfWidth(cell)))) {
+  if (isMajority(cells, isEmailCell)) {
     return 'email';
   }
-  if ((!key || CONTACT_HEADER.test(key)) && isMajority(cells, isPhoneNumber)) {
+  if ((!key || CONTACT_HEADER.test(key)) && isMajority(cells, isContactCell)) {
     return 'phone';
   }
   if (key) {

@@ -1,6 +1,12 @@
 import { MAX_RECORD_COUNT } from '../limits';
 import { detectColumns } from './detectColumns';
-import { findHeaderIndex, hasStatusColumns, isNameMeaning, MAX_TITLE_ROW_COUNT } from './headers';
+import {
+  createHeader,
+  findNameHeader,
+  hasStatusColumns,
+  isNameMeaning,
+  MAX_TITLE_ROW_COUNT,
+} from './headers';
 import { cleanName, isLikelyName, isPossibleName } from './names';
 import { hasListSyntax } from './parseLine';
 import { detectNamesAcross, findDateColumns, findDateHeader } from './parsePoll';
@@ -13,24 +19,19 @@ const ALIGNMENT_SPACES = /[ \u3000]{2,}/g;
 const hasSeveralCells = ({ cells }) => cells.length > 1;
 
 const findHeader = (records, delimiter) => {
-  const toHeader = index => ({
-    startIndex: index,
-    endIndex: index + 1,
-    cells: records[index].cells,
-  });
-  const index = findHeaderIndex(records);
-  if (index === -1) {
+  const header = findNameHeader(records);
+  if (!header) {
     const statusIndex = records
       .slice(0, MAX_TITLE_ROW_COUNT)
       .findIndex(
         ({ cells }) => hasStatusColumns(cells) && cells.every(cell => !isLikelyName(cell)),
       );
-    return statusIndex === -1 ? findDateHeader(records) : toHeader(statusIndex);
+    return statusIndex === -1 ? findDateHeader(records) : createHeader(records, statusIndex);
   }
   // "Hi all, here are the names" is not a header, because it has no columns under it.
-  const body = records.slice(index + 1, index + SAMPLE_SIZE);
+  const body = records.slice(header.endIndex, header.endIndex + SAMPLE_SIZE);
   const isTabular = delimiter === '\t' || body.filter(hasSeveralCells).length >= body.length / 2;
-  return isTabular ? toHeader(index) : null;
+  return isTabular ? header : null;
 };
 
 const createTable = (records, { startIndex, endIndex, cells }) => {
@@ -80,12 +81,14 @@ const detectHeaderlessTable = ({ records, delimiter }) => {
   }
   const bodyIndex = findBodyIndex(records);
   const table = createTable(records, { startIndex: bodyIndex, endIndex: bodyIndex, cells: [] });
-  const meanings = table.columns.map(({ meaning }) => meaning);
+  const hasNameColumn = table.columns.some(
+    ({ meaning, sample }) => isNameMeaning(meaning) && !cleanName(sample).includes('、'),
+  );
   // Commas between nothing but names separate the entries of a list.
   const hasValues = table.columns.some(({ meaning, sample }) =>
     meaning === 'ignored' ? !isPossibleName(cleanName(sample)) : !isNameMeaning(meaning),
   );
-  return meanings.some(isNameMeaning) && (hasValues || delimiter === '\t') ? table : null;
+  return hasNameColumn && (hasValues || delimiter === '\t') ? table : null;
 };
 
 /** Chat apps turn tabs into spaces. An empty cell is then invisible, so every row must be full. */

@@ -85,13 +85,30 @@ const scoreHeader = ({ cells }) => {
   return meanings.some(isNameMeaning) ? meanings.filter(Boolean).length : 0;
 };
 
-/** Returns the index of the record that names the columns, or -1. */
-export const findHeaderIndex = records => {
+/** Returns the header `{ startIndex, endIndex, cells }` that consists of the record at `index`. */
+export const createHeader = (records, index) => ({
+  startIndex: index,
+  endIndex: index + 1,
+  cells: records[index].cells,
+});
+
+/** Returns the header that has a name column, or null. */
+export const findNameHeader = records => {
   const firstIndex = records.slice(0, MAX_TITLE_ROW_COUNT).findIndex(scoreHeader);
   if (firstIndex === -1) {
-    return -1;
+    return null;
+  }
+  const [upperRecord, lowerRecord] = records.slice(firstIndex, firstIndex + 2);
+  // A second row can divide merged cells, as 姓 and 名 do under 氏名.
+  if (
+    scoreHeader(upperRecord) > 1 &&
+    lowerRecord &&
+    readHeaderMeanings(lowerRecord.cells).includes('givenName')
+  ) {
+    const cells = lowerRecord.cells.map((cell, index) => cell || (upperRecord.cells[index] ?? ''));
+    return { startIndex: firstIndex, endIndex: firstIndex + 2, cells };
   }
   // A title such as "Player names" also reads as a header, so prefer a better one just below it.
   const scores = records.slice(firstIndex, firstIndex + HEADER_LOOKAHEAD).map(scoreHeader);
-  return firstIndex + scores.indexOf(Math.max(...scores));
+  return createHeader(records, firstIndex + scores.indexOf(Math.max(...scores)));
 };

@@ -9,7 +9,7 @@ const MAX_PARTS_PER_PERSON = 5;
 const WIDE_SPACE = /[\t\u3000]| {2}/;
 // A separator inside brackets or a number, or before "Jr.", does not end an entry.
 const ENTRY = new RegExp(
-  `(?:${BRACKETED_TEXT.source}|\\d[,/]\\d|, ?[js]r\\b|[^、､,，;；/／])+`,
+  `(?:${BRACKETED_TEXT.source}|\\d[,/]\\d|[\\d０-９]，[\\d０-９](?![\\d０-９])|, ?[js]r\\b|[^、､,，;；/／])+`,
   'gi',
 );
 // Other ways to start the next name: after an honorific, "and", a mention or an inline number.
@@ -17,6 +17,9 @@ const CONJUNCTION = new RegExp(
   `(?<=${HONORIFIC})(?:と|・|\\s(?=\\S{1,8}${HONORIFIC}))|(?<=[一-鿿])・| (?:and|&) |\\s[@＠]|[①-⑳]|\\s\\d{1,3}[.．](?!\\d)`,
   'gi',
 );
+
+// 和 is also a character of names, so it is not split off a single numbered entry.
+const CHINESE_CONJUNCTION = /(?<=[一-鿿]{2})和(?=[一-鿿]{2})/g;
 
 // Where the names on a line contain one kind of space, the other kind separates them.
 const separateFullNames = text => {
@@ -40,6 +43,7 @@ const separateFullNames = text => {
 
 /**
  * @param options.isMarked The line has a number or bullet, so any words after a name are a remark.
+ * @param options.isNumbered The line has a number, so a space does not separate people.
  * @param options.hasHandicaps The list says that a number after a name is the handicap.
  * @param options.isSignUp The list is a WeChat sign-up chain, where every numbered line is a
  *   person, even if the nickname reads like a phrase.
@@ -49,10 +53,11 @@ const separateFullNames = text => {
  *   detail or a second name shows that the line is not a title or signature.
  */
 export const parseEntries = (text, options) => {
-  const { isMarked, isSignUp } = options;
+  const { isMarked, isNumbered, isSignUp, isChinese } = options;
   const people = [];
   let isExplicit = false;
-  const parts = separateFullNames(text).replace(CONJUNCTION, '、').match(ENTRY) ?? [];
+  const names = isChinese && !isNumbered ? text.replace(CHINESE_CONJUNCTION, '、') : text;
+  const parts = separateFullNames(names).replace(CONJUNCTION, '、').match(ENTRY) ?? [];
   for (const [index, part] of parts.entries()) {
     if (part.length > MAX_ENTRY_LENGTH || index > (people.length + 1) * MAX_PARTS_PER_PERSON) {
       return { people: [] };

@@ -11,31 +11,38 @@ import {
 } from './names';
 import { isBlankValue } from './parseFields';
 import { ANSWER_WORD, ATTACHED_ATTENDANCE } from './vocabulary/attendanceVocabulary';
-import { HANDICAP_LABEL, HONORIFIC, PERSON_ATTRIBUTE } from './vocabulary/listVocabulary';
+import {
+  HANDICAP_LABEL,
+  HONORIFIC,
+  PERSON_ATTRIBUTE,
+  SCORE_LABEL,
+} from './vocabulary/listVocabulary';
 import { toVocabularyKey } from './vocabulary/patterns';
 
 const MAX_REMARK_WORD_COUNT = 4;
+const MAX_GIVEN_NAME_LENGTH = 3;
 const DETAIL_PATTERNS = Object.entries({
   email:
     /(?:(?:e-?mail|メール|邮箱)[:： ]+)?(?<![\w.+'-])([\w.+'ａ-ｚ０-９．-]+[@＠][\wａ-ｚ０-９-]+[.．][\w.ａ-ｚ０-９．-]*[\wａ-ｚ])/i,
   handicap: new RegExp(
-    `${HANDICAP_LABEL}[\\s:：=]{0,3}([+＋-]?[\\d０-９]+(?:[.,．][\\d０-９]+)?)`,
+    `${HANDICAP_LABEL}[\\s:：=]{0,3}([+＋-]?[\\d０-９]+(?:[.．][\\d０-９]+|[,，][\\d０-９]{1,2}(?![\\d０-９-]))?)`,
     'i',
   ),
+  remark: new RegExp(`(${SCORE_LABEL}[\\s:：=]{0,3}[\\d０-９]{2,3}[ぁ-鿿]{0,3})`, 'i'),
   phone:
     /(?:(?:tel|phone|mobile|電話|携帯|电话|手机)[:： ]*)?((?:(?<![a-z一-鿿])[+＋]|\((?=\d+\) ?\d))?[\d０-９]{2}[\d０-９ ()－ー−-]{5,14}[\d０-９]{3})/i,
 });
 const REMARK_START = new RegExp(
-  `${HONORIFIC}(?![ぁ-ん])|${HONORIFIC}(?=[はもがで])|[:：→⇒…=—]| [-–] |[?？]$|${ATTACHED_ATTENDANCE.source}`,
+  `${HONORIFIC}(?![ぁ-ん])|${HONORIFIC}(?=[はもがで])|[:：→⇒…=—※]| [-–] |[?？]$|${ATTACHED_ATTENDANCE.source}`,
 );
 const LEADING_MARKS = /^[\s◎★☆@＠]+(?=\S)/;
 const SENTENCE_CASE = /^[A-Z]\S* .+ [a-z]\S*$/;
 const LEADING_HONORIFIC = new RegExp(`^${HONORIFIC}`);
-const REMARK_PREFIX = new RegExp(`^${HONORIFIC}?[\\s:：→⇒…=—–-]*`);
+const REMARK_PREFIX = new RegExp(`^${HONORIFIC}?[\\s:：→⇒…=—※–-]*`);
 const SHARED_REMARK = /^([はもが]|are\b)/i;
 const EMOJI = /[☀-➿⬀-⯿]|\ufe0f|\u200d|[\ud83c-\ud83e][\udc00-\udfff]/g;
 const TRAILING_PUNCTUATION = /(?:[。!！+＋–-]|(?<=[a-z]{3})\.|(?<=\S)[+＋]\d)\s*$/i;
-const NUMBER = /^[+＋]?[\d０-９][\d０-９.,．]*$/;
+const NUMBER = /^[+＋]?[\d０-９][\d０-９.,．，]*$/;
 const PLUS_SIGN = /^[+＋]/;
 const NUMERIC_SUFFIX = /(?<=\D)[\d０-９]{1,4}$/;
 
@@ -81,13 +88,29 @@ const countNameWords = words => {
   return count;
 };
 
+const endsWithReading = words =>
+  words.length <= 4 && !isKana(words[0]) && isKana(words.slice(2).join(''));
+
+/** A numbered line holds one person, so a word after the full name is a remark. Four are a group. */
+const countFullNameWords = (words, { isChinese }) => {
+  if (
+    words.length < 2 ||
+    words.length > 3 ||
+    !words.every(hasCjkLetter) ||
+    endsWithReading(words)
+  ) {
+    return words.length;
+  }
+  return isChinese && words[1].length > MAX_GIVEN_NAME_LENGTH ? 1 : 2;
+};
+
 /** A Japanese name has at most two words and a Chinese name one. More are a reading or people. */
 const splitNames = (words, { isChinese, isMarked }) => {
   const maxWordCount = isChinese && !isMarked && words.every(word => word.length > 1) ? 1 : 2;
   if (words.length <= maxWordCount || !words.every(hasCjkLetter)) {
     return [{ name: words.join(' ') }];
   }
-  if (words.length <= 4 && !isKana(words[0]) && isKana(words.slice(2).join(''))) {
+  if (endsWithReading(words)) {
     return [{ name: words.slice(0, 2).join(' '), reading: words.slice(2).join(' ') }];
   }
   return words.map(name => ({ name }));
@@ -112,14 +135,15 @@ const isNickname = words =>
   !isBlankValue(words[0]) &&
   !parseAttendance(words[0]);
 
-const countAcceptedWords = (words, { isNameLine, allowsNickname }) => {
-  if (allowsNickname && isNickname(words)) {
+const countAcceptedWords = (words, options) => {
+  if (options.allowsNickname && isNickname(words)) {
     return 1;
   }
-  if (isNameLine) {
+  if (options.isNameLine) {
     return words.findLastIndex(word => hasLetter(word) && !parseAttendance(word)) + 1;
   }
-  return countNameWords(words);
+  const count = countNameWords(words);
+  return options.isNumbered ? countFullNameWords(words.slice(0, count), options) : count;
 };
 
 /** Whether a family name that is also a common word follows the given name, as in Will Sunday. */
@@ -153,7 +177,7 @@ export const parseEntry = (text, options) => {
     .join(' ')
     .trim();
   const bracketedRemarks = (rest.match(BRACKETED_TEXT) ?? []).map(match => match.slice(1, -1));
-  const attendance = [remark, ...bracketedRemarks].map(parseAttendance).find(Boolean);
+  const attendance = [remark, ...bracketedRemarks].find(parseAttendance);
   if (attendance) {
     details.attendance = attendance;
   }
@@ -166,8 +190,11 @@ export const parseEntry = (text, options) => {
     details.number = number;
   }
 
-  const hasFreeText =
-    isDoubtfulName || otherWords.some(word => hasLetter(word) && !isAttribute(word));
+  const hasUnknownWords = otherWords.some(word => hasLetter(word) && !isAttribute(word));
+  if (hasUnknownWords && attendance !== remark) {
+    details.remark = otherWords.join(' ');
+  }
+  const hasFreeText = isDoubtfulName || hasUnknownWords;
   const isSubject = SHARED_REMARK.test(remark);
   return {
     people: nameWordCount > 0 ? splitNames(words.slice(0, nameWordCount), options) : [],

@@ -11,10 +11,15 @@ import { toVocabularyKey } from './vocabulary/patterns';
 
 export const ROSTER_FIELDS = ['name', 'reading', 'phone', 'email', 'handicap', 'attendance'];
 
+/** Text beside a name in a list, which is reported but not imported. */
+export const UNLABELLED_FIELDS = ['number', 'remark'];
+
 /** As in a spreadsheet, text after a leading apostrophe is taken exactly as written. */
 export const LITERAL_PREFIX = "'";
 
-const MOBILE_WITHOUT_ZERO = /^[789]0\d{8}$/;
+const PHONE_NUMBER =
+  /^'?([+(][\d ()-]{9,18}|0[1-9][\d ()-]{8,12}|[789]0\d{8}|1[3-9]\d{9}|\d{3}[-. ]\d{3,4}[-. ]\d{4})$/;
+const MOBILE_WITHOUT_ZERO = /^[789]0[- ]?\d{4}[- ]?\d{4}$/;
 const NORTH_AMERICAN_NUMBER = /\b(?:[2-9]\d\d\)?[ .-]\d{3}[ .-]\d{4}|(?![789]0)[2-9]\d{9})\b/;
 const SCIENTIFIC_NOTATION = /^\d[.,]\d+e\+?\d+$/i;
 const EMAIL_WRAPPER = /^(?:[^<]*<)?(?:mailto:)?|[>,;]{1,2}$/gi;
@@ -25,6 +30,8 @@ const HANDICAP_QUALIFIERS = new RegExp(
 const HANDICAP_RANGE = { min: formatHandicap(MIN_HANDICAP), max: MAX_HANDICAP };
 
 export const isBlankValue = text => BLANK_VALUE.test(toVocabularyKey(text));
+
+export const isPhoneNumber = text => PHONE_NUMBER.test(toHalfWidth(text));
 
 /** Ten digits that start with 70, 80 or 90 are complete in a list of North American numbers. */
 export const mayHaveJapaneseNumbers = text =>
@@ -92,8 +99,7 @@ const findError = values => {
 };
 
 /**
- * @param texts The trimmed text of each of ROSTER_FIELDS that the source has, and
- *   `number`, an unlabelled number beside a name in a list.
+ * @param texts The trimmed text of each of ROSTER_FIELDS and UNLABELLED_FIELDS that the source has.
  * @param hasJapaneseNumbers Restores the zero that a spreadsheet drops from a mobile number.
  */
 export const parseFields = (texts, hasJapaneseNumbers) => {
@@ -108,8 +114,8 @@ export const parseFields = (texts, hasJapaneseNumbers) => {
       unreadValues.push({ field, text });
     }
   }
-  if (texts.number) {
-    unreadValues.push({ field: 'number', text: texts.number });
+  for (const field of UNLABELLED_FIELDS.filter(name => texts[name])) {
+    unreadValues.push({ field, text: texts[field] });
   }
   if (hasJapaneseNumbers && texts.phone && MOBILE_WITHOUT_ZERO.test(toHalfWidth(texts.phone))) {
     values.phone = `0${values.phone}`;

@@ -7,8 +7,8 @@ import { hasRecipients, parseRecipients } from './parseRecipients';
 import { isMajority } from './records';
 
 const NUMBER_MARKER =
-  /^(?:[①-⑳㉑-㉟㊱-㊿❶-❿]|\d\ufe0f?\u20e3|(?:no\.? ?|[#(（])?[\d０-９]{1,3}(?:[.．、,，)）:：](?![\d０-９])|\s|(?=[一-鿿])(?![月年日時名人組组位号点])))\s*/i;
-const BULLET = /^(?:[-–—・･•·‣◦*＊●■□◆◇▪▶►★☆>＞@＠]\ufe0f?\s*)+/;
+  /^(?:[①-⒛㉑-㉟㊱-㊿❶-➓]|\(?[a-z]\)|\d\ufe0f?\u20e3|(?:no\.? ?|[#(（])?[\d０-９]{1,3}(?:[.．、,，)）:：](?![\d０-９])|\s|(?=[一-鿿])(?![月年日時名人組组位号点])))\s*/i;
+const BULLET = /^(?:[-–—・･•·‣◦*＊●■□◆◇▪▶►▼➤→★☆>＞@＠]\ufe0f?\s*)+/;
 const ATTENDANCE_MARK = /^[○◯〇◎△▲×✕✖❌⭕✅✓✔❓]\ufe0f?\s*/;
 const GROUP_PREFIX =
   /^(?:(?:第?[\d０-９一二三四五六七八九十a-z]{1,2}[組组]目?|(?:group|flight) ?\d+|(?:out|in)(?=\s*[\d０-９])|[\d０-９]{1,2}[:：][\d０-９]{2}(?: ?[ap]m\b)?(?:\s(?:out|in)\b)?)[\s:：)）～~(（–-]*){1,4}/i;
@@ -44,17 +44,15 @@ const readPeople = (text, options) => {
 
 /** Returns the result of parseEntries, with `isMarked` and the status of a leading `mark`. */
 export const parseLine = (text, options) => {
-  const unnumbered = text
-    .replace(BULLET, '')
-    .replace(GROUP_PREFIX, '')
-    .replace(NUMBER_MARKER, '')
-    .replace(BULLET, '');
+  const ungrouped = text.replace(BULLET, '').replace(GROUP_PREFIX, '');
+  const isNumbered = NUMBER_MARKER.test(ungrouped);
+  const unnumbered = ungrouped.replace(NUMBER_MARKER, '').replace(BULLET, '');
   const mark = ATTENDANCE_MARK.exec(unnumbered)?.[0] ?? '';
   const content = unnumbered.slice(mark.length);
   const isMarked = content !== text;
   const unquoted = content.replace(/^"([^"]*)"$/, '$1');
   return {
-    ...readPeople(unquoted, { ...options, isMarked }),
+    ...readPeople(unquoted, { ...options, isMarked, isNumbered }),
     isMarked,
     mark: parseAttendance(mark),
   };

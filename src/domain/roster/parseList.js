@@ -1,5 +1,6 @@
+import { parseAttendance } from './attendance';
 import { checkIgnoredLineCount, checkRowCount } from './createCollector';
-import { parseHeading, parseIntroduction } from './headings';
+import { isAttendanceLabel, parseHeading, parseIntroduction } from './headings';
 import { hasCjkLetter, hasLetter } from './names';
 import { hasInvertedNames, parseFieldLine, parseLine, startsWithGroup } from './parseLine';
 import { SAMPLE_SIZE } from './records';
@@ -7,6 +8,7 @@ import {
   CLOSING,
   EXAMPLE_LINE,
   HANDICAP_FORMAT,
+  POLITE_ENDING,
   SIGN_UP_MARKER,
   SIMPLIFIED_CHINESE,
 } from './vocabulary/listVocabulary';
@@ -14,6 +16,7 @@ import { toVocabularyKey } from './vocabulary/patterns';
 
 // Shortening these keeps every pattern that scans white space linear in the length of a line.
 const LONG_SPACE_RUNS = /[^\S\n]{3,}/g;
+const ENTRY_OR_SENTENCE = /^[\d０-９]|(です|。)$/;
 
 /** Attaches a labelled value to the person on the "氏名：…" line above it. */
 const readReplyField = (source, previousLine) => {
@@ -52,7 +55,8 @@ const readSource = (source, section, options) => {
 
 /** Returns the heading that applies from `line` on. */
 const updateSection = (section, line, startsParagraph) => {
-  if (line.isHeading || line.heading?.attendance) {
+  const isSelfContained = line.people.length > 0 && ENTRY_OR_SENTENCE.test(line.source.text);
+  if (line.isHeading || (line.heading?.attendance && !isSelfContained)) {
     return line.heading;
   }
   if (
@@ -94,7 +98,7 @@ const readLines = (sources, options) => {
     } else if (line.people.length === 0 && personCount > 0) {
       isAfterClosing ||= CLOSING.test(toVocabularyKey(source.text));
     }
-    const attendance = section?.attendance;
+    const attendance = line.heading?.attendance ?? section?.attendance;
     const isListed = Boolean(line.isMarked || line.heading || (attendance && !isAfterClosing));
     lines.push(Object.assign(line, { attendance, isListed, isAfterClosing }));
     personCount += line.people.length;
@@ -103,6 +107,16 @@ const readLines = (sources, options) => {
     checkIgnoredLineCount(lines.length - personCount);
   }
   return lines;
+};
+
+/** Under a Declined or Undecided heading, a remark can be the reason: "going to a wedding". */
+const chooseAttendance = (remark, listAttendance) => {
+  if (!remark || !listAttendance || listAttendance === 'attending') {
+    return remark ?? listAttendance;
+  }
+  const isCorrection =
+    parseAttendance(remark) === 'declined' || isAttendanceLabel(remark.replace(POLITE_ENDING, ''));
+  return isCorrection ? remark : listAttendance;
 };
 
 /** Adds the people in a chat message, a list of names or a recipient line to `collector`. */
@@ -151,7 +165,7 @@ export const parseList = (text, { nameLineNumbers = [], hasHandicaps = false }, 
     for (const person of line.people) {
       collector.addRow(
         line.source,
-        { ...person, attendance: person.attendance ?? attendance },
+        { ...person, attendance: chooseAttendance(person.attendance, attendance) },
         { isResponse },
       );
     }

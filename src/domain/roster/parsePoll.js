@@ -1,4 +1,5 @@
 // A poll with names across has its own parser. One with names down is a table with date columns.
+import isEqual from 'fast-deep-equal';
 import { createRange } from '../../utils/collections';
 import { parseAttendance } from './attendance';
 import { isUnrelatedHeader, MAX_TITLE_ROW_COUNT, readHeaderMeanings, toHeaderKey } from './headers';
@@ -31,10 +32,16 @@ const isTableHeader = cells => {
   return meanings.includes('name') || meanings.filter(Boolean).length > 1;
 };
 
+/** Whether the first cells of two rows read 日程 and a date, or 名前 and 出欠. */
+const areRowLabels = (nameLabel, answerLabel) =>
+  POLL_DATE_HEADER.test(toHeaderKey(nameLabel)) ||
+  isDateLabel(answerLabel) ||
+  isEqual(readHeaderMeanings([nameLabel, answerLabel]), ['name', 'attendance']);
+
 const isNamesAcrossHeader = ({ cells }, nextRecord) =>
   nextRecord !== undefined &&
   !cells.slice(0, 2).some(isDateLabel) &&
-  (POLL_DATE_HEADER.test(toHeaderKey(cells[0])) || isDateLabel(nextRecord.cells[0])) &&
+  areRowLabels(cells[0], nextRecord.cells[0]) &&
   cells.slice(1).some(isRespondent) &&
   isMajority(
     nextRecord.cells.filter((cell, index) => index > 0 && /[^\d人名-]/.test(cell)),

@@ -38,7 +38,7 @@ const INVISIBLE_CHARACTERS = /[\ufeff\u200b\u200e\u200f\u202a-\u202e\u2060-\u206
  * @property {object} values The fields found: name, reading, phone, email, handicap, attendance.
  * @property {?{field, code, parameters}} error Why the row is invalid, as `validation.<code>`.
  * @property {{field, text}[]} unreadValues Text left out of a row, such as the handicap "beginner".
- *   The field of an unlabelled number in a list is 'number'.
+ *   In a list, `field` can also be one of UNLABELLED_FIELDS.
  *
  * @typedef {object} Roster
  * @property {?{code, parameters}} refusal ROSTER_TOO_LONG, ROSTER_TOO_MANY_PARTICIPANTS or

@@ -1,10 +1,10 @@
-import { parseHandicap } from '../fieldValues';
+import { isEmailAddress, parseHandicap } from '../fieldValues';
 import { MAX_HANDICAP } from '../limits';
 import { parseAttendance } from './attendance';
 import { hasStatusColumns, isNameMeaning, readHeaderStatus, toHeaderKey } from './headers';
 import { parseHeading } from './headings';
-import { cleanName, isLikelyName, joinNameParts } from './names';
-import { LITERAL_PREFIX } from './parseFields';
+import { BRACKETED_TEXT, cleanName, isLikelyName, joinNameParts } from './names';
+import { isPhoneNumber, LITERAL_PREFIX } from './parseFields';
 import { isMajority } from './records';
 import {
   BLANK_VALUE,
@@ -53,6 +53,14 @@ const annotateColumns = columns => {
 
 const isTick = cell => cell === '1' || parseAttendance(cell) === 'attending';
 
+/** One contact column can mix phone numbers and e-mail addresses. */
+const getCellMeaning = (cell, columnMeaning) => {
+  if (cell.includes('@')) {
+    return columnMeaning === 'phone' && isEmailAddress(cell) ? 'email' : columnMeaning;
+  }
+  return columnMeaning === 'email' && isPhoneNumber(cell) ? 'phone' : columnMeaning;
+};
+
 const readPerson = (cells, columns) => {
   const texts = {};
   for (const { index, meaning, allowsScores, status } of columns) {
@@ -64,11 +72,12 @@ const readPerson = (cells, columns) => {
       texts.attendance = status;
     }
     if (!status || meaning !== 'attendance') {
-      texts[meaning] ??= cell;
+      texts[getCellMeaning(cell, meaning)] ??= cell;
     }
   }
   texts.name ??= joinNameParts(texts.familyName, texts.givenName);
   texts.reading ??= `${texts.familyReading ?? ''} ${texts.givenReading ?? ''}`.trim();
+  texts.attendance ??= texts.name.match(BRACKETED_TEXT)?.find(parseAttendance);
   return texts;
 };
 

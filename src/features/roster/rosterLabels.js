@@ -1,4 +1,5 @@
 import { formatHandicap } from '../../domain/fieldValues';
+import { UNLABELLED_FIELDS } from '../../domain/roster/parseFields';
 import { joinDetails } from '../core/labels';
 import { describePerson } from '../participant/personLabels';
 
@@ -90,10 +91,9 @@ export const listItemNotes = (
     ...unreadValues.map(({ field, text }) => ({
       icon: 'alert-outline',
       color: 'warning',
-      text:
-        field === 'number'
-          ? t('roster.unusedNumber', { text: toExcerpt(text) })
-          : t('roster.unreadValue', { field: getFieldLabel(t, field), text: toExcerpt(text) }),
+      text: UNLABELLED_FIELDS.includes(field)
+        ? t('roster.unusedText', { text: toExcerpt(text) })
+        : t('roster.unreadValue', { field: getFieldLabel(t, field), text: toExcerpt(text) }),
     })),
     hasNamesake && { icon: 'alert-outline', color: 'warning', text: t('roster.repeatedName') },
   ].filter(Boolean);

@@ -6,6 +6,7 @@ test.each([
   ['reading', 'ｱｵｷ　ｹﾝｼﾞ', 'アオキ ケンジ'],
   ['phone', '０９０ー００００－０００１', '090-0000-0001'],
   ['phone', '9000000001', '09000000001'],
+  ['phone', '90-0000-0001', '090-0000-0001'],
   ['phone', '13800000001', '13800000001'],
   ['email', 'ｔｏｍ＠ｅｘａｍｐｌｅ．ｃｏｍ', 'tom@example.com'],
   ['email', 'なし', undefined],
@@ -26,6 +27,16 @@ test.each([
   ['attendance', 'No response', 'undecided'],
   ['attendance', '无法参加', 'declined'],
   ['attendance', '未报名', 'undecided'],
+  ['attendance', '参加は見合わせます', 'declined'],
+  ['attendance', '参加できそうにありません', 'declined'],
+  ['attendance', '是非参加させていただきます', 'attending'],
+  ['attendance', '参加で問題ありません', 'attending'],
+  ['attendance', 'No longer playing', 'declined'],
+  ['attendance', 'Will not be there', 'declined'],
+  ['attendance', "Can't wait, I'm in", 'attending'],
+  ['attendance', '不方便参加', 'declined'],
+  ['attendance', '無法參加', 'declined'],
+  ['attendance', '欠席→参加', 'attending'],
 ])('reads the %s %j as %j', (field, cell, expected) => {
   expect(parseRow(field, cell).values[field]).toBe(expected);
 });
@@ -46,6 +57,7 @@ test.each([
   ['handicap', '平均100'],
   ['phone', '9.01E+09'],
   ['attendance', 'ask Ann'],
+  ['attendance', '参加したいのですが、都合がつきません'],
 ])('reports the unreadable %s %j', (field, text) => {
   expect(parseRow(field, text).unreadValues).toEqual([{ field, text }]);
 });

@@ -6,6 +6,9 @@ const parseNames = text => parseParticipants(text).map(({ name }) => name);
 test.each([
   ['numbers', '①青木\n２．石井\n(3) 江口\n4.'],
   ['bullets', '・青木さん\n- 石井 様\n○江口（初参加）'],
+  ['other markers', 'a) 青木\n⑵ 石井\n▼江口※初参加'],
+  ['department labels', '営業部：青木、石井\n総務部：江口'],
+  ['average scores', '青木 平均スコア90\n石井（平均100）\n江口'],
   ['ideographic commas', '青木さん、石井（車、4人乗り）、江口'],
   ['ASCII commas', '青木,石井\n江口'],
   ['commas and a remark', '青木, 石井, 江口 (2回目)'],
@@ -54,6 +57,15 @@ test.each([
     'introductory sentences',
     '参加者は以下の通りです。\nTom\nまだ返事がない人\nAnn\n欠席の方は以下です\nSue',
   ],
+  ['headings without a colon', 'Confirmed\nTom\nYet to reply\nAnn\nUnable to attend\nSue'],
+  ['Traditional Chinese headings', '參加\nTom\n未回覆\nAnn\n請假\nSue'],
+  ['numbered headings', '一、参加人员\nTom\n2. 未定\nAnn\n3. 欠席者\nSue'],
+  ['sentences', '参加はTomさんです。\n未定はAnnさんです。\n欠席はSueさんです。'],
+  [
+    'headings, not from the reasons under them',
+    'Yes:\nTom (might be late)\nMaybe:\nAnn（前回欠席）\nNo:\nSue (going to a wedding)',
+  ],
+  ['plain remarks that correct their heading', '【未定】\nTom→参加します\nAnn\nSue（欠席）'],
   ['Japanese remarks', 'Tom：参加\nAnn（未定）\nSueさんは欠席です'],
   ['English remarks', 'Tom - yes\nAnn (not sure)\nSue out'],
   ['leading marks', '○Tom\n△Ann\n×Sue'],
@@ -82,12 +94,48 @@ describe('a sign-up chain', () => {
     expect(parseParticipants('#接龙\n格式：姓名+差点\n1. 张伟 18')[0].handicap).toBe(18);
   });
 
+  test('does not read an average score as the requested handicap', () => {
+    expect(parseParticipants('#接龙\n格式：姓名+差点\n1. 张伟 平均 48')).toEqual([
+      { name: '张伟', attendance: 'attending' },
+    ]);
+  });
+
   test('accepts a nickname that reads like a phrase', () => {
     expect(parseNames('#接龙\n1. 快乐的小王\n2. 老刘 开车')).toEqual(['快乐的小王', '老刘']);
   });
 
   test('counts an entry once across repeated messages', () => {
     expect(parseNames('#接龙\n1. 张伟\n#接龙\n1. 张伟\n2. 王芳')).toEqual(['张伟', '王芳']);
+  });
+});
+
+test.each(['1. 【欠席】青木\n2. 石井', '欠席は青木さんです。\n石井さん'])(
+  'the status in the first line of %j does not apply to the second',
+  text => {
+    expect(parseParticipants(text)).toEqual([
+      { name: '青木', attendance: 'declined' },
+      { name: '石井' },
+    ]);
+  },
+);
+
+test('splits Chinese names at 和', () => {
+  expect(parseNames('请假：张伟、王芳和李明等3人')).toEqual(['张伟', '王芳', '李明']);
+});
+
+test('reads a full-width decimal comma', () => {
+  expect(parseParticipants('张伟 差点１２，５')).toEqual([{ name: '张伟', handicap: 12.5 }]);
+});
+
+describe('a word after a numbered full name', () => {
+  const text = '1. 青木 健 前泊';
+
+  test('is not another person', () => {
+    expect(parseNames(text)).toEqual(['青木 健']);
+  });
+
+  test('is reported as unread', () => {
+    expect(parseRoster(text).rows[0].unreadValues).toEqual([{ field: 'remark', text: '前泊' }]);
   });
 });
 

@@ -7,6 +7,7 @@ describe('headers', () => {
   test.each([
     ['Name,E-mail,Handicap,RSVP'],
     ['PLAYER NAME,EMAIL_ADDRESS,H/C,PLAYING?'],
+    ['Name of player,Your email,HCP,Are you able to come?'],
     ['氏　名,Ｅメール,ＨＤＣＰ,ご出欠'],
     ['お名前を入力してください,メールアドレス,ハンデを教えてください,コンペに参加しますか？'],
     ['1、您的姓名：,2、电子邮件,3、您的差点,4、是否参加本次比赛？'],
@@ -48,6 +49,21 @@ describe('headers', () => {
     ]);
   });
 
+  test('reads a contact column that mixes numbers and addresses', () => {
+    expect(parseParticipants('氏名,連絡先', '青木,aoki@example.com', '石井,090-0000-0001')).toEqual(
+      [
+        { name: '青木', email: 'aoki@example.com' },
+        { name: '石井', phone: '090-0000-0001' },
+      ],
+    );
+  });
+
+  test('joins a header of two rows', () => {
+    expect(parseParticipants('氏名,,HC', '姓,名,', '青木,健,10')).toEqual([
+      { name: '青木 健', handicap: 10 },
+    ]);
+  });
+
   test('finds the header below labelled title rows', () => {
     expect(parseNames('若葉会\n幹事氏名\t山本\n\n氏名\tハンデ\n青木\t3')).toEqual(['青木']);
   });
@@ -80,6 +96,9 @@ describe('names', () => {
       'No,氏名,HC\n1,青木,3\n2,,\n,出席,1\n合計,1名,\n,※自己申告,',
       ['青木'],
     ],
+    ['summary rows', 'Name,HC\nTom,10\nAverage handicap,10\nNumber of players,1', ['Tom']],
+    ['a course’s form', '代表者氏名,山本,電話\n氏名,性別,年齢\n青木,男,40', ['青木']],
+    ['several names in a cell', '参加\t青木、石井\n欠席\t江口', ['青木', '石井', '江口']],
     ['an unbalanced quote', 'Name,HC\n"Tom,1\nAnn,2', ['Tom', 'Ann']],
     ['columns aligned with spaces', 'Name       HC\nTom Hale   12', ['Tom Hale']],
     ['a compatibility ideograph', '氏名,HC\n\ufa19田,3', ['\ufa19田']],
@@ -98,12 +117,20 @@ describe('names', () => {
 test.each([
   ['ticks under each status', '氏名\t参加\t不参加\n青木\t○\t\n石井\t\t○'],
   ['names under each status', '参加\t不参加\n青木\t石井'],
+  ['remarks beside the names', '氏名\t所属\n青木（参加）\t営業\n石井（欠席）\t総務'],
+  ['a row of marks under a row of names', '名前\t青木\t石井\n出欠\t○\t×'],
   ['heading rows', '氏名\t所属\n【参加】\n青木\t営業\n【欠席】\n石井\t総務'],
 ])('reads attendance from %s', (description, text) => {
   expect(parseParticipants(text)).toEqual([
     { name: '青木', attendance: 'attending' },
     { name: '石井', attendance: 'declined' },
   ]);
+});
+
+test('an unreadable later response does not keep the earlier answer', () => {
+  expect(
+    parseParticipants('Timestamp,Name,RSVP', '9:00,Tom,yes', '9:30,Tom,changed my mind'),
+  ).toEqual([{ name: 'Tom' }]);
 });
 
 describe('without a header', () => {

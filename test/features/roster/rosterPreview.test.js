@@ -23,7 +23,7 @@ test.each([
   ],
   ['a removal', 'Name,Attendance\nAnn,No', 'Will be removed from Group 1, Car 1'],
   ['an unused column', 'Name,Department\nBen,Sales', 'Columns not used: Department'],
-  ['an unused number', 'Ben 18', 'Number not used: 18'],
+  ['an unused number', 'Ben 18', 'Not used: 18'],
   ['a line without a name', 'Hi all\nBen', 'No name found in: Hi all'],
 ])('the preview shows %s', async (_description, text, expectedText) => {
   await pasteRoster(text, ASSIGNED_ANN);

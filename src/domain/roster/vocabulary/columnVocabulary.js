@@ -9,8 +9,10 @@ export const SCRATCH = createExactPattern('scratch scr スクラッチ');
 
 /** Headers about somebody or something other than the participant in this competition. */
 export const UNRELATED_HEADER = createSearchPattern(
-  `緊急 紹介者 前回 昨年 去年 ^旧 入金 支払 集金 [費费] 回数 人数 理由 締切 紧急 推荐人 上[次届] 次数 付款`,
-  'emergency previous prev old last_(year|time) paid payment fees? how_many number_of reason fax',
+  `緊急 紹介者 前回 昨年 去年 ^旧 入金 支払 集金 [費费] 回数 人数 理由 締切 紧急 推荐人 上[次届] 次数 付款
+   ^(性[別别]|年[齢龄]|所属)$`,
+  `emergency previous prev old last_(year|time) paid payment fees? how_many number_of reason fax
+   ^(gender|age)$`,
 );
 
 /** The first rule whose `pattern` matches a header, and whose `exception` does not, applies. */
@@ -81,7 +83,7 @@ export const HEADER_RULES = [
   {
     meaning: 'name',
     pattern: createSearchPattern(
-      `氏名 名前 なまえ 姓名 名字 芳名 フルネーム 中文名
+      `氏名 名前 なまえ 姓名 名字 芳名 フルネーム 中文名 怎么称呼
        ^ご?(参加者|出席者|回答者|申込者|代表者|同伴者|選手|メンバー|プレー?イ?ヤー)名?.?[0-9a-d]?$ (会員|社員)名$
        ^(参赛)?(球员|球友|选手|队员|成员|人员|参赛者|报名人|参与者)(名称|名单)?[0-9a-d一二三四]?$`,
       '(full|player)?names? ^(player|golfer|participant|attendee|invitee|captain)s?_?#?[0-9a-d]?$',
@@ -94,8 +96,9 @@ export const HEADER_RULES = [
   {
     meaning: 'attendance',
     pattern: createSearchPattern(
-      '出欠 出・欠 [参參]加 参否 出席 ^(回答|返事|返信|状態|状況|状态|ステータス|コンペ|ゴルフ|プレー|打球|golf)$ 报名 参赛',
-      `attend(ing|ance)? rsvp ^status$ ^response$ ^reply$ coming going playing$ play join(ing)?
+      `出欠 出・欠 [参參]加 参否 出席 ご都合 报名 参赛 是否(参与|到场) 能来
+       ^(回答|返事|返信|可否|状態|状況|状态|回复|ステータス|コンペ|ゴルフ|プレー|打球|golf)$`,
+      `attend(ing|ance)? rsvp ^(status|response|reply|answer)$ com(e|ing) going playing$ play join(ing)?
        availab(le|ility) confirmed make_it in/out participat(e|ing|ion)`,
     ),
     exception: createSearchPattern('一覧 名簿 リスト 名单 区分 番号 编号 賞', 'with tees?'),
@@ -110,7 +113,10 @@ export const FALLBACK_NAME_HEADER = createExactPattern(
 
 /** 名字 is the family name in Japanese and the full or given name in Chinese. */
 export const AMBIGUOUS_NAME_HEADER = /^名字$/;
-export const CONTACT_HEADER = createSearchPattern('連絡先 联系', 'contact whatsapp ^number$');
+export const CONTACT_HEADER = createSearchPattern(
+  '連絡先 联系',
+  'contact whatsapp reach (^|best_|your_)number$',
+);
 export const MOBILE_HEADER = createSearchPattern('携帯 ケータイ 手机 手機', 'mobile cell');
 export const QUESTION_HEADER = /\byour?\b|ますか|ください|您|请/;
 
@@ -124,7 +130,7 @@ export const COMMENT_HEADER = createExactPattern(
 );
 
 export const TOTAL_LABEL = new RegExp(
-  '^(.{0,5}(合計|小計|総計|合计|小计|总计|共计|人数|者[数計])|[計计共]|集計|平均|(grand |sub)?totals?( [a-z]+)?|(head ?)?count|sum|average)($|[ :(]*\\d|[:(])',
+  '^(.{0,5}(合計|小計|総計|合计|小计|总计|共计|人数|者[数計])|[計计共]|集計|以上|平均[a-zァ-ー]*|((grand |sub)?totals?|average|number of)( [a-z]+)?|(head ?)?count|sum)($|[ :(]*\\d|[:(])',
 );
 
 export const BLANK_VALUE = createExactPattern(
@@ -134,6 +140,6 @@ export const BLANK_VALUE = createExactPattern(
 
 /** Cells of the tallies and footnotes under a table, which can fall in the name column. */
 export const TALLY_CELL = createExactPattern(
-  `[0-9.,]+_?(名|人|組|组|players|people)? (不?参加|出席|欠席|待定|请假)者?:?([0-9]+[名人]?)? [○◯〇◎△×] ※.*
-   attending declined undecided yes maybe コメント 備考 备注 comments? notes?`,
+  `[0-9.,]+_?(名|人|組|组|players|people)? (不?参加|出席|欠席|待定|请假)者?:?([0-9]+[名人]?)? [○◯〇◎△×](の?数)? ※.*
+   [男女]性? attending declined undecided yes maybe コメント 備考 备注 comments? notes?`,
 );

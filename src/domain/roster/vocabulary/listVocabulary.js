@@ -2,6 +2,8 @@ import { createExactPattern, createSearchPattern, joinTerms } from './patterns';
 
 export const HONORIFIC = joinTerms('さん さま 様 くん ちゃん 先生 女士 小姐');
 
+export const POLITE_ENDING = /(します|できます|です|に変更|になりました).*/;
+
 export const SIGN_UP_MARKER = /#?接[龙龍]|[#＃] ?group ?note/gi;
 
 /** The sample entry of a sign-up list, a hashtag or a footnote. */
@@ -16,14 +18,15 @@ export const PROSE = createSearchPattern(
    こんにち こんばん おはよう ありがと お世話 皆[さ様] みな[さ様] 各位 以上 以下 下記 敬称略 順不同 現在 時点 について
    とおり 了解 承知 拝啓 敬具 ^記$ を コンペ ゴルフ カントリー クラブ 倶楽部 コース メンバー リスト 名簿 一覧 出欠 参加
    欠席 出席 未定 状況 案内 お知らせ 連絡 集合 スタート 組み?合わ?せ 予定 締切 合計 追加 更新 今回 次回 車出 送迎 同乗
-   希望 初心者 ..[会杯]$ ^(スタンプ|写真|画像|既読)$
+   [ァ-ー車]希望 電車 合流 遅れ 遅刻 初心者 ..[会杯]$ ^(スタンプ|写真|画像|既読)$
    大家 你好 您好 谢谢 感谢 收到 请 欢迎 名单 报名 接龙 比赛 例赛 球[队场友员] 高尔夫 俱乐部 通知 如下 截止 目前 签到 开球
-   [周期][一二三四五六日末]$ 时间 地点 费用 人员 我 的 [了吗吧呢]$ 开车 [拼搭]车 自驾 吃饭 聚餐 需要 待定 合计 姓名 氏名 名前`,
+   [周期][一二三四五六日末]$ 时间 地点 费用 人员 我 的 [了吗吧呢]$ 开车 [拼搭]车 自驾 吃饭 聚餐 需要 待定 合计 姓名 氏名 名前
+   晚[饭到] 朋友 已[付交缴] [两二三四]位 两人`,
   `hi hello hey dear all everyone guys folks gents lads team thanks? cheers regards please sorry
    morning the is are was for of with from this that here here's these we i'm i'll
    your our us it if not has have and so_far see let know list roster players ^player golf(ers)? names?
    participants attendees members entries outing tournament competition society club cup tee update
-   sent needs? bring (mon|tues|wednes|thurs|fri|satur|sun)day total`,
+   sent needs? bring paid driving (mon|tues|wednes|thurs|fri|satur|sun)day total`,
 );
 
 /** Words of English sentences that are also names, as in Minh To. */
@@ -69,4 +72,8 @@ export const DOCUMENT_TITLE = /一覧|名簿|リスト|状況|出欠|情况|统�
 
 export const HANDICAP_LABEL = joinTerms(
   'ハンディキャップ ハンディ? 差[点點] \\b(?:handicap|hdcp|hcp|hc|index) ＨＤＣＰ ＨＣＰ?',
+);
+
+export const SCORE_LABEL = joinTerms(
+  '平均(?:スコア|杆数?|成绩)? スコア アベレージ \\b(?:(?:average|avg|ave)[.]?(?:_score)?|score)',
 );
