@@ -13,7 +13,7 @@ const FILE = {
 };
 
 // The library reads the Android API level, which Jest leaves undefined. The app's minimum is 24.
-beforeAll(() => {
+beforeEach(() => {
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(24);
 });
 
@@ -27,18 +27,44 @@ test('text is shared with its subject and without a file', async () => {
   });
 });
 
-test('a file is shared as a data URL, under a name that gets its extension once', async () => {
-  const url = 'data:application/json;base64,e30=';
+const JSON_URL = 'data:application/json;base64,e30=';
+const PDF_URL = 'data:application/pdf;base64,JVBERi0=';
+const PDF = {
+  baseName: 'Groups',
+  extension: 'pdf',
+  mimeType: 'application/pdf',
+  base64: 'JVBERi0=',
+};
 
-  await shareSheet.shareFile(FILE);
+test.each(
+  Platform.select({
+    android: [
+      {
+        version: 28,
+        file: FILE,
+        expected: { urls: [JSON_URL], filenames: ['backup.fairday.json'] },
+      },
+      { version: 29, file: FILE, expected: { url: JSON_URL, filename: 'backup.fairday' } },
+      { version: 24, file: PDF, expected: { url: PDF_URL, filename: 'Groups' } },
+    ],
+    ios: [
+      {
+        version: '15.1',
+        file: FILE,
+        expected: { urls: [JSON_URL], filenames: ['backup.fairday.json'] },
+      },
+    ],
+  }),
+)(
+  'on system version $version, a $file.extension file gets its extension once',
+  async ({ version, file, expected }) => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
 
-  expect(open.mock.lastCall[0]).toMatchObject(
-    Platform.select({
-      android: { url, filename: 'backup.fairday', useInternalStorage: true },
-      ios: { urls: [url], filenames: ['backup.fairday.json'] },
-    }),
-  );
-});
+    await shareSheet.shareFile(file);
+
+    expect(open.mock.lastCall[0]).toMatchObject({ ...expected, useInternalStorage: true });
+  },
+);
 
 describe.each([
   ['shareText', TEXT],
