@@ -56,10 +56,9 @@ const App = ({ services }) => {
                   <ErrorBoundary FallbackComponent={CrashScreen}>
                     <ServicesContext value={services}>
                       <StoreProvider store={startup.store}>
-                        <OverlayProvider>
+                        <OverlayProvider TopLayer={ToastHost}>
                           <AppNavigator />
                         </OverlayProvider>
-                        <ToastHost />
                       </StoreProvider>
                     </ServicesContext>
                   </ErrorBoundary>

@@ -5,12 +5,15 @@ import { size, spacing } from '../theme/tokens';
 const INITIAL_ROW_COUNT = 10;
 /** The rendered area, in viewport heights. */
 const WINDOW_SIZE = 3;
+/** Bottom padding that lets the last row scroll above a toast of two lines. */
+const TOAST_CLEARANCE = size.toastOffset + 72;
 
 const Separator = () => <View style={styles.separator} />;
 
 /** The virtualised list of a screen. Each item of `data` has an `id`. */
 const List = ({ contentContainerStyle, ...listProps }) => {
   const insets = useSafeAreaInsets();
+  const bottomPadding = listProps.data.length > 0 ? TOAST_CLEARANCE : size.bottomClearance;
   return (
     <FlatList
       initialNumToRender={INITIAL_ROW_COUNT}
@@ -22,7 +25,7 @@ const List = ({ contentContainerStyle, ...listProps }) => {
       ListFooterComponentStyle={styles.footer}
       contentContainerStyle={[
         styles.content,
-        { paddingBottom: insets.bottom + size.bottomClearance },
+        { paddingBottom: insets.bottom + bottomPadding },
         contentContainerStyle,
       ]}
       {...listProps}

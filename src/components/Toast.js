@@ -7,8 +7,10 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 import Touchable from './Touchable';
 
+const COMPACT_LINE_COUNT = 2;
+
 /** Without `onUndo` it has no controls, and touches reach whatever is under it. */
-const Toast = ({ message, onUndo, onDismiss }) => {
+const Toast = ({ message, isCompact, onUndo, onDismiss }) => {
   const { t } = useLocale();
   const styles = useStyles(buildStyles);
 
@@ -18,11 +20,16 @@ const Toast = ({ message, onUndo, onDismiss }) => {
 
   return (
     <View style={[styles.toast, !onUndo && styles.passive]}>
-      <AppText role="alert" color="onInverse" style={styles.message}>
+      <AppText
+        role="alert"
+        color="onInverse"
+        numberOfLines={isCompact ? COMPACT_LINE_COUNT : undefined}
+        style={styles.message}
+      >
         {message}
       </AppText>
       {onUndo && (
-        <>
+        <View style={styles.actions}>
           <Touchable label={t('common.undo')} onPress={onUndo} style={styles.undoButton}>
             <AppText variant="bodyStrong" color="accent">
               {t('common.undo')}
@@ -34,7 +41,7 @@ const Toast = ({ message, onUndo, onDismiss }) => {
             label={t('common.dismiss')}
             onPress={onDismiss}
           />
-        </>
+        </View>
       )}
     </View>
   );
@@ -43,7 +50,9 @@ const Toast = ({ message, onUndo, onDismiss }) => {
 const buildStyles = colors => ({
   toast: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     paddingLeft: spacing.md,
     borderWidth: 1,
     borderColor: colors.inputBorder,
@@ -51,7 +60,8 @@ const buildStyles = colors => ({
     backgroundColor: colors.inverseSurface,
   },
   passive: { paddingRight: spacing.md, pointerEvents: 'none' },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  message: { flex: 1, minWidth: '52%', paddingVertical: spacing.sm },
+  actions: { flexDirection: 'row', alignItems: 'center' },
   undoButton: {
     justifyContent: 'center',
     minHeight: size.touchTarget,

@@ -15,6 +15,8 @@ export const size = {
   floatingButton: 56,
   /** Bottom padding that keeps content clear of the floating button or a footer. */
   bottomClearance: 88,
+  /** The distance from the bottom safe area to a toast, which clears a footer or tray. */
+  toastOffset: 112,
 };
 
 // Outfit has no CJK glyphs. Selecting the weight by fontWeight, not by font file, keeps the
@@ -35,3 +37,10 @@ export const typography = {
   detail: { fontSize: 14, lineHeight: 20, fontWeight: fontWeight.regular },
   caption: { fontSize: 12, lineHeight: 17, fontWeight: fontWeight.bold },
 };
+
+const MAX_FONT_SCALE = 2;
+const MAX_SCALED_FONT_SIZE = typography.body.fontSize * MAX_FONT_SCALE;
+
+/** Text follows the system's font scale up to 200%. Variants larger than `body` stop at its size. */
+export const getMaxFontScale = variant =>
+  Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / typography[variant].fontSize);

@@ -8,12 +8,16 @@ import Dialog from './Dialog';
 import MenuSheet from './MenuSheet';
 import { OverlayContext } from './overlayContext';
 
-/** Hosts every sheet and dialog, and hides the screen under them from screen readers. */
-const OverlayProvider = ({ children }) => {
+/**
+ * Hosts every sheet and dialog, and hides the screen under them from screen readers. The component
+ * `TopLayer` renders above them, with the prop `hasOpenOverlay`.
+ */
+const OverlayProvider = ({ TopLayer, children }) => {
   const { t } = useLocale();
   const [menu, setMenu] = useState(null);
   const [dialog, setDialog] = useState(null);
   const [openOverlayCount, setOpenOverlayCount] = useState(0);
+  const hasOpenOverlay = openOverlayCount > 0;
 
   const registerOverlay = useCallback(() => {
     setOpenOverlayCount(count => count + 1);
@@ -46,7 +50,7 @@ const OverlayProvider = ({ children }) => {
     <OverlayContext value={overlay}>
       <Portal.Host>
         {/* A flattened view would be recreated, with every screen in it, when aria-hidden changes. */}
-        <View collapsable={false} aria-hidden={openOverlayCount > 0} style={styles.content}>
+        <View collapsable={false} aria-hidden={hasOpenOverlay} style={styles.content}>
           {children}
         </View>
         {menu && <MenuSheet key={menu.title} {...menu} onDismiss={() => setMenu(null)} />}
@@ -65,6 +69,7 @@ const OverlayProvider = ({ children }) => {
           </Dialog>
         )}
       </Portal.Host>
+      <TopLayer hasOpenOverlay={hasOpenOverlay} />
     </OverlayContext>
   );
 };

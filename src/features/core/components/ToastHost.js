@@ -9,8 +9,10 @@ import { undoWrite } from '../createWriteThunk';
 import { dismissToast, selectToasts } from '../toastSlice';
 
 const TOAST_DURATION_MS = 5000;
+const MAX_VISIBLE_TOASTS = 2;
 
-const TimedToast = ({ id, message, undo }) => {
+/** A hidden toast keeps its timer, and returns if a newer one closes before the timeout. */
+const TimedToast = ({ id, message, undo, newerToastCount }) => {
   const dispatch = useDispatch();
 
   useEffect(() => {
@@ -24,21 +26,39 @@ const TimedToast = ({ id, message, undo }) => {
     dispatch(undoWrite(undo));
   };
 
-  return <Toast message={message} onUndo={undo && handleUndo} onDismiss={handleDismiss} />;
+  if (newerToastCount >= MAX_VISIBLE_TOASTS) {
+    return null;
+  }
+  return (
+    <Toast
+      message={message}
+      isCompact={newerToastCount > 0}
+      onUndo={undo && handleUndo}
+      onDismiss={handleDismiss}
+    />
+  );
 };
 
-/** Stacks the toasts above sheets, the keyboard, and a screen's footer, tray or floating button. */
-const ToastHost = () => {
+/**
+ * Stacks the toasts above the keyboard and a screen's footer, tray or floating button. With
+ * `hasOpenOverlay` they move to the top, clear of the sheet's or dialog's buttons.
+ */
+const ToastHost = ({ hasOpenOverlay }) => {
   const toasts = useSelector(selectToasts);
   const insets = useSafeAreaInsets();
+  const position = hasOpenOverlay
+    ? { top: insets.top + spacing.xs }
+    : { bottom: insets.bottom + size.toastOffset };
   return (
     <KeyboardStickyView
+      testID="toasts"
       pointerEvents="box-none"
+      enabled={!hasOpenOverlay}
       offset={{ opened: insets.bottom }}
-      style={[styles.host, { bottom: insets.bottom + size.bottomClearance + spacing.xl }]}
+      style={[styles.host, position]}
     >
-      {toasts.map(toast => (
-        <TimedToast key={toast.id} {...toast} />
+      {toasts.map((toast, index) => (
+        <TimedToast key={toast.id} {...toast} newerToastCount={toasts.length - 1 - index} />
       ))}
     </KeyboardStickyView>
   );
