@@ -1,12 +1,13 @@
 import { StyleSheet, Text } from 'react-native';
 import { useAppTheme } from '../theme/theme';
-import { fontFamily, typography } from '../theme/tokens';
+import { fontFamily, getMaxFontScale, typography } from '../theme/tokens';
 
 /** `variant` is a key of `typography`, and `color` is a key of the theme's colors. */
 const AppText = ({ variant = 'body', color = 'text', align, style, ...textProps }) => {
   const { colors } = useAppTheme();
   return (
     <Text
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[styles.text, typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />
@@ -14,7 +15,7 @@ const AppText = ({ variant = 'body', color = 'text', align, style, ...textProps 
 };
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, fontFamily },
+  text: { flexShrink: 1, minWidth: 0, fontFamily },
 });
 
 export default AppText;

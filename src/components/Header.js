@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useLocale } from '../i18n/locale';
 import { useStyles } from '../theme/theme';
 import { size, spacing } from '../theme/tokens';
-import AppText from './AppText';
+import BarTitle from './BarTitle';
 import IconButton from './IconButton';
 import { useOverlay } from './overlay/overlayContext';
 
@@ -19,23 +19,25 @@ const Header = ({ title, variant = 'default', action, menuItems }) => {
   const isHome = variant === 'home';
   const isForm = variant === 'form';
 
+  const handleBack = () => {
+    // goBack closes the top screen, which after the first tap of a double tap is another one.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  };
+
   return (
     <View style={[styles.header, isHome && styles.homeHeader]}>
       {!isHome && (
         <IconButton
           icon={isForm ? 'close' : 'arrow-left'}
           label={isForm ? t('common.cancel') : t('common.back')}
-          onPress={() => navigation.goBack()}
+          onPress={handleBack}
         />
       )}
-      <AppText
-        role="heading"
-        variant={isHome ? 'headline' : 'heading'}
-        align={isHome ? 'left' : 'center'}
-        style={styles.title}
-      >
+      <BarTitle variant={isHome ? 'headline' : 'heading'} align={isHome ? 'left' : 'center'}>
         {title}
-      </AppText>
+      </BarTitle>
       <View style={styles.actions}>
         {action && <IconButton {...action} />}
         {menuItems && (
@@ -61,7 +63,6 @@ const buildStyles = colors => ({
     borderBottomColor: colors.border,
   },
   homeHeader: { paddingLeft: spacing.md },
-  title: { flex: 1 },
   actions: { flexDirection: 'row', minWidth: size.touchTarget },
 });
 

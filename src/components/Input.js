@@ -1,20 +1,26 @@
 import { useState } from 'react';
 import { TextInput } from 'react-native';
 import { useAppTheme, useStyles } from '../theme/theme';
-import { fontFamily, radius, size, spacing, typography } from '../theme/tokens';
+import { fontFamily, getMaxFontScale, radius, size, spacing, typography } from '../theme/tokens';
 
 /**
  * An uncontrolled text input: writing text back while it is typed interrupts Japanese and Chinese
- * composition. To replace its text, remount it with a new `key`.
+ * composition. Pass the current text as `initialText`; it is read on mount and on a change of theme.
+ * To replace the text, remount the input with a new `key`.
  */
 const Input = ({ label, initialText = '', hasError = false, style, ...inputProps }) => {
   const { colors } = useAppTheme();
   const styles = useStyles(buildInputStyles);
-  const [defaultValue] = useState(initialText);
+  const [defaults, setDefaults] = useState({ colors, text: initialText });
+  // Fabric resets the native text to defaultValue when the text color changes.
+  if (defaults.colors !== colors) {
+    setDefaults({ colors, text: initialText });
+  }
   return (
     <TextInput
       aria-label={label}
-      defaultValue={defaultValue}
+      defaultValue={defaults.text}
+      maxFontSizeMultiplier={getMaxFontScale('body')}
       placeholderTextColor={colors.tertiaryText}
       cursorColor={colors.accentText}
       style={[

@@ -8,7 +8,7 @@ const FieldFrame = ({ label, hint, isRequired = false, error, accessory, childre
   const { t } = useLocale();
   return (
     <View style={styles.field}>
-      <View style={styles.row}>
+      <View style={styles.labels}>
         <AppText variant="label" color="secondaryText">
           {label}
         </AppText>
@@ -38,6 +38,7 @@ const FieldFrame = ({ label, hint, isRequired = false, error, accessory, childre
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xxs },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   control: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
+import { useLocale } from '../../i18n/locale';
 import Input from '../Input';
 import FieldFrame from './FieldFrame';
 
@@ -37,6 +38,7 @@ const TextField = ({
   autoFocus,
   ...frameProps
 }) => {
+  const { t } = useLocale();
   const { field, fieldState } = useController({ name });
   const returnKeyProps = isLast ? DONE_KEY_PROPS : NEXT_KEY_PROPS;
   return (
@@ -52,6 +54,8 @@ const TextField = ({
         hasError={fieldState.invalid}
         onChangeText={text => field.onChange(text === '' ? null : text)}
         onBlur={field.onBlur}
+        // iOS keypads have no return key. React Native adds a button, in English by default.
+        inputAccessoryViewButtonLabel={isLast ? t('common.done') : t('common.next')}
         {...INPUT_PROPS_BY_TYPE[type]}
         {...(type !== 'multiline' && returnKeyProps)}
       />

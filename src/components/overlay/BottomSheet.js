@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../../i18n/locale';
 import { useStyles } from '../../theme/theme';
 import { radius, size, spacing } from '../../theme/tokens';
-import AppText from '../AppText';
+import BarTitle from '../BarTitle';
 import IconButton from '../IconButton';
 import Overlay from './Overlay';
 
@@ -20,9 +20,7 @@ const BottomSheet = ({ title, footer, onDismiss, children }) => {
     >
       <View style={styles.handle} />
       <View style={styles.header}>
-        <AppText variant="title" role="heading" style={styles.title}>
-          {title}
-        </AppText>
+        <BarTitle variant="title">{title}</BarTitle>
         <IconButton
           icon="close"
           color="secondaryText"
@@ -59,7 +57,6 @@ const buildStyles = colors => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  title: { flex: 1 },
   footer: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
 });
 

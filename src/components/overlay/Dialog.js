@@ -1,4 +1,4 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useStyles } from '../../theme/theme';
 import { radius, spacing } from '../../theme/tokens';
 import AppText from '../AppText';
@@ -6,22 +6,28 @@ import Overlay from './Overlay';
 
 const MAX_WIDTH = 340;
 
-/** `children` are the dialog's controls. They stay visible while a long message scrolls. */
+/** `children` are the dialog's controls. They scroll too: above a keyboard they may not fit. */
 const Dialog = ({ title, message, onDismiss, children }) => {
   const styles = useStyles(buildStyles);
   return (
     <Overlay position="center" onDismiss={onDismiss} style={styles.dialog}>
-      <ScrollView contentContainerStyle={styles.text}>
-        <AppText variant="heading" role="heading" align="center">
-          {title}
-        </AppText>
-        {Boolean(message) && (
-          <AppText color="secondaryText" align="center">
-            {message}
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.text}>
+          <AppText variant="heading" role="heading" align="center">
+            {title}
           </AppText>
-        )}
+          {Boolean(message) && (
+            <AppText color="secondaryText" align="center">
+              {message}
+            </AppText>
+          )}
+        </View>
+        {children}
       </ScrollView>
-      {children}
     </Overlay>
   );
 };
@@ -29,15 +35,15 @@ const Dialog = ({ title, message, onDismiss, children }) => {
 const buildStyles = colors => ({
   dialog: {
     alignSelf: 'center',
-    gap: spacing.lg,
     width: '100%',
     maxWidth: MAX_WIDTH,
-    padding: spacing.lg,
+    overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.xl,
     backgroundColor: colors.surface,
   },
+  content: { gap: spacing.lg, padding: spacing.lg },
   text: { gap: spacing.xs },
 });
 
