@@ -9,7 +9,7 @@ export const calculateMeanHandicap = players => {
 };
 
 const countMeetings = (indexById, pastGroups) => {
-  const meetingCounts = Array.from(indexById, () => new Uint16Array(indexById.size));
+  const meetingCounts = Array.from(indexById, () => new Int32Array(indexById.size));
   for (const group of pastGroups) {
     const members = group.map(id => indexById.get(id)).filter(index => index !== undefined);
     for (let first = 0; first < members.length; first++) {

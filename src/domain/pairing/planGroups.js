@@ -19,8 +19,13 @@ const createFieldForObjective = (objective, players, pastGroups) =>
 
 /**
  * Arranges `players` in groups of three or four; sizes yield to the rules, which are never broken.
- * It merges players into units, checks for a conflict, finds a valid start by backtracking and
- * improves that by tabu search. It is pure: equal arguments give an equal result.
+ * It is pure: equal arguments give an equal result. The steps are:
+ *
+ * 1. units.js merges the players who must share a group.
+ * 2. findConflict.js names the rules that contradict each other, if any do.
+ * 3. start/ chooses the group sizes and a valid arrangement, by bounded backtracking.
+ * 4. optimize/ lowers the repeats and the handicap spread, by tabu search over swaps.
+ * 5. locks.js matches the result to the existing groups.
  *
  * Ids are strings or numbers. An id that is not in `players` is ignored wherever it appears.
  *

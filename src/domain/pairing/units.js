@@ -37,6 +37,10 @@ export const createUnits = (playerIds, { requiredPairs, forbiddenPairs, lockedPl
   return units;
 };
 
+/** Players locked in one group form one unit, so two locked units belong to different groups. */
+export const canShareGroup = (unit, otherUnit) =>
+  !(unit.isLocked && otherUnit.isLocked) && !unit.forbiddenUnits.has(otherUnit);
+
 export const countPlayers = units => sumBy(units, unit => unit.size);
 
 /** Returns a Map from each player id in `groups` to the index of that player's group. */

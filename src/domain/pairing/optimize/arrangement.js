@@ -1,35 +1,17 @@
 // The mutable state of the tabu search. A player is an index into the field's tables. Each group
 // keeps running totals, so the cost of a swap takes a few array reads to evaluate.
+import { FORBIDDEN_COST } from './cost';
 
+/** Adds `player` to the totals of `group` when `sign` is 1, and subtracts when it is -1. */
 const updateTotals = (arrangement, group, player, sign) => {
-  const { meetingTotals, forbiddenTotals } = group;
-  const meetingCounts = arrangement.meetingCounts[player];
-  const pastPartners = arrangement.pastPartners[player];
-  const forbiddenPartners = arrangement.forbiddenPartners[player];
-  for (let index = 0; index < pastPartners.length; index++) {
-    meetingTotals[pastPartners[index]] += sign * meetingCounts[pastPartners[index]];
-  }
-  forbiddenPartners.forEach(partner => (forbiddenTotals[partner] += sign));
-  group.deviation += (sign * arrangement.deviations[player]) / group.size;
-};
-
-const listPastPartners = meetingCounts => {
-  const partners = [];
-  for (let player = meetingCounts.length - 1; player >= 0; player--) {
-    if (meetingCounts[player] > 0) {
-      partners.push(player);
+  const { pairCostTotals } = group;
+  const pairCosts = arrangement.pairCosts[player];
+  for (let other = pairCosts.length - 1; other >= 0; other--) {
+    if (pairCosts[other] !== 0) {
+      pairCostTotals[other] += sign * pairCosts[other];
     }
   }
-  return partners;
-};
-
-/** No swap can avoid a repeat within a unit, so counting it would only prevent the early exit. */
-const omitMeetingsWithinUnits = (meetingCounts, playersByUnit) => {
-  const counts = meetingCounts.map(row => row.slice());
-  playersByUnit.forEach(players =>
-    players.forEach(player => players.forEach(partner => (counts[player][partner] = 0))),
-  );
-  return counts;
+  group.deviation += (sign * arrangement.deviations[player]) / group.size;
 };
 
 const createGroup = (members, playerCount) => ({
@@ -37,9 +19,8 @@ const createGroup = (members, playerCount) => ({
   size: members.length,
   // The group's mean handicap minus the field's.
   deviation: 0,
-  // By player: past meetings with the members, and the number of members forbidden to the player.
-  meetingTotals: new Int32Array(playerCount),
-  forbiddenTotals: new Int8Array(playerCount),
+  // By player: the sum of the pair costs with the members.
+  pairCostTotals: new Int32Array(playerCount),
   // By player: the first iteration in which the player may return to this group.
   tabuExpiries: new Int32Array(playerCount),
   // A cache, filled by findUnitSwap and cleared when the members change.
@@ -48,39 +29,37 @@ const createGroup = (members, playerCount) => ({
 
 /** `startingGroups` are arrays of units. Every array of the result but `groups` is by player. */
 export const createArrangement = (startingGroups, field) => {
-  const playerCount = field.handicaps.length;
-  const playersByUnit = new Map(
-    startingGroups.flat().map(unit => [unit, unit.playerIds.map(id => field.indexById.get(id))]),
-  );
-  const listPlayers = units => units.flatMap(unit => playersByUnit.get(unit));
-  const createTable = () => new Array(playerCount).fill(null);
-  const meetingCounts = omitMeetingsWithinUnits(field.meetingCounts, playersByUnit);
+  const listPlayers = unit => unit.playerIds.map(id => field.indexById.get(id));
   const arrangement = {
-    groups: startingGroups.map(units => createGroup(listPlayers(units), playerCount)),
-    meetingCounts,
-    pastPartners: meetingCounts.map(listPastPartners),
+    groups: [],
+    // The cost of two players sharing a group: their past meetings, or FORBIDDEN_COST.
+    pairCosts: field.meetingCounts.map(row => row.slice()),
     deviations: field.handicaps.map(handicap => handicap - field.meanHandicap),
-    groupByPlayer: createTable(),
-    unitMembers: createTable(),
-    forbiddenPartners: createTable(),
-    isLocked: createTable(),
-    canMoveAlone: createTable(),
+    groupByPlayer: [],
+    unitMembers: [],
+    isLocked: [],
+    canMoveAlone: [],
   };
 
-  startingGroups.forEach((units, groupIndex) => {
-    const group = arrangement.groups[groupIndex];
+  for (const units of startingGroups) {
+    const group = createGroup(units.flatMap(listPlayers), field.handicaps.length);
+    arrangement.groups.push(group);
     for (const unit of units) {
-      const forbiddenPartners = new Set(listPlayers([...unit.forbiddenUnits]));
-      for (const player of playersByUnit.get(unit)) {
+      const unitMembers = listPlayers(unit);
+      const forbiddenPartners = [...unit.forbiddenUnits].flatMap(listPlayers);
+      for (const player of unitMembers) {
+        const pairCosts = arrangement.pairCosts[player];
+        // No swap can avoid a repeat within a unit, so counting it would only prevent the early exit.
+        unitMembers.forEach(partner => (pairCosts[partner] = 0));
+        forbiddenPartners.forEach(partner => (pairCosts[partner] = FORBIDDEN_COST));
         arrangement.groupByPlayer[player] = group;
-        arrangement.unitMembers[player] = playersByUnit.get(unit);
-        arrangement.forbiddenPartners[player] = forbiddenPartners;
+        arrangement.unitMembers[player] = unitMembers;
         arrangement.isLocked[player] = unit.isLocked;
         arrangement.canMoveAlone[player] = !unit.isLocked && unit.size === 1;
         updateTotals(arrangement, group, player, 1);
       }
     }
-  });
+  }
   return arrangement;
 };
 

@@ -1,3 +1,6 @@
+/** The cost of a forbidden pair. No valid arrangement costs this much, and no swap may. */
+export const FORBIDDEN_COST = 1000000;
+
 /** The typical ratio of the spread to the root of the summed squared group deviations. */
 const SPREAD_PER_NORM = 1.2;
 
@@ -14,9 +17,9 @@ export const scoreArrangement = ({ groups }) => {
   let highest = 0;
   let lowest = 0;
   for (let index = 0; index < groups.length; index++) {
-    const { members, size, meetingTotals, deviation } = groups[index];
+    const { members, size, pairCostTotals, deviation } = groups[index];
     for (let slot = 0; slot < size; slot++) {
-      repeatCost += meetingTotals[members[slot]];
+      repeatCost += pairCostTotals[members[slot]];
     }
     squareSum += deviation * deviation;
     highest = deviation > highest ? deviation : highest;

@@ -9,9 +9,9 @@ export const findPlayerSwap = (arrangement, player, { score, iteration, offset }
   const { groups, deviations, canMoveAlone } = arrangement;
   const { repeatCost, squareSum } = score;
   const group = arrangement.groupByPlayer[player];
-  const { meetingTotals, forbiddenTotals, tabuExpiries } = group;
-  const meetingCounts = arrangement.meetingCounts[player];
-  const costWithoutPlayer = repeatCost - meetingTotals[player];
+  const { pairCostTotals: totals, tabuExpiries } = group;
+  const pairCosts = arrangement.pairCosts[player];
+  const costWithoutPlayer = repeatCost - totals[player];
   const groupCount = groups.length;
   let bestCost = maxCost;
   let bestOther = null;
@@ -21,23 +21,18 @@ export const findPlayerSwap = (arrangement, player, { score, iteration, offset }
     if (otherGroup === group || otherGroup.tabuExpiries[player] > iteration) {
       continue;
     }
-    const { members, size, meetingTotals: otherTotals } = otherGroup;
+    const { members, size, pairCostTotals: otherTotals } = otherGroup;
     const costAfterMove = costWithoutPlayer + otherTotals[player];
 
     for (let slot = 0; slot < size; slot++) {
       const other = members[slot];
-      // Both totals include the meetings of the two swapped players, who do not end up together.
-      let cost =
-        costAfterMove + meetingTotals[other] - otherTotals[other] - 2 * meetingCounts[other];
+      // Both totals include the pair cost of the two swapped players, who do not end up together.
+      let cost = costAfterMove + totals[other] - otherTotals[other] - 2 * pairCosts[other];
       if (cost >= bestCost || !canMoveAlone[other] || tabuExpiries[other] > iteration) {
         continue;
       }
       cost += estimateSpread(squareSum, group, otherGroup, deviations[other] - deviations[player]);
-      if (cost >= bestCost) {
-        continue;
-      }
-      const mutualCount = arrangement.forbiddenPartners[player].has(other) ? 2 : 0;
-      if (otherGroup.forbiddenTotals[player] + forbiddenTotals[other] === mutualCount) {
+      if (cost < bestCost) {
         bestCost = cost;
         bestOther = other;
       }

@@ -13,60 +13,51 @@ const listMovableSubsets = ({ unitMembers, isLocked }, group) =>
       [[]],
     );
 
-/** Returns the change in the repeat cost of `group`: Infinity when a rule or the tabu bars it. */
-const evaluateReplacement = (arrangement, group, leavers, joiners, iteration) => {
-  const { meetingCounts, forbiddenPartners } = arrangement;
-  let change = 0;
-  for (let index = 0; index < joiners.length; index++) {
-    const joiner = joiners[index];
-    const leaver = leavers[index];
-    let forbiddenCount = group.forbiddenTotals[joiner];
-    change += group.meetingTotals[joiner] - group.meetingTotals[leaver];
-    // The totals include the leavers. Only pairs with the members who stay matter.
-    for (let slot = 0; slot < leavers.length; slot++) {
-      change += meetingCounts[leaver][leavers[slot]] - meetingCounts[joiner][leavers[slot]];
-      if (forbiddenCount > 0 && forbiddenPartners[joiner].has(leavers[slot])) {
-        forbiddenCount -= 1;
-      }
-    }
-    if (forbiddenCount > 0 || group.tabuExpiries[joiner] > iteration) {
+/** Returns the cost after `players` and `others` exchange groups, or Infinity when that is tabu. */
+const evaluateSwap = (arrangement, players, others, { score, iteration }) => {
+  const { groupByPlayer, pairCosts, deviations } = arrangement;
+  const group = groupByPlayer[players[0]];
+  const otherGroup = groupByPlayer[others[0]];
+  let cost = score.repeatCost;
+  let strokes = 0;
+  for (let index = 0; index < players.length; index++) {
+    const player = players[index];
+    const other = others[index];
+    if (otherGroup.tabuExpiries[player] > iteration || group.tabuExpiries[other] > iteration) {
       return Infinity;
     }
+    strokes += deviations[other] - deviations[player];
+    cost += otherGroup.pairCostTotals[player] - group.pairCostTotals[player];
+    cost += group.pairCostTotals[other] - otherGroup.pairCostTotals[other];
+    // Corrects the totals: `others` stay together, and none of them ends up with `players`.
+    for (let slot = 0; slot < players.length; slot++) {
+      cost += pairCosts[other][others[slot]] - 2 * pairCosts[other][players[slot]];
+    }
   }
-  return change;
+  return cost + estimateSpread(score.squareSum, group, otherGroup, strokes);
 };
 
 /**
  * Returns the best permitted swap of the unit of `player` with equally many players of another
  * group, such as a couple with two singles, or null when none costs less than `maxCost`.
  */
-export const findUnitSwap = (arrangement, player, { score, iteration, offset }, maxCost) => {
-  const { groups, deviations } = arrangement;
+export const findUnitSwap = (arrangement, player, step, maxCost) => {
+  const { groups } = arrangement;
   const players = arrangement.unitMembers[player];
   const group = arrangement.groupByPlayer[player];
   let bestSwap = null;
 
-  const evaluateSwap = (otherGroup, others) => {
-    let strokes = 0;
-    for (let index = 0; index < players.length; index++) {
-      strokes += deviations[others[index]] - deviations[players[index]];
-    }
-    return (
-      score.repeatCost +
-      evaluateReplacement(arrangement, group, players, others, iteration) +
-      evaluateReplacement(arrangement, otherGroup, others, players, iteration) +
-      estimateSpread(score.squareSum, group, otherGroup, strokes)
-    );
-  };
-
   for (let index = 0; index < Math.min(groups.length, MAX_GROUP_COUNT); index++) {
-    const otherGroup = groups[(index + offset) % groups.length];
+    const otherGroup = groups[(index + step.offset) % groups.length];
     if (otherGroup === group) {
       continue;
     }
     otherGroup.movableSubsets ??= listMovableSubsets(arrangement, otherGroup);
     for (const others of otherGroup.movableSubsets) {
-      const cost = others.length === players.length ? evaluateSwap(otherGroup, others) : Infinity;
+      const cost =
+        others.length === players.length
+          ? evaluateSwap(arrangement, players, others, step)
+          : Infinity;
       if (cost < (bestSwap?.cost ?? maxCost)) {
         bestSwap = { cost, players, others };
       }

@@ -1,6 +1,6 @@
 import { drawIndex } from '../random';
 import { createArrangement, swapPlayers } from './arrangement';
-import { scoreArrangement } from './cost';
+import { FORBIDDEN_COST, scoreArrangement } from './cost';
 import { findPlayerSwap } from './findPlayerSwap';
 import { findUnitSwap } from './findUnitSwap';
 import { selectCandidates } from './selectCandidates';
@@ -19,7 +19,7 @@ const findBestSwap = (arrangement, candidates, step) => {
   for (let index = 0; index < candidates.length; index++) {
     const player = candidates[index];
     const findSwap = arrangement.canMoveAlone[player] ? findPlayerSwap : findUnitSwap;
-    bestSwap = findSwap(arrangement, player, step, bestSwap?.cost ?? Infinity) ?? bestSwap;
+    bestSwap = findSwap(arrangement, player, step, bestSwap?.cost ?? FORBIDDEN_COST) ?? bestSwap;
   }
   return bestSwap;
 };

@@ -12,7 +12,7 @@ const selectPlayersWithRepeats = ({ groupByPlayer }, movablePlayers, generator) 
     index++
   ) {
     const player = movablePlayers[(index + offset) % movableCount];
-    if (groupByPlayer[player].meetingTotals[player] > 0) {
+    if (groupByPlayer[player].pairCostTotals[player] > 0) {
       players.push(player);
     }
   }

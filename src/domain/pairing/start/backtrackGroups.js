@@ -1,5 +1,5 @@
 import { GROUP_CAPACITY } from '../../limits';
-import { canShareGroup } from './canShareGroup';
+import { canShareGroup } from '../units';
 import { calculateMinSizeCost, SIZE_COSTS } from './sizeCosts';
 
 /**

@@ -1,6 +1,5 @@
 import { GROUP_CAPACITY } from '../../limits';
-import { countPlayers } from '../units';
-import { canShareGroup } from './canShareGroup';
+import { canShareGroup, countPlayers } from '../units';
 import { SIZE_COSTS } from './sizeCosts';
 
 const isImprovement = (unit, source, target) =>
