@@ -1,4 +1,8 @@
+import { indexBy } from '../../utils/collections';
+import { selectRows } from '../rows';
+
 // Imported copies of one event share an originId. Of those with groups, the latest one counts.
+// GROUP BY follows an index, so nothing is sorted, and one row is faster to read than thousands.
 const PAST_GROUPS_SQL = `
   WITH pastCompetitions AS (
     SELECT past.id,
@@ -9,21 +13,25 @@ const PAST_GROUPS_SQL = `
     JOIN competitions AS past ON (past.date, past.createdAt) < (planned.date, planned.createdAt)
     WHERE planned.id = ? AND past.originId <> planned.originId
       AND EXISTS (SELECT 1 FROM groupMembers WHERE competitionId = past.id)
+  ),
+  pastGroups AS (
+    SELECT json_group_array(participants.personId) AS personIds
+    FROM groupMembers
+    JOIN participants ON participants.id = groupMembers.participantId
+    WHERE groupMembers.competitionId IN (SELECT id FROM pastCompetitions WHERE copyNumber = 1)
+    GROUP BY groupMembers.competitionId, groupMembers.groupId
   )
-  SELECT json_group_array(player.id) AS participantIds
-  FROM participants AS player
-  JOIN participants AS pastPlayer ON pastPlayer.personId = player.personId
-  JOIN groupMembers ON groupMembers.participantId = pastPlayer.id
-  WHERE player.competitionId = ?
-    AND pastPlayer.competitionId IN (SELECT id FROM pastCompetitions WHERE copyNumber = 1)
-  GROUP BY groupMembers.groupId
-  HAVING count(*) > 1`;
+  SELECT json_group_array(json(personIds)) AS groupsJson FROM pastGroups`;
 
 /**
  * Lists the groups of earlier competitions in which participants of `competitionId` met, as arrays
  * of their ids in `competitionId`.
  */
-export const listPastGroups = (connection, { competitionId }) =>
-  connection
-    .executeSql(PAST_GROUPS_SQL, [competitionId, competitionId])
-    .map(row => JSON.parse(row.participantIds));
+export const listPastGroups = (connection, { competitionId }) => {
+  const participants = selectRows(connection, 'participants', { competitionId });
+  const participantsByPersonId = indexBy(participants, 'personId');
+  const [{ groupsJson }] = connection.executeSql(PAST_GROUPS_SQL, [competitionId]);
+  return JSON.parse(groupsJson)
+    .map(personIds => personIds.map(id => participantsByPersonId.get(id)?.id).filter(Boolean))
+    .filter(participantIds => participantIds.length > 1);
+};

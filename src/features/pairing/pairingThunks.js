@@ -52,16 +52,17 @@ const getPartnersKey = arrangement => listOccupiedGroups(arrangement).map(String
 /**
  * Plans an arrangement of the open competition that is not one of `rejectedArrangements`, and
  * writes nothing. Returns the result of planArrangement, or null after a toast that says why there
- * is none.
+ * is none. The result also has `pastGroups`; passing those to the next call saves reading them again.
  */
 export const proposeArrangement =
-  (objective, rejectedArrangements = []) =>
+  ({ objective, rejectedArrangements = [], pastGroups }) =>
   (dispatch, getState, { repository, i18n }) => {
     const data = selectCompetitionData(getState());
     let proposal;
     try {
+      pastGroups ??= repository.listPastGroups({ competitionId: data.competition.id });
       proposal = planArrangement(data, {
-        pastGroups: repository.listPastGroups({ competitionId: data.competition.id }),
+        pastGroups,
         objective,
         seed: rejectedArrangements.length,
         rejectedArrangements: rejectedArrangements.map(listOccupiedGroups),
@@ -76,5 +77,5 @@ export const proposeArrangement =
       dispatch(showToast(i18n.t('pairing.noOtherArrangement')));
       return null;
     }
-    return proposal;
+    return { ...proposal, pastGroups };
   };

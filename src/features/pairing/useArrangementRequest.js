@@ -6,8 +6,8 @@ import { describeConflict } from './pairingLabels';
 import { proposeArrangement } from './pairingThunks';
 
 /**
- * Returns `requestArrangement(objective, rejectedArrangements?)`, which returns an arrangement, or
- * null after telling the organiser why there is none.
+ * Returns a function that takes the options of proposeArrangement. It returns `{ arrangement,
+ * pastGroups }`, or null after telling the organiser why there is no arrangement.
  */
 export const useArrangementRequest = () => {
   const { t } = useLocale();
@@ -27,11 +27,12 @@ export const useArrangementRequest = () => {
     }
   };
 
-  return (objective, rejectedArrangements) => {
-    const proposal = store.dispatch(proposeArrangement(objective, rejectedArrangements));
+  return options => {
+    const proposal = store.dispatch(proposeArrangement(options));
     if (proposal?.conflict) {
       reportConflict(proposal.conflict);
+      return null;
     }
-    return proposal?.arrangement ?? null;
+    return proposal;
   };
 };

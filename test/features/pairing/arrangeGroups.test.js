@@ -100,6 +100,16 @@ describe('Arrange', () => {
     expect(listPartners(seed, 'Ann')).toEqual(['Dan', 'Eve']);
   });
 
+  test('"Try another" does not read the history again', async () => {
+    const { connection } = await renderGroups({ players: PLAYERS });
+    await pressControls('Arrange', 'Preview');
+    const executeSql = jest.spyOn(connection, 'executeSql');
+
+    await pressControls('Try another');
+
+    expect(executeSql).not.toHaveBeenCalled();
+  });
+
   test('"Try another" says when there is no other arrangement', async () => {
     await renderGroups({ players: createPlayerNames(4) });
     await pressControls('Arrange', 'Preview', 'Try another');

@@ -22,9 +22,9 @@ const ArrangeSheet = ({ onDismiss }) => {
 
   const handlePreview = () => {
     onDismiss();
-    const arrangement = requestArrangement(objective);
-    if (arrangement) {
-      navigation.navigate('ArrangementPreview', { objective, arrangement });
+    const proposal = requestArrangement({ objective });
+    if (proposal) {
+      navigation.navigate('ArrangementPreview', { objective, ...proposal });
     }
   };
 

@@ -15,7 +15,7 @@ const INITIAL_CARD_COUNT = 4;
 
 const renderGroup = ({ item }) => <PreviewGroupCard group={item} />;
 
-/** The route parameters are the `objective` and the first `arrangement` planned for it. */
+/** The route parameters are `objective`, `pastGroups` and the first `arrangement`. */
 const ArrangementPreviewScreen = ({ navigation, route: { params } }) => {
   const { t } = useLocale();
   const dispatch = useDispatch();
@@ -24,9 +24,14 @@ const ArrangementPreviewScreen = ({ navigation, route: { params } }) => {
   const arrangement = shownArrangements.at(-1);
 
   const handleTryAnother = () => {
-    const nextArrangement = requestArrangement(params.objective, shownArrangements);
-    if (nextArrangement) {
-      setShownArrangements([...shownArrangements, nextArrangement]);
+    const { objective, pastGroups } = params;
+    const proposal = requestArrangement({
+      objective,
+      pastGroups,
+      rejectedArrangements: shownArrangements,
+    });
+    if (proposal) {
+      setShownArrangements([...shownArrangements, proposal.arrangement]);
     }
   };
 
