@@ -27,7 +27,8 @@ export const createGroups = (connection, competitionId, groupCount) => {
  * who is already in that group keeps their slot and lock.
  */
 export const assignToGroups = (connection, competitionId, assignments) => {
-  const members = selectRows(connection, 'groupMembers', { competitionId });
+  const groupIds = assignments.map(assignment => assignment.groupId);
+  const members = selectRows(connection, 'groupMembers', { competitionId, groupId: groupIds });
   const membersById = indexBy(members, 'participantId');
   const moves = assignments.filter(
     ({ participantId, groupId }) => membersById.get(participantId)?.groupId !== groupId,

@@ -1,19 +1,12 @@
 import { listUngroupedPlayers } from '../../domain/assignments';
 import { GROUP_CAPACITY } from '../../domain/limits';
-import Refusal from '../../domain/Refusal';
 import { groupSchema } from '../../domain/schemas/groupSchema';
 import { calculateStartTime, getDefaultSide } from '../../domain/startTimes';
-import { findFreeNumbers, groupBy } from '../../utils/collections';
+import { groupBy } from '../../utils/collections';
 import { requireAttendingParticipant } from '../assignmentRules';
-import { createGroups } from '../groupRecords';
+import { assignToGroups, createGroups } from '../groupRecords';
 import { requireCompetition, requireRecord, validateValues } from '../records';
 import { deleteRows, insertRows, selectRows, updateRows, upsertRows } from '../rows';
-
-const listFreeSlots = members =>
-  findFreeNumbers(
-    members.map(member => member.slot),
-    GROUP_CAPACITY - members.length,
-  );
 
 export const addGroup = (connection, { competitionId }) =>
   createGroups(connection, competitionId, 1)[0].id;
@@ -69,17 +62,7 @@ export const moveToGroup = (connection, { competitionId, participantId, groupId 
   }
   requireRecord(connection, 'groups', { competitionId, id: groupId });
   requireAttendingParticipant(connection, competitionId, participantId);
-  const members = selectRows(connection, 'groupMembers', { competitionId, groupId });
-  if (members.some(member => member.participantId === participantId)) {
-    return;
-  }
-  const [slot] = listFreeSlots(members);
-  if (slot === undefined) {
-    throw new Refusal('GROUP_FULL', { capacity: GROUP_CAPACITY });
-  }
-  upsertRows(connection, 'groupMembers', [
-    { participantId, competitionId, groupId, slot, isLocked: false },
-  ]);
+  assignToGroups(connection, competitionId, [{ participantId, groupId }]);
 };
 
 /** Exchanges the slots of the two `participantIds`. One of them may be without a group. */
@@ -109,20 +92,17 @@ export const autoFillGroups = (connection, { competitionId }) => {
   const players = listUngroupedPlayers({ participants, groupMembers });
 
   const membersByGroupId = groupBy(groupMembers, member => member.groupId);
-  const listVacancies = ({ id: groupId }) =>
-    listFreeSlots(membersByGroupId.get(groupId) ?? []).map(slot => ({ groupId, slot }));
+  // A vacancy is the id of a group, repeated for each of its free slots.
+  const listVacancies = ({ id }) =>
+    new Array(GROUP_CAPACITY - (membersByGroupId.get(id)?.length ?? 0)).fill(id);
   const vacancies = selectRows(connection, 'groups', { competitionId }).flatMap(listVacancies);
   const newGroupCount = Math.ceil(Math.max(0, players.length - vacancies.length) / GROUP_CAPACITY);
   vacancies.push(...createGroups(connection, competitionId, newGroupCount).flatMap(listVacancies));
 
-  insertRows(
+  assignToGroups(
     connection,
-    'groupMembers',
-    players.map((player, index) => ({
-      competitionId,
-      participantId: player.id,
-      ...vacancies[index],
-    })),
+    competitionId,
+    players.map((player, index) => ({ participantId: player.id, groupId: vacancies[index] })),
   );
   return players.length;
 };
