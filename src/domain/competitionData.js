@@ -40,3 +40,7 @@ export const listChanges = (previousData, nextData) =>
       after: nextRecords.get(key) ?? null,
     })).filter(({ before, after }) => !isEqual(before, after));
   });
+
+/** Returns the key of the record that an entry of listChanges concerns. */
+export const getChangeKey = ({ collection, before, after }) =>
+  (before ?? after)[COLLECTION_KEYS[collection]];

@@ -1,6 +1,6 @@
 import { insertRows } from '../../src/database/rows';
-import { listChanges } from '../../src/domain/competitionData';
 import { seedCompetition } from '../support/seedCompetition';
+import { writeWithUndo } from './support/writeWithUndo';
 
 const seedAssignedPlayers = async () => {
   const seed = await seedCompetition({
@@ -19,14 +19,6 @@ const seedAssignedPlayers = async () => {
     },
   ]);
   return seed;
-};
-
-/** Performs a write, and returns the function that undoes it. */
-const writeWithUndo = (seed, writeName, parameters) => {
-  const previousData = seed.getData();
-  seed.write(writeName, parameters);
-  const changes = listChanges(previousData, seed.getData());
-  return () => seed.write('revertChanges', { changes });
 };
 
 const deleteWithUndo = (seed, name) =>
