@@ -1,7 +1,8 @@
 /** Runs the synchronous `operation` atomically and returns its result. Rethrows the first error. */
 export const runTransaction = (connection, operation) => {
-  connection.executeSql('BEGIN IMMEDIATE');
   try {
+    // Inside the try, so that a transaction that a failed ROLLBACK left open is rolled back now.
+    connection.executeSql('BEGIN IMMEDIATE');
     const result = operation();
     connection.executeSql('COMMIT');
     return result;

@@ -102,6 +102,8 @@ export default [
     min(firstParticipantId, secondParticipantId),
     max(firstParticipantId, secondParticipantId)
   )`,
+  'CREATE INDEX pairRulesByFirstParticipant ON pairRules (competitionId, firstParticipantId)',
+  'CREATE INDEX pairRulesBySecondParticipant ON pairRules (competitionId, secondParticipantId)',
 
   `CREATE TABLE cars (
     id TEXT PRIMARY KEY,

@@ -1,0 +1,74 @@
+// Assertions on the state that a step or a sequence of runSequences leaves.
+import { findRuleViolation } from '../../../src/domain/findRuleViolation';
+import { createBackupText, dumpTables, importBackupText } from '../../support/backupFixtures';
+import { listCompetitionIds } from './runSequences';
+
+const LINKS = [
+  ['groupMembers', 'participantId', 'participants'],
+  ['groupMembers', 'groupId', 'groups'],
+  ['pairRules', 'firstParticipantId', 'participants'],
+  ['pairRules', 'secondParticipantId', 'participants'],
+  ['cars', 'driverParticipantId', 'participants'],
+  ['carPassengers', 'participantId', 'participants'],
+  ['carPassengers', 'carId', 'cars'],
+  ['prizes', 'winnerParticipantId', 'participants'],
+  ['payments', 'participantId', 'participants'],
+];
+
+/** States the rules without the app's own code, so that a mistake there cannot hide itself. */
+const listBrokenRules = data => {
+  const countRecords = (collection, field, value) =>
+    data[collection].filter(record => record[field] === value).length;
+  const countGroups = ({ id }) => countRecords('groupMembers', 'participantId', id);
+  const countCars = ({ id }) =>
+    countRecords('carPassengers', 'participantId', id) +
+    countRecords('cars', 'driverParticipantId', id);
+
+  const rules = {
+    'no group exceeds four': data.groups.every(
+      ({ id }) => countRecords('groupMembers', 'groupId', id) <= 4,
+    ),
+    'no car exceeds its capacity': data.cars.every(
+      ({ id, capacity }) => countRecords('carPassengers', 'carId', id) + 1 <= capacity,
+    ),
+    'nobody is assigned twice': data.participants.every(
+      player => countGroups(player) <= 1 && countCars(player) <= 1,
+    ),
+    'nobody is assigned without attending': data.participants.every(
+      player => player.attendance === 'attending' || countGroups(player) + countCars(player) === 0,
+    ),
+    'no link leaves the competition': LINKS.every(([collection, field, target]) =>
+      data[collection].every(
+        record => record[field] === null || countRecords(target, 'id', record[field]) === 1,
+      ),
+    ),
+  };
+  return Object.keys(rules).filter(rule => !rules[rule]);
+};
+
+const readCompetitions = (database, competitionIds = listCompetitionIds(database)) =>
+  database.repository.exportCompetitions({ competitionIds });
+
+/** Duplicate and import write to a competition other than the step's own. */
+const listWrittenCompetitions = ({ writeName, nextData }, database) =>
+  ['duplicateCompetition', 'importCompetitions'].includes(writeName)
+    ? readCompetitions(database)
+    : [nextData].filter(Boolean);
+
+export const expectRulesToHold = (step, database) => {
+  for (const data of listWrittenCompetitions(step, database)) {
+    expect(listBrokenRules(data)).toEqual([]);
+    expect(findRuleViolation(data)).toBeNull();
+  }
+};
+
+export const expectOtherCompetitionUnchanged = ({ foreignData }, database) =>
+  expect(readCompetitions(database, [foreignData.competition.id])).toEqual([foreignData]);
+
+export const expectBackupToRestoreEqualData = database => {
+  const expectedTables = dumpTables(database);
+  const text = createBackupText(database);
+  database.repository.deleteAllCompetitions();
+  importBackupText(database, text);
+  expect(dumpTables(database)).toEqual(expectedTables);
+};

@@ -1,0 +1,43 @@
+// Assertions on Undo, for the steps of runSequences.
+import { revertChanges } from '../../../src/database/repositories/undoRepository';
+import { COLLECTION_KEYS, listChanges } from '../../../src/domain/competitionData';
+import { pickFields } from '../../../src/utils/collections';
+import { runAndRollBack } from './statements';
+
+/** These are cleared for anyone who attends, whichever write set them. */
+const VACATED_FIELDS = ['vacatedGroupNumber', 'vacatedCarNumber'];
+
+/** Checks that `data` has the outcome of each of `changes`, apart from the `ignoredFields`. */
+const expectChangesInData = (changes, data, ignoredFields) => {
+  for (const { collection, before, after } of changes) {
+    const keyField = COLLECTION_KEYS[collection];
+    const record = data[collection].find(item => item[keyField] === (after ?? before)[keyField]);
+    if (after === null) {
+      expect(record).toBeUndefined();
+    } else {
+      const changedFields = Object.keys(after).filter(
+        field => after[field] !== before?.[field] && !ignoredFields.includes(field),
+      );
+      expect(record).toMatchObject(pickFields(after, changedFields));
+    }
+  }
+};
+
+export const expectImmediateUndoToRestoreData = (step, { connection, repository }) => {
+  const { competitionId, changes, previousData } = step;
+  runAndRollBack(connection, () => {
+    expect(revertChanges(connection, { competitionId, changes })).toBe(true);
+    expect(repository.getCompetitionData({ competitionId })).toEqual(previousData);
+  });
+};
+
+export const expectUndoToKeepLaterData = ({ undoneStep, previousData, nextData }) => {
+  const laterChanges = listChanges(undoneStep.nextData, previousData);
+  expectChangesInData(laterChanges, nextData, VACATED_FIELDS);
+};
+
+export const expectEveryChangeReverted = ({ undoneStep, nextData }) => {
+  const reversedChanges = listChanges(undoneStep.nextData, undoneStep.previousData);
+  // A record whose sortOrder has been taken returns at the end of its list.
+  expectChangesInData(reversedChanges, nextData, [...VACATED_FIELDS, 'sortOrder']);
+};
