@@ -1,19 +1,32 @@
 import { groupBy } from '../utils/collections';
-import { buildCarViews, buildGroupViews, listUngroupedPlayers, listUnseatedPlayers } from './assignments';
+import {
+  buildCarViews,
+  buildGroupViews,
+  listUngroupedPlayers,
+  listUnseatedPlayers,
+} from './assignments';
 import { countMissingSeats } from './carSeats';
 import { planCompetitionEvenOut } from './groupArrangement';
 import { MIN_GROUP_SIZE } from './pairing/evenOut/sizeCounts';
 
 /** A warning about one group or car has that `record`; any other has a `count` or no subject. */
-const createWarning = (type, subject = {}) => ({ id: `${type}:${subject.record?.id ?? ''}`, type, ...subject });
+const createWarning = (type, subject = {}) => ({
+  id: `${type}:${subject.record?.id ?? ''}`,
+  type,
+  ...subject,
+});
 
 const warnAboutEach = (type, records) => records.map(record => createWarning(type, { record }));
 
 const warnAboutCount = (type, count) => (count > 0 ? [createWarning(type, { count })] : []);
 
 const listRepairableGroups = data => {
-  const changedGroupIds = new Set(planCompetitionEvenOut(data).flatMap(move => [move.fromGroup.id, move.toGroup.id]));
-  return buildGroupViews(data).filter(({ id, members }) => members.length < MIN_GROUP_SIZE && changedGroupIds.has(id));
+  const changedGroupIds = new Set(
+    planCompetitionEvenOut(data).flatMap(move => [move.fromGroup.id, move.toGroup.id]),
+  );
+  return buildGroupViews(data).filter(
+    ({ id, members }) => members.length < MIN_GROUP_SIZE && changedGroupIds.has(id),
+  );
 };
 
 /** Of the groups that share a tee and a time, lists all but one: the first with a calculated time. */
@@ -26,7 +39,9 @@ const listClashingGroups = ({ competition, groups }) => {
     .filter(group => group.startTime !== null)
     .sort((first, second) => first.isStartTimeOverridden - second.isStartTimeOverridden);
   const groupsByStart = groupBy(timedGroups, ({ side, startTime }) => `${side} ${startTime}`);
-  return [...groupsByStart.values()].flatMap(([first, ...others]) => others.map(group => ({ ...group, otherNumber: first.number })));
+  return [...groupsByStart.values()].flatMap(([first, ...others]) =>
+    others.map(group => ({ ...group, otherNumber: first.number })),
+  );
 };
 
 const listGroupWarnings = data => [
@@ -40,10 +55,19 @@ const isLater = (time, otherTime) => time !== null && otherTime !== null && time
 const listCarWarnings = data => {
   const cars = buildCarViews(data);
   return [
-    ...warnAboutEach('driverlessCar', cars.filter(car => car.driver === null && car.passengers.length > 0)),
-    ...warnAboutCount('unseatedPickups', listUnseatedPlayers(data).filter(player => player.needsPickup).length),
+    ...warnAboutEach(
+      'driverlessCar',
+      cars.filter(car => car.driver === null && car.passengers.length > 0),
+    ),
+    ...warnAboutCount(
+      'unseatedPickups',
+      listUnseatedPlayers(data).filter(player => player.needsPickup).length,
+    ),
     ...warnAboutCount('missingSeats', countMissingSeats(data)),
-    ...warnAboutEach('lateDeparture', cars.filter(car => isLater(car.departTime, data.competition.meetTime))),
+    ...warnAboutEach(
+      'lateDeparture',
+      cars.filter(car => isLater(car.departTime, data.competition.meetTime)),
+    ),
   ];
 };
 

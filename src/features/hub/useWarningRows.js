@@ -61,5 +61,8 @@ export const useWarningRows = () => {
     }),
   };
 
-  return useSelector(selectWarnings).map(warning => ({ id: warning.id, ...rowBuilders[warning.type](warning) }));
+  return useSelector(selectWarnings).map(warning => ({
+    id: warning.id,
+    ...rowBuilders[warning.type](warning),
+  }));
 };

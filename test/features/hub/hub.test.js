@@ -8,7 +8,14 @@ test('the hub has exactly its eight tiles', async () => {
   await renderHub();
   const tiles = within(screen.getByTestId('tiles')).getAllByRole('button');
   expect(tiles.map(tile => tile.props.accessibilityLabel)).toEqual([
-    'Participants', 'Groups', 'Cars', 'Prizes', 'Run sheet', 'E-mail summary', 'To-do', 'Edit details',
+    'Participants',
+    'Groups',
+    'Cars',
+    'Prizes',
+    'Run sheet',
+    'E-mail summary',
+    'To-do',
+    'Edit details',
   ]);
 });
 
@@ -30,11 +37,31 @@ test('the warning about a small group evens the groups out', async () => {
 
 test.each([
   ['1 player has no group', { players: ['Ann'], groups: [[]] }, 'Groups'],
-  ['1 player needs a pickup and has no seat', { players: ['Ann', { name: 'Ben', needsPickup: true }], cars: [{ driver: 'Ann' }] }, 'Cars'],
-  ['The cars are 1 seat short', { players: ['Ann', 'Ben'], cars: [{ driver: 'Ann', capacity: 1 }] }, 'Cars'],
-  ['Car 1 has no driver', { players: ['Ann'], cars: [{ passengers: ['Ann'] }] }, 'Car 1 has no driver'],
-  ['Car 1 leaves after the meeting time', { details: { meetTime: '07:00' }, cars: [{ departTime: '07:30' }] }, 'Edit car'],
-  ['The meeting time is after the first tee time', { details: { meetTime: '09:00' } }, 'Edit details'],
+  [
+    '1 player needs a pickup and has no seat',
+    { players: ['Ann', { name: 'Ben', needsPickup: true }], cars: [{ driver: 'Ann' }] },
+    'Cars',
+  ],
+  [
+    'The cars are 1 seat short',
+    { players: ['Ann', 'Ben'], cars: [{ driver: 'Ann', capacity: 1 }] },
+    'Cars',
+  ],
+  [
+    'Car 1 has no driver',
+    { players: ['Ann'], cars: [{ passengers: ['Ann'] }] },
+    'Car 1 has no driver',
+  ],
+  [
+    'Car 1 leaves after the meeting time',
+    { details: { meetTime: '07:00' }, cars: [{ departTime: '07:30' }] },
+    'Edit car',
+  ],
+  [
+    'The meeting time is after the first tee time',
+    { details: { meetTime: '09:00' } },
+    'Edit details',
+  ],
 ])('the warning "%s" opens its repair', async (text, seed, expectedHeading) => {
   await renderHub(seed);
   await pressControls(text);

@@ -13,7 +13,12 @@ const UnsentChangesRow = () => {
     return null;
   }
   return (
-    <ListRow icon="email-alert-outline" label={t('hub.unsentChanges')} detail={t('hub.unsentChangesHint')} onPress={() => navigation.navigate('Message', { messageType: 'change_notice' })} />
+    <ListRow
+      icon="email-alert-outline"
+      label={t('hub.unsentChanges')}
+      detail={t('hub.unsentChangesHint')}
+      onPress={() => navigation.navigate('Message', { messageType: 'change_notice' })}
+    />
   );
 };
 

@@ -26,14 +26,27 @@ const WarningCard = () => {
   return (
     <Card testID="warnings" isPadded={false} style={styles.card}>
       {visibleRows.map(({ id, text, actionLabel, onPress }) => (
-        <Touchable key={id} label={text} accessibilityHint={actionLabel} onPress={onPress} style={styles.row}>
+        <Touchable
+          key={id}
+          label={text}
+          accessibilityHint={actionLabel}
+          onPress={onPress}
+          style={styles.row}
+        >
           <Icon name="alert-outline" color="warning" />
           <AppText style={styles.text}>{text}</AppText>
-          <AppText variant="labelStrong" color="warning" style={styles.action}>{actionLabel}</AppText>
+          <AppText variant="labelStrong" color="warning" style={styles.action}>
+            {actionLabel}
+          </AppText>
         </Touchable>
       ))}
       {hiddenRowCount > 0 && (
-        <Button label={t('warning.showMore', { count: hiddenRowCount })} variant="text" isCompact onPress={() => setIsExpanded(true)} />
+        <Button
+          label={t('warning.showMore', { count: hiddenRowCount })}
+          variant="text"
+          isCompact
+          onPress={() => setIsExpanded(true)}
+        />
       )}
     </Card>
   );
@@ -41,7 +54,15 @@ const WarningCard = () => {
 
 const buildStyles = colors => ({
   card: { borderColor: colors.warning, backgroundColor: colors.warningTint },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs, minHeight: size.touchTarget, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: size.touchTarget,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
   text: { flexGrow: 1, flexBasis: '50%' },
   action: { textDecorationLine: 'underline' },
 });
