@@ -4,7 +4,7 @@ import { groupBy, indexBy } from '../utils/collections';
 import { toSearchKey } from '../utils/text';
 import { SENT_DETAIL_FIELDS } from './schemas/sentSnapshotSchema';
 
-/** People are compared as a set, so neither their order nor their spelling is a change. */
+/** People are compared as a set, so their order is no change. */
 const toPeopleKey = people =>
   people
     .map(person => person.personId)
@@ -20,8 +20,8 @@ const getComparedGroupValues = group => ({
   players: toPeopleKey(group.people),
 });
 
-/** A car's number and label only name it, so they are not compared. */
 const getComparedCarValues = car => ({
+  name: car.label ?? car.number,
   driver: car.driver?.personId,
   passengers: toPeopleKey(car.passengers),
   departure: [car.departTime, car.departPlace].join(),
@@ -80,22 +80,29 @@ const listRecordChanges = (sentRecords, currentRecords, getComparedValues) =>
 
 const isAssigned = player => player.groupNumber !== null || player.carNumber !== null;
 
+/** Whether `playersByPersonId` has `player` under the same name. */
+const includesPlayer = (playersByPersonId, { personId, name }) =>
+  isSameValue(playersByPersonId.get(personId)?.name, name);
+
 /**
  * Returns null when nothing that concerns a player differs between the snapshots `sent` and
  * `current`. Otherwise `details`, and each entry of `groups` and `cars`, is
- * `{ before, after, changedFields }`, and `affectedPersonIds` holds the players still attending
- * whom a change concerns.
+ * `{ before, after, changedFields }`, `affectedPersonIds` holds the players still attending whom a
+ * change concerns, and `uninformedPlayers` are those whom `sent` does not name.
+ *
+ * A changed name is either a correction or a substitute. It counts as a change to the player's
+ * group and car, which is true of both, and not as a withdrawal, which is true of one only.
  */
 export const compareSnapshots = (sent, current) => {
   const sentPlayers = indexBy(sent.players, 'personId');
   const currentPlayers = indexBy(current.players, 'personId');
   const previous = {
     ...sent,
-    // A corrected name has one spelling on both sides of a change.
-    players: sent.players.map(player => ({
-      ...player,
-      name: currentPlayers.get(player.personId)?.name ?? player.name,
-    })),
+    players: sent.players.map(player =>
+      includesPlayer(currentPlayers, player)
+        ? player
+        : { ...player, personId: `former:${player.personId}` },
+    ),
   };
 
   const changedFields = listChangedFields(sent.details, current.details, SENT_DETAIL_FIELDS);
@@ -105,17 +112,18 @@ export const compareSnapshots = (sent, current) => {
     getComparedGroupValues,
   );
   const cars = listRecordChanges(expandCars(previous), expandCars(current), getComparedCarValues);
-  if (changedFields.length + groups.length + cars.length === 0) {
+  const joinedPlayers = current.players.filter(player => !sentPlayers.has(player.personId));
+  if ([changedFields, groups, cars, joinedPlayers].every(changes => changes.length === 0)) {
     return null;
   }
 
-  const involvedPlayers =
-    changedFields.length > 0
-      ? current.players
-      : [...groups, ...cars].flatMap(({ before, after }) => [
-          ...(before?.people ?? []),
-          ...(after?.people ?? []),
-        ]);
+  const involvedPlayers = [
+    ...(changedFields.length > 0 ? current.players : joinedPlayers),
+    ...[...groups, ...cars].flatMap(({ before, after }) => [
+      ...(before?.people ?? []),
+      ...(after?.people ?? []),
+    ]),
+  ];
   const listReleasedPlayers = numberField =>
     current.players.filter(
       player => player[numberField] === null && sentPlayers.get(player.personId)?.[numberField],
@@ -128,9 +136,8 @@ export const compareSnapshots = (sent, current) => {
     withdrawnPlayers: sent.players.filter(
       player => isAssigned(player) && !currentPlayers.has(player.personId),
     ),
-    joinedPlayers: current.players.filter(
-      player => isAssigned(player) && !sentPlayers.has(player.personId),
-    ),
+    joinedPlayers,
+    uninformedPlayers: current.players.filter(player => !includesPlayer(sentPlayers, player)),
     ungroupedPlayers: listReleasedPlayers('groupNumber'),
     unseatedPlayers: listReleasedPlayers('carNumber'),
     affectedPersonIds: new Set(

@@ -32,7 +32,7 @@ const EXPECTED_CHANGES = `■ Changes to Spring Cup
 No longer playing: Player 1, Player 2
 
 ■ Group 1
-Start (unchanged): 08:00 OUT
+Start: 08:00 OUT
 Players before: Player 1, Player 2, Player 3, Player 4
 Players now: Player 8, Player 3, Player 4
 

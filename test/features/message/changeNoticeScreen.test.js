@@ -47,13 +47,13 @@ test('an affected player can be called from the list', async () => {
   expect(services.openUrl).toHaveBeenCalledWith('tel:09011112222');
 });
 
-test('a substitute is marked as needing the final details too', async () => {
+test('the change notice says that a substitute needs the final details too', async () => {
   await renderAfterCancellation('Ben', ({ write, getId }) => {
     write('setAttendance', { ids: [getId('Dan')], attendance: 'attending' });
     write('autoFillGroups');
   });
-  await pressControls(...OPEN_CHANGE_NOTICE, 'People affected (2)');
-  expect(screen.getAllByText('Also needs the final details')).toHaveLength(1);
+  await pressControls(...OPEN_CHANGE_NOTICE);
+  expect(screen.getByText('Dan may not have received them yet.')).toBeOnTheScreen();
 });
 
 test.each([

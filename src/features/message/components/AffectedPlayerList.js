@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Avatar from '../../../components/Avatar';
-import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import EmptyState from '../../../components/EmptyState';
 import IconButton from '../../../components/IconButton';
@@ -12,7 +11,7 @@ import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
 import { callPhone } from '../../core/deviceActions';
 
-const AffectedPlayerRow = memo(({ player: { name, phone }, hasJoined }) => {
+const AffectedPlayerRow = memo(({ player: { name, phone } }) => {
   const { t } = useLocale();
   const dispatch = useDispatch();
   return (
@@ -23,7 +22,6 @@ const AffectedPlayerRow = memo(({ player: { name, phone }, hasJoined }) => {
         <AppText variant="detail" color="secondaryText">
           {phone ?? t('message.changes.noPhone')}
         </AppText>
-        {hasJoined && <Badge label={t('message.changes.needsFinalDetails')} tone="warning" />}
       </View>
       <IconButton
         icon="phone-outline"
@@ -36,16 +34,14 @@ const AffectedPlayerRow = memo(({ player: { name, phone }, hasJoined }) => {
   );
 });
 
-/** `joinedPlayers` were not attending when the last message was sent. */
-const AffectedPlayerList = ({ players, joinedPlayers }) => {
+const renderRow = ({ item }) => <AffectedPlayerRow player={item} />;
+
+const AffectedPlayerList = ({ players }) => {
   const { t } = useLocale();
-  const joinedPersonIds = new Set(joinedPlayers.map(player => player.personId));
   return (
     <List
       data={players}
-      renderItem={({ item }) => (
-        <AffectedPlayerRow player={item} hasJoined={joinedPersonIds.has(item.personId)} />
-      )}
+      renderItem={renderRow}
       ListEmptyComponent={
         <EmptyState
           icon="account-check-outline"
@@ -59,7 +55,7 @@ const AffectedPlayerList = ({ players, joinedPlayers }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
-  text: { flex: 1, alignItems: 'flex-start' },
+  text: { flex: 1 },
 });
 
 export default AffectedPlayerList;

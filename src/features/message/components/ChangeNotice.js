@@ -9,11 +9,12 @@ import { spacing } from '../../../theme/tokens';
 import { markChangesAsSent } from '../messageThunks';
 import { useMessage } from '../useMessage';
 import AffectedPlayerList from './AffectedPlayerList';
+import MessageSuggestion from './MessageSuggestion';
 import MessageText from './MessageText';
 import SendButtons from './SendButtons';
 
-/** The body and footer of the screen while there are `unsentChanges`. */
-const ChangeNotice = ({ unsentChanges }) => {
+/** The body and footer of the screen while there are unsent changes. */
+const ChangeNotice = () => {
   const { t } = useLocale();
   const dispatch = useDispatch();
   const [tab, setTab] = useState('text');
@@ -35,11 +36,10 @@ const ChangeNotice = ({ unsentChanges }) => {
         />
       </View>
       {tab === 'text' ? (
-        <MessageText message={message} />
+        <MessageText message={message} header={<MessageSuggestion messageType="change_notice" />} />
       ) : (
         <AffectedPlayerList
           players={message.recipients}
-          joinedPlayers={unsentChanges.joinedPlayers}
         />
       )}
       <Footer>

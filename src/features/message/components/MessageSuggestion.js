@@ -3,15 +3,17 @@ import { useSelector } from 'react-redux';
 import ListRow from '../../../components/ListRow';
 import { useLocale } from '../../../i18n/locale';
 import { selectCompetition } from '../../core/selectors';
-import { selectHasUnsentChanges } from '../messageSelectors';
+import { formatPoliteNames } from '../compose/textLayout';
+import { selectUnsentChanges } from '../messageSelectors';
 import { MESSAGE_DEFINITIONS } from '../messageTypes';
 
 /** Leads to what the organiser should see to before sending `messageType`, if anything. */
 const MessageSuggestion = ({ messageType }) => {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const navigation = useNavigation();
   const { replyDeadline, organizerName } = useSelector(selectCompetition);
-  const hasUnsentChanges = useSelector(selectHasUnsentChanges);
+  const unsentChanges = useSelector(selectUnsentChanges);
   const asksForReply = MESSAGE_DEFINITIONS[messageType].fixedSections.includes('replyDeadline');
 
   if (asksForReply && (replyDeadline === null || organizerName === null)) {
@@ -23,13 +25,25 @@ const MessageSuggestion = ({ messageType }) => {
       />
     );
   }
-  if (messageType === 'final_details' && hasUnsentChanges) {
+  if (messageType === 'final_details' && unsentChanges) {
     return (
       <ListRow
         icon={MESSAGE_DEFINITIONS.change_notice.icon}
         label={t('message.changes.open')}
         detail={t('message.changes.openHint')}
         onPress={() => navigation.setParams({ messageType: 'change_notice' })}
+      />
+    );
+  }
+  if (messageType === 'change_notice' && unsentChanges.uninformedPlayers.length > 0) {
+    return (
+      <ListRow
+        icon={MESSAGE_DEFINITIONS.final_details.icon}
+        label={t('message.changes.openFinalDetails')}
+        detail={t('message.changes.needsFinalDetails', {
+          names: formatPoliteNames(locale, unsentChanges.uninformedPlayers),
+        })}
+        onPress={() => navigation.setParams({ messageType: 'final_details' })}
       />
     );
   }

@@ -54,8 +54,7 @@ const describeUpdate = (locale, { before, after, changedFields }, { getName, get
     ...Object.keys(newTexts).map(field =>
       changedFields.includes(field)
         ? describeFieldChange(locale, field, oldTexts, newTexts)
-        : showsUnchangedFields &&
-          formatField(locale, field, newTexts[field], 'message.text.unchangedField'),
+        : showsUnchangedFields && formatField(locale, field, newTexts[field]),
     ),
   );
 };

@@ -5,12 +5,12 @@ import ChangeNotice from '../components/ChangeNotice';
 import MessageTypePicker from '../components/MessageTypePicker';
 import NoChanges from '../components/NoChanges';
 import StandardMessage from '../components/StandardMessage';
-import { selectUnsentChanges } from '../messageSelectors';
+import { selectHasUnsentChanges } from '../messageSelectors';
 
 /** The route parameter `messageType` is one of MESSAGE_TYPES. */
 const MessageScreen = ({ navigation, route }) => {
   const { t } = useLocale();
-  const unsentChanges = useSelector(selectUnsentChanges);
+  const hasUnsentChanges = useSelector(selectHasUnsentChanges);
   const messageType = route.params?.messageType ?? 'final_details';
   const setMessageType = type => navigation.setParams({ messageType: type });
 
@@ -18,8 +18,8 @@ const MessageScreen = ({ navigation, route }) => {
     if (messageType !== 'change_notice') {
       return <StandardMessage key={messageType} messageType={messageType} />;
     }
-    return unsentChanges ? (
-      <ChangeNotice unsentChanges={unsentChanges} />
+    return hasUnsentChanges ? (
+      <ChangeNotice />
     ) : (
       <NoChanges onOpenFinalDetails={() => setMessageType('final_details')} />
     );
