@@ -35,7 +35,14 @@ const Tile = ({ routeName, icon, label, figure, needsAttention = false }) => {
 const MIN_LABEL_WIDTH = 92;
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '40%', justifyContent: 'space-between', padding: spacing.sm },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    justifyContent: 'space-between',
+    padding: spacing.sm,
+    // Leaves MIN_LABEL_WIDTH beside the icon on a 360 dp screen.
+    paddingRight: spacing.xs,
+  },
   fullWidth: { flexBasis: '100%' },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   label: { flexGrow: 1, flexBasis: MIN_LABEL_WIDTH },
