@@ -44,13 +44,13 @@ const listClashingGroups = ({ competition, groups }) => {
   );
 };
 
+const isLater = (time, otherTime) => time !== null && otherTime !== null && time > otherTime;
+
 const listGroupWarnings = data => [
   ...warnAboutEach('smallGroup', listRepairableGroups(data)),
   ...warnAboutCount('ungroupedPlayers', listUngroupedPlayers(data).length),
   ...warnAboutEach('teeClash', listClashingGroups(data)),
 ];
-
-const isLater = (time, otherTime) => time !== null && otherTime !== null && time > otherTime;
 
 const listCarWarnings = data => {
   const cars = buildCarViews(data);
@@ -71,12 +71,18 @@ const listCarWarnings = data => {
   ];
 };
 
+/** A group's own time can be earlier than the competition's first tee time. */
+const listMeetingWarnings = ({ competition: { meetTime, firstTeeTime }, groups }) =>
+  isLater(meetTime, firstTeeTime)
+    ? [createWarning('lateMeeting')]
+    : warnAboutEach(
+        'earlyStart',
+        groups.filter(group => isLater(meetTime, group.startTime)),
+      );
+
 /** Lists what the organiser should repair in competition `data`. */
-export const listWarnings = data => {
-  const { meetTime, firstTeeTime } = data.competition;
-  return [
-    ...(data.groups.length > 0 ? listGroupWarnings(data) : []),
-    ...(data.cars.length > 0 ? listCarWarnings(data) : []),
-    ...(isLater(meetTime, firstTeeTime) ? [createWarning('lateMeeting')] : []),
-  ];
-};
+export const listWarnings = data => [
+  ...(data.groups.length > 0 ? listGroupWarnings(data) : []),
+  ...(data.cars.length > 0 ? listCarWarnings(data) : []),
+  ...listMeetingWarnings(data),
+];

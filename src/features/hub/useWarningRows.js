@@ -54,6 +54,11 @@ export const useWarningRows = () => {
       actionLabel: t('warning.change'),
       onPress: () => navigate('CarForm', { id: car.id }),
     }),
+    earlyStart: ({ record: group }) => ({
+      text: t('warning.earlyStart', { group: getGroupName(t, group) }),
+      actionLabel: t('warning.change'),
+      onPress: () => navigate('GroupForm', { id: group.id }),
+    }),
     lateMeeting: () => ({
       text: t('warning.lateMeeting'),
       actionLabel: t('warning.change'),

@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
-import { pressControls, renderHub } from '../../support/renderApp';
-import { createPlayerNames } from '../../support/seedCompetition';
+import { pressControls, renderApp, renderHub } from '../../support/renderApp';
+import { createPlayerNames, seedCompetition } from '../../support/seedCompetition';
 
 const NAMES = createPlayerNames(6);
 
@@ -66,6 +66,14 @@ test.each([
   await renderHub(seed);
   await pressControls(text);
   expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+});
+
+test('the warning about a group that starts before the meeting opens that group', async () => {
+  const database = await seedCompetition({ details: { meetTime: '07:30' }, groups: [[], []] });
+  database.write('updateGroup', { id: database.groupIds[1], values: { startTime: '07:08' } });
+  await renderApp({ database });
+  await pressControls('Spring Cup', 'Group 2 starts before the meeting time');
+  expect(screen.getByRole('heading', { name: 'Group 2' })).toBeOnTheScreen();
 });
 
 test('a change after the final details were copied is shown as unsent', async () => {
