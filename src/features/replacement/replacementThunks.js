@@ -1,17 +1,23 @@
 import { createWriteThunk } from '../core/createWriteThunk';
-import { getCarName, getGroupName } from '../core/labels';
-import { selectParticipantsById } from '../core/selectors';
+import { getCarName, getGroupName, joinDetails } from '../core/labels';
+import { selectCarViews, selectParticipantsById } from '../core/selectors';
+import { joinLines } from '../message/compose/textLayout';
 
 export const replaceParticipant = createWriteThunk('replaceParticipant', {
   isUndoable: true,
-  getMessage: ({ t, formatList, parameters, result: { group, car }, previousState }) => {
-    const participantsById = selectParticipantsById(previousState);
-    return t('replacement.done', {
-      name: participantsById.get(parameters.id).name,
-      substitute: participantsById.get(parameters.substituteId).name,
-      assignments: formatList(
-        [group && getGroupName(t, group), car && getCarName(t, car)].filter(Boolean),
+  getMessage: ({ t, parameters: { id, substituteId }, result: { group, car }, previousState }) => {
+    const getName = participantId => selectParticipantsById(previousState).get(participantId).name;
+    // A substitute does not take over the driver role.
+    const driverlessCar = selectCarViews(previousState).find(
+      view => view.driverParticipantId === id,
+    );
+    return joinLines(
+      joinDetails(
+        t('replacement.done', { name: getName(id), substitute: getName(substituteId) }),
+        group && getGroupName(t, group),
+        car && getCarName(t, car),
       ),
-    });
+      driverlessCar && t('car.driverless', { car: getCarName(t, driverlessCar) }),
+    );
   },
 });
