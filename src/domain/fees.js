@@ -19,6 +19,8 @@ export const calculateFeeStatus = (competition, participant, paidYen) => {
 
 export const isFullyPaid = ({ paidYen, owedYen }) => paidYen > 0 && owedYen === 0;
 
+export const isExempt = ({ feeYen, paidYen }) => feeYen === 0 && paidYen === 0;
+
 /** Returns the `id`, `name` and fee status of each attending participant. */
 export const listFeeStatuses = ({ competition, participants, payments }) => {
   const paymentsByParticipantId = indexBy(payments, 'participantId');

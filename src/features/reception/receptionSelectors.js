@@ -3,7 +3,11 @@ import { sortByReading } from '../../domain/participantOrder';
 import { indexBy, pickFields, sumBy } from '../../utils/collections';
 import { selectFeeStatuses } from '../accounts/accountsSelectors';
 import { createListSelector } from '../core/createListSelector';
-import { selectAttendingPlayers, selectGroupsByParticipantId } from '../core/selectors';
+import {
+  selectAttendingPlayers,
+  selectCompetitionData,
+  selectGroupsByParticipantId,
+} from '../core/selectors';
 
 /** Excludes the group's members, so that one player's arrival does not change their rows. */
 const GROUP_FIELDS = ['number', 'startTime', 'side', 'holeLabel'];
@@ -33,13 +37,14 @@ export const selectReceptionRows = createListSelector(
   },
 );
 
+/** `paidYen` is the cash held, so it includes what is not yet refunded to those who declined. */
 export const selectReceptionTotals = createSelector(
-  [selectAttendingPlayers, selectFeeStatuses],
-  (players, feeStatuses) => ({
+  [selectAttendingPlayers, selectFeeStatuses, selectCompetitionData],
+  (players, feeStatuses, { payments }) => ({
     playerCount: players.length,
     arrivedCount: players.filter(player => player.hasArrived).length,
     unpaidCount: feeStatuses.filter(status => status.owedYen > 0).length,
-    paidYen: sumBy(feeStatuses, status => status.paidYen),
+    paidYen: sumBy(payments, payment => payment.amountYen),
     owedYen: sumBy(feeStatuses, status => status.owedYen),
   }),
 );

@@ -1,4 +1,4 @@
-import { isFullyPaid } from '../../domain/fees';
+import { isExempt, isFullyPaid } from '../../domain/fees';
 import { sumBy } from '../../utils/collections';
 import { getTeeName, joinDetails } from '../core/labels';
 import { describePaymentDifference } from './describePaymentDifference';
@@ -14,7 +14,11 @@ const toCells = ({ player, group, feeStatus }, locale) => [
   feeStatus.feeYen === null ? null : locale.formatYen(feeStatus.owedYen),
   player.hasArrived ? CHECK_MARK : null,
   isFullyPaid(feeStatus) ? CHECK_MARK : null,
-  { detail: describePaymentDifference(feeStatus, locale) },
+  {
+    detail: isExempt(feeStatus)
+      ? locale.t('reception.noFee')
+      : describePaymentDifference(feeStatus, locale),
+  },
 ];
 
 /** Returns the reception list for `rows`, from selectReceptionRows. */

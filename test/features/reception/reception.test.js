@@ -54,6 +54,11 @@ test('one tap collects the fee', async () => {
   expect(screen.getByLabelText('Collected: ¥5,000')).toBeOnTheScreen();
 });
 
+test('the cash total keeps the money of a payer who has declined', async () => {
+  await renderReception({ payments: { Ann: 5000, Ben: 3000 }, declinedNames: ['Ben'] });
+  expect(screen.getByLabelText('Collected: ¥8,000')).toBeOnTheScreen();
+});
+
 test('no Undo button appears where the next tap on Paid could land', async () => {
   await renderReception();
   await pressControls('Ann: Paid');
@@ -155,6 +160,10 @@ describe('the reception list', () => {
 
   test('has two boxes for each player', async () => {
     expect((await exportHtml()).match(/class="checkbox"/g)).toHaveLength(4);
+  });
+
+  test('says why nothing is due from someone with a fee of 0', async () => {
+    expect(await exportHtml({ details: { feeYen: 0 } })).toContain('No fee');
   });
 
   test('asks only for what is still owed', async () => {

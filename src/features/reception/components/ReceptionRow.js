@@ -7,7 +7,7 @@ import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import IconButton from '../../../components/IconButton';
 import Touchable from '../../../components/Touchable';
-import { isFullyPaid } from '../../../domain/fees';
+import { isExempt, isFullyPaid } from '../../../domain/fees';
 import { useLocale } from '../../../i18n/locale';
 import { size, spacing } from '../../../theme/tokens';
 import AmountLine from '../../accounts/components/AmountLine';
@@ -32,7 +32,6 @@ const ReceptionRow = ({ row: { id, player, group, feeStatus }, showsCallButton }
     : t('reception.noGroup');
   const fee = feeYen === null && paidYen === 0 ? '' : formatYen(feeYen ?? paidYen);
   const difference = describePaymentDifference(feeStatus, locale);
-  const isExempt = feeYen === 0 && paidYen === 0;
 
   const handleEdit = () => navigation.navigate('PaymentForm', { id });
 
@@ -76,9 +75,9 @@ const ReceptionRow = ({ row: { id, player, group, feeStatus }, showsCallButton }
         />
         <CheckButton
           name={name}
-          label={isExempt ? t('reception.noFee') : t('reception.paid')}
+          label={isExempt(feeStatus) ? t('reception.noFee') : t('reception.paid')}
           isChecked={isFullyPaid(feeStatus)}
-          isDisabled={isExempt}
+          isDisabled={isExempt(feeStatus)}
           onPress={handlePaid}
         />
         {difference && <Badge label={difference} tone="warning" />}
