@@ -53,6 +53,16 @@ test.describe('a member list of 144 players', () => {
     await expect(page.locator('thead')).toHaveCount(5);
   });
 
+  test('names the competition and the page number on each later page', async ({ page }) => {
+    await loadSheet(page, buildMemberList, FIELD);
+    await expect(page.locator('.page-header')).toHaveText([
+      'Spring Cup メンバー表 (2)',
+      'Spring Cup メンバー表 (3)',
+      'Spring Cup メンバー表 (4)',
+      'Spring Cup メンバー表 (5)',
+    ]);
+  });
+
   test('keeps every row, in order, when it is split into pages', async ({ page }) => {
     const names = await loadSheet(page, buildMemberList, FIELD);
     await expect(page.locator('td:nth-child(3)')).toHaveText(names);

@@ -34,16 +34,24 @@ const splitSectionAt = row => {
   return continuation;
 };
 
+const insertPageHeader = (section, pageNumber) => {
+  const header = document.createElement('p');
+  header.className = 'page-header';
+  header.textContent = document.title + ' (' + pageNumber + ')';
+  section.before(header);
+  return header;
+};
+
 const insertPageBreaks = body => {
   const rows = Array.from(body.querySelectorAll('tbody tr'));
   let pageTop = getTop(body);
+  let pageNumber = 1;
   rows.forEach((row, index) => {
     // The notes stay on the page of the last row.
     const bottom = getBottom(index === rows.length - 1 ? body : row);
     if (bottom - pageTop > PAGE_HEIGHT) {
-      const section = splitSectionAt(row);
-      section.className = 'page-start';
-      pageTop = getTop(section);
+      pageNumber += 1;
+      pageTop = getTop(insertPageHeader(splitSectionAt(row), pageNumber));
     }
   });
 };

@@ -19,9 +19,9 @@ const STYLES = `
   h2 { padding-bottom: 0.3em; font-size: 1.2em; }
   .masthead { display: flex; align-items: baseline; justify-content: space-between; }
   .title { padding: 0.15em 0.7em; border: 1.5pt solid #000; font-size: 1.15em; font-weight: bold; }
-  .revision { color: #444; font-size: 0.8em; }
+  .revision, .page-header { color: #444; font-size: 0.8em; }
   section { padding-top: 1em; }
-  .page-start { padding-top: 0; break-before: page; page-break-before: always; }
+  .page-header { text-align: right; break-before: page; page-break-before: always; }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
   thead { display: table-header-group; }
   tr { break-inside: avoid; page-break-inside: avoid; }
