@@ -1,5 +1,6 @@
 // The accounts report is shared with everyone, so it holds totals and never a payer's name.
 import { calculateAccounts } from '../../domain/accounts';
+import { formatHeading, joinLines, joinParagraphs } from '../message/compose/textLayout';
 import { listBalanceNotes, listExpenseLines, listIncomeLines } from './ledgerLines';
 
 const isReported = line => line.isEntry || line.amountYen !== 0;
@@ -29,7 +30,7 @@ const buildReport = (data, locale, today) => {
     signature: [
       formatDate(today),
       organizerName && t('accounts.treasurer', { name: organizerName }),
-    ].filter(Boolean),
+    ],
   };
 };
 
@@ -45,16 +46,14 @@ export const composeReportText = (data, locale, today) => {
       amount: formatYen(amountYen),
     });
 
-  const paragraphs = [
-    [t('accounts.text.subject', { name }), formatDate(date), courseName].filter(Boolean),
-    ...sections.map(({ heading, lines, total }) => [
-      t('accounts.text.heading', { heading }),
-      ...[...lines, total].map(formatLine),
-    ]),
-    [t('accounts.text.heading', { heading: formatLine(balance) }), ...notes],
-    signature,
-  ];
-  return paragraphs.map(lines => lines.join('\n')).join('\n\n');
+  return joinParagraphs([
+    joinLines(t('accounts.text.subject', { name }), formatDate(date), courseName),
+    ...sections.map(({ heading, lines, total }) =>
+      joinLines(formatHeading(heading), ...[...lines, total].map(formatLine)),
+    ),
+    joinLines(formatHeading(formatLine(balance)), ...notes),
+    joinLines(...signature),
+  ]);
 };
 
 export const buildReportSheet = (data, locale, today) => {

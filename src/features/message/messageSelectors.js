@@ -1,13 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { buildPrizeViews } from '../../domain/prizes';
 import { buildSnapshot } from '../../domain/sentSnapshot';
 import { compareSnapshots } from '../../domain/snapshotChanges';
-import { indexBy } from '../../utils/collections';
 import {
   selectCarViews,
   selectCompetitionData,
   selectGroupViews,
-  selectParticipants,
-  selectPrizes,
   selectUngroupedPlayers,
   selectUnseatedPlayers,
 } from '../core/selectors';
@@ -31,16 +29,6 @@ export const selectUnsentChanges = createSelector(
 
 export const selectHasUnsentChanges = state => selectUnsentChanges(state) !== null;
 
-const selectAwardedPrizes = createSelector(
-  [selectPrizes, selectParticipants],
-  (prizes, participants) => {
-    const participantsById = indexBy(participants, 'id');
-    return prizes
-      .filter(prize => prize.winnerParticipantId !== null)
-      .map(prize => ({ ...prize, winner: participantsById.get(prize.winnerParticipantId) }));
-  },
-);
-
 /** Everything that messages and their recipients are derived from. */
 export const selectMessageSource = createSelector(
   [
@@ -49,10 +37,9 @@ export const selectMessageSource = createSelector(
     selectUngroupedPlayers,
     selectCarViews,
     selectUnseatedPlayers,
-    selectAwardedPrizes,
     selectUnsentChanges,
   ],
-  (data, groups, ungroupedPlayers, cars, unseatedPlayers, awardedPrizes, unsentChanges) => ({
+  (data, groups, ungroupedPlayers, cars, unseatedPlayers, unsentChanges) => ({
     competition: data.competition,
     participants: data.participants,
     templates: data.messageTemplates,
@@ -60,7 +47,7 @@ export const selectMessageSource = createSelector(
     ungroupedPlayers,
     cars,
     waitingPlayers: unseatedPlayers.filter(player => player.needsPickup),
-    awardedPrizes,
+    awardedPrizes: buildPrizeViews(data).filter(prize => prize.winnerName !== null),
     unsentChanges,
   }),
 );

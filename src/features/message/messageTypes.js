@@ -36,7 +36,8 @@ export const MESSAGE_DEFINITIONS = {
     optionalSections: [],
     fixedSections: ['winners'],
     isRecipient: (participant, { awardedPrizes }) =>
-      isAttending(participant) || awardedPrizes.some(({ winner }) => winner.id === participant.id),
+      isAttending(participant) ||
+      awardedPrizes.some(prize => prize.winnerParticipantId === participant.id),
   },
 };
 

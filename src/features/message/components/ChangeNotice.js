@@ -38,9 +38,7 @@ const ChangeNotice = () => {
       {tab === 'text' ? (
         <MessageText message={message} header={<MessageSuggestion messageType="change_notice" />} />
       ) : (
-        <AffectedPlayerList
-          players={message.recipients}
-        />
+        <AffectedPlayerList players={message.recipients} />
       )}
       <Footer>
         <SendButtons message={message} />

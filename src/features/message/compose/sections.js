@@ -1,8 +1,7 @@
 // The sections of a message body. Each composer takes the locale and the result of
 // selectMessageSource, and returns paragraphs: none when it has nothing to say.
 import { listOccupants } from '../../../domain/assignments';
-import { SIDES } from '../../../domain/schemas/groupSchema';
-import { toMinuteOfDay } from '../../../utils/dateTime';
+import { listStartingGroups } from '../../../domain/startingOrder';
 import { getCarName, getGroupName } from '../../core/labels';
 import { composeChanges } from './composeChanges';
 import {
@@ -14,20 +13,6 @@ import {
 } from './descriptions';
 import { buildSection, formatField, formatNames, formatPoliteNames, joinLines } from './textLayout';
 
-const END_OF_DAY = '24:00';
-
-/** A group without a start time comes last. */
-const compareStartTimes = (first, second) =>
-  toMinuteOfDay(first.startTime ?? END_OF_DAY) - toMinuteOfDay(second.startTime ?? END_OF_DAY);
-
-/** The order of the groups in each start format. Groups that tie stay in number order. */
-const GROUP_COMPARATORS = {
-  one_tee: compareStartTimes,
-  out_in: (first, second) =>
-    SIDES.indexOf(first.side) - SIDES.indexOf(second.side) || compareStartTimes(first, second),
-  shotgun: (first, second) => parseInt(first.holeLabel, 10) - parseInt(second.holeLabel, 10),
-};
-
 const composeDetails = (locale, { competition }) => {
   const { name, startFormat, firstTeeTime: time } = competition;
   return buildSection(name, [
@@ -38,21 +23,18 @@ const composeDetails = (locale, { competition }) => {
   ]);
 };
 
-const composeGroups = (locale, { competition, groups, ungroupedPlayers }) => {
+const composeGroups = (locale, { groups, ungroupedPlayers }) => {
   const { t } = locale;
   return buildSection(t('message.headings.groups'), [
-    ...groups
-      .filter(group => group.members.length > 0)
-      .sort(GROUP_COMPARATORS[competition.startFormat])
-      .map(group =>
-        joinLines(
-          t('message.text.annotated', {
-            text: getGroupName(t, group),
-            note: formatStart(locale, group),
-          }),
-          formatNames(locale, group.members),
-        ),
+    ...listStartingGroups(groups).map(group =>
+      joinLines(
+        t('message.text.annotated', {
+          text: getGroupName(t, group),
+          note: formatStart(locale, group),
+        }),
+        formatNames(locale, group.members),
       ),
+    ),
     formatField(locale, 'ungroupedPlayers', formatNames(locale, ungroupedPlayers)),
   ]);
 };
@@ -82,8 +64,8 @@ const composeReplyDeadline = ({ t, formatDate }, { competition: { replyDeadline 
 /** The heading names the competition even without a winner, because a chat message has no subject. */
 const composeWinners = (locale, { competition, awardedPrizes }) => {
   const { t } = locale;
-  const winnerLines = awardedPrizes.map(({ rankLabel, winner }) =>
-    t('message.text.field', { label: rankLabel, value: formatPoliteNames(locale, [winner]) }),
+  const winnerLines = awardedPrizes.map(({ rankLabel, winnerName: name }) =>
+    t('message.text.field', { label: rankLabel, value: formatPoliteNames(locale, [{ name }]) }),
   );
   return [
     ...buildSection(competition.name, [
