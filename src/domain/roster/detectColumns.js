@@ -1,7 +1,7 @@
 // Decides what each column of a table means: from its header where that is known, else its cells.
 import { createRange } from '../../utils/collections';
 import { toHalfWidth } from '../../utils/text';
-import { isEmailAddress, parseHandicap } from '../fieldValues';
+import { isEmailAddress } from '../fieldValues';
 import { MAX_HANDICAP, MAX_RECORD_COUNT } from '../limits';
 import { parseAttendance } from './attendance';
 import {
@@ -12,11 +12,14 @@ import {
   toHeaderKey,
 } from './headers';
 import { cleanName, hasCjkLetter, isKana, isLikelyName } from './names';
-import { isBlankValue, isPhoneNumber } from './parseFields';
+import { isBlankValue, isPhoneNumber, parseField } from './parseFields';
 import { countColumns, isMajority, sampleColumn } from './records';
 import { COURSE_SIDE } from './vocabulary/attendanceVocabulary';
 import { CONTACT_HEADER, MOBILE_HEADER } from './vocabulary/columnVocabulary';
+import { HANDICAP_LABEL } from './vocabulary/listVocabulary';
 
+// Whole numbers could be ages or row numbers, so a handicap needs a plus sign, decimal or label.
+const HANDICAP_NOTATION = new RegExp(`[+]|[.,][1-9]|${HANDICAP_LABEL}`, 'i');
 const EXPLICIT_ATTENDANCE = /参加|出席|欠席|attending|declined/i;
 const MAX_CJK_NAME_PART_LENGTH = 2;
 
@@ -41,10 +44,9 @@ const hasRowNumbers = ({ samples }) =>
   Number(samples[0]) <= 1 &&
   samples.every((cell, index) => cell === String(Number(samples[0]) + index));
 
-// Whole numbers could be ages or row numbers, so only a decimal or a plus sign marks handicaps.
 const hasHandicaps = cells =>
-  cells.every(cell => parseHandicap(cell) <= MAX_HANDICAP) &&
-  cells.some(cell => /\+|[.,][1-9]/.test(toHalfWidth(cell)));
+  cells.some(cell => HANDICAP_NOTATION.test(toHalfWidth(cell))) &&
+  cells.every(cell => parseField('handicap', cell) <= MAX_HANDICAP);
 
 const inferValueMeaning = ({ key, samples }) => {
   const cells = samples.filter(cell => !isBlankValue(cell));

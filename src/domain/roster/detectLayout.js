@@ -8,9 +8,10 @@ import {
   MAX_TITLE_ROW_COUNT,
 } from './headers';
 import { cleanName, isLikelyName, isPossibleName } from './names';
+import { parseEntries } from './parseEntries';
 import { hasListSyntax } from './parseLine';
 import { detectNamesAcross, findDateColumns, findDateHeader } from './parsePoll';
-import { countColumns, SAMPLE_SIZE, splitRecords } from './records';
+import { countColumns, SAMPLE_SIZE, sampleColumn, splitRecords } from './records';
 
 const DELIMITERS = ['\t', ';', '|', ',', '，'];
 const MAX_COLUMN_COUNT = MAX_RECORD_COUNT;
@@ -69,6 +70,16 @@ const findBodyIndex = records => {
   return records.slice(0, Math.max(firstFullIndex, 0)).findLastIndex(isTitle) + 1;
 };
 
+const isListEntry = cell =>
+  isPossibleName(cleanName(cell)) || parseEntries(cell, {}).people.length > 0;
+
+const isValueColumn = ({ index, meaning }, body) => {
+  if (meaning === 'email' || (meaning === 'reading' && body.length > 1)) {
+    return true;
+  }
+  return !isNameMeaning(meaning) && !sampleColumn(body, index).some(isListEntry);
+};
+
 const detectHeaderlessTable = ({ records, delimiter }) => {
   const samples = records.slice(0, SAMPLE_SIZE);
   const tabularSamples = samples.filter(hasSeveralCells);
@@ -84,11 +95,10 @@ const detectHeaderlessTable = ({ records, delimiter }) => {
   const hasNameColumn = table.columns.some(
     ({ meaning, sample }) => isNameMeaning(meaning) && !cleanName(sample).includes('、'),
   );
-  // Commas between nothing but names separate the entries of a list.
-  const hasValues = table.columns.some(({ meaning, sample }) =>
-    meaning === 'ignored' ? !isPossibleName(cleanName(sample)) : !isNameMeaning(meaning),
-  );
-  return hasNameColumn && (hasValues || delimiter === '\t') ? table : null;
+  // Without a column of values, commas separate the entries of a list.
+  const isTable =
+    delimiter === '\t' || table.columns.some(column => isValueColumn(column, table.body));
+  return hasNameColumn && isTable ? table : null;
 };
 
 /** Chat apps turn tabs into spaces. An empty cell is then invisible, so every row must be full. */

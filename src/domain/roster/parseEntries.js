@@ -14,7 +14,7 @@ const ENTRY = new RegExp(
 );
 // Other ways to start the next name: after an honorific, "and", a mention or an inline number.
 const CONJUNCTION = new RegExp(
-  `(?<=${HONORIFIC})(?:と|・|\\s(?=\\S{1,8}${HONORIFIC}))|(?<=[一-鿿])・| (?:and|&) |\\s[@＠]|[①-⑳]|\\s\\d{1,3}[.．](?!\\d)`,
+  `(?<=${HONORIFIC})(?:と|・|\\s(?=\\S{1,8}${HONORIFIC}))|(?<=[一-鿿])・|(?:^| )(?:and|&) |\\s[@＠]|[①-⑳]|\\s\\d{1,3}[.．](?!\\d)`,
   'gi',
 );
 

@@ -119,6 +119,16 @@ test.each(['1. 【欠席】青木\n2. 石井', '欠席は青木さんです。\n
   },
 );
 
+test.each([
+  'Tom, Ann and Sue',
+  'Tom, Ann, and Sue',
+  'Tom - yes, Ann - no, Sue',
+  'Tom HCP 12, Ann avg 95, Sue',
+  'Hi all,\nTom, Ann, Sue\nThanks, Dave',
+])('reads %j as a list, not as table rows', text => {
+  expect(parseNames(text)).toEqual(['Tom', 'Ann', 'Sue']);
+});
+
 test('splits Chinese names at 和', () => {
   expect(parseNames('请假：张伟、王芳和李明等3人')).toEqual(['张伟', '王芳', '李明']);
 });

@@ -153,6 +153,10 @@ describe('without a header', () => {
     ]);
   });
 
+  test('reads labelled whole numbers as handicaps', () => {
+    expect(parseParticipants('张伟\t差点12')).toEqual([{ name: '张伟', handicap: 12 }]);
+  });
+
   test('joins given and family names', () => {
     expect(parseNames('Tom\tHale\ttom@example.com')).toEqual(['Tom Hale']);
   });
