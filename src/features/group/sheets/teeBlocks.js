@@ -1,14 +1,6 @@
 import { buildGroupViews, isAttending } from '../../../domain/assignments';
 import { SIDES } from '../../../domain/schemas/groupSchema';
-
-/** Sorts after every HH:mm value. */
-const UNSET_TIME_KEY = '24:00';
-
-const compareByStartTime = (first, second) =>
-  (first.startTime ?? UNSET_TIME_KEY).localeCompare(second.startTime ?? UNSET_TIME_KEY);
-
-const compareByHole = (first, second) =>
-  parseInt(first.holeLabel, 10) - parseInt(second.holeLabel, 10);
+import { listStartingGroups } from '../../../domain/startingOrder';
 
 const isShotgunStart = competition => competition.startFormat === 'shotgun';
 
@@ -17,12 +9,12 @@ const isShotgunStart = competition => competition.startFormat === 'shotgun';
  * shotgun start is one block in hole order.
  */
 export const listTeeBlocks = (t, data) => {
-  const groups = buildGroupViews(data).filter(group => group.members.length > 0);
+  const groups = listStartingGroups(buildGroupViews(data));
   const blocks = isShotgunStart(data.competition)
-    ? [{ heading: t('sheet.shotgunStart'), groups: groups.sort(compareByHole) }]
+    ? [{ heading: t('sheet.shotgunStart'), groups }]
     : SIDES.map(side => ({
         heading: t(`sheet.tees.${side}`),
-        groups: groups.filter(group => group.side === side).sort(compareByStartTime),
+        groups: groups.filter(group => group.side === side),
       }));
   return blocks.filter(block => block.groups.length > 0);
 };
