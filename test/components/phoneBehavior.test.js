@@ -1,8 +1,12 @@
 // Behavior that differs between a phone and the browser preview.
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import App from '../../App';
 import AppText from '../../src/components/AppText';
+import ErrorState from '../../src/components/ErrorState';
+import { createI18n } from '../../src/i18n/createI18n';
 import { fillField, getControl, pressControls, renderHub, runAction } from '../support/renderApp';
 
 afterEach(() => useColorScheme.mockReturnValue('light'));
@@ -56,4 +60,16 @@ test.each([
   render(<AppText variant={variant}>Ann</AppText>);
 
   expect(screen.getByText('Ann')).toHaveProp('maxFontSizeMultiplier', expectedScale);
+});
+
+test('an error screen starts below the status bar', () => {
+  render(
+    <SafeAreaInsetsContext value={{ top: 59, right: 0, bottom: 34, left: 0 }}>
+      <I18nextProvider i18n={createI18n()}>
+        <ErrorState title="Could not open your data" />
+      </I18nextProvider>
+    </SafeAreaInsetsContext>,
+  );
+
+  expect(screen.root).toHaveStyle({ paddingTop: 59 });
 });

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useLocale } from '../../i18n/locale';
@@ -38,8 +38,15 @@ const OverlayProvider = ({ TopLayer, children }) => {
       ];
       return (await showDialog({ ...options, choices })) === true;
     };
-    return { showMenu: setMenu, showDialog, confirmAction, registerOverlay };
+    const dismissOverlays = () => {
+      setMenu(null);
+      setDialog(null);
+    };
+    return { showMenu: setMenu, showDialog, confirmAction, dismissOverlays, registerOverlay };
   }, [t, registerOverlay]);
+
+  // A dialog that is replaced or removed without an answer counts as dismissed.
+  useEffect(() => () => dialog?.resolve(null), [dialog]);
 
   const closeDialog = value => {
     setDialog(null);

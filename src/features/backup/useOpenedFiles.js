@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useOverlay } from '../../components/overlay/overlayContext';
 import { useServices } from '../core/services';
 
 /**
@@ -8,6 +9,7 @@ import { useServices } from '../core/services';
  */
 export const useOpenedFiles = navigationRef => {
   const { subscribeToOpenedFiles } = useServices();
+  const { dismissOverlays } = useOverlay();
   const [pendingSource, setPendingSource] = useState(null);
 
   useEffect(
@@ -28,7 +30,8 @@ export const useOpenedFiles = navigationRef => {
       const importRoute = { name: 'ImportBackup', params: { source: pendingSource } };
       navigationRef.reset({ index: 1, routes: [listRoute, importRoute] });
     };
+    dismissOverlays();
     showImportScreen();
     return navigationRef.addListener('state', showImportScreen);
-  }, [navigationRef, pendingSource]);
+  }, [dismissOverlays, navigationRef, pendingSource]);
 };
