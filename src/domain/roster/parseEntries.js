@@ -41,6 +41,13 @@ const separateFullNames = text => {
   return text;
 };
 
+/** Whether `next` repeats the full name `previous` in kana, as in 山田 太郎 / ヤマダ タロウ. */
+const isReadingOf = (previous, next) =>
+  [previous, next].every(person => person?.name?.includes(' ')) &&
+  !previous.reading &&
+  !isKana(previous.name) &&
+  isKana(next.name);
+
 /**
  * @param options.isMarked The line has a number or bullet, so any words after a name are a remark.
  * @param options.isNumbered The line has a number, so a space does not separate people.
@@ -55,6 +62,7 @@ const separateFullNames = text => {
 export const parseEntries = (text, options) => {
   const { isMarked, isNumbered, isSignUp, isChinese } = options;
   const people = [];
+  const hasSlash = /[/／]/.test(text);
   let isExplicit = false;
   const names = isChinese && !isNumbered ? text.replace(CHINESE_CONJUNCTION, '、') : text;
   const parts = separateFullNames(names).replace(CONJUNCTION, '、').match(ENTRY) ?? [];
@@ -69,7 +77,11 @@ export const parseEntries = (text, options) => {
     if (entry.isProse && !isMarked && people.length <= 1 && !isExplicit) {
       return { people: [] };
     }
-    people.push(...entry.people);
+    if (hasSlash && isReadingOf(people.at(-1), entry.people[0])) {
+      people.at(-1).reading = entry.people[0].name;
+    } else {
+      people.push(...entry.people);
+    }
     if (
       entry.people.length === 0 &&
       entry.details.email &&

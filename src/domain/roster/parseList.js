@@ -53,8 +53,24 @@ const readSource = (source, section, options) => {
   return { ...line, source, heading, respondent: isReply ? line.people[0] : null };
 };
 
-/** Returns the heading that applies from `line` on. */
-const updateSection = (section, line, startsParagraph) => {
+/** A heading with a new mark directly under another, as ＜営業部＞ under 【参加】, or a later one like it. */
+const isSubheading = ({ isHeading, heading, source }, section, lineAbove) => {
+  const [mark] = source.text;
+  if (!isHeading || heading.attendance || heading.isDetail || hasLetter(mark)) {
+    return false;
+  }
+  return (
+    mark === section?.subheadingMark ||
+    Boolean(lineAbove?.isHeading && !lineAbove.source.text.startsWith(mark))
+  );
+};
+
+/** Returns the heading that applies from `line` on. `lineAbove` is null at a paragraph's start. */
+const updateSection = (section, line, lineAbove) => {
+  if (isSubheading(line, section, lineAbove)) {
+    const [subheadingMark] = line.source.text;
+    return { attendance: section?.attendance, subheadingMark };
+  }
   const isSelfContained = line.people.length > 0 && ENTRY_OR_SENTENCE.test(line.source.text);
   if (line.isHeading || (line.heading?.attendance && !isSelfContained)) {
     return line.heading;
@@ -72,7 +88,7 @@ const updateSection = (section, line, startsParagraph) => {
     return { attendance };
   }
   // Unknown text that starts a paragraph may be a heading, so the previous status must not carry on.
-  return startsParagraph ? null : section;
+  return lineAbove ? section : null;
 };
 
 /** Reads each line in the context of the heading above it. */
@@ -92,7 +108,7 @@ const readLines = (sources, options) => {
       section = null;
     }
     const line = readSource(source, section, options);
-    section = updateSection(section, line, startsParagraph);
+    section = updateSection(section, line, startsParagraph ? null : previousLine);
     if (line.isHeading) {
       isAfterClosing = false;
     } else if (line.people.length === 0 && personCount > 0) {

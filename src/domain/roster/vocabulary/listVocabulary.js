@@ -16,12 +16,13 @@ export const HANDICAP_FORMAT = /(姓名|名字|氏名|名前|name).{0,5}(差点|
 export const PROSE = createSearchPattern(
   `です ます$ ます[。!がのかね] ません ました でした ましょう ください 下さい お願い よろしく 宜しく お疲れ おつかれ
    こんにち こんばん おはよう ありがと お世話 皆[さ様] みな[さ様] 各位 以上 以下 下記 敬称略 順不同 現在 時点 について
-   とおり 了解 承知 拝啓 敬具 ^記$ を コンペ ゴルフ カントリー クラブ 倶楽部 コース メンバー リスト 名簿 一覧 出欠 参加
+   とおり 了解 承知 拝啓 敬具 ^記$ を(?![りる]$) コンペ ゴルフ カントリー クラブ 倶楽部 コース メンバー (?<!ク)リスト 名簿 一覧 出欠 参加
    欠席 出席 未定 状況 案内 お知らせ 連絡 集合 スタート 組み?合わ?せ 予定 締切 合計 追加 更新 今回 次回 車出 送迎 同乗
    [ァ-ー車]希望 電車 合流 遅れ 遅刻 初心者 ..[会杯]$ ^(スタンプ|写真|画像|既読)$
    大家 你好 您好 谢谢 感谢 收到 请 欢迎 名单 报名 接龙 比赛 例赛 球[队场友员] 高尔夫 俱乐部 通知 如下 截止 目前 签到 开球
-   [周期][一二三四五六日末]$ 时间 地点 费用 人员 我 的 [了吗吧呢]$ 开车 [拼搭]车 自驾 吃饭 聚餐 需要 待定 合计 姓名 氏名 名前
-   晚[饭到] 朋友 已[付交缴] [两二三四]位 两人`,
+   [周期][一二三四五六日末]$ 时间 地点 费用 人员 开车 [拼搭]车 自驾 吃饭 聚餐 需要 待定 合计 姓名 氏名 名前
+   晚[饭到] 朋友 已[付交缴] [两二三四]位 两人
+   (?<![曽曾久蘇古])我(?![妻孫那謝喜如部]) 的(?![場野]) [吗吧呢]$ [好到道去来完满齐晚早算定加打事差]了$`,
   `hi hello hey dear all everyone guys folks gents lads team thanks? cheers regards please sorry
    morning the is are was for of with from this that here here's these we i'm i'll
    your our us it if not has have and so_far see let know list roster players ^player golf(ers)? names?
@@ -41,13 +42,13 @@ export const CLOSING = createSearchPattern(
   'thanks thank_you cheers regards sincerely ^best,?$ see_you',
 );
 
-/** Words that describe a person and stand beside the name: department, role, gender, tee. */
+/** Words that describe a person and stand beside the name: department, role, tee, transport. */
 export const PERSON_ATTRIBUTE = createExactPattern(
   `(.*(営業|総務|経理|開発|人事|製造|企画|技術|管理|事業|財務|法務|広報|業務|購買|設計|システム|販売|推進))[部課]?
    .*(销售|市场|财务|技术|研发|行政|运营|采购|工程)部? .+(課|支店|支社|営業所|商事|工業|建設|銀行|物産|公司|集团) 本社
    .*(株式会社|[(]株[)]).* 副?(社長|会長|部長|課長|幹事) 専務 常務 係長 主任 ゲスト ビジター 会員 会员 嘉宾 队长 总?经理
    [蓝白红金黑青赤](t|tee|ティー?) [男女]性? (fe)?male guest member visitor captain sales marketing finance engineering accounts
-   hr legal operations .+_(inc|ltd|llc|corp)[.]? アウト`,
+   hr legal operations .+_(inc|ltd|llc|corp)[.]? アウト 車出し可? (送迎|同乗)希望`,
 );
 
 /** Labels of event details. The text after one, or under it, is not a list of people. */
