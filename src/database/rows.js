@@ -86,6 +86,12 @@ export const updateRows = (connection, table, filter, values) => {
   );
 };
 
+const hasEmptyList = filter =>
+  Object.values(filter).some(value => Array.isArray(value) && value.length === 0);
+
 export const deleteRows = (connection, table, filter) => {
+  if (hasEmptyList(filter)) {
+    return;
+  }
   connection.executeSql(`DELETE FROM ${table} WHERE ${toCondition(filter)}`, toParameters(filter));
 };
