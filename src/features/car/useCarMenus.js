@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useStore } from 'react-redux';
+import { getVacancyBadge } from '../../components/board/getVacancyBadge';
 import { useOverlay } from '../../components/overlay/overlayContext';
 import { useLocale } from '../../i18n/locale';
 import { getCarName, joinDetails } from '../core/labels';
@@ -26,10 +27,7 @@ const createCarMenus = ({ store: { dispatch, getState }, t, navigation, showMenu
             car.departTime,
             car.departPlace,
           ),
-          badge:
-            car.freeSeatCount === 0
-              ? { label: t('common.full') }
-              : { label: t('common.freeCount', { count: car.freeSeatCount }), tone: 'success' },
+          badge: getVacancyBadge(t, car.freeSeatCount),
           onPress: () => movePlayer(player.id, car.id),
         })),
     });

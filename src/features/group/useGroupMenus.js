@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useStore } from 'react-redux';
+import { getVacancyBadge } from '../../components/board/getVacancyBadge';
 import { useOverlay } from '../../components/overlay/overlayContext';
 import { GROUP_CAPACITY } from '../../domain/limits';
 import { useLocale } from '../../i18n/locale';
@@ -39,21 +40,15 @@ const createGroupMenus = ({ store, locale: { t, formatList }, navigation, showMe
       emptyText: t('group.noOtherGroup'),
       items: selectGroupViews(getState())
         .filter(group => group !== findGroup(player))
-        .map(group => {
-          const freeSlotCount = GROUP_CAPACITY - group.members.length;
-          return {
-            label: getGroupName(t, group),
-            detail: joinDetails(
-              describeGroupStart(t, group),
-              formatList(group.members.map(({ name }) => name)),
-            ),
-            badge:
-              freeSlotCount === 0
-                ? { label: t('common.full') }
-                : { label: t('common.freeCount', { count: freeSlotCount }), tone: 'success' },
-            onPress: () => movePlayer(player, group.id),
-          };
-        }),
+        .map(group => ({
+          label: getGroupName(t, group),
+          detail: joinDetails(
+            describeGroupStart(t, group),
+            formatList(group.members.map(({ name }) => name)),
+          ),
+          badge: getVacancyBadge(t, GROUP_CAPACITY - group.members.length),
+          onPress: () => movePlayer(player, group.id),
+        })),
     });
 
   const showSwapMenu = player =>
