@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { dragPlayer, liftPlayer } from '../support/dragPlayer';
+import { dragPlayer, liftPlayer, scrollBoard } from '../support/dragPlayer';
 import { fillField, getControl, pressControls, renderHub, runAction } from '../support/renderApp';
 import { createPlayerNames } from '../support/seedCompetition';
 
@@ -25,6 +25,23 @@ test('a drop on another card moves the player', async () => {
 
 test('a drop on the tray unassigns the player', async () => {
   const { getPassengerNames } = await renderBoard();
+  await dragPlayer('Ben', 'tray');
+  expect(getPassengerNames()).toEqual([[], []]);
+});
+
+test('a drop reaches the card that has scrolled under the finger before measure reports it', async () => {
+  const { getPassengerNames } = await renderBoard();
+  const drag = await liftPlayer('Dan');
+
+  await scrollBoard(250);
+  await drag.dropOn('card:Car 1');
+
+  expect(getPassengerNames()).toEqual([['Ben'], ['Dan']]);
+});
+
+test('the tray stays a target when the list has scrolled', async () => {
+  const { getPassengerNames } = await renderBoard();
+  await scrollBoard(250);
   await dragPlayer('Ben', 'tray');
   expect(getPassengerNames()).toEqual([[], []]);
 });

@@ -15,11 +15,26 @@ const BOARD_PAGE_Y = 150;
 const TARGET_HEIGHT = 250;
 const RETURN_ANIMATION_MS = 300;
 
+/** Scrolls the cards to offset `y`. As on a busy phone, `measure` still reports the old positions. */
+export const scrollBoard = y =>
+  runAction(() =>
+    fireEvent.scroll(screen.getByTestId('cards'), {
+      nativeEvent: {
+        contentOffset: { x: 0, y },
+        contentSize: { height: y + TARGET_HEIGHT },
+        layoutMeasurement: { height: TARGET_HEIGHT },
+      },
+    }),
+  );
+
 const listTargetTestIds = () =>
   screen.getAllByTestId(/^(card:.*|tray)$/).map(target => target.props.testID);
 
 const measureStackedView = viewRef => {
   const { testID } = viewRef.current.props;
+  if (testID === 'contentOrigin') {
+    return { pageY: BOARD_PAGE_Y, height: 0 };
+  }
   const testIds = listTargetTestIds();
   return testID === 'board'
     ? { pageY: BOARD_PAGE_Y, height: testIds.length * TARGET_HEIGHT }

@@ -5,7 +5,6 @@ import { useFrameCallback, useSharedValue, withTiming } from 'react-native-reani
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { DragContext, TRAY_TARGET_ID } from './dragContext';
 import DragOverlay from './DragOverlay';
-import { useDropTargets } from './useDropTargets';
 
 const LONG_PRESS_MS = 300;
 const RETURN_ANIMATION = { duration: 180 };
@@ -16,8 +15,9 @@ const SCROLL_ACTIVATION_DISTANCE = 12;
  * Owns the drag gesture and the overlay, because the list can unmount the dragged row. A drag
  * reaches `children` only through shared values, so they do not render during it.
  */
-const DragArea = ({ autoScroll: { prepareScroll, scrollNearEdge }, onDrop, children }) => {
-  const { areaRef, registerTarget, findTargetId } = useDropTargets();
+const DragArea = ({ autoScroll, dropTargets, onDrop, children }) => {
+  const { prepareScroll, scrollNearEdge } = autoScroll;
+  const { areaRef, registerTarget, findTargetId } = dropTargets;
   // `{ player, sourceId }` from the touch on a player until the gesture ends, otherwise null.
   const pressRef = useRef(null);
   const [liftedPlayer, setLiftedPlayer] = useState(null);
@@ -57,7 +57,6 @@ const DragArea = ({ autoScroll: { prepareScroll, scrollNearEdge }, onDrop, child
     const { player, sourceId } = pressRef.current;
     drag.set({ playerId: player.id, sourceId });
     setLiftedPlayer(player);
-    prepareScroll();
     frameCallback.setActive(true);
   };
 
@@ -99,6 +98,7 @@ const DragArea = ({ autoScroll: { prepareScroll, scrollNearEdge }, onDrop, child
       startPoint.set({ x, y });
       point.set({ x, y });
       canScroll.set(false);
+      prepareScroll();
       gestureStatus.set('active');
       scheduleOnRN(startDrag);
     },

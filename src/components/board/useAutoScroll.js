@@ -1,5 +1,10 @@
-import { useRef } from 'react';
-import { clamp, scrollTo, useAnimatedRef, useSharedValue } from 'react-native-reanimated';
+import {
+  clamp,
+  scrollTo,
+  useAnimatedRef,
+  useAnimatedScrollHandler,
+  useSharedValue,
+} from 'react-native-reanimated';
 
 const EDGE_HEIGHT = 72;
 /** In dp per millisecond. */
@@ -19,20 +24,22 @@ const calculateEdgeDepth = (y, listHeight) => {
 };
 
 /**
- * Scrolls the list that receives `listProps` while a drag is near its top or bottom edge. Call
- * `prepareScroll` when the drag starts, and the worklet `scrollNearEdge` on each frame.
+ * Scrolls the animated list that receives `listProps` while a drag is near its top or bottom edge.
+ * Call the worklets `prepareScroll` when the drag starts and `scrollNearEdge` on each frame.
+ * `scrollOffset` is a shared value that the UI thread keeps current.
  */
 export const useAutoScroll = () => {
   const listRef = useAnimatedRef();
   const listHeight = useSharedValue(0);
   const contentHeight = useSharedValue(0);
   const timeAtEdgeMs = useSharedValue(0);
-  // Scroll events trail scrollTo, so a drag starts from the reported offset and then keeps its own.
-  const reportedOffsetRef = useRef(0);
-  const offset = useSharedValue(0);
+  const scrollOffset = useSharedValue(0);
+  // Scroll events trail scrollTo and round its offset, so a drag accumulates its own.
+  const requestedOffset = useSharedValue(0);
 
   const prepareScroll = () => {
-    offset.set(reportedOffsetRef.current);
+    'worklet';
+    requestedOffset.set(scrollOffset.get());
     timeAtEdgeMs.set(0);
   };
 
@@ -47,19 +54,21 @@ export const useAutoScroll = () => {
     timeAtEdgeMs.set(Math.min(timeAtEdgeMs.get() + frameMs, ACCELERATION_MS));
     const speed = depth * MAX_SPEED * (timeAtEdgeMs.get() / ACCELERATION_MS) ** 2;
     const maxOffset = Math.max(contentHeight.get() - listHeight.get(), 0);
-    offset.set(clamp(offset.get() + speed * frameMs, 0, maxOffset));
-    scrollTo(listRef, 0, offset.get(), false);
+    requestedOffset.set(clamp(requestedOffset.get() + speed * frameMs, 0, maxOffset));
+    scrollTo(listRef, 0, requestedOffset.get(), false);
   };
+
+  const handleScroll = useAnimatedScrollHandler(event => {
+    scrollOffset.set(event.contentOffset.y);
+  });
 
   const listProps = {
     ref: listRef,
     scrollEventThrottle: 16,
     onLayout: event => listHeight.set(event.nativeEvent.layout.height),
     onContentSizeChange: (_width, height) => contentHeight.set(height),
-    onScroll: event => {
-      reportedOffsetRef.current = event.nativeEvent.contentOffset.y;
-    },
+    onScroll: handleScroll,
   };
 
-  return { listProps, prepareScroll, scrollNearEdge };
+  return { listProps, scrollOffset, prepareScroll, scrollNearEdge };
 };

@@ -7,9 +7,13 @@ const containsPageY = (frame, pageY) => {
   return frame !== null && pageY >= frame.pageY && pageY < frame.pageY + frame.height;
 };
 
-/** Tracks, on the UI thread, the mounted drop targets inside the view that receives `areaRef`. */
-export const useDropTargets = () => {
+/**
+ * Tracks, on the UI thread, the mounted drop targets inside the view that receives `areaRef`. The
+ * list is at the top of that view, and `contentOriginRef` is at the top of the list's content.
+ */
+export const useDropTargets = scrollOffset => {
   const areaRef = useAnimatedRef();
+  const contentOriginRef = useAnimatedRef();
   const targets = useSharedValue([]);
 
   /** `viewRef` is an animated ref. Returns the function that removes the target. */
@@ -34,12 +38,17 @@ export const useDropTargets = () => {
   const findTargetId = y => {
     'worklet';
     const area = measure(areaRef);
-    if (area === null || y < 0 || y > area.height) {
+    const contentOrigin = measure(contentOriginRef);
+    if (area === null || contentOrigin === null || y < 0 || y > area.height) {
       return null;
     }
-    const pageY = area.pageY + y;
-    return targets.get().find(({ viewRef }) => containsPageY(measure(viewRef), pageY))?.id ?? null;
+    // `measure` applies the last scroll offset that the JavaScript thread has processed, which lags
+    // while that thread renders cards. A card's distance from the content origin is always exact.
+    const listPageY = contentOrigin.pageY + scrollOffset.get();
+    const isUnderFinger = ({ id, viewRef }) =>
+      containsPageY(measure(viewRef), y + (id === TRAY_TARGET_ID ? area.pageY : listPageY));
+    return targets.get().find(isUnderFinger)?.id ?? null;
   };
 
-  return { areaRef, registerTarget, findTargetId };
+  return { areaRef, contentOriginRef, registerTarget, findTargetId };
 };
