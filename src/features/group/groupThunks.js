@@ -1,8 +1,21 @@
+import { findFreeNumbers } from '../../utils/collections';
 import { createWriteThunk } from '../core/createWriteThunk';
 import { getGroupName } from '../core/labels';
 import { selectGroups } from '../core/selectors';
 
-export const addGroup = createWriteThunk('addGroup');
+/** A card after this many is below the visible part of the list, so a toast confirms it. */
+const VISIBLE_CARD_COUNT = 2;
+
+export const addGroup = createWriteThunk('addGroup', {
+  getMessage: ({ t, previousState }) => {
+    const usedNumbers = selectGroups(previousState).map(group => group.number);
+    const [number] = findFreeNumbers(usedNumbers, 1);
+    return number > VISIBLE_CARD_COUNT
+      ? t('group.added', { name: getGroupName(t, { number }) })
+      : null;
+  },
+});
+
 export const updateGroup = createWriteThunk('updateGroup');
 export const renumberGroups = createWriteThunk('renumberGroups');
 export const moveToGroup = createWriteThunk('moveToGroup');

@@ -133,3 +133,9 @@ test.each([
     expect.objectContaining({ baseName: expect.stringMatching(expectedName), extension: 'pdf' }),
   );
 });
+
+test('a toast confirms a new group that is below the visible cards', async () => {
+  await renderGroups({ groups: [[], []] });
+  await pressControls('Add group');
+  expect(screen.getByText('Added Group 3')).toBeOnTheScreen();
+});

@@ -98,12 +98,12 @@ const GroupsScreen = ({ navigation }) => {
             onPress={() => dispatch(evenOutGroups())}
           />
         )}
+        <Pill icon="plus" label={t('group.add')} onPress={() => dispatch(addGroup())} />
         <Pill
           icon="format-list-numbered"
           label={t('group.autoFill')}
           onPress={() => dispatch(autoFillGroups())}
         />
-        <Pill icon="plus" label={t('group.add')} onPress={() => dispatch(addGroup())} />
       </PillBar>
       <Board
         data={groups}
