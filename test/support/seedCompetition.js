@@ -5,6 +5,9 @@ import { createInMemoryRepository } from './createInMemoryRepository';
 /** Returns the names "Player 1" to "Player <count>". */
 export const createPlayerNames = count => createRange(count, 1).map(number => `Player ${number}`);
 
+const findId = (participants, name) =>
+  participants.find(participant => participant.name === name).id;
+
 const toNames = participants => participants.map(participant => participant.name);
 
 /**
@@ -29,7 +32,6 @@ export const seedCompetition = async ({
   });
   const write = (writeName, parameters) => repository[writeName]({ competitionId, ...parameters });
   const getData = () => repository.getCompetitionData({ competitionId });
-  const getId = name => getData().participants.find(participant => participant.name === name).id;
 
   write('addParticipants', {
     valuesList: players.map(player => ({
@@ -37,16 +39,21 @@ export const seedCompetition = async ({
       ...(typeof player === 'string' ? { name: player } : player),
     })),
   });
+  const { participants } = getData();
   const groupIds = groups.map(memberNames => {
     const groupId = write('addGroup');
-    memberNames.forEach(name => write('moveToGroup', { participantId: getId(name), groupId }));
+    memberNames.forEach(name =>
+      write('moveToGroup', { participantId: findId(participants, name), groupId }),
+    );
     return groupId;
   });
   const carIds = cars.map(({ driver, passengers = [], ...values }) => {
     const carId = write('addCar', {
-      values: { ...values, driverParticipantId: driver && getId(driver) },
+      values: { ...values, driverParticipantId: driver && findId(participants, driver) },
     });
-    passengers.forEach(name => write('moveToCar', { participantId: getId(name), carId }));
+    passengers.forEach(name =>
+      write('moveToCar', { participantId: findId(participants, name), carId }),
+    );
     return carId;
   });
 
@@ -58,7 +65,7 @@ export const seedCompetition = async ({
     carIds,
     write,
     getData,
-    getId,
+    getId: name => findId(getData().participants, name),
     getGroupNames: () => buildGroupViews(getData()).map(group => toNames(group.members)),
     getCarNames: () =>
       buildCarViews(getData()).map(car => ({
