@@ -36,3 +36,8 @@ test('the people of the latest competition come first, in entry order', async ()
 test("the competition's own participants are not earlier people", async () => {
   expect(await listEarlierPeople([{ players: ['Ann'] }])).toEqual([]);
 });
+
+test('a person who is also in the competition is not an earlier person', async () => {
+  const players = [{ personId: 'ann', name: 'Ann' }];
+  expect(await listEarlierPeople([{ players }, { players }])).toEqual([]);
+});

@@ -64,6 +64,7 @@ export default [
     UNIQUE (competitionId, id),
     UNIQUE (personId, competitionId)
   ) STRICT`,
+  'CREATE INDEX participantsByAttendance ON participants (competitionId, attendance)',
 
   `CREATE TABLE groups (
     id TEXT PRIMARY KEY,

@@ -1,24 +1,30 @@
+// The entries of a person who is already in the competition are not read at all.
+const EARLIER_PEOPLE_SQL = `
+  WITH absentPeople AS (
+    SELECT personId FROM (SELECT DISTINCT personId FROM participants)
+    WHERE personId NOT IN (SELECT personId FROM participants WHERE competitionId = ?)
+  ),
+  latestEntries AS (
+    SELECT (
+      SELECT participants.rowid
+      FROM participants JOIN competitions ON competitions.id = competitionId
+      WHERE participants.personId = absentPeople.personId
+      ORDER BY date DESC, createdAt DESC LIMIT 1
+    ) FROM absentPeople
+  )
+  SELECT personId, participants.name, reading, phone, email, handicap, needsPickup, pickupArea,
+    travelsIndependently, competitions.name AS competitionName
+  FROM participants JOIN competitions ON competitions.id = competitionId
+  WHERE participants.rowid IN latestEntries
+  ORDER BY date DESC, competitionId, sortOrder`;
+
 /**
- * Lists each person of the competitions other than `competitionId` once, with their details from
- * the latest one that they were entered in. The people of the latest competition come first.
+ * Lists each person who is not in `competitionId` once, with their details from the latest
+ * competition that they were entered in. The people of the latest competition come first.
  */
 export const listEarlierPeople = (connection, { competitionId }) =>
-  connection
-    .executeSql(
-      `SELECT personId, name, reading, phone, email, handicap, needsPickup, pickupArea,
-        travelsIndependently, competitionName
-      FROM (
-        SELECT participants.id, competitions.name AS competitionName, date,
-          row_number() OVER (PARTITION BY personId ORDER BY date DESC, createdAt DESC) AS recency
-        FROM participants JOIN competitions ON competitions.id = competitionId
-        WHERE competitionId <> ?
-      ) JOIN participants USING (id)
-      WHERE recency = 1
-      ORDER BY date DESC, competitionId, sortOrder`,
-      [competitionId],
-    )
-    .map(person => ({
-      ...person,
-      needsPickup: person.needsPickup === 1,
-      travelsIndependently: person.travelsIndependently === 1,
-    }));
+  connection.executeSql(EARLIER_PEOPLE_SQL, [competitionId]).map(person => ({
+    ...person,
+    needsPickup: person.needsPickup === 1,
+    travelsIndependently: person.travelsIndependently === 1,
+  }));
