@@ -68,3 +68,11 @@ test('a substitute who already has a group is refused', async () => {
   const seed = await seedWithSubstitute();
   expect(() => replacePlayer(seed, 'Ben', 'Cat')).toThrow('SUBSTITUTE_UNAVAILABLE');
 });
+
+test('a new car with the number of a deleted one has no vacated seat', async () => {
+  const seed = await seedWithSubstitute();
+  declinePlayer(seed, 'Ben');
+  seed.write('deleteCar', { id: seed.carIds[0] });
+  seed.write('addCar', { values: {} });
+  expect(replacePlayer(seed, 'Ben').car).toBeUndefined();
+});

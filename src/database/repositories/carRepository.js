@@ -32,6 +32,13 @@ export const addCar = (connection, { competitionId, values }) => {
   const [number] = findFreeNumbers(usedNumbers, 1);
   const id = createId();
   insertRows(connection, 'cars', [{ ...details, id, competitionId, number }]);
+  // The number may have been that of a deleted car, whose vacated seats are not in this one.
+  updateRows(
+    connection,
+    'participants',
+    { competitionId, vacatedCarNumber: number },
+    { vacatedCarNumber: null },
+  );
   setDriver(connection, { competitionId, id, participantId: driverParticipantId });
   return id;
 };

@@ -31,6 +31,14 @@ export const setAttendance = (connection, { competitionId, ids, attendance }) =>
   releaseAbsentParticipants(connection, competitionId);
 };
 
+export const markTravelsIndependently = (connection, { competitionId, ids }) =>
+  updateRows(
+    connection,
+    'participants',
+    { competitionId, id: ids },
+    { travelsIndependently: true, needsPickup: false },
+  );
+
 export const deleteParticipant = (connection, { competitionId, id }) => {
   const { name } = requireRecord(connection, 'participants', { competitionId, id });
   updateRows(connection, 'payments', { participantId: id }, { payerName: name });

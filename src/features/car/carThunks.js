@@ -44,3 +44,8 @@ export const arrangeCars = createWriteThunk('arrangeCars', {
   isUndoable: true,
   getMessage: describeSeating,
 });
+
+export const markTravelsIndependently = createWriteThunk('markTravelsIndependently', {
+  isUndoable: true,
+  getMessage: ({ t, parameters }) => t('car.markedIndependent', { count: parameters.ids.length }),
+});

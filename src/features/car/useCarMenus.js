@@ -8,28 +8,37 @@ import { getCarName, joinDetails } from '../core/labels';
 import { selectCarsByParticipantId, selectCarViews } from '../core/selectors';
 import { shareCarMessage } from '../message/messageThunks';
 import { listDriverOptions, listPassengerOptions } from './carOptions';
-import { deleteCar, moveToCar, releasePassengers, reseatPassengers, setDriver } from './carThunks';
+import {
+  deleteCar,
+  markTravelsIndependently,
+  moveToCar,
+  releasePassengers,
+  reseatPassengers,
+  setDriver,
+} from './carThunks';
 
 const createCarMenus = ({ store: { dispatch, getState }, t, navigation, showMenu }) => {
   const movePlayer = (participantId, carId) => dispatch(moveToCar({ participantId, carId }));
 
   const showMoveMenu = player => {
     const currentCar = selectCarsByParticipantId(getState()).get(player.id);
+    const carItems = selectCarViews(getState())
+      .filter(car => car !== currentCar)
+      .map(car => ({
+        label: getCarName(t, car),
+        detail: joinDetails(car.driver?.name ?? t('car.noDriver'), car.departTime, car.departPlace),
+        badge: getVacancyBadge(t, car.freeSeatCount),
+        onPress: () => movePlayer(player.id, car.id),
+      }));
+    const independentItem = {
+      label: t('participant.travelsIndependently'),
+      detail: t('participant.travelsIndependentlyHint'),
+      onPress: () => dispatch(markTravelsIndependently({ ids: [player.id] })),
+    };
     showMenu({
       title: t('car.moveTitle', { name: player.name }),
       emptyText: t('car.noOtherCar'),
-      items: selectCarViews(getState())
-        .filter(car => car !== currentCar)
-        .map(car => ({
-          label: getCarName(t, car),
-          detail: joinDetails(
-            car.driver?.name ?? t('car.noDriver'),
-            car.departTime,
-            car.departPlace,
-          ),
-          badge: getVacancyBadge(t, car.freeSeatCount),
-          onPress: () => movePlayer(player.id, car.id),
-        })),
+      items: [!currentCar && independentItem, ...carItems],
     });
   };
 

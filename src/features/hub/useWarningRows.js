@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
+import { useOverlay } from '../../components/overlay/overlayContext';
 import { useLocale } from '../../i18n/locale';
+import { getIndependentTravelItem } from '../car/getIndependentTravelItem';
 import { useCarMenus } from '../car/useCarMenus';
 import { getCarName, getGroupName } from '../core/labels';
 import { evenOutGroups } from '../pairing/pairingThunks';
@@ -10,14 +12,25 @@ import { selectWarnings } from './hubSelectors';
 export const useWarningRows = () => {
   const { t } = useLocale();
   const { navigate } = useNavigation();
-  const dispatch = useDispatch();
+  const store = useStore();
+  const { showMenu } = useOverlay();
   const { showRepairMenu } = useCarMenus();
+
+  const showSeatShortageMenu = title =>
+    showMenu({
+      title,
+      items: [
+        { icon: 'plus', label: t('car.add'), onPress: () => navigate('CarForm') },
+        getIndependentTravelItem(t, store),
+        { icon: 'car-outline', label: t('warning.openCars'), onPress: () => navigate('Cars') },
+      ],
+    });
 
   const rowBuilders = {
     smallGroup: ({ record: group }) => ({
       text: t('warning.smallGroup', { group: getGroupName(t, group), count: group.members.length }),
       actionLabel: t('warning.evenOut'),
-      onPress: () => dispatch(evenOutGroups()),
+      onPress: () => store.dispatch(evenOutGroups()),
     }),
     ungroupedPlayers: ({ count }) => ({
       text: t('warning.ungroupedPlayers', { count }),
@@ -47,7 +60,7 @@ export const useWarningRows = () => {
     missingSeats: ({ count }) => ({
       text: t('warning.missingSeats', { count }),
       actionLabel: t('warning.fix'),
-      onPress: () => navigate('Cars'),
+      onPress: () => showSeatShortageMenu(t('warning.missingSeats', { count })),
     }),
     lateDeparture: ({ record: car }) => ({
       text: t('warning.lateDeparture', { car: getCarName(t, car) }),

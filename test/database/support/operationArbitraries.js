@@ -86,6 +86,7 @@ export const PARAMETER_ARBITRARIES = {
   addParticipants: fc.record({ valuesList: createList(participant) }),
   updateParticipant: selectRecord('participants', { values: participant }),
   setAttendance: fc.record({ ids: createList(participantId), attendance }),
+  markTravelsIndependently: fc.record({ ids: createList(participantId) }),
   deleteParticipant: selectRecord('participants'),
   replaceParticipant: selectRecord('participants', { substituteId: participantId }),
   importRoster: fc.record({

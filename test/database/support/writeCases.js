@@ -49,6 +49,7 @@ export const WRITE_CASES = {
     values: { name: 'Ann', attendance: 'declined' },
   }),
   setAttendance: ({ participants }) => ({ ids: listIds(participants), attendance: 'declined' }),
+  markTravelsIndependently: ({ participants }) => ({ ids: listIds(participants) }),
   deleteParticipant: ({ participants }) => ({ id: participants[0].id }),
   replaceParticipant: ({ participants }) => ({
     id: participants[0].id,

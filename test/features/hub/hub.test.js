@@ -45,7 +45,7 @@ test.each([
   [
     'The cars are 1 seat short',
     { players: ['Ann', 'Ben'], cars: [{ driver: 'Ann', capacity: 1 }] },
-    'Cars',
+    'The cars are 1 seat short',
   ],
   [
     'Car 1 has no driver',

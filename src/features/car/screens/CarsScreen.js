@@ -1,4 +1,4 @@
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import Board from '../../../components/board/Board';
 import Tray from '../../../components/board/Tray';
 import Button from '../../../components/Button';
@@ -13,6 +13,7 @@ import { buildCarSheet } from '../buildCarSheet';
 import { getPickupBadge } from '../carOptions';
 import { arrangeCars, moveToCar } from '../carThunks';
 import CarCard from '../components/CarCard';
+import { getIndependentTravelItem } from '../getIndependentTravelItem';
 import { useCarMenus } from '../useCarMenus';
 
 const renderCar = ({ item }) => <CarCard car={item} />;
@@ -20,6 +21,7 @@ const renderCar = ({ item }) => <CarCard car={item} />;
 const CarsScreen = ({ navigation }) => {
   const { t } = useLocale();
   const dispatch = useDispatch();
+  const store = useStore();
   const { showMoveMenu } = useCarMenus();
   const cars = useSelector(selectCarViews);
   const unseatedPlayers = useSelector(selectUnseatedPlayers);
@@ -30,6 +32,7 @@ const CarsScreen = ({ navigation }) => {
     <Screen
       title={t('hub.cars')}
       menuItems={[
+        getIndependentTravelItem(t, store),
         {
           icon: 'file-pdf-box',
           label: t('car.exportSheet'),
