@@ -31,12 +31,14 @@ const BoardPlayer = ({ player, hint, isDraggable = true, onPress, onMove, childr
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.xs,
+    justifyContent: 'flex-end',
+    columnGap: spacing.xs,
     minHeight: size.touchTarget,
     paddingHorizontal: spacing.xs,
   },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: '45%' },
 });
 
 export default BoardPlayer;

@@ -45,7 +45,8 @@ const styles = StyleSheet.create({
   },
   fullWidth: { flexBasis: '100%' },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  label: { flexGrow: 1, flexBasis: MIN_LABEL_WIDTH },
+  // Not flexBasis: Yoga ignores it on a row's only child that both grows and shrinks.
+  label: { flex: 1, minWidth: MIN_LABEL_WIDTH },
 });
 
 export default memo(Tile);

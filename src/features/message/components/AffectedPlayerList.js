@@ -36,12 +36,13 @@ const AffectedPlayerRow = memo(({ player: { name, phone } }) => {
 
 const renderRow = ({ item }) => <AffectedPlayerRow player={item} />;
 
-const AffectedPlayerList = ({ players }) => {
+const AffectedPlayerList = ({ players, header }) => {
   const { t } = useLocale();
   return (
     <List
       data={players}
       renderItem={renderRow}
+      ListHeaderComponent={header}
       ListEmptyComponent={
         <EmptyState
           icon="account-check-outline"

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import Button from '../../../components/Button';
 import Footer from '../../../components/Footer';
+import ListControls from '../../../components/ListControls';
 import SegmentedControl from '../../../components/SegmentedControl';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
@@ -14,14 +15,15 @@ import MessageText from './MessageText';
 import SendButtons from './SendButtons';
 
 /** The body and footer of the screen while there are unsent changes. */
-const ChangeNotice = () => {
+const ChangeNotice = ({ typePicker }) => {
   const { t } = useLocale();
   const dispatch = useDispatch();
   const [tab, setTab] = useState('text');
   const message = useMessage('change_notice');
 
-  return (
-    <>
+  const controls = (
+    <ListControls>
+      {typePicker}
       <View style={styles.tabs}>
         <SegmentedControl
           options={[
@@ -35,10 +37,23 @@ const ChangeNotice = () => {
           onChange={setTab}
         />
       </View>
+    </ListControls>
+  );
+
+  return (
+    <>
       {tab === 'text' ? (
-        <MessageText message={message} header={<MessageSuggestion messageType="change_notice" />} />
+        <MessageText
+          message={message}
+          header={
+            <>
+              {controls}
+              <MessageSuggestion messageType="change_notice" />
+            </>
+          }
+        />
       ) : (
-        <AffectedPlayerList players={message.recipients} />
+        <AffectedPlayerList header={controls} players={message.recipients} />
       )}
       <Footer>
         <SendButtons message={message} />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import Footer from '../../../components/Footer';
+import ListControls from '../../../components/ListControls';
 import { saveFirstSentSnapshot } from '../messageThunks';
 import { useMessage } from '../useMessage';
 import MessageSuggestion from './MessageSuggestion';
@@ -9,7 +10,7 @@ import SectionToggles from './SectionToggles';
 import SendButtons from './SendButtons';
 
 /** The body and footer of the screen for every `messageType` except the change notice. */
-const StandardMessage = ({ messageType }) => {
+const StandardMessage = ({ messageType, typePicker }) => {
   const dispatch = useDispatch();
   const [hiddenSections, setHiddenSections] = useState([]);
   const message = useMessage(messageType, hiddenSections);
@@ -20,16 +21,25 @@ const StandardMessage = ({ messageType }) => {
     }
   };
 
+  const header = (
+    <>
+      <ListControls>
+        {typePicker}
+        {message.availableSections.length > 0 && (
+          <SectionToggles
+            sections={message.availableSections}
+            hiddenSections={hiddenSections}
+            onChange={setHiddenSections}
+          />
+        )}
+      </ListControls>
+      <MessageSuggestion messageType={messageType} />
+    </>
+  );
+
   return (
     <>
-      {message.availableSections.length > 0 && (
-        <SectionToggles
-          sections={message.availableSections}
-          hiddenSections={hiddenSections}
-          onChange={setHiddenSections}
-        />
-      )}
-      <MessageText message={message} header={<MessageSuggestion messageType={messageType} />} />
+      <MessageText message={message} header={header} />
       <Footer>
         <SendButtons message={message} onSent={handleSent} />
       </Footer>

@@ -15,13 +15,19 @@ const MessageScreen = ({ navigation, route }) => {
   const setMessageType = type => navigation.setParams({ messageType: type });
 
   const renderBody = () => {
+    const typePicker = <MessageTypePicker messageType={messageType} onChange={setMessageType} />;
     if (messageType !== 'change_notice') {
-      return <StandardMessage key={messageType} messageType={messageType} />;
+      return (
+        <StandardMessage key={messageType} messageType={messageType} typePicker={typePicker} />
+      );
     }
     return hasUnsentChanges ? (
-      <ChangeNotice />
+      <ChangeNotice typePicker={typePicker} />
     ) : (
-      <NoChanges onOpenFinalDetails={() => setMessageType('final_details')} />
+      <>
+        {typePicker}
+        <NoChanges onOpenFinalDetails={() => setMessageType('final_details')} />
+      </>
     );
   };
 
@@ -34,7 +40,6 @@ const MessageScreen = ({ navigation, route }) => {
         onPress: () => navigation.navigate('MessageTemplate', { messageType }),
       }}
     >
-      <MessageTypePicker messageType={messageType} onChange={setMessageType} />
       {renderBody()}
     </Screen>
   );

@@ -5,6 +5,7 @@ import Button from '../../../components/Button';
 import ChoiceCard from '../../../components/ChoiceCard';
 import EmptyState from '../../../components/EmptyState';
 import List from '../../../components/List';
+import ListControls from '../../../components/ListControls';
 import SearchInput from '../../../components/SearchInput';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
@@ -23,8 +24,9 @@ const getPersonId = person => person.personId;
 /**
  * A searchable multiple choice of `people`. `selectedPersonIds` is a Set, and
  * `setSelectedPersonIds` is its state setter. A selection stays while a search hides it.
+ * `children` are controls above the search.
  */
-const PersonPicker = ({ people, getDetail, selectedPersonIds, setSelectedPersonIds }) => {
+const PersonPicker = ({ people, getDetail, selectedPersonIds, setSelectedPersonIds, children }) => {
   const { t } = useLocale();
   const [query, setQuery] = useState('');
   const matches = useMemo(() => filterByName(people, query), [people, query]);
@@ -51,8 +53,9 @@ const PersonPicker = ({ people, getDetail, selectedPersonIds, setSelectedPersonI
     />
   );
 
-  return (
-    <>
+  const controls = (
+    <ListControls>
+      {children}
       <SearchInput
         label={t('participant.search')}
         query={query}
@@ -71,16 +74,20 @@ const PersonPicker = ({ people, getDetail, selectedPersonIds, setSelectedPersonI
           onPress={() => handleSelect(matches.map(getPersonId), !areAllSelected)}
         />
       </View>
-      <List
-        data={matches}
-        keyExtractor={getPersonId}
-        renderItem={renderPerson}
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={
-          <EmptyState icon="account-search-outline" title={t('common.noMatches')} />
-        }
-      />
-    </>
+    </ListControls>
+  );
+
+  return (
+    <List
+      data={matches}
+      keyExtractor={getPersonId}
+      renderItem={renderPerson}
+      ListHeaderComponent={controls}
+      ListHeaderComponentStyle={null}
+      ListEmptyComponent={
+        <EmptyState icon="account-search-outline" title={t('common.noMatches')} />
+      }
+    />
   );
 };
 
@@ -94,7 +101,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     paddingRight: spacing.xxs,
   },
-  list: { paddingTop: 0 },
 });
 
 export default PersonPicker;

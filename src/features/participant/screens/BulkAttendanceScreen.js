@@ -34,7 +34,6 @@ const BulkAttendanceScreen = ({ route: { params } }) => {
 
   return (
     <Screen title={t('participant.bulkAttendance')} variant="form">
-      <AttendanceFilter participants={participants} filter={filter} onChange={setFilter} />
       <PersonPicker
         people={people}
         getDetail={({ attendance, reading }) =>
@@ -42,7 +41,9 @@ const BulkAttendanceScreen = ({ route: { params } }) => {
         }
         selectedPersonIds={selectedPersonIds}
         setSelectedPersonIds={setSelectedPersonIds}
-      />
+      >
+        <AttendanceFilter participants={participants} filter={filter} onChange={setFilter} />
+      </PersonPicker>
       <Footer>
         <AppText variant="label" color="secondaryText">
           {t('participant.changeTo')}

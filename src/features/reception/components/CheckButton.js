@@ -33,7 +33,8 @@ const buildStyles = colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    minWidth: '48%',
+    // Yoga takes this percentage of the card, padding included. Two buttons must fit one row.
+    minWidth: '44%',
     maxWidth: '100%',
     minHeight: size.input,
     paddingHorizontal: spacing.sm,
