@@ -22,6 +22,24 @@ test('a file over maxByteCount gives its size without its text', async () => {
   expect(await readLocalFile('content://downloads/1', 6)).toEqual({ byteCount: 7, text: null });
 });
 
+test('a file whose URL declares a size over maxByteCount is not loaded', async () => {
+  mockFile('{}');
+
+  expect(await readLocalFile('content://downloads/1#byteCount=900', 7)).toEqual({
+    byteCount: 900,
+    text: null,
+  });
+  expect(global.fetch).not.toHaveBeenCalled();
+});
+
+test('a declared size is removed from the URL that is loaded', async () => {
+  mockFile('{}');
+
+  await readLocalFile('content://downloads/1#byteCount=2', 7);
+
+  expect(global.fetch).toHaveBeenCalledWith('content://downloads/1');
+});
+
 test("the blob's native memory is released", async () => {
   const blob = mockFile('{}');
 
