@@ -9,6 +9,8 @@ import sampleTexts from './sampleTexts.json';
 export const SAMPLE_LANGUAGES = Object.keys(sampleTexts);
 
 const SEATS_PER_CAR = 4;
+const FREE_SEAT_COUNT = 3;
+const REPLY_DEADLINE_OFFSET_DAYS = -14;
 
 const addCompetition = (repository, texts, { name, dayCount, people }) => {
   const competitionId = repository.createCompetition({
@@ -16,8 +18,10 @@ const addCompetition = (repository, texts, { name, dayCount, people }) => {
       ...texts.details,
       name,
       date: getDateFromToday(dayCount),
+      replyDeadline: getDateFromToday(dayCount + REPLY_DEADLINE_OFFSET_DAYS),
       meetTime: '07:30',
       firstTeeTime: '08:00',
+      startFormat: 'out_in',
       feeYen: 5000,
     },
   });
@@ -28,7 +32,10 @@ const addCompetition = (repository, texts, { name, dayCount, people }) => {
   return { competitionId, participantIds };
 };
 
-/** Seats all of `playerIds` except the last four, who stay in the "No ride" tray. */
+/**
+ * The last FREE_SEAT_COUNT cars each leave one passenger in the "No ride" tray, for Arrange cars to
+ * seat. When there are cars, the rest of `playerIds` travel independently.
+ */
 const addCars = (repository, texts, competitionId, playerIds) => {
   const carCount = Math.floor(playerIds.length / SEATS_PER_CAR) - 1;
   for (let carIndex = 0; carIndex < carCount; carIndex += 1) {
@@ -45,9 +52,14 @@ const addCars = (repository, texts, competitionId, playerIds) => {
         pickupNote: carIndex === 0 ? texts.pickupNote : null,
       },
     });
-    passengerIds.forEach(participantId =>
-      repository.moveToCar({ competitionId, participantId, carId }),
-    );
+    const hasFreeSeat = carIndex >= carCount - FREE_SEAT_COUNT;
+    for (const participantId of hasFreeSeat ? passengerIds.slice(1) : passengerIds) {
+      repository.moveToCar({ competitionId, participantId, carId });
+    }
+  }
+  if (carCount > 0) {
+    const ids = playerIds.slice(carCount * SEATS_PER_CAR);
+    repository.markTravelsIndependently({ competitionId, ids });
   }
 };
 
@@ -76,6 +88,14 @@ export const loadSample = (connection, language, playerCount) => {
     ],
   });
   addCars(repository, texts, competitionId, participantIds.slice(0, playerCount));
+  repository.savePairRule({
+    competitionId,
+    values: {
+      kind: 'apart',
+      firstParticipantId: participantIds[0],
+      secondParticipantId: participantIds[Math.ceil(playerCount / 2)],
+    },
+  });
   addTasks(repository, texts, competitionId);
   for (const { id } of repository.listCompetitions()) {
     addAccounts(repository, language, id, { isPast: id !== competitionId });

@@ -1,8 +1,17 @@
 // Each array here has one entry for each text of the same list in sampleTexts.json.
 import { getDateFromToday } from './getDateFromToday';
 
-const PRIZE_COSTS_YEN = [15000, 8000, 5500, 3000];
-const UPCOMING_PRIZE_STATUSES = ['ready', 'ordered', 'ready', 'not_started'];
+// With 24 players, this total makes each closing balance equal the next one brought forward.
+const PRIZE_COSTS_YEN = [22000, 15000, 10000, 10000, 5500, 4900, 3000];
+const UPCOMING_PRIZE_STATUSES = [
+  'ready',
+  'ordered',
+  'ordered',
+  'not_started',
+  'ready',
+  'ready',
+  'not_started',
+];
 const RUN_SHEET_TIMES = ['07:00', '07:30', '08:00', '14:45'];
 const TASK_PLANS = [
   { dayCount: -68, done: true },
