@@ -1,14 +1,8 @@
-import { View } from 'react-native';
 import { useStyles } from '../theme/theme';
 import { size, spacing } from '../theme/tokens';
-import AppText from './AppText';
 import Card from './Card';
-import Icon from './Icon';
-
-const ICONS = {
-  radio: { selected: 'radiobox-marked', unselected: 'radiobox-blank' },
-  checkbox: { selected: 'checkbox-marked', unselected: 'checkbox-blank-outline' },
-};
+import LabelWithDetail from './LabelWithDetail';
+import SelectionIcon from './SelectionIcon';
 
 /** One option of a single (`role="radio"`) or multiple (`role="checkbox"`) choice. */
 const ChoiceCard = ({ label, detail, role = 'radio', isSelected, onPress }) => {
@@ -23,19 +17,8 @@ const ChoiceCard = ({ label, detail, role = 'radio', isSelected, onPress }) => {
       onPress={onPress}
       style={[styles.card, isSelected && styles.selected]}
     >
-      <Icon
-        name={isSelected ? ICONS[role].selected : ICONS[role].unselected}
-        size={size.iconLarge}
-        color={isSelected ? 'accentText' : 'secondaryText'}
-      />
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{label}</AppText>
-        {Boolean(detail) && (
-          <AppText variant="detail" color="secondaryText">
-            {detail}
-          </AppText>
-        )}
-      </View>
+      <SelectionIcon type={role} isSelected={isSelected} />
+      <LabelWithDetail label={label} detail={detail} />
     </Card>
   );
 };
@@ -49,7 +32,6 @@ const buildStyles = colors => ({
     padding: spacing.sm,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
-  text: { flex: 1 },
 });
 
 export default ChoiceCard;

@@ -1,14 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useLocale } from '../../i18n/locale';
 import { spacing } from '../../theme/tokens';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
-import Footer from '../Footer';
 import Screen from '../Screen';
+import FormLayout from './FormLayout';
 import { useConfirmDiscard } from './useConfirmDiscard';
 
 /**
@@ -22,7 +21,6 @@ const FormScreen = ({ title, form, saveLabel, onSave, onSaved, secondarySave, ch
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const { isDirty } = useFormState({ control: form.control });
-  const [footerHeight, setFooterHeight] = useState(0);
   // A ref, not state: the second tap of a double tap can arrive before the next render.
   const statusRef = useRef('editing');
 
@@ -47,27 +45,24 @@ const FormScreen = ({ title, form, saveLabel, onSave, onSaved, secondarySave, ch
     }
   };
 
+  const footer = (
+    <ButtonRow>
+      {secondarySave && (
+        <Button
+          label={secondarySave.label}
+          variant="secondary"
+          onPress={() => submitForm(secondarySave.onSaved)}
+        />
+      )}
+      <Button label={saveLabel ?? t('common.save')} onPress={() => submitForm(onSaved)} />
+    </ButtonRow>
+  );
+
   return (
     <Screen title={title} variant="form">
-      <KeyboardAwareScrollView
-        bottomOffset={footerHeight + spacing.xxl}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.fields}
-      >
+      <FormLayout footer={footer} contentContainerStyle={styles.fields}>
         <FormProvider {...form}>{children}</FormProvider>
-      </KeyboardAwareScrollView>
-      <Footer onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
-        <ButtonRow>
-          {secondarySave && (
-            <Button
-              label={secondarySave.label}
-              variant="secondary"
-              onPress={() => submitForm(secondarySave.onSaved)}
-            />
-          )}
-          <Button label={saveLabel ?? t('common.save')} onPress={() => submitForm(onSaved)} />
-        </ButtonRow>
-      </Footer>
+      </FormLayout>
     </Screen>
   );
 };

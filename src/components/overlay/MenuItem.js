@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { size, spacing } from '../../theme/tokens';
-import AppText from '../AppText';
 import Badge from '../Badge';
 import Icon from '../Icon';
 import IconTile from '../IconTile';
+import LabelWithDetail from '../LabelWithDetail';
 import Touchable from '../Touchable';
 
 /** `badge` has the props of Badge. */
@@ -26,16 +26,7 @@ const MenuItem = ({
     style={styles.item}
   >
     {icon && <IconTile icon={icon} isDestructive={isDestructive} />}
-    <View style={styles.text}>
-      <AppText variant="bodyStrong" color={isDestructive ? 'error' : 'text'}>
-        {label}
-      </AppText>
-      {Boolean(detail) && (
-        <AppText variant="detail" color="secondaryText">
-          {detail}
-        </AppText>
-      )}
-    </View>
+    <LabelWithDetail label={label} detail={detail} isDestructive={isDestructive} />
     {badge && <Badge {...badge} />}
     {isSelected && <Icon name="check" size={size.iconLarge} color="accentText" />}
   </Touchable>
@@ -50,7 +41,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },
-  text: { flex: 1 },
 });
 
 export default MenuItem;

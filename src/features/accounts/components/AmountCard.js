@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import AmountLine from '../../../components/AmountLine';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import { size, spacing } from '../../../theme/tokens';
 import { joinDetails } from '../../core/labels';
-import AmountLine from './AmountLine';
 
 /** An AmountLine that cannot be deleted. Its amount aligns with that of a RecordCard. */
 const AmountCard = ({ onPress, ...lineProps }) => (

@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import IconText from '../../../components/IconText';
+import StatisticRow from '../../../components/StatisticRow';
 import { useLocale } from '../../../i18n/locale';
 import { useStyles } from '../../../theme/theme';
 import { radius, spacing } from '../../../theme/tokens';
-import StatisticRow from './StatisticRow';
 
 const describeForecast = (accounts, { t, formatYen }) => ({
   title: t('accounts.expectedBalance'),

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useDispatch } from 'react-redux';
+import AmountLine from '../../../components/AmountLine';
 import RecordCard from '../../../components/RecordCard';
 import { useLocale } from '../../../i18n/locale';
 import { joinDetails } from '../../core/labels';
 import { deleteAccountEntry } from '../accountsThunks';
 import AmountCard from './AmountCard';
-import AmountLine from './AmountLine';
 
 /** The props are one line from ledgerLines.js. */
 const LedgerRow = ({ id, label, detail, amountYen, isEntry, routeName }) => {

@@ -3,8 +3,8 @@ import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import Footer from '../../../components/Footer';
 import List from '../../../components/List';
+import { buildListSection, createSectionRenderer } from '../../../components/listSections';
 import Screen from '../../../components/Screen';
-import SectionHeading from '../../../components/SectionHeading';
 import { useLocale } from '../../../i18n/locale';
 import {
   selectAbsenteePayments,
@@ -18,8 +18,10 @@ import OverpaymentRow from '../components/OverpaymentRow';
 import { buildFeeLine, listExpenseLines, listIncomeLines } from '../ledgerLines';
 import { useIsForecast } from '../useIsForecast';
 
-// The list mixes headings and three kinds of row, so each item names its component.
-const renderItem = ({ item: { Component, props } }) => <Component {...props} />;
+// The list mixes three kinds of row, so each item names its component.
+const renderItem = createSectionRenderer(({ item: { Component, props } }) => (
+  <Component {...props} />
+));
 
 const toLineItem = line => ({ id: line.id, Component: LedgerRow, props: line });
 
@@ -35,9 +37,6 @@ const toOverpaymentItem = feeStatus => ({
   props: { feeStatus },
 });
 
-const buildSection = (title, items) =>
-  items.length === 0 ? [] : [{ id: title, Component: SectionHeading, props: { title } }, ...items];
-
 const AccountsScreen = ({ navigation }) => {
   const locale = useLocale();
   const { t } = locale;
@@ -51,16 +50,16 @@ const AccountsScreen = ({ navigation }) => {
       ? [{ ...buildFeeLine('uncollectedFees', accounts, locale), routeName: 'Reception' }]
       : [];
   const items = [
-    ...buildSection(t('accounts.toRefund'), [
+    ...buildListSection(t('accounts.toRefund'), [
       ...absenteePayments.filter(payment => !payment.isKept).map(toAbsenteeItem),
       ...overpaidStatuses.map(toOverpaymentItem),
     ]),
-    ...buildSection(
+    ...buildListSection(
       t('accounts.income'),
       [...listIncomeLines(accounts, locale), ...expectedLines].map(toLineItem),
     ),
-    ...buildSection(t('accounts.expenses'), listExpenseLines(accounts, locale).map(toLineItem)),
-    ...buildSection(
+    ...buildListSection(t('accounts.expenses'), listExpenseLines(accounts, locale).map(toLineItem)),
+    ...buildListSection(
       t('accounts.keptPayments'),
       absenteePayments.filter(payment => payment.isKept).map(toAbsenteeItem),
     ),

@@ -5,8 +5,8 @@ import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import FloatingButton from '../../../components/FloatingButton';
 import List from '../../../components/List';
+import { buildListSection, createSectionRenderer } from '../../../components/listSections';
 import Screen from '../../../components/Screen';
-import SectionHeading from '../../../components/SectionHeading';
 import { useLocale } from '../../../i18n/locale';
 import DatabaseErrorScreen from '../../core/components/DatabaseErrorScreen';
 import { selectToasts } from '../../core/toastSlice';
@@ -14,19 +14,20 @@ import { useToday } from '../../core/useClock';
 import { loadCompetitionList, selectCompetitionList } from '../competitionSlice';
 import CompetitionCard from '../components/CompetitionCard';
 
-const toSection = (headingKey, competitions) =>
-  competitions.length > 0 ? [{ id: headingKey, headingKey }, ...competitions] : [];
-
 /** Returns the next competition, the later ones ascending, then the past ones descending. */
-const buildRows = (competitions, today) => {
+const buildRows = (t, competitions, today) => {
   const upcoming = competitions.filter(({ date }) => date >= today);
   const past = competitions.filter(({ date }) => date < today).reverse();
   return [
     ...upcoming.slice(0, 1),
-    ...toSection('competition.upcoming', upcoming.slice(1)),
-    ...toSection('competition.past', past),
+    ...buildListSection(t('competition.upcoming'), upcoming.slice(1)),
+    ...buildListSection(t('competition.past'), past),
   ];
 };
+
+const renderRow = createSectionRenderer(({ item, index }) => (
+  <CompetitionCard competition={item} isNext={index === 0} />
+));
 
 const CompetitionListScreen = ({ navigation }) => {
   const { t } = useLocale();
@@ -36,7 +37,7 @@ const CompetitionListScreen = ({ navigation }) => {
   const { competitions, hasFailed } = useSelector(selectCompetitionList);
   // A toast's Undo can write while this screen is focused, and then shows a new toast.
   const visibleToasts = useSelector(state => (isFocused ? selectToasts(state) : null));
-  const rows = useMemo(() => buildRows(competitions, today), [competitions, today]);
+  const rows = useMemo(() => buildRows(t, competitions, today), [t, competitions, today]);
 
   useEffect(() => {
     if (isFocused) {
@@ -45,13 +46,6 @@ const CompetitionListScreen = ({ navigation }) => {
   }, [dispatch, isFocused, visibleToasts]);
 
   const handleCreate = () => navigation.navigate('NewCompetition');
-
-  const renderRow = ({ item, index }) =>
-    item.headingKey ? (
-      <SectionHeading title={t(item.headingKey)} />
-    ) : (
-      <CompetitionCard competition={item} isNext={index === 0} />
-    );
 
   return (
     <Screen

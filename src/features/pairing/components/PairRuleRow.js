@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import AppText from '../../../components/AppText';
 import IconTile from '../../../components/IconTile';
+import LabelWithDetail from '../../../components/LabelWithDetail';
 import RecordCard from '../../../components/RecordCard';
 import { isAttending } from '../../../domain/assignments';
 import { useLocale } from '../../../i18n/locale';
@@ -30,18 +29,9 @@ const PairRuleRow = ({ rule: { id, kind, players } }) => {
       onDelete={() => dispatch(deletePairRule({ id }))}
     >
       <IconTile icon={KIND_ICONS[kind]} />
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{pairName}</AppText>
-        <AppText variant="detail" color="secondaryText">
-          {detail}
-        </AppText>
-      </View>
+      <LabelWithDetail label={pairName} detail={detail} />
     </RecordCard>
   );
 };
-
-const styles = StyleSheet.create({
-  text: { flex: 1 },
-});
 
 export default memo(PairRuleRow);

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useDispatch, useStore } from 'react-redux';
-import AppText from '../../../components/AppText';
 import Avatar from '../../../components/Avatar';
+import LabelWithDetail from '../../../components/LabelWithDetail';
 import { useOverlay } from '../../../components/overlay/overlayContext';
 import RecordCard from '../../../components/RecordCard';
 import SegmentedControl from '../../../components/SegmentedControl';
@@ -63,20 +62,9 @@ const ParticipantRow = ({ participant }) => {
       }
     >
       <Avatar name={name} />
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{name}</AppText>
-        {details !== '' && (
-          <AppText variant="detail" color="secondaryText">
-            {details}
-          </AppText>
-        )}
-      </View>
+      <LabelWithDetail label={name} detail={details} />
     </RecordCard>
   );
 };
-
-const styles = StyleSheet.create({
-  text: { flex: 1 },
-});
 
 export default memo(ParticipantRow);

@@ -1,5 +1,5 @@
 import AppText from '../../../components/AppText';
-import Icon from '../../../components/Icon';
+import SelectionIcon from '../../../components/SelectionIcon';
 import Touchable from '../../../components/Touchable';
 import { useStyles } from '../../../theme/theme';
 import { radius, size, spacing } from '../../../theme/tokens';
@@ -15,11 +15,7 @@ const CheckButton = ({ name, label, isChecked, ...touchableProps }) => {
       style={[styles.button, isChecked && styles.checked]}
       {...touchableProps}
     >
-      <Icon
-        name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        size={size.iconLarge}
-        color={isChecked ? 'success' : 'secondaryText'}
-      />
+      <SelectionIcon type="checkbox" isSelected={isChecked} selectedColor="success" />
       <AppText variant="bodyStrong" color={isChecked ? 'success' : 'text'}>
         {label}
       </AppText>

@@ -2,17 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import AmountLine from '../../../components/AmountLine';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
-import IconButton from '../../../components/IconButton';
 import Touchable from '../../../components/Touchable';
 import { isExempt, isFullyPaid } from '../../../domain/fees';
 import { useLocale } from '../../../i18n/locale';
 import { size, spacing } from '../../../theme/tokens';
-import AmountLine from '../../accounts/components/AmountLine';
 import { usePaymentMenus } from '../../accounts/usePaymentMenus';
-import { callPhone } from '../../core/deviceActions';
+import CallButton from '../../core/components/CallButton';
 import { describeGroupStart, getGroupName, joinDetails } from '../../core/labels';
 import { describePaymentDifference } from '../describePaymentDifference';
 import { collectFee, setArrival } from '../receptionThunks';
@@ -57,14 +56,7 @@ const ReceptionRow = ({ row: { id, player, group, feeStatus }, showsCallButton }
           <AmountLine label={name} detail={start} amount={fee} />
           <Icon name="pencil-outline" size={size.iconSmall} color="secondaryText" />
         </Touchable>
-        {showsCallButton && phone && (
-          <IconButton
-            icon="phone-outline"
-            color="accentText"
-            label={t('common.callPerson', { name })}
-            onPress={() => dispatch(callPhone(phone))}
-          />
-        )}
+        {showsCallButton && phone && <CallButton name={name} phone={phone} />}
       </View>
       <View style={styles.controls}>
         <CheckButton

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
+import StatisticRow from '../../../components/StatisticRow';
 import { useLocale } from '../../../i18n/locale';
 import { useStyles } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
-import StatisticRow from '../../accounts/components/StatisticRow';
 import { selectReceptionTotals } from '../receptionSelectors';
 
 /** Unlike a Footer it stays behind the keyboard, which leaves room for the search results. */

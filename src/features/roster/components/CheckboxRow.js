@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import Icon from '../../../components/Icon';
+import SelectionIcon from '../../../components/SelectionIcon';
 import Touchable from '../../../components/Touchable';
 import { size, spacing } from '../../../theme/tokens';
 
@@ -11,11 +11,7 @@ const CheckboxRow = ({ isChecked, style, children, ...touchableProps }) => (
     style={[styles.row, style]}
     {...touchableProps}
   >
-    <Icon
-      name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-      size={size.iconLarge}
-      color={isChecked ? 'accentText' : 'secondaryText'}
-    />
+    <SelectionIcon type="checkbox" isSelected={isChecked} />
     {children}
   </Touchable>
 );

@@ -1,12 +1,11 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useDispatch } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
-import Footer from '../../../components/Footer';
+import FormLayout from '../../../components/form/FormLayout';
 import { useConfirmDiscard } from '../../../components/form/useConfirmDiscard';
 import Input from '../../../components/Input';
 import Screen from '../../../components/Screen';
@@ -25,7 +24,6 @@ const PasteRosterScreen = ({ navigation }) => {
   const [text, setText] = useState('');
   const [isEdited, setIsEdited] = useState(false);
   const [inputKey, setInputKey] = useState(0);
-  const [footerHeight, setFooterHeight] = useState(0);
   const isEmpty = text.trim() === '';
 
   // A finished import removes this screen from under the preview, which needs no question.
@@ -64,13 +62,18 @@ const PasteRosterScreen = ({ navigation }) => {
     showPreview(clipboardText);
   };
 
+  const footer = isEmpty ? (
+    <Button label={t('roster.pasteClipboard')} icon="content-paste" onPress={handlePaste} />
+  ) : (
+    <ButtonRow>
+      <Button label={t('roster.clear')} variant="secondary" onPress={() => replaceText('')} />
+      <Button label={t('roster.preview')} onPress={() => showPreview(text)} />
+    </ButtonRow>
+  );
+
   return (
     <Screen title={t('roster.paste')} variant="form">
-      <KeyboardAwareScrollView
-        bottomOffset={footerHeight + spacing.xxl}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
+      <FormLayout footer={footer} contentContainerStyle={styles.content}>
         <AppText color="secondaryText">{t('roster.pasteHint')}</AppText>
         <Input
           key={inputKey}
@@ -82,17 +85,7 @@ const PasteRosterScreen = ({ navigation }) => {
           onChangeText={handleChangeText}
           style={styles.input}
         />
-      </KeyboardAwareScrollView>
-      <Footer onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
-        {isEmpty ? (
-          <Button label={t('roster.pasteClipboard')} icon="content-paste" onPress={handlePaste} />
-        ) : (
-          <ButtonRow>
-            <Button label={t('roster.clear')} variant="secondary" onPress={() => replaceText('')} />
-            <Button label={t('roster.preview')} onPress={() => showPreview(text)} />
-          </ButtonRow>
-        )}
-      </Footer>
+      </FormLayout>
     </Screen>
   );
 };

@@ -5,8 +5,8 @@ import defaultIcon from '../../../assets/icons/default.png';
 import greenIcon from '../../../assets/icons/green.png';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
-import Icon from '../../../components/Icon';
 import { useOverlay } from '../../../components/overlay/overlayContext';
+import SelectionIcon from '../../../components/SelectionIcon';
 import { useLocale } from '../../../i18n/locale';
 import { useStyles } from '../../../theme/theme';
 import { radius, size, spacing } from '../../../theme/tokens';
@@ -55,11 +55,7 @@ const IconPicker = () => {
             <AppText variant="labelStrong" align="center">
               {label}
             </AppText>
-            <Icon
-              name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-              size={size.iconLarge}
-              color={isSelected ? 'accentText' : 'secondaryText'}
-            />
+            <SelectionIcon type="radio" isSelected={isSelected} />
           </Card>
         );
       })}

@@ -3,8 +3,8 @@ import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import FloatingButton from '../../../components/FloatingButton';
 import List from '../../../components/List';
+import { buildListSection, createSectionRenderer } from '../../../components/listSections';
 import Screen from '../../../components/Screen';
-import SectionHeading from '../../../components/SectionHeading';
 import { listDoneTasks, listOpenTasks } from '../../../domain/tasks';
 import { useLocale } from '../../../i18n/locale';
 import { selectTasks } from '../../core/selectors';
@@ -12,10 +12,6 @@ import { useToday } from '../../core/useClock';
 import TaskProgress from '../components/TaskProgress';
 import TaskRow from '../components/TaskRow';
 import { addStarterTasks } from '../taskThunks';
-
-/** Returns the list items of one section: its heading and its `tasks`, or nothing without tasks. */
-const buildSection = (heading, tasks) =>
-  tasks.length === 0 ? [] : [{ id: heading, heading }, ...tasks];
 
 const TasksScreen = ({ navigation }) => {
   const { t } = useLocale();
@@ -27,8 +23,7 @@ const TasksScreen = ({ navigation }) => {
 
   const handleAdd = () => navigation.navigate('TaskForm');
 
-  const renderItem = ({ item }) =>
-    item.heading ? <SectionHeading title={item.heading} /> : <TaskRow task={item} today={today} />;
+  const renderItem = createSectionRenderer(({ item }) => <TaskRow task={item} today={today} />);
 
   const emptyState = (
     <EmptyState
@@ -46,8 +41,8 @@ const TasksScreen = ({ navigation }) => {
       {hasTasks && <TaskProgress doneCount={doneTasks.length} taskCount={tasks.length} />}
       <List
         data={[
-          ...buildSection(t('task.open'), listOpenTasks(tasks)),
-          ...buildSection(t('task.done'), doneTasks),
+          ...buildListSection(t('task.open'), listOpenTasks(tasks)),
+          ...buildListSection(t('task.done'), doneTasks),
         ]}
         renderItem={renderItem}
         ListEmptyComponent={emptyState}

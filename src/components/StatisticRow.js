@@ -1,7 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
-import AppText from '../../../components/AppText';
-import { useStyles } from '../../../theme/theme';
-import { spacing } from '../../../theme/tokens';
+import { useStyles } from '../theme/theme';
+import { spacing } from '../theme/tokens';
+import AppText from './AppText';
 
 /** The window width, at a font scale of 1, that one statistic needs to show a six-digit amount. */
 const MIN_WIDTH_PER_STATISTIC = 120;

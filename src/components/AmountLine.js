@@ -1,18 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../../components/AppText';
-import { spacing } from '../../../theme/tokens';
+import { spacing } from '../theme/tokens';
+import AppText from './AppText';
+import LabelWithDetail from './LabelWithDetail';
 
 /** A label with its formatted `amount`, which moves under it when the two do not fit. */
 const AmountLine = ({ label, detail, amount, amountColor }) => (
   <View style={styles.line}>
-    <View style={styles.text}>
-      <AppText variant="bodyStrong">{label}</AppText>
-      {Boolean(detail) && (
-        <AppText variant="detail" color="secondaryText">
-          {detail}
-        </AppText>
-      )}
-    </View>
+    <LabelWithDetail label={label} detail={detail} style={styles.text} />
     <AppText variant="bodyStrong" color={amountColor}>
       {amount}
     </AppText>

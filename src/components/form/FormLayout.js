@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { spacing } from '../../theme/tokens';
+import Footer from '../Footer';
+
+/** Scrolls `children` so that the focused input stays above both the keyboard and `footer`. */
+const FormLayout = ({ footer, contentContainerStyle, children }) => {
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + spacing.xxl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={contentContainerStyle}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <Footer onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</Footer>
+    </>
+  );
+};
+
+export default FormLayout;
