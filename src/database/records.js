@@ -2,7 +2,7 @@
 import { v4 as createId } from 'uuid';
 import { MAX_RECORD_COUNT } from '../domain/limits';
 import Refusal from '../domain/Refusal';
-import { countRows, insertRows, selectRows, updateRows } from './rows';
+import { countRows, deleteRows, insertRows, selectRows, updateRows } from './rows';
 
 /** Returns `values` as `schema` casts them, with its defaults and without unknown fields. */
 export const validateValues = (schema, values) =>
@@ -59,4 +59,11 @@ export const saveRecord = (connection, table, { competitionId, id }, values) => 
   }
   updateRecord(connection, table, { competitionId, id }, values);
   return id;
+};
+
+/** Deletes the record `id` of a competition, and returns it. */
+export const deleteRecord = (connection, table, { competitionId, id }) => {
+  const record = requireRecord(connection, table, { competitionId, id });
+  deleteRows(connection, table, { id });
+  return record;
 };

@@ -6,8 +6,8 @@ import {
   feeAndPaymentSchema,
 } from '../../domain/schemas/paymentSchema';
 import { requireAttendingParticipant } from '../assignmentRules';
-import { deleteRecord } from '../deleteRecord';
 import {
+  deleteRecord,
   requireCompetition,
   requireRecord,
   saveRecord,

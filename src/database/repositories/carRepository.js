@@ -8,6 +8,7 @@ import { assertCanEnterCar, assertFreeSeat } from '../assignmentRules';
 import { getCompetitionData } from '../queries/competitionQueries';
 import {
   assertRecordLimit,
+  deleteRecord,
   getNextSortOrder,
   requireRecord,
   updateRecord,
@@ -53,8 +54,7 @@ export const updateCar = (connection, { competitionId, id, values }) => {
   updateRecord(connection, 'cars', { competitionId, id }, details);
 };
 
-export const deleteCar = (connection, { competitionId, id }) =>
-  deleteRows(connection, 'cars', { competitionId, id });
+export const deleteCar = (connection, parameters) => deleteRecord(connection, 'cars', parameters);
 
 /** Seats a participant as a passenger of `carId`, or frees their seat when it is null. */
 export const moveToCar = (connection, { competitionId, participantId, carId }) => {

@@ -5,7 +5,7 @@ import { calculateStartTime, getDefaultSide } from '../../domain/startTimes';
 import { groupBy } from '../../utils/collections';
 import { requireAttendingParticipant } from '../assignmentRules';
 import { assignToGroups, createGroups } from '../groupRecords';
-import { requireCompetition, requireRecord, validateValues } from '../records';
+import { deleteRecord, requireCompetition, requireRecord, validateValues } from '../records';
 import { deleteRows, insertRows, selectRows, updateRows, upsertRows } from '../rows';
 
 export const addGroup = (connection, { competitionId }) =>
@@ -30,8 +30,8 @@ export const updateGroup = (connection, { competitionId, id, values }) => {
   );
 };
 
-export const deleteGroup = (connection, { competitionId, id }) =>
-  deleteRows(connection, 'groups', { competitionId, id });
+export const deleteGroup = (connection, parameters) =>
+  deleteRecord(connection, 'groups', parameters);
 
 /** Closes the gaps in the group numbers and recalculates the times that were not overridden. */
 export const renumberGroups = (connection, { competitionId }) => {

@@ -6,10 +6,9 @@ import {
 import Refusal from '../../domain/Refusal';
 import { pairRuleSchema } from '../../domain/schemas/pairRuleSchema';
 import { indexBy } from '../../utils/collections';
-import { deleteRecord } from '../deleteRecord';
 import { assignToGroups, createGroups } from '../groupRecords';
 import { getCompetitionData } from '../queries/competitionQueries';
-import { requireRecord, saveRecord, validateValues } from '../records';
+import { deleteRecord, requireRecord, saveRecord, validateValues } from '../records';
 import { selectRows, updateRows } from '../rows';
 
 /** Makes the moves of planCompetitionEvenOut, and returns them. */
@@ -70,5 +69,5 @@ export const savePairRule = (connection, { competitionId, id, values }) => {
   return saveRecord(connection, 'pairRules', { competitionId, id }, rule);
 };
 
-export const deletePairRule = (connection, { competitionId, id }) =>
-  deleteRecord(connection, 'pairRules', { competitionId, id });
+export const deletePairRule = (connection, parameters) =>
+  deleteRecord(connection, 'pairRules', parameters);

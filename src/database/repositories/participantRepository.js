@@ -39,8 +39,10 @@ export const markTravelsIndependently = (connection, { competitionId, ids }) =>
     { travelsIndependently: true, needsPickup: false },
   );
 
+/** Returns the deleted participant. Their payment stays, under their latest name. */
 export const deleteParticipant = (connection, { competitionId, id }) => {
-  const { name } = requireRecord(connection, 'participants', { competitionId, id });
-  updateRows(connection, 'payments', { participantId: id }, { payerName: name });
+  const participant = requireRecord(connection, 'participants', { competitionId, id });
+  updateRows(connection, 'payments', { participantId: id }, { payerName: participant.name });
   deleteRows(connection, 'participants', { id });
+  return participant;
 };

@@ -1,6 +1,5 @@
 import { prizeSchema } from '../../domain/schemas/prizeSchema';
-import { deleteRecord } from '../deleteRecord';
-import { requireRecord, saveRecord, validateValues } from '../records';
+import { deleteRecord, requireRecord, saveRecord, validateValues } from '../records';
 import { selectRows, upsertRows } from '../rows';
 
 /** Stores the order of `prizes`, which holds every prize of one competition. */

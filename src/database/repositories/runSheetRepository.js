@@ -1,6 +1,5 @@
 import { runSheetItemSchema } from '../../domain/schemas/runSheetItemSchema';
-import { deleteRecord } from '../deleteRecord';
-import { appendRecords, saveRecord, validateValues } from '../records';
+import { appendRecords, deleteRecord, saveRecord, validateValues } from '../records';
 
 const validateItem = values => validateValues(runSheetItemSchema, values);
 

@@ -1,6 +1,5 @@
 import { taskSchema } from '../../domain/schemas/taskSchema';
-import { deleteRecord } from '../deleteRecord';
-import { appendRecords, saveRecord, updateRecord, validateValues } from '../records';
+import { appendRecords, deleteRecord, saveRecord, updateRecord, validateValues } from '../records';
 
 const validateTask = values => validateValues(taskSchema, values);
 

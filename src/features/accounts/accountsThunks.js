@@ -1,4 +1,4 @@
-import { createWriteThunk } from '../core/createWriteThunk';
+import { createDeleteThunk, createWriteThunk } from '../core/createWriteThunk';
 import { selectAbsenteePayments } from './accountsSelectors';
 
 export const settleFee = createWriteThunk('settleFee', {
@@ -40,7 +40,4 @@ export const setBroughtForward = createWriteThunk('setBroughtForward');
 
 export const saveAccountEntry = createWriteThunk('saveAccountEntry');
 
-export const deleteAccountEntry = createWriteThunk('deleteAccountEntry', {
-  isUndoable: true,
-  getMessage: ({ t, result: entry }) => t('common.deleted', { name: entry.label }),
-});
+export const deleteAccountEntry = createDeleteThunk('deleteAccountEntry', entry => entry.label);

@@ -1,4 +1,4 @@
-import { createWriteThunk } from '../core/createWriteThunk';
+import { createDeleteThunk, createWriteThunk } from '../core/createWriteThunk';
 import { getCarName, joinDetails } from '../core/labels';
 import { selectCarViews, selectParticipants } from '../core/selectors';
 
@@ -23,11 +23,7 @@ export const setDriver = createWriteThunk('setDriver', {
   },
 });
 
-export const deleteCar = createWriteThunk('deleteCar', {
-  isUndoable: true,
-  getMessage: ({ t, parameters, previousState }) =>
-    t('common.deleted', { name: getCarName(t, findCar(previousState, parameters.id)) }),
-});
+export const deleteCar = createDeleteThunk('deleteCar', (car, t) => getCarName(t, car));
 
 export const releasePassengers = createWriteThunk('releasePassengers', {
   isUndoable: true,

@@ -41,6 +41,13 @@ export const createWriteThunk =
     return { isSaved: true, result };
   };
 
+/** For a write that returns the record it deleted. The Undo toast shows `getName(record, t)`. */
+export const createDeleteThunk = (writeName, getName) =>
+  createWriteThunk(writeName, {
+    isUndoable: true,
+    getMessage: ({ t, result: record }) => t('common.deleted', { name: getName(record, t) }),
+  });
+
 export const undoWrite = createWriteThunk('revertChanges', {
   getMessage: ({ t, result: isComplete }) =>
     isComplete ? t('common.undone') : t('common.partlyUndone'),

@@ -1,5 +1,5 @@
 import { findFreeNumbers } from '../../utils/collections';
-import { createWriteThunk } from '../core/createWriteThunk';
+import { createDeleteThunk, createWriteThunk } from '../core/createWriteThunk';
 import { getGroupName } from '../core/labels';
 import { selectGroups } from '../core/selectors';
 
@@ -21,13 +21,7 @@ export const renumberGroups = createWriteThunk('renumberGroups');
 export const moveToGroup = createWriteThunk('moveToGroup');
 export const swapGroupMembers = createWriteThunk('swapGroupMembers');
 
-export const deleteGroup = createWriteThunk('deleteGroup', {
-  isUndoable: true,
-  getMessage: ({ t, parameters, previousState }) => {
-    const group = selectGroups(previousState).find(({ id }) => id === parameters.id);
-    return t('common.deleted', { name: getGroupName(t, group) });
-  },
-});
+export const deleteGroup = createDeleteThunk('deleteGroup', (group, t) => getGroupName(t, group));
 
 export const autoFillGroups = createWriteThunk('autoFillGroups', {
   isUndoable: true,

@@ -1,5 +1,4 @@
-import { createWriteThunk } from '../core/createWriteThunk';
-import { selectParticipantsById } from '../core/selectors';
+import { createDeleteThunk, createWriteThunk } from '../core/createWriteThunk';
 import { describeRemovals } from './assignmentLabels';
 
 const describeAttendanceRemovals = context => {
@@ -35,8 +34,7 @@ export const setAttendanceInBulk = createWriteThunk('setAttendance', {
   },
 });
 
-export const deleteParticipant = createWriteThunk('deleteParticipant', {
-  isUndoable: true,
-  getMessage: ({ t, parameters, previousState }) =>
-    t('common.deleted', { name: selectParticipantsById(previousState).get(parameters.id).name }),
-});
+export const deleteParticipant = createDeleteThunk(
+  'deleteParticipant',
+  participant => participant.name,
+);

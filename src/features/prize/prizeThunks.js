@@ -1,4 +1,4 @@
-import { createWriteThunk } from '../core/createWriteThunk';
+import { createDeleteThunk, createWriteThunk } from '../core/createWriteThunk';
 
 export const savePrize = createWriteThunk('savePrize');
 export const movePrize = createWriteThunk('movePrize');
@@ -9,7 +9,4 @@ export const quickAddPrize = createWriteThunk('savePrize', {
   getMessage: ({ t, parameters }) => t('prize.added', { name: parameters.values.rankLabel }),
 });
 
-export const deletePrize = createWriteThunk('deletePrize', {
-  isUndoable: true,
-  getMessage: ({ t, result: prize }) => t('common.deleted', { name: prize.rankLabel }),
-});
+export const deletePrize = createDeleteThunk('deletePrize', prize => prize.rankLabel);

@@ -1,5 +1,5 @@
 import { listTypicalDayItems } from '../../domain/runSheet';
-import { createWriteThunk } from '../core/createWriteThunk';
+import { createDeleteThunk, createWriteThunk } from '../core/createWriteThunk';
 import { selectCompetitionData } from '../core/selectors';
 
 const addRunSheetItems = createWriteThunk('addRunSheetItems', {
@@ -24,7 +24,4 @@ export const addTypicalDay =
 
 export const saveRunSheetItem = createWriteThunk('saveRunSheetItem');
 
-export const deleteRunSheetItem = createWriteThunk('deleteRunSheetItem', {
-  isUndoable: true,
-  getMessage: ({ t, result: item }) => t('common.deleted', { name: item.title }),
-});
+export const deleteRunSheetItem = createDeleteThunk('deleteRunSheetItem', item => item.title);

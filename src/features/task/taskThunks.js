@@ -1,5 +1,5 @@
 import { listStarterTasks } from '../../domain/tasks';
-import { createWriteThunk } from '../core/createWriteThunk';
+import { createDeleteThunk, createWriteThunk } from '../core/createWriteThunk';
 import { selectCompetitionData } from '../core/selectors';
 
 const addTasks = createWriteThunk('addTasks', {
@@ -25,7 +25,4 @@ export const addStarterTasks =
 export const saveTask = createWriteThunk('saveTask');
 export const setTaskDone = createWriteThunk('setTaskDone');
 
-export const deleteTask = createWriteThunk('deleteTask', {
-  isUndoable: true,
-  getMessage: ({ t, result: task }) => t('common.deleted', { name: task.title }),
-});
+export const deleteTask = createDeleteThunk('deleteTask', task => task.title);
