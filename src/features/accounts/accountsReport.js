@@ -1,6 +1,6 @@
 // The accounts report is shared with everyone, so it holds totals and never a payer's name.
 import { calculateAccounts } from '../../domain/accounts';
-import { formatHeading, joinLines, joinParagraphs } from '../message/compose/textLayout';
+import { formatHeading, joinLines, joinParagraphs } from '../../utils/plainText';
 import { listBalanceNotes, listExpenseLines, listIncomeLines } from './ledgerLines';
 
 const isReported = line => line.isEntry || line.amountYen !== 0;

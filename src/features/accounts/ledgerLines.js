@@ -48,13 +48,15 @@ export const listExpenseLines = (accounts, locale) => [
   ...accounts.expenseEntries.map(entry => buildEntryLine(entry, locale)),
 ];
 
+/** `key` is "uncollectedFees" or "refunds". */
+export const describeExcludedAmount = (key, accounts, { t, formatYen }) =>
+  t(`accounts.balanceNotes.${key}`, {
+    amount: formatYen(accounts[key].amountYen),
+    count: accounts[key].personCount,
+  });
+
 /** Describes, without names, the money that the balance excludes. */
-export const listBalanceNotes = (accounts, { t, formatYen }) =>
+export const listBalanceNotes = (accounts, locale) =>
   ['uncollectedFees', 'refunds']
     .filter(key => accounts[key].amountYen > 0)
-    .map(key =>
-      t(`accounts.balanceNotes.${key}`, {
-        amount: formatYen(accounts[key].amountYen),
-        count: accounts[key].personCount,
-      }),
-    );
+    .map(key => describeExcludedAmount(key, accounts, locale));

@@ -4,6 +4,7 @@ import {
   isAttending,
   listUnseatedPlayers,
 } from '../../domain/assignments';
+import { joinLines } from '../../utils/plainText';
 import { getCarName, joinDetails } from '../core/labels';
 import { describeOrganizer, getHonorificsNote, listTimeFacts } from '../sheet/sheetTexts';
 
@@ -16,7 +17,7 @@ const toCarRow = (t, car) => ({
   cells: [
     { text: getCarName(t, car), isStrong: true },
     { text: car.driver?.name ?? t('car.noDriver'), isStrong: car.driver !== null },
-    [car.departTime, car.departPlace].filter(Boolean).join('\n'),
+    joinLines(car.departTime, car.departPlace),
     car.passengers.map(player => describePassenger(t, player)).join('\n'),
     car.pickupNote,
   ],

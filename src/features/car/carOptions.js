@@ -1,5 +1,5 @@
 // The people that the car menus and the car form offer, as menu items with their id in `value`.
-import { getCarName, joinDetails } from '../core/labels';
+import { getCarName, toParticipantOption } from '../core/labels';
 import { selectAttendingPlayers, selectCarsByParticipantId } from '../core/selectors';
 
 /** Returns null for a player who needs no pickup. */
@@ -13,12 +13,13 @@ const describeRide = (t, player, car) => {
   return player.travelsIndependently ? t('participant.travelsIndependently') : t('car.noRide');
 };
 
-const toOption = (t, { player, car }) => ({
-  value: player.id,
-  label: player.name,
-  detail: joinDetails(describeRide(t, player, car), player.pickupArea, getPickupBadge(t, player)),
-  keywords: player.reading,
-});
+const toOption = (t, { player, car }) =>
+  toParticipantOption(
+    player,
+    describeRide(t, player, car),
+    player.pickupArea,
+    getPickupBadge(t, player),
+  );
 
 /** Lists `{ player, car }` for everyone attending, beginning with those who have no ride. */
 const listRides = state => {

@@ -1,8 +1,6 @@
 import { createDeleteThunk, createWriteThunk } from '../core/createWriteThunk';
 import { getCarName, joinDetails } from '../core/labels';
-import { selectCarViews, selectParticipants } from '../core/selectors';
-
-const findCar = (state, carId) => selectCarViews(state).find(({ id }) => id === carId);
+import { selectCarView, selectParticipantsById } from '../core/selectors';
 
 const describeSeating = ({ t, result: { seatedCount, missingSeatCount } }) =>
   joinDetails(
@@ -17,8 +15,8 @@ export const moveToCar = createWriteThunk('moveToCar');
 export const setDriver = createWriteThunk('setDriver', {
   isUndoable: true,
   getMessage: ({ t, parameters: { id, participantId }, previousState }) => {
-    const car = getCarName(t, findCar(previousState, id));
-    const driver = selectParticipants(previousState).find(player => player.id === participantId);
+    const car = getCarName(t, selectCarView(previousState, id));
+    const driver = selectParticipantsById(previousState).get(participantId);
     return driver ? t('car.driverSet', { name: driver.name, car }) : t('car.driverless', { car });
   },
 });
@@ -28,7 +26,7 @@ export const deleteCar = createDeleteThunk('deleteCar', (car, t) => getCarName(t
 export const releasePassengers = createWriteThunk('releasePassengers', {
   isUndoable: true,
   getMessage: ({ t, parameters, previousState }) =>
-    t('car.released', { count: findCar(previousState, parameters.id).passengers.length }),
+    t('car.released', { count: selectCarView(previousState, parameters.id).passengers.length }),
 });
 
 export const reseatPassengers = createWriteThunk('reseatPassengers', {

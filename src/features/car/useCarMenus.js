@@ -1,11 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
-import { useStore } from 'react-redux';
 import { getVacancyBadge } from '../../components/board/getVacancyBadge';
-import { useOverlay } from '../../components/overlay/overlayContext';
-import { useLocale } from '../../i18n/locale';
 import { getCarName, joinDetails } from '../core/labels';
 import { selectCarsByParticipantId, selectCarViews } from '../core/selectors';
+import { useMenus } from '../core/useMenus';
 import { shareCarMessage } from '../message/messageThunks';
 import { listDriverOptions, listPassengerOptions } from './carOptions';
 import {
@@ -17,7 +13,7 @@ import {
   setDriver,
 } from './carThunks';
 
-const createCarMenus = ({ store: { dispatch, getState }, t, navigation, showMenu }) => {
+const createCarMenus = ({ store: { dispatch, getState }, locale: { t }, navigation, showMenu }) => {
   const movePlayer = (participantId, carId) => dispatch(moveToCar({ participantId, carId }));
 
   const showMoveMenu = player => {
@@ -157,14 +153,4 @@ const createCarMenus = ({ store: { dispatch, getState }, t, navigation, showMenu
   };
 };
 
-/** Returns stable functions that open the car menus. A menu reads the state when it opens. */
-export const useCarMenus = () => {
-  const store = useStore();
-  const { t } = useLocale();
-  const navigation = useNavigation();
-  const { showMenu } = useOverlay();
-  return useMemo(
-    () => createCarMenus({ store, t, navigation, showMenu }),
-    [store, t, navigation, showMenu],
-  );
-};
+export const useCarMenus = () => useMenus(createCarMenus);

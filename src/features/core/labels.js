@@ -18,3 +18,22 @@ export const describeGroupStart = (t, groupView) =>
 /** Returns null for a participant without a handicap. */
 export const describeHandicap = (t, { handicap }) =>
   handicap === null ? null : t('common.handicapValue', { handicap: formatHandicap(handicap) });
+
+export const getAttendanceLabel = (t, attendance) =>
+  t(`participant.attendanceStatuses.${attendance}`);
+
+/** Returns the menu item or SelectField option for `participant`, with `details` under the name. */
+export const toParticipantOption = (participant, ...details) => ({
+  value: participant.id,
+  label: participant.name,
+  detail: joinDetails(...details),
+  keywords: participant.reading,
+});
+
+/** toParticipantOption for a list that also has participants who do not attend. */
+export const toParticipantOptionWithAttendance = (t, participant) =>
+  toParticipantOption(
+    participant,
+    getAttendanceLabel(t, participant.attendance),
+    describeHandicap(t, participant),
+  );

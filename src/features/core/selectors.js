@@ -42,6 +42,8 @@ export const selectCarViews = createListSelector(
   (participants, cars, carPassengers) => buildCarViews({ participants, cars, carPassengers }),
 );
 
+export const selectCarView = (state, carId) => selectCarViews(state).find(({ id }) => id === carId);
+
 export const selectGroupsByParticipantId = createSelector(
   [selectGroupViews],
   indexGroupsByParticipantId,

@@ -1,5 +1,5 @@
 import { createSlice, nanoid } from '@reduxjs/toolkit';
-import Refusal from '../../domain/Refusal';
+import { describeError } from './describeError';
 
 const toastSlice = createSlice({
   name: 'toasts',
@@ -18,16 +18,10 @@ const toastSlice = createSlice({
 
 export const { showToast, dismissToast, clearToasts } = toastSlice.actions;
 
-/** Shows the translation of a Refusal, or of `fallbackKey` for any other error. */
 export const showErrorToast =
   (error, fallbackKey) =>
   (dispatch, _getState, { i18n }) => {
-    const isRefusal = error instanceof Refusal;
-    dispatch(
-      showToast(
-        isRefusal ? i18n.t(`refusal.${error.code}`, error.parameters) : i18n.t(fallbackKey),
-      ),
-    );
+    dispatch(showToast(describeError(i18n.t, error, fallbackKey)));
   };
 
 export const selectToasts = state => state.toasts;

@@ -1,22 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
-import { useStore } from 'react-redux';
 import { getVacancyBadge } from '../../components/board/getVacancyBadge';
-import { useOverlay } from '../../components/overlay/overlayContext';
 import { GROUP_CAPACITY } from '../../domain/limits';
-import { useLocale } from '../../i18n/locale';
-import { describeGroupStart, describeHandicap, getGroupName, joinDetails } from '../core/labels';
+import {
+  describeGroupStart,
+  describeHandicap,
+  getGroupName,
+  joinDetails,
+  toParticipantOption,
+} from '../core/labels';
 import {
   selectAttendingPlayers,
   selectGroupsByParticipantId,
   selectGroupViews,
   selectUngroupedPlayers,
 } from '../core/selectors';
+import { useMenus } from '../core/useMenus';
 import { setMemberLock } from '../pairing/pairingThunks';
 import { getReplacementMenuItem } from '../replacement/getReplacementMenuItem';
 import { deleteGroup, moveToGroup, swapGroupMembers } from './groupThunks';
 
-// A menu reads the state when it opens, so no card has to subscribe to the other groups.
 const createGroupMenus = ({ store, locale: { t, formatList }, navigation, showMenu }) => {
   const { dispatch, getState } = store;
   const findGroup = player => selectGroupsByParticipantId(getState()).get(player.id);
@@ -26,12 +27,7 @@ const createGroupMenus = ({ store, locale: { t, formatList }, navigation, showMe
   const toPlayerItem = (player, onPress) => {
     const group = findGroup(player);
     const groupName = group ? getGroupName(t, group) : t('group.unassigned');
-    return {
-      label: player.name,
-      detail: joinDetails(groupName, describeHandicap(t, player)),
-      keywords: player.reading,
-      onPress,
-    };
+    return { ...toParticipantOption(player, groupName, describeHandicap(t, player)), onPress };
   };
 
   const showMoveMenu = player =>
@@ -127,13 +123,4 @@ const createGroupMenus = ({ store, locale: { t, formatList }, navigation, showMe
   return { showPlayerMenu, showMoveMenu, showAddPlayerMenu, showGroupMenu };
 };
 
-export const useGroupMenus = () => {
-  const store = useStore();
-  const locale = useLocale();
-  const navigation = useNavigation();
-  const { showMenu } = useOverlay();
-  return useMemo(
-    () => createGroupMenus({ store, locale, navigation, showMenu }),
-    [store, locale, navigation, showMenu],
-  );
-};
+export const useGroupMenus = () => useMenus(createGroupMenus);

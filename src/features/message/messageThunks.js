@@ -1,7 +1,7 @@
 import { getLocale } from '../../i18n/locale';
 import { createWriteThunk } from '../core/createWriteThunk';
 import { shareText } from '../core/deviceActions';
-import { selectCarViews, selectCompetition } from '../core/selectors';
+import { selectCarView, selectCompetition } from '../core/selectors';
 import { composeCarMessage } from './compose/composeCarMessage';
 
 export const saveMessageTemplate = createWriteThunk('saveMessageTemplate');
@@ -29,7 +29,7 @@ export const openMail =
 export const shareCarMessage =
   carId =>
   (dispatch, getState, { i18n }) => {
-    const car = selectCarViews(getState()).find(({ id }) => id === carId);
+    const car = selectCarView(getState(), carId);
     return dispatch(
       shareText(composeCarMessage(getLocale(i18n), selectCompetition(getState()), car)),
     );

@@ -1,3 +1,5 @@
+import { getAttendanceLabel } from '../core/labels';
+
 const ATTENDANCE_TONES = { attending: 'success', undecided: 'warning', declined: 'error' };
 
 /** Returns `{ value, label, tone }` for each attendance status, in display order. */
@@ -5,5 +7,5 @@ export const getAttendanceOptions = t =>
   Object.entries(ATTENDANCE_TONES).map(([value, tone]) => ({
     value,
     tone,
-    label: t(`participant.attendanceStatuses.${value}`),
+    label: getAttendanceLabel(t, value),
   }));

@@ -1,4 +1,6 @@
+import { joinLines } from '../../utils/plainText';
 import { createDeleteThunk, createWriteThunk } from '../core/createWriteThunk';
+import { getAttendanceLabel } from '../core/labels';
 import { describeRemovals } from './assignmentLabels';
 
 const describeAttendanceRemovals = context => {
@@ -28,9 +30,9 @@ export const setAttendanceInBulk = createWriteThunk('setAttendance', {
     const { t, parameters } = context;
     const summary = t('participant.attendanceSet', {
       count: parameters.ids.length,
-      status: t(`participant.attendanceStatuses.${parameters.attendance}`),
+      status: getAttendanceLabel(t, parameters.attendance),
     });
-    return [summary, describeAttendanceRemovals(context)].filter(Boolean).join('\n');
+    return joinLines(summary, describeAttendanceRemovals(context));
   },
 });
 

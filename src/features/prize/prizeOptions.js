@@ -1,6 +1,6 @@
 import { isAttending } from '../../domain/assignments';
 import { PRIZE_STATUSES } from '../../domain/schemas/prizeSchema';
-import { joinDetails } from '../core/labels';
+import { getAttendanceLabel, joinDetails } from '../core/labels';
 
 const STATUS_TONES = {
   not_started: 'neutral',
@@ -26,6 +26,6 @@ export const getWinnerOptions = (t, participants) =>
       label: participant.name,
       detail: joinDetails(
         participant.reading,
-        !isAttending(participant) && t(`participant.attendanceStatuses.${participant.attendance}`),
+        !isAttending(participant) && getAttendanceLabel(t, participant.attendance),
       ),
     }));

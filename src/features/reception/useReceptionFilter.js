@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { filterByQuery } from '../../utils/search';
+import { filterByName } from '../participant/participantFilters';
 import { selectSortedPlayerNames } from './receptionSelectors';
 
 export const FILTER_PREDICATES = {
@@ -21,10 +21,7 @@ export const useReceptionFilter = rows => {
   const [filter, setFilter] = useState('all');
   const [retainedIds, setRetainedIds] = useState(() => new Set());
 
-  const matchingIds = useMemo(
-    () => toIdSet(filterByQuery(names, query, ({ name, reading }) => [name, reading])),
-    [names, query],
-  );
+  const matchingIds = useMemo(() => toIdSet(filterByName(names, query)), [names, query]);
 
   const selectFilter = nextFilter => {
     setFilter(nextFilter);

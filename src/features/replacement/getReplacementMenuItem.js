@@ -1,5 +1,5 @@
 import { findVacancy, listSubstitutes } from '../../domain/replacement';
-import { describeHandicap, joinDetails } from '../core/labels';
+import { toParticipantOptionWithAttendance } from '../core/labels';
 import { selectCompetitionData } from '../core/selectors';
 import { replaceParticipant } from './replacementThunks';
 
@@ -21,12 +21,7 @@ export const getReplacementMenuItem = ({ id, name }, { store, t, navigation, sho
           onPress: () => navigation.navigate('ParticipantForm', { replacedId: id }),
         },
         ...listSubstitutes(data, id).map(substitute => ({
-          label: substitute.name,
-          detail: joinDetails(
-            t(`participant.attendanceStatuses.${substitute.attendance}`),
-            describeHandicap(t, substitute),
-          ),
-          keywords: substitute.reading,
+          ...toParticipantOptionWithAttendance(t, substitute),
           onPress: () => store.dispatch(replaceParticipant({ id, substituteId: substitute.id })),
         })),
       ],

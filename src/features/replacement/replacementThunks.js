@@ -1,7 +1,7 @@
+import { joinLines } from '../../utils/plainText';
 import { createWriteThunk } from '../core/createWriteThunk';
 import { getCarName, getGroupName, joinDetails } from '../core/labels';
 import { selectCarViews, selectParticipantsById } from '../core/selectors';
-import { joinLines } from '../message/compose/textLayout';
 
 export const replaceParticipant = createWriteThunk('replaceParticipant', {
   isUndoable: true,

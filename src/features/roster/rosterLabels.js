@@ -1,6 +1,6 @@
 import { formatHandicap } from '../../domain/fieldValues';
 import { UNLABELLED_FIELDS } from '../../domain/roster/parseFields';
-import { joinDetails } from '../core/labels';
+import { getAttendanceLabel, joinDetails } from '../core/labels';
 import { describePerson } from '../participant/personLabels';
 
 const MAX_EXCERPT_LENGTH = 80;
@@ -32,7 +32,7 @@ export const getStatusBadge = (t, status) => ({
 
 export const describeValues = (t, values) =>
   joinDetails(
-    values.attendance && t(`participant.attendanceStatuses.${values.attendance}`),
+    values.attendance && getAttendanceLabel(t, values.attendance),
     describePerson(t, values),
   );
 
@@ -51,7 +51,7 @@ const formatValue = (t, field, value) => {
     return t('common.notSet');
   }
   if (field === 'attendance') {
-    return t(`participant.attendanceStatuses.${value}`);
+    return getAttendanceLabel(t, value);
   }
   return field === 'handicap' ? formatHandicap(value) : value;
 };

@@ -1,3 +1,4 @@
+import { joinLines } from '../../utils/plainText';
 import { createWriteThunk } from '../core/createWriteThunk';
 import { describeRemovals } from '../participant/assignmentLabels';
 
@@ -9,13 +10,11 @@ export const importRoster = createWriteThunk('importRoster', {
     const absentIds = updates
       .filter(({ values }) => values.attendance && values.attendance !== 'attending')
       .map(({ id }) => id);
-    return [
+    return joinLines(
       additions.length > 0 && t('roster.added', { count: additions.length }),
       updates.length > 0 && t('roster.updated', { count: updates.length }),
       describeRemovals(context, absentIds),
-    ]
-      .filter(Boolean)
-      .join('\n');
+    );
   },
 });
 

@@ -6,6 +6,7 @@ import StatisticRow from '../../../components/StatisticRow';
 import { useLocale } from '../../../i18n/locale';
 import { useStyles } from '../../../theme/theme';
 import { radius, spacing } from '../../../theme/tokens';
+import { describeExcludedAmount } from '../ledgerLines';
 
 const describeForecast = (accounts, { t, formatYen }) => ({
   title: t('accounts.expectedBalance'),
@@ -38,7 +39,7 @@ const describeActuals = (accounts, { t, formatYen }) => ({
 
 const BalanceCard = ({ accounts, isForecast }) => {
   const locale = useLocale();
-  const { t, formatYen } = locale;
+  const { formatYen } = locale;
   const styles = useStyles(buildStyles);
   const describeAccounts = isForecast ? describeForecast : describeActuals;
   const { title, balanceYen, hint, statistics } = describeAccounts(accounts, locale);
@@ -63,10 +64,7 @@ const BalanceCard = ({ accounts, isForecast }) => {
         <IconText
           icon="cash-refund"
           color="warning"
-          text={t('accounts.balanceNotes.refunds', {
-            amount: formatYen(refunds.amountYen),
-            count: refunds.personCount,
-          })}
+          text={describeExcludedAmount('refunds', accounts, locale)}
         />
       )}
       <View style={styles.divider} />

@@ -5,21 +5,19 @@ import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import Screen from '../../../components/Screen';
 import ScrollArea from '../../../components/ScrollArea';
-import Refusal from '../../../domain/Refusal';
 import { useLocale } from '../../../i18n/locale';
 import { useAppTheme } from '../../../theme/theme';
+import { joinLines } from '../../../utils/plainText';
+import { describeError } from '../../core/describeError';
 import { readBackup } from '../backupThunks';
 import ImportPreview from '../components/ImportPreview';
 
-const describeError = (t, error) => {
-  if (!(error instanceof Refusal)) {
-    return t('backup.couldNotRead');
-  }
-  const { code, parameters } = error;
-  const message = t(`refusal.${code}`, parameters);
-  return parameters.violation
-    ? `${message}\n${t(`backup.violations.${parameters.violation}`)}`
-    : message;
+const describeImportError = (t, error) => {
+  const violation = error.parameters?.violation;
+  return joinLines(
+    describeError(t, error, 'backup.couldNotRead'),
+    violation && t(`backup.violations.${violation}`),
+  );
 };
 
 /** The route parameter `source` is that of readBackup. */
@@ -49,7 +47,7 @@ const ImportBackupScreen = ({ navigation, route }) => {
           <EmptyState
             icon="file-alert-outline"
             title={t('backup.nothingImported')}
-            message={describeError(t, outcome.error)}
+            message={describeImportError(t, outcome.error)}
           >
             <Button label={t('common.close')} onPress={() => navigation.goBack()} />
           </EmptyState>

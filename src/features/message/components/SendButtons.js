@@ -3,8 +3,9 @@ import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import { useOverlay } from '../../../components/overlay/overlayContext';
 import { useLocale } from '../../../i18n/locale';
+import { joinParagraphs } from '../../../utils/plainText';
 import { copyText, shareText } from '../../core/deviceActions';
-import { formatPoliteNames, joinParagraphs } from '../compose/textLayout';
+import { formatPoliteNames } from '../compose/textLayout';
 import { openMail } from '../messageThunks';
 import { prepareMail } from '../prepareMail';
 

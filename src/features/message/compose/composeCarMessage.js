@@ -1,6 +1,7 @@
+import { joinParagraphs } from '../../../utils/plainText';
 import { getCarName } from '../../core/labels';
 import { describeCar, describeDetails, VENUE_FIELDS } from './descriptions';
-import { buildSection, formatPoliteNames, joinParagraphs } from './textLayout';
+import { buildSection, formatPoliteNames } from './textLayout';
 
 /** Returns the `{ subject, text }` for the occupants of `car`, a car view. */
 export const composeCarMessage = (locale, competition, car) => {

@@ -1,13 +1,7 @@
+import { formatHeading, joinLines } from '../../../utils/plainText';
 import { getCarName, getGroupName } from '../../core/labels';
 import { formatStart, getCarTexts, getDetailTexts } from './descriptions';
-import {
-  buildSection,
-  formatField,
-  formatFields,
-  formatHeading,
-  formatPoliteNames,
-  joinLines,
-} from './textLayout';
+import { buildSection, formatField, formatFields, formatPoliteNames } from './textLayout';
 
 /** The old and the new value of these fields are too long to share a line. */
 const LONG_FIELDS = ['courseAddress', 'notes', 'players', 'passengers', 'pickupNote'];

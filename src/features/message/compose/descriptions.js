@@ -1,7 +1,8 @@
 // How details, starts and cars are written in every type of message. A `get…Texts` function returns
 // the text of each field, for formatFields.
+import { joinWords } from '../../../utils/plainText';
 import { getTeeName } from '../../core/labels';
-import { formatFields, joinWords } from './textLayout';
+import { formatFields } from './textLayout';
 
 /** The fields of a competition that say when and where to arrive. */
 export const VENUE_FIELDS = ['date', 'courseName', 'courseAddress', 'meetTime'];

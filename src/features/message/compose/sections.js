@@ -2,6 +2,7 @@
 // selectMessageSource, and returns paragraphs: none when it has nothing to say.
 import { listOccupants } from '../../../domain/assignments';
 import { listStartingGroups } from '../../../domain/startingOrder';
+import { joinLines } from '../../../utils/plainText';
 import { getCarName, getGroupName } from '../../core/labels';
 import { composeChanges } from './composeChanges';
 import {
@@ -11,7 +12,7 @@ import {
   formatStart,
   VENUE_FIELDS,
 } from './descriptions';
-import { buildSection, formatField, formatNames, formatPoliteNames, joinLines } from './textLayout';
+import { buildSection, formatField, formatNames, formatPoliteNames } from './textLayout';
 
 const composeDetails = (locale, { competition }) => {
   const { name, startFormat, firstTeeTime: time } = competition;

@@ -1,11 +1,6 @@
 // A message is an array of paragraphs of plain text. Nothing is aligned with spaces, because chat
 // apps use proportional fonts and wrap at any width.
-
-export const joinWords = (...words) => words.filter(Boolean).join(' ');
-
-export const joinLines = (...lines) => lines.filter(Boolean).join('\n');
-
-export const joinParagraphs = paragraphs => paragraphs.join('\n\n');
+import { formatHeading, joinLines } from '../../../utils/plainText';
 
 /** Returns `value` after the label of `field`, or null when `value` is empty. */
 export const formatField = ({ t }, field, value, lineKey = 'message.text.field') =>
@@ -15,8 +10,6 @@ export const formatFields = (locale, textsByField) =>
   joinLines(
     ...Object.entries(textsByField).map(([field, text]) => formatField(locale, field, text)),
   );
-
-export const formatHeading = title => `■ ${title}`;
 
 export const formatNames = ({ formatList }, people) => formatList(people.map(({ name }) => name));
 

@@ -5,28 +5,20 @@ import SelectField from '../../../components/form/SelectField';
 import { useRecordForm } from '../../../components/form/useRecordForm';
 import { PAIR_RULE_KINDS, pairRuleSchema } from '../../../domain/schemas/pairRuleSchema';
 import { useLocale } from '../../../i18n/locale';
-import { describeHandicap, joinDetails } from '../../core/labels';
+import { toParticipantOptionWithAttendance } from '../../core/labels';
 import { selectParticipants } from '../../core/selectors';
 import { useEditedRecord } from '../../core/useEditedRecord';
 import { selectPairRules } from '../pairingSelectors';
 import { savePairRule } from '../pairingThunks';
-
-const toPlayerOption = (t, player) => ({
-  value: player.id,
-  label: player.name,
-  detail: joinDetails(
-    t(`participant.attendanceStatuses.${player.attendance}`),
-    describeHandicap(t, player),
-  ),
-  keywords: player.reading,
-});
 
 const PairRuleFormScreen = () => {
   const { t } = useLocale();
   const dispatch = useDispatch();
   const rule = useEditedRecord(selectPairRules);
   const form = useRecordForm(pairRuleSchema, rule);
-  const playerOptions = useSelector(selectParticipants).map(player => toPlayerOption(t, player));
+  const playerOptions = useSelector(selectParticipants).map(player =>
+    toParticipantOptionWithAttendance(t, player),
+  );
   const kindOptions = PAIR_RULE_KINDS.map(kind => ({
     value: kind,
     label: t(`pairing.ruleKinds.${kind}`),

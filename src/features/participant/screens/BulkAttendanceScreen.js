@@ -7,7 +7,7 @@ import Footer from '../../../components/Footer';
 import Screen from '../../../components/Screen';
 import { PARTICIPANT_ORDERS } from '../../../domain/participantOrder';
 import { useLocale } from '../../../i18n/locale';
-import { joinDetails } from '../../core/labels';
+import { getAttendanceLabel, joinDetails } from '../../core/labels';
 import { selectParticipants } from '../../core/selectors';
 import { getAttendanceOptions } from '../attendanceOptions';
 import AttendanceFilter from '../components/AttendanceFilter';
@@ -37,7 +37,7 @@ const BulkAttendanceScreen = ({ route: { params } }) => {
       <PersonPicker
         people={people}
         getDetail={({ attendance, reading }) =>
-          joinDetails(t(`participant.attendanceStatuses.${attendance}`), reading)
+          joinDetails(getAttendanceLabel(t, attendance), reading)
         }
         selectedPersonIds={selectedPersonIds}
         setSelectedPersonIds={setSelectedPersonIds}
