@@ -1,8 +1,8 @@
 // Steps on groups that more than one repository uses.
 import { v4 as createId } from 'uuid';
-import { planNewGroups } from '../domain/groupArrangement';
 import { GROUP_CAPACITY } from '../domain/limits';
 import Refusal from '../domain/Refusal';
+import { planNewGroups } from '../domain/startTimes';
 import { findFreeNumbers, groupBy, indexBy } from '../utils/collections';
 import { assertRecordLimit, requireCompetition } from './records';
 import { deleteRows, insertRows, selectRows } from './rows';

@@ -12,10 +12,13 @@ import {
 /** Longer than any gap between two tee times, so an unknown gap ranks last. */
 const UNKNOWN_TEE_GAP_MIN = 24 * 60;
 
+export const countDriverlessPassengers = carViews =>
+  sumBy(carViews, car => (car.driver ? 0 : car.passengers.length));
+
 /** Counts the seats that are lacking for unseated players and the passengers of driverless cars. */
 export const countMissingSeats = data => {
   const cars = buildCarViews(data);
-  const driverlessPassengerCount = sumBy(cars, car => (car.driver ? 0 : car.passengers.length));
+  const driverlessPassengerCount = countDriverlessPassengers(cars);
   const freeSeatCount = sumBy(cars, car => (car.driver ? car.freeSeatCount : 0));
   return Math.max(listUnseatedPlayers(data).length + driverlessPassengerCount - freeSeatCount, 0);
 };

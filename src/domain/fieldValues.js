@@ -1,6 +1,7 @@
 // Conversions between what people type and what is stored. Each parser returns NaN for text that
 // it cannot read unambiguously.
 import { toHalfWidth } from '../utils/text';
+import { MAX_HANDICAP, MIN_HANDICAP } from './limits';
 
 const INTEGER_PATTERN = /^-?(\d+|\d{1,3}([,、 ]\d{3})+)$/;
 const HANDICAP_PATTERN = /^([+-]?)\s*(\d+(?:[.,]\d{1,2})?)$/;
@@ -28,5 +29,8 @@ export const parseHandicap = text => {
 };
 
 export const formatHandicap = handicap => (handicap < 0 ? `+${-handicap}` : String(handicap));
+
+/** The parameters of the validation message for a handicap. */
+export const HANDICAP_RANGE = { min: formatHandicap(MIN_HANDICAP), max: MAX_HANDICAP };
 
 export const isEmailAddress = text => EMAIL_PATTERN.test(text);

@@ -4,7 +4,7 @@ import { groupBy } from '../utils/collections';
 import { buildCarViews, isAttending } from './assignments';
 import { COLLECTION_KEYS, COLLECTIONS } from './competitionData';
 import { GROUP_CAPACITY, MAX_RECORD_COUNT } from './limits';
-import { listLinks } from './recordLinks';
+import { getRulePair, listLinks } from './recordLinks';
 import { MAX_SHOTGUN_GROUP_COUNT } from './startTimes';
 
 const listValues = (records, field) =>
@@ -53,7 +53,7 @@ const hasTooManyShotgunGroups = ({ competition, groups }) =>
   groups.some(group => group.number > MAX_SHOTGUN_GROUP_COUNT);
 
 const hasDuplicateRecord = data => {
-  const pairs = data.pairRules.map(rule => [rule.firstParticipantId, rule.secondParticipantId]);
+  const pairs = data.pairRules.map(getRulePair);
   const uniqueValueLists = [
     ...COLLECTIONS.map(collection => listValues(data[collection], COLLECTION_KEYS[collection])),
     listValues(data.participants, 'personId'),

@@ -1,12 +1,13 @@
 // Applies the planners in pairing/ to competition data. Their player ids are participant ids.
 // An "arrangement" is a list of groups, each with its `number` and `memberIds`.
-import { findFreeNumbers, groupBy, indexBy } from '../utils/collections';
+import { groupBy, indexBy } from '../utils/collections';
 import { buildGroupViews, isAttending } from './assignments';
 import { filterPairs } from './pairing/pairs';
 import { planEvenOut } from './pairing/planEvenOut';
 import { planGroups } from './pairing/planGroups';
 import { summarizeGroups } from './pairing/summarizeGroups';
-import { assertGroupNumberAllowed, calculateStartTime, getDefaultSide } from './startTimes';
+import { getRulePair } from './recordLinks';
+import { planNewGroups } from './startTimes';
 
 const listMemberIds = ({ groups, groupMembers }) => {
   const membersByGroupId = groupBy(groupMembers, member => member.groupId);
@@ -14,8 +15,6 @@ const listMemberIds = ({ groups, groupMembers }) => {
     (membersByGroupId.get(id) ?? []).map(member => member.participantId),
   );
 };
-
-export const getRulePair = rule => [rule.firstParticipantId, rule.secondParticipantId];
 
 const listConstraints = ({ pairRules, groupMembers }) => ({
   requiredPairs: pairRules.filter(rule => rule.kind === 'together').map(getRulePair),
@@ -38,22 +37,6 @@ export const planCompetitionEvenOut = ({ groups, groupMembers, pairRules }) =>
     fromGroup: groups[fromGroupIndex],
     toGroup: groups[toGroupIndex],
   }));
-
-/**
- * Returns the `number`, `startTime` and `side` of the next `groupCount` groups, which take the
- * lowest free numbers. Refuses a 37th shotgun group and a start after 23:59.
- */
-export const planNewGroups = ({ competition, groups }, groupCount) => {
-  const usedNumbers = groups.map(group => group.number);
-  return findFreeNumbers(usedNumbers, groupCount).map(number => {
-    assertGroupNumberAllowed(competition, number);
-    return {
-      number,
-      startTime: calculateStartTime(competition, number),
-      side: getDefaultSide(competition, number),
-    };
-  });
-};
 
 /** Returns every existing and new group in number order, with its members in `plan` (planGroups). */
 const toArrangement = (data, plan) => {

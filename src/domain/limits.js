@@ -1,4 +1,6 @@
 export const GROUP_CAPACITY = 4;
+/** A smaller group is allowed, but "Even out" repairs it. */
+export const MIN_GROUP_SIZE = 3;
 export const MAX_CAR_CAPACITY = 9;
 export const MAX_TEE_INTERVAL_MIN = 30;
 

@@ -22,7 +22,7 @@ export const sortByReading = participants =>
 const getHandicapRank = ({ handicap }) => handicap ?? MAX_HANDICAP + 1;
 
 /** Sorts from the lowest handicap. Participants without one come last. */
-export const sortByHandicap = participants =>
+const sortByHandicap = participants =>
   [...participants].sort((first, second) => getHandicapRank(first) - getHandicapRank(second));
 
 /** The sort function of each order that the organiser can choose. The input is in entry order. */

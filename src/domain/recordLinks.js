@@ -9,3 +9,5 @@ const LINKS = {
 
 /** Returns `[field, targetCollection]` for each field of `collection` that holds a record's id. */
 export const listLinks = collection => Object.entries(LINKS[collection] ?? {});
+
+export const getRulePair = rule => [rule.firstParticipantId, rule.secondParticipantId];

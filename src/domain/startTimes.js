@@ -1,3 +1,4 @@
+import { findFreeNumbers } from '../utils/collections';
 import { addMinutesToTime } from '../utils/dateTime';
 import Refusal from './Refusal';
 
@@ -59,3 +60,19 @@ export const hasOutdatedStartTimes = (competition, values, groups) =>
   ['firstTeeTime', 'teeIntervalMin', 'startFormat'].some(
     field => competition[field] !== values[field],
   ) && groups.some(group => group.startTime !== null && !group.isStartTimeOverridden);
+
+/**
+ * Returns the `number`, `startTime` and `side` of the next `groupCount` groups, which take the
+ * lowest free numbers. Refuses a 37th shotgun group and a start after 23:59.
+ */
+export const planNewGroups = ({ competition, groups }, groupCount) => {
+  const usedNumbers = groups.map(group => group.number);
+  return findFreeNumbers(usedNumbers, groupCount).map(number => {
+    assertGroupNumberAllowed(competition, number);
+    return {
+      number,
+      startTime: calculateStartTime(competition, number),
+      side: getDefaultSide(competition, number),
+    };
+  });
+};

@@ -7,7 +7,7 @@ import {
 } from './assignments';
 import { countMissingSeats } from './carSeats';
 import { planCompetitionEvenOut } from './groupArrangement';
-import { MIN_GROUP_SIZE } from './pairing/evenOut/sizeCounts';
+import { MIN_GROUP_SIZE } from './limits';
 
 /** A warning about one group or car has that `record`; any other has a `count` or no subject. */
 const createWarning = (type, subject = {}) => ({

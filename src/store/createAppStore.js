@@ -1,5 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
-import competitionList, { loadCompetitionList } from '../features/competition/competitionSlice';
+import competitionList, { loadCompetitionList } from '../features/competition/competitionListSlice';
 import competitionData from '../features/core/competitionDataSlice';
 import toasts from '../features/core/toastSlice';
 import settings from '../features/settings/settingsSlice';

@@ -33,6 +33,13 @@ export const findFreeNumbers = (usedNumbers, count) => {
     .slice(0, count);
 };
 
+/** Returns the lowest positive integer that is not the `number` of one of `records`. */
+export const findNextNumber = records =>
+  findFreeNumbers(
+    records.map(record => record.number),
+    1,
+  )[0];
+
 /**
  * Returns `nextItems`, with each unchanged item replaced by its object from `previousItems`, or
  * `previousItems` itself when nothing changed. Memoised components then skip unchanged items.
@@ -48,3 +55,5 @@ export const reuseUnchangedItems = (previousItems, nextItems, keyField) => {
     items.every((item, index) => item === previousItems[index]);
   return isUnchanged ? previousItems : items;
 };
+
+export const isMajority = (items, predicate) => items.filter(predicate).length > items.length / 2;

@@ -31,7 +31,7 @@ export const readBytes = relativePath => fs.readFileSync(resolvePath(relativePat
 export const readText = relativePath => fs.readFileSync(resolvePath(relativePath), 'utf8');
 
 /** Attributes become properties, without their namespace prefix. */
-export const readXml = relativePath => xmlParser.parse(readText(relativePath));
+const readXml = relativePath => xmlParser.parse(readText(relativePath));
 
 export const readPlist = relativePath => plist.parse(readText(relativePath));
 

@@ -3,7 +3,7 @@ import { buildCarViews, countPassengerSeats, listUnseatedPlayers } from '../../d
 import { countMissingSeats, planCarSeats } from '../../domain/carSeats';
 import Refusal from '../../domain/Refusal';
 import { carSchema } from '../../domain/schemas/carSchema';
-import { findFreeNumbers } from '../../utils/collections';
+import { findNextNumber } from '../../utils/collections';
 import { assertCanEnterCar, assertFreeSeat } from '../assignmentRules';
 import { getCompetitionData } from '../queries/competitionQueries';
 import {
@@ -29,8 +29,7 @@ export const setDriver = (connection, { competitionId, id, participantId }) => {
 export const addCar = (connection, { competitionId, values }) => {
   const { driverParticipantId, ...details } = validateValues(carSchema, values);
   assertRecordLimit(connection, 'cars', competitionId, 1);
-  const usedNumbers = selectRows(connection, 'cars', { competitionId }).map(car => car.number);
-  const [number] = findFreeNumbers(usedNumbers, 1);
+  const number = findNextNumber(selectRows(connection, 'cars', { competitionId }));
   const id = createId();
   insertRows(connection, 'cars', [{ ...details, id, competitionId, number }]);
   // The number may have been that of a deleted car, whose vacated seats are not in this one.

@@ -1,6 +1,6 @@
 import { v4 as createId } from 'uuid';
 import { calculateAccounts } from '../../domain/accounts';
-import { copyRecordsForDuplicate } from '../../domain/duplicate';
+import { copyRecordsForDuplicate } from '../../domain/copyRecordsForDuplicate';
 import { MAX_YEN } from '../../domain/limits';
 import Refusal from '../../domain/Refusal';
 import { competitionSchema } from '../../domain/schemas/competitionSchema';

@@ -1,8 +1,5 @@
-import {
-  getRulePair,
-  isValidArrangement,
-  planCompetitionEvenOut,
-} from '../../domain/groupArrangement';
+import { isValidArrangement, planCompetitionEvenOut } from '../../domain/groupArrangement';
+import { getRulePair } from '../../domain/recordLinks';
 import Refusal from '../../domain/Refusal';
 import { pairRuleSchema } from '../../domain/schemas/pairRuleSchema';
 import { indexBy } from '../../utils/collections';

@@ -1,7 +1,7 @@
 import { groupBy } from '../../utils/collections';
+import { MIN_GROUP_SIZE } from '../limits';
 import { createGroupState } from './evenOut/groupState';
 import { searchMoves } from './evenOut/searchMoves';
-import { MIN_GROUP_SIZE } from './evenOut/sizeCounts';
 import { filterPairs } from './pairs';
 import { createUnits, mapGroupIndexes } from './units';
 

@@ -1,5 +1,5 @@
 // Decides what each column of a table means: from its header where that is known, else its cells.
-import { createRange } from '../../utils/collections';
+import { createRange, isMajority } from '../../utils/collections';
 import { toHalfWidth } from '../../utils/text';
 import { isEmailAddress } from '../fieldValues';
 import { MAX_HANDICAP, MAX_RECORD_COUNT } from '../limits';
@@ -13,7 +13,7 @@ import {
 } from './headers';
 import { cleanName, hasCjkLetter, isKana, isLikelyName } from './names';
 import { isBlankValue, isPhoneNumber, parseField } from './parseFields';
-import { countColumns, isMajority, sampleColumn } from './records';
+import { countColumns, sampleColumn } from './records';
 import { COURSE_SIDE } from './vocabulary/attendanceVocabulary';
 import { CONTACT_HEADER, MOBILE_HEADER } from './vocabulary/columnVocabulary';
 import { HANDICAP_LABEL } from './vocabulary/listVocabulary';

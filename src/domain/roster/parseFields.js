@@ -1,7 +1,7 @@
 // Turns the text of one person's fields into values. The checks equal participantSchema's, which
 // is too slow to run on every row; a property test keeps the two in agreement.
 import { collapseWhitespace, countCodePoints, toHalfWidth } from '../../utils/text';
-import { formatHandicap, isEmailAddress, parseHandicap } from '../fieldValues';
+import { HANDICAP_RANGE, isEmailAddress, parseHandicap } from '../fieldValues';
 import { MAX_HANDICAP, MAX_PERSON_NAME_LENGTH, MAX_TEXT_LENGTH, MIN_HANDICAP } from '../limits';
 import { parseAttendance } from './attendance';
 import { BRACKETED_TEXT, cleanName, hasCjkLetter, normalizeNameWidth } from './names';
@@ -27,7 +27,6 @@ const HANDICAP_QUALIFIERS = new RegExp(
   `${HANDICAP_LABEL}:?|約|大?约|about|around|approx\\.?|^~|[くぐ]らい|程度|前後|です|左右`,
   'g',
 );
-const HANDICAP_RANGE = { min: formatHandicap(MIN_HANDICAP), max: MAX_HANDICAP };
 
 export const isBlankValue = text => BLANK_VALUE.test(toVocabularyKey(text));
 

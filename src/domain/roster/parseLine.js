@@ -1,10 +1,10 @@
 // The syntax of one line of a list: its number, bullet or mark, then entries or recipients.
+import { isMajority } from '../../utils/collections';
 import { parseAttendance } from './attendance';
 import { readHeaderMeanings } from './headers';
 import { parseEntries } from './parseEntries';
 import { ROSTER_FIELDS } from './parseFields';
 import { hasRecipients, parseRecipients } from './parseRecipients';
-import { isMajority } from './records';
 
 const NUMBER_MARKER =
   /^(?:[①-⒛㉑-㉟㊱-㊿❶-➓]|\(?[a-z]\)|\d\ufe0f?\u20e3|(?:no\.? ?|[#(（])?[\d０-９]{1,3}(?:[.．、,，)）:：](?![\d０-９])|\s|(?=[一-鿿])(?![月年日時名人組组位号点])))\s*/i;

@@ -1,11 +1,11 @@
 // A poll with names across has its own parser. One with names down is a table with date columns.
 import isEqual from 'fast-deep-equal';
-import { createRange } from '../../utils/collections';
+import { createRange, isMajority } from '../../utils/collections';
 import { parseAttendance } from './attendance';
 import { isUnrelatedHeader, MAX_TITLE_ROW_COUNT, readHeaderMeanings, toHeaderKey } from './headers';
 import { isBlankValue } from './parseFields';
 import { isDateLabel } from './pollDates';
-import { countColumns, isMajority, SAMPLE_SIZE, sampleColumn } from './records';
+import { countColumns, SAMPLE_SIZE, sampleColumn } from './records';
 import {
   COMMENT_HEADER,
   POLL_DATE_HEADER,

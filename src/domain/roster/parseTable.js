@@ -1,3 +1,4 @@
+import { isMajority } from '../../utils/collections';
 import { isEmailAddress, parseHandicap } from '../fieldValues';
 import { MAX_HANDICAP } from '../limits';
 import { parseAttendance } from './attendance';
@@ -5,7 +6,6 @@ import { hasStatusColumns, isNameMeaning, readHeaderStatus, toHeaderKey } from '
 import { parseHeading } from './headings';
 import { BRACKETED_TEXT, cleanName, isLikelyName, joinNameParts } from './names';
 import { isPhoneNumber, LITERAL_PREFIX } from './parseFields';
-import { isMajority } from './records';
 import {
   BLANK_VALUE,
   QUESTION_HEADER,

@@ -69,5 +69,3 @@ export const sampleColumn = (records, columnIndex) => {
   }
   return samples;
 };
-
-export const isMajority = (items, predicate) => items.filter(predicate).length > items.length / 2;

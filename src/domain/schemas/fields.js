@@ -5,7 +5,7 @@ import { boolean, number, string } from 'yup';
 import { isDateString, isTimeString } from '../../utils/dateTime';
 import { countCodePoints, toHalfWidth } from '../../utils/text';
 import {
-  formatHandicap,
+  HANDICAP_RANGE,
   isEmailAddress,
   parseHandicap,
   parseInteger,
@@ -72,10 +72,7 @@ export const createHandicapField = () =>
     parseText: parseHandicap,
     min: MIN_HANDICAP,
     max: MAX_HANDICAP,
-    message: {
-      code: 'handicap',
-      parameters: { min: formatHandicap(MIN_HANDICAP), max: MAX_HANDICAP },
-    },
+    message: { code: 'handicap', parameters: HANDICAP_RANGE },
   });
 
 /** The default is the first of `values`. */

@@ -9,7 +9,7 @@ import {
   REQUIRED,
 } from './fields';
 
-export const ATTENDANCE_STATUSES = ['undecided', 'attending', 'declined'];
+const ATTENDANCE_STATUSES = ['undecided', 'attending', 'declined'];
 
 export const participantSchema = object({
   name: createTextField(MAX_PERSON_NAME_LENGTH).required(REQUIRED),

@@ -3,7 +3,8 @@ import { useDispatch } from 'react-redux';
 import { useOverlay } from '../../components/overlay/overlayContext';
 import { useLocale } from '../../i18n/locale';
 import { loadCompetition } from '../core/competitionDataSlice';
-import { deleteCompetition, loadCompetitionList } from './competitionSlice';
+import { loadCompetitionList } from './competitionListSlice';
+import { deleteCompetition } from './competitionThunks';
 
 /** The actions on a whole competition that the list, the forms and the hub share. */
 export const useCompetitionActions = () => {

@@ -1,4 +1,4 @@
-import { findFreeNumbers } from '../../utils/collections';
+import { findNextNumber } from '../../utils/collections';
 import { createDeleteThunk, createWriteThunk } from '../core/createWriteThunk';
 import { getGroupName } from '../core/labels';
 import { selectGroups } from '../core/selectors';
@@ -8,8 +8,7 @@ const VISIBLE_CARD_COUNT = 2;
 
 export const addGroup = createWriteThunk('addGroup', {
   getMessage: ({ t, previousState }) => {
-    const usedNumbers = selectGroups(previousState).map(group => group.number);
-    const [number] = findFreeNumbers(usedNumbers, 1);
+    const number = findNextNumber(selectGroups(previousState));
     return number > VISIBLE_CARD_COUNT
       ? t('group.added', { name: getGroupName(t, { number }) })
       : null;

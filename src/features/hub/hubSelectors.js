@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { countDriverlessPassengers } from '../../domain/carSeats';
 import { isPrizeReady } from '../../domain/prizes';
 import { isTaskOverdue } from '../../domain/tasks';
 import { listWarnings } from '../../domain/warnings';
-import { sumBy } from '../../utils/collections';
 import { createListSelector } from '../core/createListSelector';
 import {
   selectAttendingPlayers,
@@ -14,9 +14,7 @@ import {
 
 /** Until a car exists, nobody counts as waiting for one. */
 const countPlayersWithoutRide = (carViews, unseatedPlayers) =>
-  carViews.length === 0
-    ? 0
-    : unseatedPlayers.length + sumBy(carViews, car => (car.driver ? 0 : car.passengers.length));
+  carViews.length === 0 ? 0 : unseatedPlayers.length + countDriverlessPassengers(carViews);
 
 export const selectHubCounts = createSelector(
   [

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { getRulePair, planCompetitionEvenOut } from '../../domain/groupArrangement';
+import { planCompetitionEvenOut } from '../../domain/groupArrangement';
+import { getRulePair } from '../../domain/recordLinks';
 import { createListSelector } from '../core/createListSelector';
 import { selectCompetitionData, selectParticipantsById } from '../core/selectors';
 

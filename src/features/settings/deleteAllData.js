@@ -1,4 +1,4 @@
-import { loadCompetitionList } from '../competition/competitionSlice';
+import { loadCompetitionList } from '../competition/competitionListSlice';
 import { createWriteThunk } from '../core/createWriteThunk';
 import { clearToasts, showErrorToast, showToast } from '../core/toastSlice';
 

@@ -1,7 +1,6 @@
 // The mutable state of one group while moves are searched. A move is `{ unit, source, target }`.
-import { GROUP_CAPACITY } from '../../limits';
+import { GROUP_CAPACITY, MIN_GROUP_SIZE } from '../../limits';
 import { countPlayers } from '../units';
-import { MIN_GROUP_SIZE } from './sizeCounts';
 
 export const createGroupState = (index, units) => ({
   index,

@@ -1,6 +1,6 @@
-import { GROUP_CAPACITY } from '../../limits';
+import { GROUP_CAPACITY, MIN_GROUP_SIZE } from '../../limits';
 import { applyMove, isInvalid, listMoves, needsRepair } from './groupState';
-import { calculateShortfall, countSizes, listTransfers, MIN_GROUP_SIZE } from './sizeCounts';
+import { calculateShortfall, countSizes, listTransfers } from './sizeCounts';
 
 /**
  * A chain is a run of moves of which only the last lowers the shortfall; dissolving a two is a

@@ -1,7 +1,5 @@
 // Arithmetic on group sizes alone. `sizeCounts[size]` is the number of groups of that size.
-import { GROUP_CAPACITY } from '../../limits';
-
-export const MIN_GROUP_SIZE = 3;
+import { GROUP_CAPACITY, MIN_GROUP_SIZE } from '../../limits';
 
 /** A group exceeds its capacity between the two halves of an exchange. */
 const MAX_TEMPORARY_SIZE = 2 * GROUP_CAPACITY;
@@ -16,7 +14,7 @@ export const countSizes = groups => {
 export const calculateShortfall = sizeCounts => 2 * sizeCounts[1] + sizeCounts[2];
 
 /** Returns a lower bound on the moves that remove the shortfall. It is exact without rules. */
-export const calculateMinMoveCount = sizeCounts => {
+const calculateMinMoveCount = sizeCounts => {
   const smallGroupPlayerCount = sizeCounts[1] + 2 * sizeCounts[2];
   let spareCount = 0;
   let vacancyCount = 0;

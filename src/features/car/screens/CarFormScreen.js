@@ -5,7 +5,7 @@ import TextField from '../../../components/form/TextField';
 import { useRecordForm } from '../../../components/form/useRecordForm';
 import { createOccupiedCarSchema } from '../../../domain/schemas/carSchema';
 import { useLocale } from '../../../i18n/locale';
-import { findFreeNumbers } from '../../../utils/collections';
+import { findNextNumber } from '../../../utils/collections';
 import { addMinutesToTime } from '../../../utils/dateTime';
 import DateTimeField from '../../core/components/DateTimeField';
 import { getCarName } from '../../core/labels';
@@ -17,10 +17,7 @@ import { addCar, updateCar } from '../carThunks';
 /** The departure time picker opens this long before the meeting time. */
 const SUGGESTED_JOURNEY_MIN = 60;
 
-const selectNextCarNumber = state => {
-  const usedNumbers = selectCarViews(state).map(car => car.number);
-  return findFreeNumbers(usedNumbers, 1)[0];
-};
+const selectNextCarNumber = state => findNextNumber(selectCarViews(state));
 
 const CarFormScreen = () => {
   const { t } = useLocale();

@@ -11,7 +11,7 @@ import { useLocale } from '../../../i18n/locale';
 import DatabaseErrorScreen from '../../core/components/DatabaseErrorScreen';
 import { selectToasts } from '../../core/toastSlice';
 import { useToday } from '../../core/useClock';
-import { loadCompetitionList, selectCompetitionList } from '../competitionSlice';
+import { loadCompetitionList, selectCompetitionList } from '../competitionListSlice';
 import CompetitionCard from '../components/CompetitionCard';
 
 /** Returns the next competition, the later ones ascending, then the past ones descending. */

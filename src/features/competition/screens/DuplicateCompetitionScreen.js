@@ -7,7 +7,7 @@ import { createBooleanField } from '../../../domain/schemas/fields';
 import { useLocale } from '../../../i18n/locale';
 import CarryBalanceField from '../../accounts/components/CarryBalanceField';
 import { selectCompetition } from '../../core/selectors';
-import { duplicateCompetition } from '../competitionSlice';
+import { duplicateCompetition } from '../competitionThunks';
 import CompetitionFields from '../components/CompetitionFields';
 import { useCompetitionActions } from '../useCompetitionActions';
 

@@ -6,7 +6,7 @@ import { competitionSchema } from '../../../domain/schemas/competitionSchema';
 import { hasOutdatedStartTimes } from '../../../domain/startTimes';
 import { useLocale } from '../../../i18n/locale';
 import { selectCompetition, selectGroups } from '../../core/selectors';
-import { updateCompetition } from '../competitionSlice';
+import { updateCompetition } from '../competitionThunks';
 import CompetitionFields from '../components/CompetitionFields';
 
 /** The route parameter `showsMoreDetails` opens the form with its optional fields expanded. */

@@ -3,7 +3,7 @@ import FormScreen from '../../../components/form/FormScreen';
 import { useRecordForm } from '../../../components/form/useRecordForm';
 import { competitionSchema } from '../../../domain/schemas/competitionSchema';
 import { useLocale } from '../../../i18n/locale';
-import { createCompetition } from '../competitionSlice';
+import { createCompetition } from '../competitionThunks';
 import CompetitionFields from '../components/CompetitionFields';
 import { useCompetitionActions } from '../useCompetitionActions';
 

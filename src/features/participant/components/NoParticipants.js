@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import { useLocale } from '../../../i18n/locale';
-import { selectCompetitionList } from '../../competition/competitionSlice';
+import { selectCompetitionList } from '../../competition/competitionListSlice';
 import { selectCompetition } from '../../core/selectors';
 
 const selectHasOtherCompetitions = state =>

@@ -10,10 +10,10 @@ import SearchInput from '../../../components/SearchInput';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
 import { exportSheet } from '../../sheet/exportSheet';
+import { buildReceptionSheet } from '../buildReceptionSheet';
 import ReceptionRow from '../components/ReceptionRow';
 import ReceptionTotals from '../components/ReceptionTotals';
 import { selectReceptionRows } from '../receptionSelectors';
-import { buildReceptionSheet } from '../receptionSheet';
 import { FILTER_PREDICATES, useReceptionFilter } from '../useReceptionFilter';
 
 const renderRow = ({ item }) => <ReceptionRow row={item} />;

@@ -1,6 +1,5 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import { reuseUnchangedItems } from '../../utils/collections';
-import { createWriteThunk } from '../core/createWriteThunk';
 
 const competitionListSlice = createSlice({
   name: 'competitionList',
@@ -27,11 +26,6 @@ export const loadCompetitionList =
       dispatch(setLoadFailed());
     }
   };
-
-export const createCompetition = createWriteThunk('createCompetition');
-export const updateCompetition = createWriteThunk('updateCompetition');
-export const duplicateCompetition = createWriteThunk('duplicateCompetition');
-export const deleteCompetition = createWriteThunk('deleteCompetition');
 
 export const selectCompetitionList = state => state.competitionList;
 
