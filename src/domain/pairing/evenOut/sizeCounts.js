@@ -10,28 +10,28 @@ export const countSizes = groups => {
   return sizeCounts;
 };
 
-/** The shortfall is the number of players that the groups of one and two lack to be threes. */
+/** The shortfall is the number of players that the groups of one and two lack to have three. */
 export const calculateShortfall = sizeCounts => 2 * sizeCounts[1] + sizeCounts[2];
 
 /** Returns a lower bound on the moves that remove the shortfall. It is exact without rules. */
 const calculateMinMoveCount = sizeCounts => {
   const smallGroupPlayerCount = sizeCounts[1] + 2 * sizeCounts[2];
-  let spareCount = 0;
+  let surplusPlayerCount = 0;
   let vacancyCount = 0;
   for (let size = MIN_GROUP_SIZE; size <= MAX_TEMPORARY_SIZE; size++) {
-    spareCount += sizeCounts[size] * (size - MIN_GROUP_SIZE);
+    surplusPlayerCount += sizeCounts[size] * (size - MIN_GROUP_SIZE);
     vacancyCount += sizeCounts[size] * (GROUP_CAPACITY - size);
   }
-  // The small groups merge into threes. Completing a two takes one move, and a one takes two.
+  // The small groups merge into groups of three. A group of two needs one move, and of one, two.
   const countFillMoves = groupCount => groupCount + Math.max(0, groupCount - sizeCounts[2]);
   const threeCount = Math.floor(smallGroupPlayerCount / MIN_GROUP_SIZE);
   const remainder = smallGroupPlayerCount % MIN_GROUP_SIZE;
 
-  // The remaining players either join groups with room, or are joined by players from fours.
+  // The remaining players either join groups with room, or are joined from full groups.
   const dissolveMoveCount = countFillMoves(threeCount) + remainder;
   const fillMoveCount = countFillMoves(threeCount + 1);
   const canDissolve = remainder <= vacancyCount + threeCount;
-  const canFill = MIN_GROUP_SIZE - remainder <= spareCount;
+  const canFill = MIN_GROUP_SIZE - remainder <= surplusPlayerCount;
   if (canDissolve === canFill) {
     return Math.min(dissolveMoveCount, fillMoveCount);
   }
@@ -39,7 +39,7 @@ const calculateMinMoveCount = sizeCounts => {
 };
 
 /**
- * Lists the transfers open to a group of `size`, most promising first. A transfer stands for every
+ * Lists the transfers for a group of `size`, lowest `minMoveCount` first. A transfer stands for every
  * move with the same effect on sizes: the group gains `change` players (one of `changes`; negative
  * for a loss) from any group of `partnerSize`.
  */
