@@ -11,7 +11,7 @@ const TOAST_CLEARANCE = size.toastOffset + 72;
 const Separator = () => <View style={styles.separator} />;
 
 /** The virtualised list of a screen. Each item of `data` has an `id`. */
-const List = ({ contentContainerStyle, ...listProps }) => {
+const List = listProps => {
   const insets = useSafeAreaInsets();
   const bottomPadding = listProps.data.length > 0 ? TOAST_CLEARANCE : size.bottomClearance;
   return (
@@ -23,11 +23,7 @@ const List = ({ contentContainerStyle, ...listProps }) => {
       ItemSeparatorComponent={Separator}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponentStyle={styles.footer}
-      contentContainerStyle={[
-        styles.content,
-        { paddingBottom: insets.bottom + bottomPadding },
-        contentContainerStyle,
-      ]}
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + bottomPadding }]}
       {...listProps}
     />
   );

@@ -8,7 +8,7 @@ export const calculateEntryYen = ({ unitYen, quantity }) => unitYen * quantity;
  * Totals one amount per person, without the zeros. `breakdown` has the number of people for each
  * distinct amount, highest amount first.
  */
-const totalAmounts = amounts => {
+const summarizeAmounts = amounts => {
   const positiveAmounts = amounts.filter(amount => amount > 0);
   const breakdown = Array.from(
     groupBy(positiveAmounts, amount => amount),
@@ -32,12 +32,12 @@ export const calculateAccounts = data => {
   const incomeEntries = data.accountEntries.filter(entry => entry.kind === 'income');
   const expenseEntries = data.accountEntries.filter(entry => entry.kind === 'expense');
 
-  const fees = totalAmounts(feeStatuses.map(status => status.paidYen - status.refundYen));
-  const keptFees = totalAmounts(
+  const fees = summarizeAmounts(feeStatuses.map(status => status.paidYen - status.refundYen));
+  const keptFees = summarizeAmounts(
     absenteePayments.filter(payment => payment.isKept).map(payment => payment.amountYen),
   );
-  const uncollectedFees = totalAmounts(feeStatuses.map(status => status.owedYen));
-  const refunds = totalAmounts([
+  const uncollectedFees = summarizeAmounts(feeStatuses.map(status => status.owedYen));
+  const refunds = summarizeAmounts([
     ...feeStatuses.map(status => status.refundYen),
     ...absenteePayments.filter(payment => !payment.isKept).map(payment => payment.amountYen),
   ]);

@@ -1,4 +1,4 @@
-// Who takes which free seat. `data` is competition data. A driverless car offers no seats.
+// Assigns players to free seats. `data` is competition data. A driverless car offers no seats.
 import { sumBy } from '../utils/collections';
 import { toMinuteOfDay } from '../utils/dateTime';
 import { toSearchKey } from '../utils/text';

@@ -1,4 +1,4 @@
-// Works out in memory what an Undo leaves. An "edit" is `{ collection, key, record }`, where a null
+// Calculates the records after an Undo. An "edit" is `{ collection, key, record }`, where a null
 // `record` is a deletion.
 import isEqual from 'fast-deep-equal';
 import { groupBy, indexBy, pickFields } from '../utils/collections';
@@ -6,13 +6,13 @@ import { COLLECTION_KEYS, getChangeKey, mapCollections } from './competitionData
 import { findRuleViolation } from './findRuleViolation';
 
 /**
- * A changed slot or seat is deleted and inserted again instead of updated, so that people can
- * return to each other's.
+ * A changed slot or seat is deleted and inserted again instead of updated, so that two people can
+ * exchange slots without a duplicate in between.
  */
 export const isAssignment = ({ collection }) =>
   collection === 'groupMembers' || collection === 'carPassengers';
 
-/** For a `record` that the rules do not allow back: the record to try instead, or null. */
+/** When restoring `record` would break a rule: the record to try instead, or null. */
 const FALLBACKS = {
   groupMembers: ({ current }) => current,
   carPassengers: ({ current }) => current,

@@ -90,8 +90,8 @@ const includesPlayer = (playersByPersonId, { personId, name }) =>
  * `{ before, after, changedFields }`, `affectedPersonIds` holds the players still attending whom a
  * change concerns, and `uninformedPlayers` are those whom `sent` does not name.
  *
- * A changed name is either a correction or a substitute. It counts as a change to the player's
- * group and car, which is true of both, and not as a withdrawal, which is true of one only.
+ * A changed name can be a spelling correction or another person. It is reported as a change to
+ * the player's group and car, and not as a withdrawal, which would be wrong for a correction.
  */
 export const compareSnapshots = (sent, current) => {
   const sentPlayers = indexBy(sent.players, 'personId');

@@ -16,9 +16,10 @@ const createWarning = (type, subject = {}) => ({
   ...subject,
 });
 
-const warnAboutEach = (type, records) => records.map(record => createWarning(type, { record }));
+const listRecordWarnings = (type, records) =>
+  records.map(record => createWarning(type, { record }));
 
-const warnAboutCount = (type, count) => (count > 0 ? [createWarning(type, { count })] : []);
+const listCountWarnings = (type, count) => (count > 0 ? [createWarning(type, { count })] : []);
 
 const listRepairableGroups = data => {
   const changedGroupIds = new Set(
@@ -47,24 +48,24 @@ const listClashingGroups = ({ competition, groups }) => {
 const isLater = (time, otherTime) => time !== null && otherTime !== null && time > otherTime;
 
 const listGroupWarnings = data => [
-  ...warnAboutEach('smallGroup', listRepairableGroups(data)),
-  ...warnAboutCount('ungroupedPlayers', listUngroupedPlayers(data).length),
-  ...warnAboutEach('teeClash', listClashingGroups(data)),
+  ...listRecordWarnings('smallGroup', listRepairableGroups(data)),
+  ...listCountWarnings('ungroupedPlayers', listUngroupedPlayers(data).length),
+  ...listRecordWarnings('teeClash', listClashingGroups(data)),
 ];
 
 const listCarWarnings = data => {
   const cars = buildCarViews(data);
   return [
-    ...warnAboutEach(
+    ...listRecordWarnings(
       'driverlessCar',
       cars.filter(car => car.driver === null && car.passengers.length > 0),
     ),
-    ...warnAboutCount(
+    ...listCountWarnings(
       'unseatedPickups',
       listUnseatedPlayers(data).filter(player => player.needsPickup).length,
     ),
-    ...warnAboutCount('missingSeats', countMissingSeats(data)),
-    ...warnAboutEach(
+    ...listCountWarnings('missingSeats', countMissingSeats(data)),
+    ...listRecordWarnings(
       'lateDeparture',
       cars.filter(car => isLater(car.departTime, data.competition.meetTime)),
     ),
@@ -75,7 +76,7 @@ const listCarWarnings = data => {
 const listMeetingWarnings = ({ competition: { meetTime, firstTeeTime }, groups }) =>
   isLater(meetTime, firstTeeTime)
     ? [createWarning('lateMeeting')]
-    : warnAboutEach(
+    : listRecordWarnings(
         'earlyStart',
         groups.filter(group => isLater(meetTime, group.startTime)),
       );

@@ -41,6 +41,6 @@ export const typography = {
 const MAX_FONT_SCALE = 2;
 const MAX_SCALED_FONT_SIZE = typography.body.fontSize * MAX_FONT_SCALE;
 
-/** Text follows the system's font scale up to 200%. Variants larger than `body` stop at its size. */
+/** The system font scale applies up to 200%, and until the text is MAX_SCALED_FONT_SIZE. */
 export const getMaxFontScale = variant =>
   Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / typography[variant].fontSize);

@@ -24,7 +24,7 @@ const DraggablePlayer = ({ player, onMove, ...touchableProps }) => {
   return (
     <Animated.View onTouchStart={handlePressStart} style={liftedStyle}>
       <Touchable
-        actions={onMove && [{ label: t('common.moveTo'), onPress: () => onMove(player) }]}
+        actions={[{ label: t('common.moveTo'), onPress: () => onMove(player) }]}
         onPressIn={handlePressStart}
         {...touchableProps}
       />

@@ -16,7 +16,7 @@ import { useConfirmDiscard } from './useConfirmDiscard';
  * save it calls `onSaved(result)`, which defaults to going back. `secondarySave`,
  * `{ label, onSaved }`, adds a second button that saves and continues differently.
  */
-const FormScreen = ({ title, form, saveLabel, onSave, onSaved, secondarySave, children }) => {
+const FormScreen = ({ title, form, onSave, onSaved, secondarySave, children }) => {
   const { t } = useLocale();
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
@@ -54,7 +54,7 @@ const FormScreen = ({ title, form, saveLabel, onSave, onSaved, secondarySave, ch
           onPress={() => submitForm(secondarySave.onSaved)}
         />
       )}
-      <Button label={saveLabel ?? t('common.save')} onPress={() => submitForm(onSaved)} />
+      <Button label={t('common.save')} onPress={() => submitForm(onSaved)} />
     </ButtonRow>
   );
 

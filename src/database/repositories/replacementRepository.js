@@ -29,7 +29,8 @@ export const replaceParticipant = (connection, { competitionId, id, substituteId
   const car = hasOwnTransport(data, substitute) ? undefined : vacancy.car;
 
   setAttendance(connection, { competitionId, ids: [substituteId], attendance: 'attending' });
-  // Each update hands over an occupied position exactly; each move fills one vacated earlier.
+  // If participant `id` still has the slot or seat, updateRows transfers it and the move does
+  // nothing. If they vacated it earlier, updateRows matches no row and the move assigns a free one.
   if (group) {
     updateRows(
       connection,

@@ -14,7 +14,7 @@ import { createUnits } from './units';
  */
 
 /** Returns `GROUP_CAPACITY` + 1 players of an oversized unit whom `pairs` connect. */
-const takeConnectedPlayers = (unit, pairs) => {
+const selectConnectedPlayers = (unit, pairs) => {
   const playerIds = new Set([unit.playerIds[0]]);
   while (playerIds.size <= GROUP_CAPACITY) {
     const pair = pairs.find(([first, second]) => playerIds.has(first) !== playerIds.has(second));
@@ -76,7 +76,7 @@ export const findConflict = (units, rules) => {
   }
   const playerIds =
     invalidUnit.size > GROUP_CAPACITY
-      ? takeConnectedPlayers(invalidUnit, listTogetherPairs(rules))
+      ? selectConnectedPlayers(invalidUnit, listTogetherPairs(rules))
       : new Set(invalidUnit.playerIds);
   return minimizeConflict(playerIds, rules);
 };

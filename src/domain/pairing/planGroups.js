@@ -1,8 +1,8 @@
-import { createField } from './field';
 import { findConflict } from './findConflict';
 import { listTogetherPairs, matchExistingGroups } from './locks';
 import { optimizeGroups } from './optimize/optimizeGroups';
 import { filterPairs } from './pairs';
+import { createPlayerTables } from './playerTables';
 import { createRandomGenerator } from './random';
 import { findStartingGroups } from './start/findStartingGroups';
 import { createUnits, mapGroupIndexes } from './units';
@@ -11,8 +11,8 @@ export const OBJECTIVES = ['minimizeRepeats', 'balanceHandicaps', 'combined'];
 export const DEFAULT_OBJECTIVE = 'combined';
 
 /** The search always minimises repeats plus spread, so an objective omits the data it ignores. */
-const createFieldForObjective = (objective, players, pastGroups) =>
-  createField(
+const createTablesForObjective = (objective, players, pastGroups) =>
+  createPlayerTables(
     objective === 'minimizeRepeats' ? players.map(({ id }) => ({ id })) : players,
     objective === 'balanceHandicaps' ? [] : pastGroups,
   );
@@ -39,7 +39,7 @@ const createFieldForObjective = (objective, players, pastGroups) =>
  * @param {Array[]} [options.existingGroups] The current groups in start order, empty ones too.
  * @param {Array} [options.lockedPlayerIds] Players who stay in their group of `existingGroups`.
  * @param {Array[][]} [options.rejectedArrangements] Earlier `groups` results, avoided while the
- *   search finds any other. A small field has one best arrangement, which every seed would return.
+ *   search finds any other. With few players, every seed would return the same arrangement.
  * @returns {{ groups: ?Array[], existingGroupIndexes: ?Array, conflict: ?object }} `groups[i]`
  *   replaces the members of `existingGroups[existingGroupIndexes[i]]`, or is a new group when that
  *   index is null. New groups come last. An existing group that is not listed has no players left.
@@ -59,8 +59,8 @@ export const planGroups = ({
   if (!OBJECTIVES.includes(objective)) {
     throw new RangeError(`objective must be one of ${OBJECTIVES.join(', ')}; got ${objective}`);
   }
-  const field = createFieldForObjective(objective, players, pastGroups);
-  const { indexById } = field;
+  const playerTables = createTablesForObjective(objective, players, pastGroups);
+  const { indexById } = playerTables;
   const playerIds = players.map(player => player.id);
   const groupIndexById = mapGroupIndexes(existingGroups);
   const rules = {
@@ -78,8 +78,11 @@ export const planGroups = ({
 
   const generator = createRandomGenerator(seed);
   const startingGroups = findStartingGroups(units, generator);
-  const groups = optimizeGroups({ startingGroups, field, rejectedArrangements, generator }).map(
-    members => members.sort((first, second) => first - second).map(index => playerIds[index]),
-  );
+  const groups = optimizeGroups({
+    startingGroups,
+    playerTables,
+    rejectedArrangements,
+    generator,
+  }).map(members => members.sort((first, second) => first - second).map(index => playerIds[index]));
   return { ...matchExistingGroups(groups, existingGroups.length, rules), conflict: null };
 };

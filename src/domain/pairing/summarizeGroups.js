@@ -1,18 +1,18 @@
 import { sumBy } from '../../utils/collections';
-import { calculateMeanHandicap, createField } from './field';
 import { listPairs } from './pairs';
+import { calculateMeanHandicap, createPlayerTables } from './playerTables';
 
 /**
  * Returns the preview figures of each of `groups` (arrays of player ids), in the same order.
  * `players` and `pastGroups` are those of `planGroups`.
  *
  * @returns {{ meanHandicap: ?number, repeatedPairs: { playerIds: Array, meetingCount: number }[] }[]}
- *   `meanHandicap` is not rounded and counts a missing handicap as the field's mean. It is null
- *   for an empty group, and when nobody in the field has a handicap. `meetingCount` is the number
+ *   `meanHandicap` is not rounded and counts a missing handicap as the overall mean. It is null
+ *   for an empty group, and when none of `players` has a handicap. `meetingCount` is the number
  *   of past groups that the pair shared.
  */
 export const summarizeGroups = ({ groups, players, pastGroups = [] }) => {
-  const { indexById, handicaps, meetingCounts } = createField(players, pastGroups);
+  const { indexById, handicaps, meetingCounts } = createPlayerTables(players, pastGroups);
   const hasHandicaps = calculateMeanHandicap(players) !== null;
 
   return groups.map(group => {

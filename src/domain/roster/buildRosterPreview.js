@@ -16,7 +16,7 @@ const createRowIds = rows => {
   });
 };
 
-const compareByUrgency = (first, second) =>
+const compareByDisplayOrder = (first, second) =>
   PREVIEW_STATUSES.indexOf(first.status) - PREVIEW_STATUSES.indexOf(second.status) ||
   second.row.unreadValues.length - first.row.unreadValues.length;
 
@@ -69,7 +69,7 @@ export const buildRosterPreview = (
   };
 
   const unansweredPlan = planRosterImport(rows, participants);
-  return unansweredPlan.sort(compareByUrgency).map(({ row, candidates }) => {
+  return unansweredPlan.sort(compareByDisplayOrder).map(({ row, candidates }) => {
     const item = plan[row.index];
     const isSelectable = item.status !== 'invalid' && item.status !== 'unchanged';
     return {

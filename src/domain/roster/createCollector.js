@@ -7,13 +7,13 @@ import { parseFields } from './parseFields';
 /** Bounds the time spent on a long text that is not a roster. */
 const MAX_IGNORED_LINE_COUNT = 10000;
 
-export const checkIgnoredLineCount = lineCount => {
+export const assertIgnoredLineLimit = lineCount => {
   if (lineCount > MAX_IGNORED_LINE_COUNT) {
     throw new Refusal('ROSTER_TOO_MANY_LINES', { max: MAX_IGNORED_LINE_COUNT });
   }
 };
 
-export const checkRowCount = rowCount => {
+export const assertRowLimit = rowCount => {
   if (rowCount > MAX_RECORD_COUNT) {
     throw new Refusal('ROSTER_TOO_MANY_PARTICIPANTS', { max: MAX_RECORD_COUNT });
   }
@@ -30,7 +30,7 @@ export const createCollector = ({ hasJapaneseNumbers }) => {
 
   const ignoreLine = ({ lineNumber, text }, code, parameters = {}) => {
     ignoredLines.push({ lineNumber, text, reason: { code, parameters } });
-    checkIgnoredLineCount(ignoredLines.length);
+    assertIgnoredLineLimit(ignoredLines.length);
   };
 
   /**
@@ -63,7 +63,7 @@ export const createCollector = ({ hasJapaneseNumbers }) => {
       Object.assign(earlierRow, row, { index: earlierRow.index, values });
       return;
     }
-    checkRowCount(rows.length + 1);
+    assertRowLimit(rows.length + 1);
     rows.push(row);
     rowsByName.set(nameKey, [...namesakes, row]);
   };

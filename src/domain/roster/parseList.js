@@ -1,5 +1,5 @@
 import { parseAttendance } from './attendance';
-import { checkIgnoredLineCount, checkRowCount } from './createCollector';
+import { assertIgnoredLineLimit, assertRowLimit } from './createCollector';
 import { isAttendanceLabel, parseHeading, parseIntroduction } from './headings';
 import { hasCjkLetter, hasLetter } from './names';
 import { hasInvertedNames, parseFieldLine, parseLine, startsWithGroup } from './parseLine';
@@ -118,9 +118,9 @@ const readLines = (sources, options) => {
     const isListed = Boolean(line.isMarked || line.heading || (attendance && !isAfterClosing));
     lines.push(Object.assign(line, { attendance, isListed, isAfterClosing }));
     personCount += line.people.length;
-    // Some of the names may yet prove to be titles, but not half of them.
-    checkRowCount(personCount / 2);
-    checkIgnoredLineCount(lines.length - personCount);
+    // An early refusal. parseList can still discard up to half of these names as titles.
+    assertRowLimit(personCount / 2);
+    assertIgnoredLineLimit(lines.length - personCount);
   }
   return lines;
 };

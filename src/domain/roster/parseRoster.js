@@ -64,7 +64,7 @@ const EMPTY_ROSTER = {
   pollDateIndex: null,
 };
 
-const checkLength = text => {
+const assertLengthLimit = text => {
   // A code point is one or two UTF-16 units, so only a length in between needs counting.
   if (
     text.length > 2 * MAX_ROSTER_LENGTH ||
@@ -135,7 +135,7 @@ const readLayout = (text, options, collector) => {
  */
 export const parseRoster = (text, options = {}) => {
   try {
-    checkLength(text);
+    assertLengthLimit(text);
     const collector = createCollector({ hasJapaneseNumbers: mayHaveJapaneseNumbers(text) });
     const layoutDetails = readLayout(normalizeText(text), options, collector);
     const { rows, ignoredLines } = collector;

@@ -16,7 +16,7 @@ const DISTINGUISHING_KEYS = [
 
 const toComparable = value => (typeof value === 'string' ? collapseWhitespace(value) : value);
 
-const listChanges = (values, participant) =>
+const listFieldChanges = (values, participant) =>
   UPDATED_FIELDS.filter(
     field =>
       (values[field] ?? '') !== '' &&
@@ -35,16 +35,16 @@ const createItem = (row, status, details) => ({
 /** Plans the rows that have one name against the participants who have that name. */
 const planNamesakes = (rows, participants, answers) => {
   const items = [];
-  const openRows = new Set(rows);
-  const openParticipants = indexBy(participants, 'id');
+  const unmatchedRows = new Set(rows);
+  const unmatchedParticipants = indexBy(participants, 'id');
   const resolveRow = (row, participant) => {
-    openRows.delete(row);
+    unmatchedRows.delete(row);
     if (!participant) {
       items.push(createItem(row, 'new'));
       return;
     }
-    openParticipants.delete(participant.id);
-    const changes = listChanges(row.values, participant);
+    unmatchedParticipants.delete(participant.id);
+    const changes = listFieldChanges(row.values, participant);
     items.push(
       createItem(row, changes.length > 0 ? 'updated' : 'unchanged', { participant, changes }),
     );
@@ -52,27 +52,27 @@ const planNamesakes = (rows, participants, answers) => {
 
   for (const row of rows) {
     const answer = answers[row.index];
-    if (answer === NEW_PERSON || openParticipants.has(answer)) {
-      resolveRow(row, openParticipants.get(answer));
+    if (answer === NEW_PERSON || unmatchedParticipants.has(answer)) {
+      resolveRow(row, unmatchedParticipants.get(answer));
     }
   }
 
   for (const getKey of DISTINGUISHING_KEYS) {
-    const participantsByKey = groupBy([...openParticipants.values()], getKey);
-    for (const [key, keyRows] of groupBy([...openRows], ({ values }) => getKey(values))) {
+    const participantsByKey = groupBy([...unmatchedParticipants.values()], getKey);
+    for (const [key, keyRows] of groupBy([...unmatchedRows], ({ values }) => getKey(values))) {
       if (key && keyRows.length === 1 && participantsByKey.get(key)?.length === 1) {
         resolveRow(keyRows[0], participantsByKey.get(key)[0]);
       }
     }
   }
 
-  const remainingRows = [...openRows];
-  const candidates = [...openParticipants.values()];
+  const remainingRows = [...unmatchedRows];
+  const candidates = [...unmatchedParticipants.values()];
   // Several namesakes are paired in order only when that changes nothing, as in a repeated paste.
   const isCertainMatch = ({ values }, index) =>
     candidates.length === 1
       ? compareEmails(values, candidates[0]) !== 'different'
-      : listChanges(values, candidates[index]).length === 0;
+      : listFieldChanges(values, candidates[index]).length === 0;
   if (
     candidates.length === 0 ||
     (candidates.length === remainingRows.length && remainingRows.every(isCertainMatch))

@@ -1,4 +1,4 @@
-// The lines of the accounts, as the screen and the report word them. A line is
+// The lines of the accounts, for both the screen and the report. A line is
 // `{ id, label, detail?, amountYen }`. A derived line also has the `routeName` where it is changed.
 import { calculateEntryYen } from '../../domain/accounts';
 

@@ -8,7 +8,7 @@ const toastSlice = createSlice({
     showToast: {
       /** `undo`, if given, is the parameters of the repository's revertChanges. */
       prepare: (message, undo = null) => ({ payload: { id: nanoid(), message, undo } }),
-      // A toast with Undo stays until its timeout; any other gives way to the next.
+      // A new toast replaces the earlier ones, except those that offer Undo.
       reducer: (toasts, { payload }) => [...toasts.filter(toast => toast.undo !== null), payload],
     },
     dismissToast: (toasts, { payload: id }) => toasts.filter(toast => toast.id !== id),

@@ -3,7 +3,7 @@ import { createDeleteThunk, createWriteThunk } from '../core/createWriteThunk';
 import { getGroupName } from '../core/labels';
 import { selectGroups } from '../core/selectors';
 
-/** A card after this many is below the visible part of the list, so a toast confirms it. */
+/** A group with a higher number is added outside the viewport, so a toast confirms it. */
 const VISIBLE_CARD_COUNT = 2;
 
 export const addGroup = createWriteThunk('addGroup', {

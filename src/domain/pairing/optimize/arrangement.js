@@ -1,4 +1,4 @@
-// The mutable state of the tabu search. A player is an index into the field's tables. Each group
+// The mutable state of the tabu search. A player is an index into the player tables. Each group
 // keeps running totals, so the cost of a swap takes a few array reads to evaluate.
 import { FORBIDDEN_COST } from './cost';
 
@@ -17,7 +17,7 @@ const updateTotals = (arrangement, group, player, sign) => {
 const createGroup = (members, playerCount) => ({
   members,
   size: members.length,
-  // The group's mean handicap minus the field's.
+  // The group's mean handicap minus that of all players.
   deviation: 0,
   // By player: the sum of the pair costs with the members.
   pairCostTotals: new Int32Array(playerCount),
@@ -28,13 +28,13 @@ const createGroup = (members, playerCount) => ({
 });
 
 /** `startingGroups` are arrays of units. Every array of the result but `groups` is by player. */
-export const createArrangement = (startingGroups, field) => {
-  const listPlayers = unit => unit.playerIds.map(id => field.indexById.get(id));
+export const createArrangement = (startingGroups, playerTables) => {
+  const listPlayers = unit => unit.playerIds.map(id => playerTables.indexById.get(id));
   const arrangement = {
     groups: [],
     // The cost of two players sharing a group: their past meetings, or FORBIDDEN_COST.
-    pairCosts: field.meetingCounts.map(row => row.slice()),
-    deviations: field.handicaps.map(handicap => handicap - field.meanHandicap),
+    pairCosts: playerTables.meetingCounts.map(row => row.slice()),
+    deviations: playerTables.handicaps.map(handicap => handicap - playerTables.meanHandicap),
     groupByPlayer: [],
     unitMembers: [],
     isLocked: [],
@@ -42,7 +42,7 @@ export const createArrangement = (startingGroups, field) => {
   };
 
   for (const units of startingGroups) {
-    const group = createGroup(units.flatMap(listPlayers), field.handicaps.length);
+    const group = createGroup(units.flatMap(listPlayers), playerTables.handicaps.length);
     arrangement.groups.push(group);
     for (const unit of units) {
       const unitMembers = listPlayers(unit);

@@ -36,9 +36,11 @@ export const scoreArrangement = ({ groups }) => {
  * spread depends on two groups only, so it would rank most swaps as equal.
  */
 export const estimateSpread = (squareSum, group, otherGroup, strokes) => {
-  const rise = strokes / group.size;
-  const fall = strokes / otherGroup.size;
+  const meanIncrease = strokes / group.size;
+  const meanDecrease = strokes / otherGroup.size;
   const nextSquareSum =
-    squareSum + rise * (rise + 2 * group.deviation) + fall * (fall - 2 * otherGroup.deviation);
+    squareSum +
+    meanIncrease * (meanIncrease + 2 * group.deviation) +
+    meanDecrease * (meanDecrease - 2 * otherGroup.deviation);
   return nextSquareSum > 0 ? SPREAD_PER_NORM * Math.sqrt(nextSquareSum) : 0;
 };

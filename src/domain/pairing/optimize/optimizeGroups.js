@@ -37,14 +37,19 @@ const copyGroups = arrangement => arrangement.groups.map(group => group.members.
  * that it finds, even one that raises the cost, and bars its reversal for a few iterations, so the
  * search escapes local minima. No swap changes a group's size or breaks a rule.
  *
- * @returns {number[][]} The best groups visited, as indexes into the field.
+ * @returns {number[][]} The best groups visited, as indexes into `playerTables`.
  */
-export const optimizeGroups = ({ startingGroups, field, rejectedArrangements, generator }) => {
-  const arrangement = createArrangement(startingGroups, field);
+export const optimizeGroups = ({
+  startingGroups,
+  playerTables,
+  rejectedArrangements,
+  generator,
+}) => {
+  const arrangement = createArrangement(startingGroups, playerTables);
   const rejectedGroups = rejectedArrangements.map(groups =>
-    groups.map(group => group.map(id => field.indexById.get(id))),
+    groups.map(group => group.map(id => playerTables.indexById.get(id))),
   );
-  const movablePlayers = [...field.indexById.values()].filter(
+  const movablePlayers = [...playerTables.indexById.values()].filter(
     player => !arrangement.isLocked[player],
   );
 
@@ -61,7 +66,7 @@ export const optimizeGroups = ({ startingGroups, field, rejectedArrangements, ge
     if (best.cost <= TARGET_COST) {
       break;
     }
-    // Only a rejected arrangement gets here at no cost, and any swap leaves it.
+    // A cost of 0 here means that the arrangement is a rejected one, so any swap is a candidate.
     const candidates =
       score.cost === 0
         ? movablePlayers

@@ -34,7 +34,7 @@ const selectPlayersOfExtremeGroup = ({ groupByPlayer, isLocked }, movablePlayers
 
 /**
  * Returns a few of the `movablePlayers` who contribute to the cost. Trying only their swaps keeps
- * an iteration linear in the size of the field.
+ * an iteration linear in the number of players.
  */
 export const selectCandidates = (arrangement, movablePlayers, score, generator) => {
   const players = selectPlayersWithRepeats(arrangement, movablePlayers, generator);

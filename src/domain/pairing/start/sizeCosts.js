@@ -1,8 +1,8 @@
 import { GROUP_CAPACITY, MAX_RECORD_COUNT } from '../../limits';
 
 /**
- * The cost of a group, indexed by its size. Any number of threes is better than one two, and two
- * twos are better than a player alone.
+ * The cost of a group, indexed by its size. Any number of groups of three costs less than one
+ * group of two, and two groups of two cost less than one group of one.
  */
 export const SIZE_COSTS = [0, 3 * MAX_RECORD_COUNT, MAX_RECORD_COUNT, 1, 0];
 

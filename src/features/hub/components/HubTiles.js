@@ -14,7 +14,7 @@ const HubTiles = () => {
 
   /** The Tile props for a `total` followed, when `remainingCount` is not zero, by what is left. */
   const describeProgress = (total, remainingKey, remainingCount) => ({
-    figure: joinDetails(total, remainingCount > 0 && t(remainingKey, { count: remainingCount })),
+    summary: joinDetails(total, remainingCount > 0 && t(remainingKey, { count: remainingCount })),
     needsAttention: remainingCount > 0,
   });
 
@@ -24,7 +24,7 @@ const HubTiles = () => {
         routeName="Participants"
         icon="account-group-outline"
         label={t('hub.participants')}
-        figure={t('competition.attendingCount', counts)}
+        summary={t('competition.attendingCount', counts)}
       />
       <Tile
         routeName="Groups"
@@ -50,19 +50,19 @@ const HubTiles = () => {
         routeName="Prizes"
         icon="trophy-outline"
         label={t('hub.prizes')}
-        figure={t('hub.readyPrizeCount', counts)}
+        summary={t('hub.readyPrizeCount', counts)}
       />
       <Tile
         routeName="RunSheet"
         icon="timeline-clock-outline"
         label={t('hub.runSheet')}
-        figure={t('hub.entryCount', { count: counts.runSheetItemCount })}
+        summary={t('hub.entryCount', { count: counts.runSheetItemCount })}
       />
       <Tile
         routeName="Message"
         icon="email-outline"
         label={t('hub.message')}
-        figure={t('hub.recipientCount', { count: counts.attendingCount })}
+        summary={t('hub.recipientCount', { count: counts.attendingCount })}
       />
       <Tile
         routeName="Tasks"
@@ -78,7 +78,7 @@ const HubTiles = () => {
         routeName="EditCompetition"
         icon="pencil-outline"
         label={t('competition.editTitle')}
-        figure={t('hub.editHint')}
+        summary={t('hub.editHint')}
       />
     </View>
   );

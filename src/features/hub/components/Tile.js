@@ -8,14 +8,15 @@ import { spacing } from '../../../theme/tokens';
 
 /** Above this font scale a label no longer fits half of a small phone's width. */
 const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+const MIN_LABEL_WIDTH = 92;
 
-const Tile = ({ routeName, icon, label, figure, needsAttention = false }) => {
+const Tile = ({ routeName, icon, label, summary, needsAttention = false }) => {
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
   return (
     <Card
       label={label}
-      accessibilityHint={figure}
+      accessibilityHint={summary}
       onPress={() => navigation.navigate(routeName)}
       style={[styles.tile, fontScale > MAX_TWO_COLUMN_FONT_SCALE && styles.fullWidth]}
     >
@@ -26,13 +27,11 @@ const Tile = ({ routeName, icon, label, figure, needsAttention = false }) => {
         </AppText>
       </View>
       <AppText variant="detail" color={needsAttention ? 'warning' : 'secondaryText'}>
-        {figure}
+        {summary}
       </AppText>
     </Card>
   );
 };
-
-const MIN_LABEL_WIDTH = 92;
 
 const styles = StyleSheet.create({
   tile: {

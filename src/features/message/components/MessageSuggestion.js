@@ -7,7 +7,7 @@ import { formatPoliteNames } from '../compose/textLayout';
 import { selectUnsentChanges } from '../messageSelectors';
 import { MESSAGE_DEFINITIONS } from '../messageTypes';
 
-/** Leads to what the organiser should see to before sending `messageType`, if anything. */
+/** A link to the step that should precede sending `messageType`, or nothing when there is none. */
 const MessageSuggestion = ({ messageType }) => {
   const locale = useLocale();
   const { t } = locale;

@@ -19,7 +19,7 @@ const ImportFooter = ({ items, needsPollDate }) => {
   const count = additions.length + updates.length;
   const questionCount = listSelectedItems(items, 'ambiguous').length;
   const excessCount = participantCount + additions.length - MAX_RECORD_COUNT;
-  const problem = [
+  const disabledReason = [
     needsPollDate && t('roster.choosePollDate'),
     questionCount > 0 && t('roster.openQuestions', { count: questionCount }),
     excessCount > 0 && t('roster.overLimit', { max: MAX_RECORD_COUNT, excessCount }),
@@ -27,14 +27,16 @@ const ImportFooter = ({ items, needsPollDate }) => {
 
   return (
     <Footer>
-      {problem && (
+      {disabledReason && (
         <AppText variant="label" color="warning" role="alert" aria-live="polite">
-          {problem}
+          {disabledReason}
         </AppText>
       )}
       <Button
-        label={count > 0 || problem ? t('roster.import', { count }) : t('roster.closeUnchanged')}
-        isDisabled={problem !== undefined}
+        label={
+          count > 0 || disabledReason ? t('roster.import', { count }) : t('roster.closeUnchanged')
+        }
+        isDisabled={disabledReason !== undefined}
         onPress={() => saveAndReturn(importRoster({ additions, updates }))}
       />
     </Footer>

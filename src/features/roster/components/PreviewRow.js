@@ -21,6 +21,8 @@ import {
 import CheckboxRow from './CheckboxRow';
 import NamesakeQuestion from './NamesakeQuestion';
 
+const CHECKBOX_WIDTH = size.iconLarge + spacing.sm;
+
 /** One item of buildRosterPreview. `onChoose(id, choice)` records a choice for it. */
 const PreviewRow = ({ item, onChoose }) => {
   const { t, formatList } = useLocale();
@@ -85,8 +87,6 @@ const PreviewRow = ({ item, onChoose }) => {
     </Card>
   );
 };
-
-const CHECKBOX_WIDTH = size.iconLarge + spacing.sm;
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xxs, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },

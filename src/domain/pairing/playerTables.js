@@ -24,10 +24,10 @@ const countMeetings = (indexById, pastGroups) => {
 };
 
 /**
- * Returns the field as tables addressed by index in `players`: `handicaps[player]`, in which a
- * missing handicap is the field's mean, and `meetingCounts[player][otherPlayer]`.
+ * Returns lookup tables addressed by index in `players`: `handicaps[player]`, in which a
+ * missing handicap is `meanHandicap`, and `meetingCounts[player][otherPlayer]`.
  */
-export const createField = (players, pastGroups) => {
+export const createPlayerTables = (players, pastGroups) => {
   const indexById = new Map(players.map((player, index) => [player.id, index]));
   const meanHandicap = calculateMeanHandicap(players) ?? 0;
   return {
