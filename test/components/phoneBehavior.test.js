@@ -1,5 +1,5 @@
 // Behavior that differs between a phone and the browser preview.
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
@@ -7,19 +7,20 @@ import App from '../../App';
 import AppText from '../../src/components/AppText';
 import ErrorState from '../../src/components/ErrorState';
 import { createI18n } from '../../src/i18n/createI18n';
-import { fillField, getControl, pressControls, renderHub, runAction } from '../support/renderApp';
+import {
+  doubleTapControl,
+  fillField,
+  pressControls,
+  renderHub,
+  runAction,
+} from '../support/renderApp';
 
 afterEach(() => useColorScheme.mockReturnValue('light'));
 
 test('a double tap on Back closes one screen', async () => {
   await renderHub();
   await pressControls('Participants');
-  const backButton = getControl('Back');
-
-  await runAction(() => {
-    fireEvent.press(backButton);
-    fireEvent.press(backButton);
-  });
+  await doubleTapControl('Back');
 
   expect(screen.getByRole('heading', { name: 'Competition' })).toBeOnTheScreen();
 });

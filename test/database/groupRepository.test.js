@@ -1,14 +1,5 @@
 import { createPlayerNames, seedCompetition } from '../support/seedCompetition';
 
-const listStarts = ({ getData }) =>
-  getData().groups.map(({ number, startTime, side }) => `${number} ${startTime} ${side}`);
-
-const updateDetails = (seed, details, shouldRecalculate) =>
-  seed.write('updateCompetition', {
-    values: { ...seed.getData().competition, ...details },
-    shouldRecalculate,
-  });
-
 const overrideTime = (seed, groupIndex, startTime) =>
   seed.write('updateGroup', { id: seed.groupIds[groupIndex], values: { startTime, side: 'OUT' } });
 
@@ -77,20 +68,21 @@ describe('numbers', () => {
   };
 
   test('the other groups keep their numbers and times after a deletion', async () => {
-    expect(listStarts(await seedWithGap())).toEqual(['1 08:00 OUT', '3 08:16 OUT', '4 08:24 OUT']);
+    const seed = await seedWithGap();
+    expect(seed.getGroupStarts()).toEqual(['1 08:00 OUT', '3 08:16 OUT', '4 08:24 OUT']);
   });
 
   test('a new group takes the lowest free number and its time', async () => {
     const seed = await seedWithGap();
     seed.write('addGroup');
-    expect(listStarts(seed)[1]).toBe('2 08:08 OUT');
+    expect(seed.getGroupStarts()[1]).toBe('2 08:08 OUT');
   });
 
   test('renumbering closes the gap and keeps an overridden time', async () => {
     const seed = await seedWithGap();
     overrideTime(seed, 3, '09:00');
     seed.write('renumberGroups');
-    expect(listStarts(seed)).toEqual(['1 08:00 OUT', '2 08:08 OUT', '3 09:00 OUT']);
+    expect(seed.getGroupStarts()).toEqual(['1 08:00 OUT', '2 08:08 OUT', '3 09:00 OUT']);
   });
 });
 
@@ -98,15 +90,15 @@ describe('start times', () => {
   test('recalculation skips an overridden time', async () => {
     const seed = await seedCompetition({ groups: [[], [], []] });
     overrideTime(seed, 1, '09:00');
-    updateDetails(seed, { teeIntervalMin: 10 }, true);
-    expect(listStarts(seed)).toEqual(['1 08:00 OUT', '2 09:00 OUT', '3 08:20 OUT']);
+    seed.updateDetails({ teeIntervalMin: 10 }, true);
+    expect(seed.getGroupStarts()).toEqual(['1 08:00 OUT', '2 09:00 OUT', '3 08:20 OUT']);
   });
 
   test('a change of side alone does not override the time', async () => {
     const seed = await seedCompetition({ groups: [[]] });
     seed.write('updateGroup', { id: seed.groupIds[0], values: { startTime: '08:00', side: 'IN' } });
-    updateDetails(seed, { firstTeeTime: '09:00' }, true);
-    expect(listStarts(seed)).toEqual(['1 09:00 IN']);
+    seed.updateDetails({ firstTeeTime: '09:00' }, true);
+    expect(seed.getGroupStarts()).toEqual(['1 09:00 IN']);
   });
 
   test('clearing an overridden time returns to the calculated one', async () => {
@@ -121,8 +113,8 @@ describe('start times', () => {
 
   test('groups without a time get one when the first tee time is entered', async () => {
     const seed = await seedCompetition({ details: { firstTeeTime: null }, groups: [[], []] });
-    updateDetails(seed, { firstTeeTime: '07:00' }, false);
-    expect(listStarts(seed)).toEqual(['1 07:00 OUT', '2 07:08 OUT']);
+    seed.updateDetails({ firstTeeTime: '07:00' }, false);
+    expect(seed.getGroupStarts()).toEqual(['1 07:00 OUT', '2 07:08 OUT']);
   });
 
   test('a time past 23:59 is refused', async () => {
@@ -137,7 +129,7 @@ describe('start formats', () => {
       details: { startFormat: 'out_in' },
       groups: Array(6).fill([]),
     });
-    expect(listStarts(seed)).toEqual([
+    expect(seed.getGroupStarts()).toEqual([
       '1 08:00 OUT',
       '2 08:00 IN',
       '3 08:08 OUT',
@@ -167,14 +159,14 @@ describe('start formats', () => {
 
   test('a change to shotgun is refused with 37 groups', async () => {
     const seed = await seedCompetition({ groups: Array(37).fill([]) });
-    expect(() => updateDetails(seed, { startFormat: 'shotgun' }, true)).toThrow(
+    expect(() => seed.updateDetails({ startFormat: 'shotgun' }, true)).toThrow(
       'TOO_MANY_SHOTGUN_GROUPS',
     );
   });
 
   test('recalculating for a new format also reassigns the sides', async () => {
     const seed = await seedCompetition({ groups: [[], []] });
-    updateDetails(seed, { startFormat: 'out_in' }, true);
-    expect(listStarts(seed)).toEqual(['1 08:00 OUT', '2 08:00 IN']);
+    seed.updateDetails({ startFormat: 'out_in' }, true);
+    expect(seed.getGroupStarts()).toEqual(['1 08:00 OUT', '2 08:00 IN']);
   });
 });

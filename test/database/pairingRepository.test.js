@@ -9,9 +9,6 @@ const arrangeGroups = seed => {
   seed.write('applyArrangement', { arrangement });
 };
 
-const listStarts = seed =>
-  seed.getData().groups.map(({ number, startTime, side }) => `${number} ${startTime} ${side}`);
-
 describe('arranging', () => {
   test('new groups follow the start format', async () => {
     const seed = await seedCompetition({
@@ -19,7 +16,7 @@ describe('arranging', () => {
       players: createPlayerNames(9),
     });
     arrangeGroups(seed);
-    expect(listStarts(seed)).toEqual(['1 08:00 OUT', '2 08:00 IN', '3 08:08 OUT']);
+    expect(seed.getGroupStarts()).toEqual(['1 08:00 OUT', '2 08:00 IN', '3 08:08 OUT']);
   });
 
   test('an existing group keeps its start, and a new one takes the free number', async () => {
@@ -27,7 +24,7 @@ describe('arranging', () => {
     seed.write('updateGroup', { id: seed.groupIds[1], values: { startTime: '09:30', side: 'IN' } });
     seed.write('deleteGroup', { id: seed.groupIds[0] });
     arrangeGroups(seed);
-    expect(listStarts(seed)).toEqual(['1 08:00 OUT', '2 09:30 IN']);
+    expect(seed.getGroupStarts()).toEqual(['1 08:00 OUT', '2 09:30 IN']);
   });
 
   test('a group that is not needed stays, empty', async () => {

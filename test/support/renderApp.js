@@ -68,6 +68,13 @@ export const renderHub = async (seed, options) => {
   return app;
 };
 
+/** renderHub, followed by a press on the hub's tile `tileLabel`. */
+export const renderTileScreen = async (tileLabel, seed) => {
+  const app = await renderHub(seed);
+  await pressControls(tileLabel);
+  return app;
+};
+
 export const fillField = (label, text) => {
   const input = screen.getByLabelText(label);
   return runAction(() => fireEvent.changeText(input, text));
@@ -104,3 +111,18 @@ export const returnToApp = () =>
       )
       .forEach(([, listener]) => listener('active')),
   );
+
+/** Presses the control `name` twice before the screen renders again. */
+export const doubleTapControl = name => {
+  const control = getControl(name);
+  return runAction(() => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
+};
+
+/** Passes the file at `url` to the running app, as the system does. */
+export const openFile = url => {
+  const [onOpen] = currentServices.subscribeToOpenedFiles.mock.lastCall;
+  return runAction(() => onOpen(url));
+};

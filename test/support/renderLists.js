@@ -1,7 +1,7 @@
 // Each function opens one list screen, filled with the given records. `seed` goes to
 // seedCompetition, and the other options to renderApp.
-import { fireEvent, screen } from '@testing-library/react-native';
-import { getControl, pressControls, renderApp, runAction } from './renderApp';
+import { screen } from '@testing-library/react-native';
+import { pressControls, renderApp } from './renderApp';
 import { seedCompetition } from './seedCompetition';
 
 const createListRenderer =
@@ -23,12 +23,3 @@ export const listCardNames = () =>
   screen
     .queryAllByLabelText(/^Menu for /)
     .map(button => button.props.accessibilityLabel.replace('Menu for ', ''));
-
-/** Presses the control `name` twice before the screen renders again. */
-export const doubleTapControl = name => {
-  const control = getControl(name);
-  return runAction(() => {
-    fireEvent.press(control);
-    fireEvent.press(control);
-  });
-};

@@ -37,6 +37,6 @@ export const seedAccounts = async ({
     ...database,
     getAccounts: () => calculateAccounts(getData()),
     getPaidAmounts: () => getData().payments.map(payment => payment.amountYen),
-    setFee: feeYen => write('updateCompetition', { values: { ...getData().competition, feeYen } }),
+    setFee: feeYen => database.updateDetails({ feeYen }),
   };
 };

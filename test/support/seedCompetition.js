@@ -65,8 +65,15 @@ export const seedCompetition = async ({
     carIds,
     write,
     getData,
+    updateDetails: (changes, shouldRecalculate) =>
+      write('updateCompetition', {
+        values: { ...getData().competition, ...changes },
+        shouldRecalculate,
+      }),
     getId: name => findId(getData().participants, name),
     getGroupNames: () => buildGroupViews(getData()).map(group => toNames(group.members)),
+    getGroupStarts: () =>
+      getData().groups.map(({ number, startTime, side }) => `${number} ${startTime} ${side}`),
     getCarNames: () =>
       buildCarViews(getData()).map(car => ({
         driver: car.driver?.name ?? null,

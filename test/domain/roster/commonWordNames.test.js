@@ -1,7 +1,5 @@
 import { parseRoster } from '../../../src/domain/roster/parseRoster';
-
-const parseNames = (text, options) =>
-  parseRoster(text, options).participants.map(({ name }) => name);
+import { parseNames } from './parsedValues';
 
 test.each([
   ['a numbered list', '1. Ann Lee\n2. Ben Cox\n3. Will Sunday'],

@@ -1,6 +1,4 @@
-import { parseRoster } from '../../../src/domain/roster/parseRoster';
-
-const parseParticipants = text => parseRoster(text).participants;
+import { parseParticipants } from './parsedValues';
 
 test.each(['高橋 了', '我妻 善一', '曽我 一郎', '的場 浩', '瀬戸 かをり', 'クリストファー'])(
   'the name %s is not taken for a sentence',

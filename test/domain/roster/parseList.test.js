@@ -1,7 +1,5 @@
 import { parseRoster } from '../../../src/domain/roster/parseRoster';
-
-const parseParticipants = text => parseRoster(text).participants;
-const parseNames = text => parseParticipants(text).map(({ name }) => name);
+import { parseNames, parseParticipants } from './parsedValues';
 
 test.each([
   ['numbers', '①青木\n２．石井\n(3) 江口\n4.'],

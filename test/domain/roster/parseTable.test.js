@@ -1,7 +1,4 @@
-import { parseRoster } from '../../../src/domain/roster/parseRoster';
-
-const parseParticipants = (...lines) => parseRoster(lines.join('\n')).participants;
-const parseNames = text => parseParticipants(text).map(({ name }) => name);
+import { parseNames, parseParticipants } from './parsedValues';
 
 describe('headers', () => {
   test.each([

@@ -1,23 +1,19 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createBackupText, seedFullCompetition } from '../../support/backupFixtures';
 import {
+  doubleTapControl,
   fillField,
   getControl,
+  openFile,
   pressControls,
   renderApp,
   restartApp,
-  runAction,
   swipeRow,
 } from '../../support/renderApp';
 import { seedCompetition } from '../../support/seedCompetition';
 import { renderSettings } from '../../support/settingsActions';
 
 const FILE_URL = 'content://downloads/backup.fairday.json';
-
-const openFile = services => {
-  const [onOpen] = services.subscribeToOpenedFiles.mock.lastCall;
-  return runAction(() => onOpen(FILE_URL));
-};
 
 const startWithFile = text => renderApp({ files: { [FILE_URL]: text }, initialUrl: FILE_URL });
 
@@ -38,17 +34,21 @@ beforeAll(async () => {
   source = await seedFullCompetition();
 });
 
-test('a file that starts the app shows what it holds, and imports nothing yet', async () => {
-  const app = await startWithFile(createBackupText(source));
+test('a file that starts the app shows what it holds', async () => {
+  await startWithFile(createBackupText(source));
 
   expect(screen.getByText('This file from Wed 31 Mar 2027 holds 1 competition.')).toBeOnTheScreen();
   expect(screen.getByText('Sat 15 May 2027 · 4 participants')).toBeOnTheScreen();
+});
+
+test('nothing is imported before confirmation', async () => {
+  const app = await startWithFile(createBackupText(source));
   expect(listPlayerNames(app)).toEqual([]);
 });
 
 test('a file opened while the app runs is imported on confirmation', async () => {
-  const { services } = await renderSettings({ files: { [FILE_URL]: createBackupText(source) } });
-  await openFile(services);
+  await renderSettings({ files: { [FILE_URL]: createBackupText(source) } });
+  await openFile(FILE_URL);
 
   await pressControls('Import 1 competition');
 
@@ -58,12 +58,7 @@ test('a file opened while the app runs is imported on confirmation', async () =>
 
 test('a double tap on Import imports once', async () => {
   const app = await startWithFile(createBackupText(source));
-  const button = getControl('Import 1 competition');
-
-  await runAction(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+  await doubleTapControl('Import 1 competition');
 
   expect(screen.getByText('Imported 1 competition')).toBeOnTheScreen();
   expect(listPlayerNames(app)).toEqual(['Ann', 'Ben', 'Cy', 'Dee']);
@@ -103,7 +98,7 @@ describe('a competition that differs', () => {
     ],
   ])('pressing %j leaves the players %j', async (controlNames, expected) => {
     const app = await renderWithConflict();
-    await openFile(app.services);
+    await openFile(FILE_URL);
 
     await pressControls(...controlNames);
 
@@ -111,9 +106,9 @@ describe('a competition that differs', () => {
   });
 
   test('Replace leaves no screen open on the replaced competition', async () => {
-    const { services } = await renderWithConflict();
+    await renderWithConflict();
     await pressControls('Spring Cup', 'Participants', 'Ben');
-    await openFile(services);
+    await openFile(FILE_URL);
 
     await pressControls('Spring Cup: Replace', 'Import 1 competition', 'Replace');
 
@@ -121,10 +116,10 @@ describe('a competition that differs', () => {
   });
 
   test('Replace removes a pending Undo', async () => {
-    const { services } = await renderWithConflict();
+    await renderWithConflict();
     await pressControls('Spring Cup', 'Participants');
     await swipeRow('Ann');
-    await openFile(services);
+    await openFile(FILE_URL);
     expect(getControl('Undo')).toBeOnTheScreen();
 
     await pressControls('Spring Cup: Replace', 'Import 1 competition', 'Replace');
@@ -138,7 +133,7 @@ describe('a file opened over a changed form', () => {
     const app = await renderWithConflict();
     await pressControls('Spring Cup', 'Participants', 'Ben');
     await fillField('Name', 'Benjamin');
-    await openFile(app.services);
+    await openFile(FILE_URL);
     return app;
   };
 

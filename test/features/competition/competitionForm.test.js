@@ -1,12 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
+  doubleTapControl,
   fillField,
-  getControl,
   pickDateTime,
   pressControls,
   renderApp,
   renderHub,
-  runAction,
 } from '../../support/renderApp';
 
 const fillNewForm = async () => {
@@ -35,11 +34,7 @@ test('a fee typed as "５，０００円" is saved as 5000', async () => {
 
 test('a double tap on Save creates one competition', async () => {
   const { repository } = await fillNewForm();
-  const saveButton = getControl('Save');
-  await runAction(() => {
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-  });
+  await doubleTapControl('Save');
   expect(repository.listCompetitions()).toHaveLength(1);
 });
 

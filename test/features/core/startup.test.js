@@ -3,13 +3,20 @@ import { createFakeServices } from '../../support/createFakeServices';
 import { mountApp, pressControls, renderApp } from '../../support/renderApp';
 import { seedCompetition } from '../../support/seedCompetition';
 
-test('a database that cannot be opened shows an error, and Retry opens it', async () => {
+const startWithOpenError = async () => {
   const { connection } = await seedCompetition();
   const services = createFakeServices(connection);
   services.openDatabase.mockRejectedValueOnce(new Error('unable to open database file'));
   await mountApp(services);
-  expect(screen.getByText('Could not open your data')).toBeOnTheScreen();
+};
 
+test('a database that cannot be opened shows an error', async () => {
+  await startWithOpenError();
+  expect(screen.getByText('Could not open your data')).toBeOnTheScreen();
+});
+
+test('Retry opens the database after an error', async () => {
+  await startWithOpenError();
   await pressControls('Retry');
   expect(screen.getByText('Spring Cup')).toBeOnTheScreen();
 });

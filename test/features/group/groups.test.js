@@ -1,18 +1,15 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import {
+  doubleTapControl,
   getControl,
   pickDateTime,
   pressControls,
-  renderHub,
+  renderTileScreen,
   runAction,
 } from '../../support/renderApp';
 import { createPlayerNames } from '../../support/seedCompetition';
 
-const renderGroups = async seed => {
-  const app = await renderHub(seed);
-  await pressControls('Groups');
-  return app;
-};
+const renderGroups = seed => renderTileScreen('Groups', seed);
 
 const getTray = () => within(screen.getByTestId('tray'));
 
@@ -138,4 +135,11 @@ test('a toast confirms a new group that is below the visible cards', async () =>
   await renderGroups({ groups: [[], []] });
   await pressControls('Add group');
   expect(screen.getByText('Added Group 3')).toBeOnTheScreen();
+});
+
+test('a double tap on Delete group deletes that group only', async () => {
+  const app = await renderGroups({ players: ['Ann', 'Ben'], groups: [['Ann'], ['Ben']] });
+  await pressControls('Menu for Group 1');
+  await doubleTapControl('Delete group');
+  expect(app.getGroupNames()).toEqual([['Ben']]);
 });

@@ -11,8 +11,6 @@ const seedSentCompetition = async seed => {
   database.write('saveSentSnapshot');
 };
 
-const updateDetails = values =>
-  database.write('updateCompetition', { values: { ...database.getData().competition, ...values } });
 const updatePlayer = (name, values) => {
   const player = database.getData().participants.find(participant => participant.name === name);
   database.write('updateParticipant', { id: player.id, values: { ...player, ...values } });
@@ -57,7 +55,7 @@ beforeEach(() =>
 describe.each([
   {
     change: 'a new meeting time',
-    applyChange: () => updateDetails({ meetTime: '07:15' }),
+    applyChange: () => database.updateDetails({ meetTime: '07:15' }),
     expectedBody: [`${HEADING}\nMeeting time: 07:30 → 07:15`],
     expectedNames: ['Ann', 'Ben', 'Cat', 'Dan', 'Eve', 'Fay', 'Gus'],
   },
@@ -194,8 +192,11 @@ describe.each([
 test.each([
   ['a player name in another letter case', () => updatePlayer('Ann', { name: 'ANN' })],
   ['a new phone number', () => updatePlayer('Ann', { phone: '090-1111-2222' })],
-  ['a renamed competition', () => updateDetails({ name: 'The Spring Cup' })],
-  ['a course name in other spacing and width', () => updateDetails({ courseName: 'LakesideＧＣ' })],
+  ['a renamed competition', () => database.updateDetails({ name: 'The Spring Cup' })],
+  [
+    'a course name in other spacing and width',
+    () => database.updateDetails({ courseName: 'LakesideＧＣ' }),
+  ],
   ['a new capacity of a car', () => updateCar(1, { capacity: 6 })],
   ['an empty new group', () => database.write('addGroup')],
   ['a cancellation without group or car', () => updatePlayer('Gus', { attendance: 'declined' })],
@@ -210,7 +211,7 @@ test.each([
 });
 
 test('a fee of 0 differs from no fee', () => {
-  updateDetails({ feeYen: 0 });
+  database.updateDetails({ feeYen: 0 });
   expect(hasUnsentChanges()).toBe(true);
 });
 

@@ -1,15 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { pressControls, renderHub } from '../../support/renderApp';
+import { pressControls, renderTileScreen } from '../../support/renderApp';
 
 const ANN = { name: 'Ann', email: 'ann@example.com' };
 const SUBJECT = 'Final details: Spring Cup, Sat 15 May';
 const LONG_NOTES = 'あ'.repeat(1000);
 
-const renderSummary = async seed => {
-  const app = await renderHub({ players: [ANN], groups: [['Ann']], ...seed });
-  await pressControls('E-mail summary');
-  return app;
-};
+const renderSummary = seed =>
+  renderTileScreen('E-mail summary', { players: [ANN], groups: [['Ann']], ...seed });
 
 const getMailFields = services =>
   Object.fromEntries(new URL(services.openUrl.mock.lastCall[0]).searchParams);

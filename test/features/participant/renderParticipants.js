@@ -1,7 +1,3 @@
-import { pressControls, renderHub } from '../../support/renderApp';
+import { renderTileScreen } from '../../support/renderApp';
 
-export const renderParticipants = async seed => {
-  const app = await renderHub(seed);
-  await pressControls('Participants');
-  return app;
-};
+export const renderParticipants = seed => renderTileScreen('Participants', seed);

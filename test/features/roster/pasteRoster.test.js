@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
+  doubleTapControl,
   fillField,
   getControl,
   pressControls,
   renderHub,
-  runAction,
 } from '../../support/renderApp';
 import { createPlayerNames } from '../../support/seedCompetition';
 import { pasteRoster } from './pasteRoster';
@@ -60,11 +60,7 @@ test('Undo reverts the additions, updates and removals of an import', async () =
 
 test('a double tap imports once', async () => {
   const app = await pasteRoster('Ann');
-  const button = getControl('Import 1 person');
-  await runAction(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+  await doubleTapControl('Import 1 person');
   expect(app.getNames()).toEqual(['Ann']);
 });
 

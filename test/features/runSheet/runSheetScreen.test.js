@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import {
   advanceTime,
+  doubleTapControl,
   fillField,
   getControl,
   pickDateTime,
@@ -8,7 +9,7 @@ import {
   returnToApp,
   swipeRow,
 } from '../../support/renderApp';
-import { doubleTapControl, listCardNames, renderRunSheet } from '../../support/renderLists';
+import { listCardNames, renderRunSheet } from '../../support/renderLists';
 
 const ITEMS = [
   { time: '10:20', title: 'Lunch' },

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressControls } from '../../support/renderApp';
-import { doubleTapControl, renderRunSheet } from '../../support/renderLists';
+import { doubleTapControl, pressControls } from '../../support/renderApp';
+import { renderRunSheet } from '../../support/renderLists';
 
 const EXPORT_LABEL = 'Share or print PDF';
 

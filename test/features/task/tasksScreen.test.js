@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
+  doubleTapControl,
   fillField,
   getControl,
   pickDateTime,
@@ -8,7 +9,7 @@ import {
   returnToApp,
   swipeRow,
 } from '../../support/renderApp';
-import { doubleTapControl, listCardNames, renderTasks } from '../../support/renderLists';
+import { listCardNames, renderTasks } from '../../support/renderLists';
 
 const TASKS = [{ title: 'Book', dueDate: '2027-04-01' }, { title: 'Invite' }];
 
