@@ -1,5 +1,5 @@
 // Behavior that differs between a phone and the browser preview.
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { createI18n } from '../../src/i18n/createI18n';
 import {
   doubleTapControl,
   fillField,
+  getControl,
   pressControls,
   renderHub,
   runAction,
@@ -73,4 +74,16 @@ test('an error screen starts below the status bar', () => {
   );
 
   expect(screen.root).toHaveStyle({ paddingTop: 59 });
+});
+
+test('a focused field scrolls clear of the footer above the keyboard', async () => {
+  await renderHub();
+  await pressControls('Edit details');
+
+  const saveButton = getControl('Save');
+  await runAction(() =>
+    fireEvent(saveButton, 'layout', { nativeEvent: { layout: { height: 80 } } }),
+  );
+
+  expect(screen.UNSAFE_queryAllByProps({ bottomOffset: 112 })).not.toHaveLength(0);
 });

@@ -61,6 +61,23 @@ describe('a payer who does not attend', () => {
   const recordRefund = ({ write, getData }, refundYen) =>
     write('settleAbsenteePayment', { id: getData().payments[0].id, values: { refundYen } });
 
+  test('their payment keeps their latest name when they are deleted', async () => {
+    const { write, getId, getData } = await seedDeclinedPayer();
+    write('updateParticipant', { id: getId('Ann'), values: { name: 'Anne' } });
+    write('deleteParticipant', { id: getId('Anne') });
+    expect(getData().payments).toMatchObject([{ payerName: 'Anne' }]);
+  });
+
+  test('a new payment cancels an earlier decision to keep their money', async () => {
+    const database = await seedDeclinedPayer();
+    const participantId = database.getId('Ann');
+    recordRefund(database, 3000);
+    database.write('setAttendance', { ids: [participantId], attendance: 'attending' });
+    database.write('settleFee', { participantId });
+    database.write('setAttendance', { ids: [participantId], attendance: 'declined' });
+    expect(database.getAccounts().refunds.amountYen).toBe(5000);
+  });
+
   test('their money is to refund, and in no balance', async () => {
     const database = await seedDeclinedPayer();
     expect(database.getAccounts()).toMatchObject({

@@ -10,6 +10,12 @@ test('switches foreign keys on', async () => {
   expect(connection.executeSql('PRAGMA foreign_keys')).toEqual([{ foreign_keys: 1 }]);
 });
 
+test('switches secure deletion on', async () => {
+  const connection = await openInMemoryConnection();
+  prepareDatabase(connection);
+  expect(connection.executeSql('PRAGMA secure_delete')).toEqual([{ secure_delete: 1 }]);
+});
+
 test('runs only the migrations after the stored version', async () => {
   const { connection } = await seedCompetition();
   prepareDatabase(connection, [...MIGRATIONS, ['CREATE TABLE extra (id TEXT)']]);

@@ -76,3 +76,14 @@ test('a new car with the number of a deleted one has no vacated seat', async () 
   seed.write('addCar', { values: {} });
   expect(replacePlayer(seed, 'Ben').car).toBeUndefined();
 });
+
+test('renumbering the groups clears the vacated group', async () => {
+  const seed = await seedCompetition({
+    players: ['Ann', 'Ben', 'Sub'],
+    groups: [['Ben'], ['Ann']],
+  });
+  declinePlayer(seed, 'Ben');
+  seed.write('deleteGroup', { id: seed.groupIds[0] });
+  seed.write('renumberGroups');
+  expect(replacePlayer(seed, 'Ben').group).toBeUndefined();
+});

@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import {
   doubleTapControl,
+  fillField,
   getControl,
   pickDateTime,
   pressControls,
@@ -142,4 +143,14 @@ test('a double tap on Delete group deletes that group only', async () => {
   await pressControls('Menu for Group 1');
   await doubleTapControl('Delete group');
   expect(app.getGroupNames()).toEqual([['Ben']]);
+});
+
+test('a long menu of players is searched by reading', async () => {
+  await renderGroups({
+    players: ['Ann', ...createPlayerNames(12), { name: '山田', reading: 'ヤマダ' }],
+    groups: [['Ann']],
+  });
+  await pressControls('Ann', 'Swap with…');
+  await fillField('Search', 'やまだ');
+  expect(screen.getByText('山田')).toBeOnTheScreen();
 });
