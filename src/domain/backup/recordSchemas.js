@@ -48,15 +48,13 @@ export const RECORD_SCHEMAS = {
     createdAt: timestamp.required(),
     updatedAt: timestamp.required(),
   }),
-  participants: participantSchema
-    .concat(participantReceptionSchema)
-    .shape({
-      id,
-      personId: id,
-      vacatedGroupNumber: optionalNumber,
-      vacatedCarNumber: optionalNumber,
-      sortOrder,
-    }),
+  participants: participantSchema.concat(participantReceptionSchema).shape({
+    id,
+    personId: id,
+    vacatedGroupNumber: optionalNumber,
+    vacatedCarNumber: optionalNumber,
+    sortOrder,
+  }),
   groups: groupSchema.shape({ id, number, isStartTimeOverridden: createBooleanField() }),
   groupMembers: object({
     participantId: id,
