@@ -29,7 +29,7 @@ export const useWarningRows = () => {
   const rowBuilders = {
     smallGroup: ({ record: group }) => ({
       text: t('warning.smallGroup', { group: getGroupName(t, group), count: group.members.length }),
-      actionLabel: t('warning.evenOut'),
+      actionLabel: t('pairing.evenOut'),
       onPress: () => store.dispatch(evenOutGroups()),
     }),
     ungroupedPlayers: ({ count }) => ({

@@ -35,7 +35,7 @@ export const buildReceptionSheet = (rows, locale) => {
     tables: [
       {
         columns: [
-          { label: t('reception.sheet.name'), width: 24 },
+          { label: t('participant.name'), width: 24 },
           { label: t('sheet.group'), width: 8, align: 'center' },
           { label: t('sheet.startTime'), width: 20, align: 'center' },
           { label: t('reception.sheet.due'), width: 14, align: 'right' },

@@ -23,7 +23,7 @@ describe('adding', () => {
       'Confirm who is playing',
       'Order the prizes',
       'Arrange groups and cars',
-      'Send the player list to the course',
+      'Send the member list to the course',
       'Send the final details',
       'Settle up and send the accounts',
     ]);

@@ -66,7 +66,7 @@ const CompetitionSelection = ({ competitions, requiredIds = [], children }) => {
       {children}
       {competitions.length > 1 && (
         <Button
-          label={isAllSelected ? t('backup.selectNone') : t('backup.selectAll')}
+          label={isAllSelected ? t('common.deselectAll') : t('common.selectAll')}
           variant="text"
           isCompact
           onPress={() => setSelectedIds(isAllSelected ? [] : competitions.map(({ id }) => id))}

@@ -67,7 +67,7 @@ const PersonPicker = ({ people, getDetail, selectedPersonIds, setSelectedPersonI
           {t('participant.selectedCount', { total: selectedPersonIds.size })}
         </AppText>
         <Button
-          label={areAllSelected ? t('participant.deselectAll') : t('participant.selectAll')}
+          label={areAllSelected ? t('common.deselectAll') : t('common.selectAll')}
           variant="text"
           isCompact
           isDisabled={matches.length === 0}
