@@ -41,9 +41,10 @@ const LEADING_HONORIFIC = new RegExp(`^${HONORIFIC}`);
 const REMARK_PREFIX = new RegExp(`^${HONORIFIC}?[\\s:：→⇒…=—※–-]*`);
 const SHARED_REMARK = /^([はもが]|are\b)/i;
 const EMOJI = /[☀-➿⬀-⯿]|\ufe0f|\u200d|[\ud83c-\ud83e][\udc00-\udfff]/g;
-const TRAILING_PUNCTUATION = /(?:[。!！+＋–-]|(?<=[a-z]{3})\.|(?<=\S)[+＋]\d)\s*$/i;
+const TRAILING_PUNCTUATION = /(?:[。!！+＋–-]|(?<=[a-z]{3})\.)\s*$/i;
 const NUMBER = /^[+＋]?[\d０-９][\d０-９.,．，]*$/;
 const PLUS_SIGN = /^[+＋]/;
+const GUEST_COUNT = /(?<=\S)[+＋]\d(?=\s*$)/;
 const NUMERIC_SUFFIX = /(?<=\D)[\d０-９]{1,4}$/;
 
 const isAttribute = word => NUMBER.test(word) || PERSON_ATTRIBUTE.test(toVocabularyKey(word));
@@ -119,14 +120,15 @@ const splitNames = (words, { isChinese, isMarked }) => {
 /** Splits `text` at the honorific, punctuation or attendance word that ends the name. */
 const splitRemark = text => {
   const remarkIndex = REMARK_START.exec(text)?.index ?? text.length;
+  const nameText = text.slice(0, remarkIndex).replace(EMOJI, ' ');
   const words =
-    text
-      .slice(0, remarkIndex)
-      .replace(EMOJI, ' ')
-      .replace(TRAILING_PUNCTUATION, '')
-      .match(/\S+/g) ?? [];
+    nameText.replace(GUEST_COUNT, '').replace(TRAILING_PUNCTUATION, '').match(/\S+/g) ?? [];
   const startsWithDepartment = words.length > 1 && hasCjkLetter(words[0]) && isAttribute(words[0]);
-  return { words: startsWithDepartment ? words.slice(1) : words, suffix: text.slice(remarkIndex) };
+  return {
+    words: startsWithDepartment ? words.slice(1) : words,
+    guestCountText: GUEST_COUNT.exec(nameText)?.[0],
+    suffix: text.slice(remarkIndex),
+  };
 };
 
 const isNickname = words =>
@@ -162,7 +164,7 @@ const hasCommonFamilyName = (words, acceptedWordCount) =>
  */
 export const parseEntry = (text, options) => {
   const { details, rest } = extractDetails(text);
-  const { words, suffix } = splitRemark(
+  const { words, guestCountText, suffix } = splitRemark(
     rest.replace(BRACKETED_TEXT, ' ').replace(LEADING_MARKS, '').trim(),
   );
   const acceptedWordCount = countAcceptedWords(words, options);
@@ -193,6 +195,9 @@ export const parseEntry = (text, options) => {
   const hasUnknownWords = otherWords.some(word => hasLetter(word) && !isAttribute(word));
   if (hasUnknownWords && attendance !== remark) {
     details.remark = otherWords.join(' ');
+  }
+  if (guestCountText) {
+    details.remark ??= guestCountText;
   }
   const hasFreeText = isDoubtfulName || hasUnknownWords;
   const isSubject = SHARED_REMARK.test(remark);

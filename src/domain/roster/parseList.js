@@ -172,7 +172,8 @@ export const parseList = (text, { nameLineNumbers = [], hasHandicaps = false }, 
   for (const line of lines) {
     const continuesList = line.source.lineNumber - 1 === previousEntryLineNumber;
     if (line.people.length === 0 || !(isEntry(line) || continuesList)) {
-      collector.ignoreLine(line.source, line.isHeading ? 'heading' : 'noName');
+      const isHeading = line.isHeading || signUpMarkers.includes(line.source.text);
+      collector.ignoreLine(line.source, isHeading ? 'heading' : 'noName');
       continue;
     }
     previousEntryLineNumber = line.source.lineNumber;

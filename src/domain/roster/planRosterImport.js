@@ -1,6 +1,7 @@
 import { groupBy, indexBy } from '../../utils/collections';
 import { collapseWhitespace, toSearchKey } from '../../utils/text';
 import { compareEmails, toEmailKey, toPhoneKey } from './identity';
+import { createSimilarNameFinder } from './similarNames';
 
 /** The answer that adds a row as another person with the same name. */
 export const NEW_PERSON = 'new';
@@ -32,6 +33,11 @@ const createItem = (row, status, details) => ({
   ...details,
 });
 
+const createMatchedItem = (row, participant) => {
+  const changes = listFieldChanges(row.values, participant);
+  return createItem(row, changes.length > 0 ? 'updated' : 'unchanged', { participant, changes });
+};
+
 /** Plans the rows that have one name against the participants who have that name. */
 const planNamesakes = (rows, participants, answers) => {
   const items = [];
@@ -44,10 +50,7 @@ const planNamesakes = (rows, participants, answers) => {
       return;
     }
     unmatchedParticipants.delete(participant.id);
-    const changes = listFieldChanges(row.values, participant);
-    items.push(
-      createItem(row, changes.length > 0 ? 'updated' : 'unchanged', { participant, changes }),
-    );
+    items.push(createMatchedItem(row, participant));
   };
 
   for (const row of rows) {
@@ -83,6 +86,28 @@ const planNamesakes = (rows, participants, answers) => {
   return [...items, ...remainingRows.map(row => createItem(row, 'ambiguous', { candidates }))];
 };
 
+/** Turns each new item into a question when a participant without a row has a similar name. */
+const questionSimilarNames = (items, participants, answers) => {
+  const matchedIds = new Set(items.map(item => item.participant?.id));
+  const findSimilarParticipants = createSimilarNameFinder(participants);
+  return items.map(item => {
+    const { row } = item;
+    if (item.status !== 'new' || answers[row.index] === NEW_PERSON) {
+      return item;
+    }
+    const candidates = findSimilarParticipants(row.values.name).filter(
+      participant =>
+        !matchedIds.has(participant.id) && compareEmails(row.values, participant) !== 'different',
+    );
+    const chosen = candidates.find(({ id }) => id === answers[row.index]);
+    if (chosen) {
+      matchedIds.add(chosen.id);
+      return createMatchedItem(row, chosen);
+    }
+    return candidates.length > 0 ? createItem(row, 'ambiguous', { candidates }) : item;
+  });
+};
+
 /**
  * Decides what importing each row would do. A blank never erases a value, and no two rows update
  * one participant.
@@ -102,6 +127,6 @@ export const planRosterImport = (rows, participants, answers = {}) => {
     ([nameKey, namesakeRows]) =>
       planNamesakes(namesakeRows, participantsByName.get(nameKey) ?? [], answers),
   );
-  const itemsByRow = indexBy(items, 'row');
+  const itemsByRow = indexBy(questionSimilarNames(items, participants, answers), 'row');
   return rows.map(row => itemsByRow.get(row) ?? createItem(row, 'invalid'));
 };

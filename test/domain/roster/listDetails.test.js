@@ -1,3 +1,4 @@
+import { parseRoster } from '../../../src/domain/roster/parseRoster';
 import { parseParticipants } from './parsedValues';
 
 test.each(['高橋 了', '我妻 善一', '曽我 一郎', '的場 浩', '瀬戸 かをり', 'クリストファー'])(
@@ -29,4 +30,16 @@ test('subheadings keep the status of the heading above them', () => {
 
 test('a heading in the same style does not take the status of an empty section above it', () => {
   expect(parseParticipants('【不参加】\n【ゲスト】\n青木')).toEqual([{ name: '青木' }]);
+});
+
+test('a guest count attached to a name is reported as unread', () => {
+  expect(parseRoster('#接龙\n1. 马磊+1').rows).toMatchObject([
+    { values: { name: '马磊' }, unreadValues: [{ text: '+1' }] },
+  ]);
+});
+
+test('the sign-up marker is a heading, not a line without a name', () => {
+  expect(parseRoster('#接龙\n1. 马磊').ignoredLines).toMatchObject([
+    { reason: { code: 'heading' } },
+  ]);
 });

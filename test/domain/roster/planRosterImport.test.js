@@ -73,3 +73,35 @@ test('two answers cannot update one person', () => {
     summarizePlan(createPlan(['青木 健,,3', '青木 健,,4'], [FIRST], { 0: 'first', 1: 'first' })),
   ).toEqual(['updated first', 'new']);
 });
+
+describe('a similar name', () => {
+  const createParticipant = name => ({ id: name, name });
+
+  test.each([
+    ['岡田', '岡田 茂'],
+    ['岡田', '岡田茂'],
+    ['岡田 茂', '岡田'],
+    ['渡辺 茂', '渡邊 茂'],
+    ['Tom', 'Tom Reed'],
+  ])('%s is a question when %s is a participant', (name, storedName) => {
+    expect(summarizePlan(createPlan([`${name},,3`], [createParticipant(storedName)]))).toEqual([
+      'ambiguous',
+    ]);
+  });
+
+  test('is new when only the family name is shared', () => {
+    expect(summarizePlan(createPlan(['岡田 愛,,3'], [createParticipant('岡田 茂')]))).toEqual([
+      'new',
+    ]);
+  });
+
+  test('is new when the participant has a row of their own', () => {
+    const plan = createPlan(['岡田,,3', '岡田 茂,,'], [createParticipant('岡田 茂')]);
+    expect(summarizePlan(plan)).toEqual(['new', 'unchanged 岡田 茂']);
+  });
+
+  test('updates the participant that the organiser chooses', () => {
+    const plan = createPlan(['岡田,,3'], [createParticipant('岡田 茂')], { 0: '岡田 茂' });
+    expect(summarizePlan(plan)).toEqual(['updated 岡田 茂']);
+  });
+});

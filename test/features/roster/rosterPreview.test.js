@@ -108,7 +108,7 @@ describe('a known name with another address', () => {
 
   test.each([
     ['Ann', ['new@example.com', 'ben@example.com']],
-    ['Someone else with this name', ['old@example.com', 'new@example.com', 'ben@example.com']],
+    ['Someone else', ['old@example.com', 'new@example.com', 'ben@example.com']],
   ])('is imported according to the answer "%s"', async (answer, expectedEmails) => {
     const app = await pasteNamesake();
     await pressControls('Which Ann is this?', answer, 'Import 2 people');
