@@ -1,7 +1,8 @@
 // Each `items` parameter holds a competition's run sheet items in time order.
-import { addMinutesToTime } from '../utils/dateTime';
+import { addMinutesToTime, toMinuteOfDay } from '../utils/dateTime';
 
 const SUGGESTED_GAP_MIN = 15;
+const ROUNDING_STEP_MIN = 10;
 const LAST_TIME_OF_DAY = '23:59';
 const DEFAULT_FIRST_TEE_TIME = '08:00';
 
@@ -26,14 +27,20 @@ export const suggestItemTime = ({ meetTime, firstTeeTime }, items) =>
 
 export const getTypicalDayTeeTime = ({ firstTeeTime }) => firstTeeTime ?? DEFAULT_FIRST_TEE_TIME;
 
-/** Returns `{ key, time }` for each item of a typical day that falls within 00:00 to 23:59. */
-export const listTypicalDayItems = competition =>
-  Object.entries(TYPICAL_DAY_OFFSETS)
+/**
+ * Returns `{ key, time }` for each item of a typical day that falls within 00:00 to 23:59. A tee
+ * time such as 08:07 is exact only for the start; the other items count from 08:00.
+ */
+export const listTypicalDayItems = competition => {
+  const teeTime = getTypicalDayTeeTime(competition);
+  const roundedTeeTime = addMinutesToTime(teeTime, -(toMinuteOfDay(teeTime) % ROUNDING_STEP_MIN));
+  return Object.entries(TYPICAL_DAY_OFFSETS)
     .map(([key, offsetMin]) => ({
       key,
-      time: addMinutesToTime(getTypicalDayTeeTime(competition), offsetMin),
+      time: key === 'start' ? teeTime : addMinutesToTime(roundedTeeTime, offsetMin),
     }))
     .filter(item => item.time !== null);
+};
 
 /** An item stays the next one during its own minute. Returns undefined after the last item. */
 export const findNextItem = (items, currentTime) => items.find(item => item.time >= currentTime);

@@ -13,7 +13,7 @@ test.each([
 });
 
 test.each([
-  ['is timed from the first tee', '09:03', '07:33 08:03 08:33 08:43 09:03 11:23 15:03 15:48 17:03'],
+  ['is timed from the first tee', '09:03', '07:30 08:00 08:30 08:40 09:03 11:20 15:00 15:45 17:00'],
   ['assumes 08:00 without one', null, '06:30 07:00 07:30 07:40 08:00 10:20 14:00 14:45 16:00'],
   ['omits items after 23:59', '18:00', '16:30 17:00 17:30 17:40 18:00 20:20'],
 ])('the typical day %s', (_description, firstTeeTime, expected) => {
