@@ -90,9 +90,13 @@ export const planArrangement = (data, { pastGroups, objective, seed, rejectedArr
     players,
     pastGroups,
   });
+  // A pair that is kept together meets again on purpose, so it is not reported as a repeat.
+  const isRequiredPair = ({ playerIds }) =>
+    constraints.requiredPairs.some(pair => pair.every(id => playerIds.includes(id)));
   const arrangement = buildGroupViews({ ...data, groups, groupMembers }).map((view, index) => ({
     ...view,
-    ...summaries[index],
+    meanHandicap: summaries[index].meanHandicap,
+    repeatedPairs: summaries[index].repeatedPairs.filter(pair => !isRequiredPair(pair)),
   }));
   return { arrangement, conflict: null };
 };

@@ -89,6 +89,14 @@ const createGroupMenus = ({ store, locale: { t, formatList }, navigation, showMe
       ],
     });
 
+  const showFindPlayerMenu = () =>
+    showMenu({
+      title: t('group.findPlayer'),
+      items: selectAttendingPlayers(getState()).map(player =>
+        toPlayerItem(player, () => showPlayerMenu(player)),
+      ),
+    });
+
   const showAddPlayerMenu = group => {
     const otherGroups = selectGroupViews(getState()).filter(({ id }) => id !== group.id);
     const players = [
@@ -120,7 +128,7 @@ const createGroupMenus = ({ store, locale: { t, formatList }, navigation, showMe
       ],
     });
 
-  return { showPlayerMenu, showMoveMenu, showAddPlayerMenu, showGroupMenu };
+  return { showFindPlayerMenu, showPlayerMenu, showMoveMenu, showAddPlayerMenu, showGroupMenu };
 };
 
 export const useGroupMenus = () => useMenus(createGroupMenus);

@@ -154,3 +154,9 @@ test('a long menu of players is searched by reading', async () => {
   await fillField('Search', 'やまだ');
   expect(screen.getByText('山田')).toBeOnTheScreen();
 });
+
+test('"Find a player" opens the menu of a player in any group', async () => {
+  const app = await renderGroups({ players: ['Ann'], groups: [[], ['Ann']] });
+  await pressControls('Menu', 'Find a player', 'Ann', 'Remove from group');
+  expect(app.getGroupNames()).toEqual([[], []]);
+});

@@ -30,7 +30,7 @@ const GroupsScreen = ({ navigation }) => {
   const { t } = useLocale();
   const dispatch = useDispatch();
   const { confirmAction } = useOverlay();
-  const { showPlayerMenu, showMoveMenu } = useGroupMenus();
+  const { showFindPlayerMenu, showPlayerMenu, showMoveMenu } = useGroupMenus();
   const groups = useSelector(selectGroupViews);
   const ungroupedPlayers = useSelector(selectUngroupedPlayers);
   const hasPlayers = useSelector(state => selectAttendingPlayers(state).length > 0);
@@ -67,6 +67,12 @@ const GroupsScreen = ({ navigation }) => {
     <Screen
       title={t('hub.groups')}
       menuItems={[
+        {
+          icon: 'magnify',
+          label: t('group.findPlayer'),
+          isDisabled: !hasPlayers,
+          onPress: showFindPlayerMenu,
+        },
         {
           icon: 'file-pdf-box',
           label: t('sheet.exportPairingSheet'),
