@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import ListRow from '../../../components/ListRow';
 import { useLocale } from '../../../i18n/locale';
-import { selectCompetition } from '../../core/selectors';
+import { selectAttendingPlayers, selectCompetition } from '../../core/selectors';
 import { formatPoliteNames } from '../compose/textLayout';
 import { selectUnsentChanges } from '../messageSelectors';
 import { MESSAGE_DEFINITIONS } from '../messageTypes';
@@ -14,6 +14,7 @@ const MessageSuggestion = ({ messageType }) => {
   const navigation = useNavigation();
   const { replyDeadline, organizerName } = useSelector(selectCompetition);
   const unsentChanges = useSelector(selectUnsentChanges);
+  const hasPlayers = useSelector(state => selectAttendingPlayers(state).length > 0);
   const asksForReply = MESSAGE_DEFINITIONS[messageType].fixedSections.includes('replyDeadline');
 
   if (asksForReply && (replyDeadline === null || organizerName === null)) {
@@ -32,6 +33,16 @@ const MessageSuggestion = ({ messageType }) => {
         label={t('message.changes.open')}
         detail={t('message.changes.openHint')}
         onPress={() => navigation.setParams({ messageType: 'change_notice' })}
+      />
+    );
+  }
+  if (messageType === 'final_details' && !hasPlayers) {
+    return (
+      <ListRow
+        icon={MESSAGE_DEFINITIONS.invitation.icon}
+        label={t('message.openInvitation')}
+        detail={t('message.openInvitationHint')}
+        onPress={() => navigation.setParams({ messageType: 'invitation' })}
       />
     );
   }
