@@ -26,6 +26,9 @@ const PLATFORM_INDEPENDENT_TESTS = '<rootDir>/test/(database|domain|i18n|native|
 
 module.exports = {
   testTimeout: 60000,
+  maxWorkers: '100%',
+  // Each screen test file loads the whole app, and a worker does not release all of it.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject('ios'),
     { ...createProject('android'), testPathIgnorePatterns: [PLATFORM_INDEPENDENT_TESTS] },
