@@ -1,5 +1,8 @@
 import { estimateSpread } from './cost';
 
+/** One call examines only this many groups, so it costs no more in a larger field. */
+const MAX_GROUP_COUNT = 16;
+
 /**
  * Returns the best permitted swap of `player` with one other player, or null when none costs less
  * than `maxCost`. It is `findUnitSwap` for a unit of one, as an indexed loop: the solver spends
@@ -13,10 +16,11 @@ export const findPlayerSwap = (arrangement, player, { score, iteration, offset }
   const pairCosts = arrangement.pairCosts[player];
   const costWithoutPlayer = repeatCost - totals[player];
   const groupCount = groups.length;
+  const examinedGroupCount = Math.min(groupCount, MAX_GROUP_COUNT);
   let bestCost = maxCost;
   let bestOther = null;
 
-  for (let index = 0; index < groupCount; index++) {
+  for (let index = 0; index < examinedGroupCount; index++) {
     const otherGroup = groups[(index + offset) % groupCount];
     if (otherGroup === group || otherGroup.tabuExpiries[player] > iteration) {
       continue;
