@@ -21,7 +21,6 @@ const addCompetition = (repository, texts, { name, dayCount, people }) => {
       replyDeadline: getDateFromToday(dayCount + REPLY_DEADLINE_OFFSET_DAYS),
       meetTime: '07:30',
       firstTeeTime: '08:00',
-      startFormat: 'out_in',
       feeYen: 5000,
     },
   });
