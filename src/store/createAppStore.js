@@ -1,12 +1,12 @@
 import { configureStore } from '@reduxjs/toolkit';
-import competitionList, { loadCompetitionList } from '../features/competition/competitionListSlice';
+import competitionList from '../features/competition/competitionListSlice';
 import competitionData from '../features/core/competitionDataSlice';
 import toasts from '../features/core/toastSlice';
 import settings from '../features/settings/settingsSlice';
 
 /** Thunks receive `dependencies`, `{ repository, services, i18n }`, as their third argument. */
-export const createAppStore = (dependencies, preloadedState) => {
-  const store = configureStore({
+export const createAppStore = (dependencies, preloadedState) =>
+  configureStore({
     reducer: { competitionData, competitionList, settings, toasts },
     preloadedState,
     middleware: getDefaultMiddleware =>
@@ -17,6 +17,3 @@ export const createAppStore = (dependencies, preloadedState) => {
         serializableCheck: false,
       }),
   });
-  store.dispatch(loadCompetitionList());
-  return store;
-};

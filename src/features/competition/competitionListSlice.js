@@ -1,18 +1,24 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import { reuseUnchangedItems } from '../../utils/collections';
+import { recordWrite } from '../core/createWriteThunk';
 
 const competitionListSlice = createSlice({
   name: 'competitionList',
-  initialState: { competitions: [], hasFailed: false },
+  // status is "initial", "loaded" or "failed".
+  initialState: { competitions: [], status: 'initial', writeCount: 0 },
   reducers: {
     setCompetitions: (draft, { payload }) => {
       draft.competitions = reuseUnchangedItems(original(draft).competitions, payload, 'id');
-      draft.hasFailed = false;
+      draft.status = 'loaded';
     },
     setLoadFailed: draft => {
-      draft.hasFailed = true;
+      draft.status = 'failed';
     },
   },
+  extraReducers: builder =>
+    builder.addCase(recordWrite, draft => {
+      draft.writeCount += 1;
+    }),
 });
 
 const { setCompetitions, setLoadFailed } = competitionListSlice.actions;
@@ -27,6 +33,8 @@ export const loadCompetitionList =
     }
   };
 
-export const selectCompetitionList = state => state.competitionList;
+export const selectCompetitions = state => state.competitionList.competitions;
+export const selectListStatus = state => state.competitionList.status;
+export const selectWriteCount = state => state.competitionList.writeCount;
 
 export default competitionListSlice.reducer;

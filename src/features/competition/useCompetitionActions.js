@@ -3,7 +3,6 @@ import { useDispatch } from 'react-redux';
 import { useOverlay } from '../../components/overlay/overlayContext';
 import { useLocale } from '../../i18n/locale';
 import { loadCompetition } from '../core/competitionDataSlice';
-import { loadCompetitionList } from './competitionListSlice';
 import { deleteCompetition } from './competitionThunks';
 
 /** The actions on a whole competition that the list, the forms and the hub share. */
@@ -36,7 +35,6 @@ export const useCompetitionActions = () => {
       isDestructive: true,
     });
     if (isConfirmed && dispatch(deleteCompetition({ competitionId: id })).isSaved) {
-      dispatch(loadCompetitionList());
       navigation.popTo('CompetitionList');
     }
   };

@@ -1,8 +1,12 @@
+import { createAction } from '@reduxjs/toolkit';
 import { listChanges } from '../../domain/competitionData';
 import { getLocale } from '../../i18n/locale';
 import { loadCompetition } from './competitionDataSlice';
 import { selectCompetition, selectCompetitionData } from './selectors';
 import { showErrorToast, showToast } from './toastSlice';
+
+/** Dispatched after each committed write. */
+export const recordWrite = createAction('database/recordWrite');
 
 /**
  * Creates the thunk for the repository write `writeName`; every write goes through one. The thunk
@@ -28,6 +32,7 @@ export const createWriteThunk =
       return { isSaved: false };
     }
 
+    dispatch(recordWrite());
     if (competitionId !== undefined) {
       dispatch(loadCompetition(competitionId));
     }

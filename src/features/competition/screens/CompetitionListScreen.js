@@ -9,9 +9,13 @@ import { buildListSection, createSectionRenderer } from '../../../components/lis
 import Screen from '../../../components/Screen';
 import { useLocale } from '../../../i18n/locale';
 import DatabaseErrorScreen from '../../core/components/DatabaseErrorScreen';
-import { selectToasts } from '../../core/toastSlice';
 import { useToday } from '../../core/useClock';
-import { loadCompetitionList, selectCompetitionList } from '../competitionListSlice';
+import {
+  loadCompetitionList,
+  selectCompetitions,
+  selectListStatus,
+  selectWriteCount,
+} from '../competitionListSlice';
 import CompetitionCard from '../components/CompetitionCard';
 
 /** Returns the next competition, the later ones ascending, then the past ones descending. */
@@ -34,16 +38,17 @@ const CompetitionListScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const today = useToday();
   const isFocused = useIsFocused();
-  const { competitions, hasFailed } = useSelector(selectCompetitionList);
-  // A toast's Undo can write while this screen is focused, and then shows a new toast.
-  const visibleToasts = useSelector(state => (isFocused ? selectToasts(state) : null));
+  const competitions = useSelector(selectCompetitions);
+  const status = useSelector(selectListStatus);
+  // Delete and a toast's Undo can write while this screen is focused.
+  const writeCount = useSelector(state => (isFocused ? selectWriteCount(state) : null));
   const rows = useMemo(() => buildRows(t, competitions, today), [t, competitions, today]);
 
   useEffect(() => {
     if (isFocused) {
       dispatch(loadCompetitionList());
     }
-  }, [dispatch, isFocused, visibleToasts]);
+  }, [dispatch, isFocused, writeCount]);
 
   const handleCreate = () => navigation.navigate('NewCompetition');
 
@@ -57,9 +62,10 @@ const CompetitionListScreen = ({ navigation }) => {
         onPress: () => navigation.navigate('Settings'),
       }}
     >
-      {hasFailed ? (
+      {status === 'failed' && (
         <DatabaseErrorScreen onRetry={() => dispatch(loadCompetitionList())} />
-      ) : (
+      )}
+      {status === 'loaded' && (
         <List
           data={rows}
           renderItem={renderRow}

@@ -3,11 +3,11 @@ import { useSelector } from 'react-redux';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import { useLocale } from '../../../i18n/locale';
-import { selectCompetitionList } from '../../competition/competitionListSlice';
+import { selectCompetitions } from '../../competition/competitionListSlice';
 import { selectCompetition } from '../../core/selectors';
 
 const selectHasOtherCompetitions = state =>
-  selectCompetitionList(state).competitions.some(({ id }) => id !== selectCompetition(state).id);
+  selectCompetitions(state).some(({ id }) => id !== selectCompetition(state).id);
 
 const NoParticipants = () => {
   const { t } = useLocale();
