@@ -89,7 +89,9 @@ const planNamesakes = (rows, participants, answers) => {
 /** Turns each new item into a question when a participant without a row has a similar name. */
 const questionSimilarNames = (items, participants, answers) => {
   const matchedIds = new Set(items.map(item => item.participant?.id));
-  const findSimilarParticipants = createSimilarNameFinder(participants);
+  const findSimilarParticipants = createSimilarNameFinder(
+    participants.filter(({ id }) => !matchedIds.has(id)),
+  );
   return items.map(item => {
     const { row } = item;
     if (item.status !== 'new' || answers[row.index] === NEW_PERSON) {
