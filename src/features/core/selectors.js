@@ -31,6 +31,8 @@ export const selectAttendingPlayers = createListSelector([selectParticipants], p
   participants.filter(isAttending),
 );
 
+export const selectHasAttendingPlayers = state => selectAttendingPlayers(state).length > 0;
+
 export const selectGroupViews = createListSelector(
   [selectCompetition, selectParticipants, selectGroups, selectGroupMembers],
   (competition, participants, groups, groupMembers) =>

@@ -10,7 +10,7 @@ import PillBar from '../../../components/PillBar';
 import Screen from '../../../components/Screen';
 import { useLocale } from '../../../i18n/locale';
 import {
-  selectAttendingPlayers,
+  selectHasAttendingPlayers,
   selectGroupViews,
   selectUngroupedPlayers,
 } from '../../core/selectors';
@@ -33,7 +33,7 @@ const GroupsScreen = ({ navigation }) => {
   const { showFindPlayerMenu, showPlayerMenu, showMoveMenu } = useGroupMenus();
   const groups = useSelector(selectGroupViews);
   const ungroupedPlayers = useSelector(selectUngroupedPlayers);
-  const hasPlayers = useSelector(state => selectAttendingPlayers(state).length > 0);
+  const hasPlayers = useSelector(selectHasAttendingPlayers);
   const canEvenOut = useSelector(selectCanEvenOut);
   const [isArrangeSheetOpen, setIsArrangeSheetOpen] = useState(false);
 

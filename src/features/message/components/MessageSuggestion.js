@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import ListRow from '../../../components/ListRow';
 import { useLocale } from '../../../i18n/locale';
-import { selectAttendingPlayers, selectCompetition } from '../../core/selectors';
+import { selectHasAttendingPlayers, selectCompetition } from '../../core/selectors';
 import { formatPoliteNames } from '../compose/textLayout';
 import { selectUnsentChanges } from '../messageSelectors';
 import { MESSAGE_DEFINITIONS } from '../messageTypes';
@@ -14,8 +14,17 @@ const MessageSuggestion = ({ messageType }) => {
   const navigation = useNavigation();
   const { replyDeadline, organizerName } = useSelector(selectCompetition);
   const unsentChanges = useSelector(selectUnsentChanges);
-  const hasPlayers = useSelector(state => selectAttendingPlayers(state).length > 0);
+  const hasPlayers = useSelector(selectHasAttendingPlayers);
   const asksForReply = MESSAGE_DEFINITIONS[messageType].fixedSections.includes('replyDeadline');
+
+  const renderMessageLink = (targetType, label, detail) => (
+    <ListRow
+      icon={MESSAGE_DEFINITIONS[targetType].icon}
+      label={label}
+      detail={detail}
+      onPress={() => navigation.setParams({ messageType: targetType })}
+    />
+  );
 
   if (asksForReply && (replyDeadline === null || organizerName === null)) {
     return (
@@ -27,35 +36,25 @@ const MessageSuggestion = ({ messageType }) => {
     );
   }
   if (messageType === 'final_details' && unsentChanges) {
-    return (
-      <ListRow
-        icon={MESSAGE_DEFINITIONS.change_notice.icon}
-        label={t('message.changes.open')}
-        detail={t('message.changes.openHint')}
-        onPress={() => navigation.setParams({ messageType: 'change_notice' })}
-      />
+    return renderMessageLink(
+      'change_notice',
+      t('message.changes.open'),
+      t('message.changes.openHint'),
     );
   }
   if (messageType === 'final_details' && !hasPlayers) {
-    return (
-      <ListRow
-        icon={MESSAGE_DEFINITIONS.invitation.icon}
-        label={t('message.openInvitation')}
-        detail={t('message.openInvitationHint')}
-        onPress={() => navigation.setParams({ messageType: 'invitation' })}
-      />
+    return renderMessageLink(
+      'invitation',
+      t('message.openInvitation'),
+      t('message.openInvitationHint'),
     );
   }
   if (messageType === 'change_notice' && unsentChanges.uninformedPlayers.length > 0) {
-    return (
-      <ListRow
-        icon={MESSAGE_DEFINITIONS.final_details.icon}
-        label={t('message.changes.openFinalDetails')}
-        detail={t('message.changes.needsFinalDetails', {
-          names: formatPoliteNames(locale, unsentChanges.uninformedPlayers),
-        })}
-        onPress={() => navigation.setParams({ messageType: 'final_details' })}
-      />
+    const names = formatPoliteNames(locale, unsentChanges.uninformedPlayers);
+    return renderMessageLink(
+      'final_details',
+      t('message.changes.openFinalDetails'),
+      t('message.changes.needsFinalDetails', { names }),
     );
   }
   return null;
