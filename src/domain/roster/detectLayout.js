@@ -12,6 +12,7 @@ import { parseEntries } from './parseEntries';
 import { hasListSyntax } from './parseLine';
 import { detectNamesAcross, findDateColumns, findDateHeader } from './parsePoll';
 import { countColumns, SAMPLE_SIZE, sampleColumn, splitRecords } from './records';
+import { restorePollTabs } from './restorePollTabs';
 
 const DELIMITERS = ['\t', ';', '|', ',', '，'];
 const MAX_COLUMN_COUNT = MAX_RECORD_COUNT;
@@ -113,6 +114,13 @@ const detectAlignedTable = text => {
   return isRectangular ? detectLabelledLayout({ records, delimiter: '\t' }) : null;
 };
 
+const detectSpacedPoll = text => {
+  const tabbedText = restorePollTabs(text);
+  return (
+    tabbedText && detectLabelledLayout({ records: splitRecords(tabbedText, '\t'), delimiter: '\t' })
+  );
+};
+
 /** Returns the structure of `text`. Its `type` is 'table', 'namesAcross' or 'list'. */
 export const detectLayout = text => {
   const lines = text.split('\n', MAX_RECORD_COUNT);
@@ -134,6 +142,7 @@ export const detectLayout = text => {
   }
   return (
     detectAlignedTable(text) ??
+    detectSpacedPoll(text) ??
     candidates.map(detectHeaderlessTable).find(Boolean) ?? { type: 'list' }
   );
 };

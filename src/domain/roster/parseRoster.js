@@ -42,7 +42,8 @@ const INVISIBLE_CHARACTERS = /[\ufeff\u200b\u200e\u200f\u202a-\u202e\u2060-\u206
  *
  * @typedef {object} Roster
  * @property {?{code, parameters}} refusal ROSTER_TOO_LONG, ROSTER_TOO_MANY_PARTICIPANTS or
- *   ROSTER_TOO_MANY_LINES (lines without a person), with `{ max }`. Everything else is then empty.
+ *   ROSTER_TOO_MANY_LINES (lines without a person), with `{ max }`, or ROSTER_POLL_MISALIGNED,
+ *   with `{ lineNumber }`. Everything else is then empty.
  * @property {?('table'|'poll'|'list')} layout
  * @property {object[]} participants The `values` of the valid rows.
  * @property {RosterRow[]} rows

@@ -72,6 +72,11 @@ export const COURSE_SIDE = /^(out|in)$/i;
 /** Answers that end an English entry, as in "Al Green out". */
 export const ANSWER_WORD = /^(yes|no|in|out|ok)$/i;
 
+/** One cell of a poll. */
+export const POLL_ANSWER = joinTerms(
+  '[○◯〇◎⭕△▲×✕✖❌✓√?] yes no maybe 不?参加 出席 欠席 未定 待定',
+);
+
 /** The header of a column that holds the ticks, or the names, of one status. */
 export const STATUS_HEADER = createExactPattern(
   '(不?参加|出席|欠席|未定|保留)者? 待定 请假 (not_)?(attending|coming|playing) declined maybe undecided',
