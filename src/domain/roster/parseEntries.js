@@ -56,6 +56,7 @@ const isReadingOf = (previous, next) =>
  *   person, even if the nickname reads like a phrase.
  * @param options.isNameLine The organiser says that the line holds names, whatever its words.
  * @param options.isChinese The list is in Chinese, where a space separates people.
+ * @param options.hasFullNames The organiser says that ambiguous words pair into full names.
  * @returns `{ people, isExplicit }`: the field texts of each person, and whether an honorific, a
  *   detail or a second name shows that the line is not a title or signature.
  */

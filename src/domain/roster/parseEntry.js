@@ -4,12 +4,12 @@ import {
   BRACKETED_TEXT,
   hasCjkLetter,
   hasLetter,
-  isKana,
   isLikelyName,
   isPossibleName,
   MAX_NAME_WORD_COUNT,
 } from './names';
 import { isBlankValue } from './parseFields';
+import { endsWithReading, splitNames } from './splitNames';
 import { ANSWER_WORD, ATTACHED_ATTENDANCE } from './vocabulary/attendanceVocabulary';
 import {
   HANDICAP_LABEL,
@@ -89,9 +89,6 @@ const countNameWords = words => {
   return count;
 };
 
-const endsWithReading = words =>
-  words.length <= 4 && !isKana(words[0]) && isKana(words.slice(2).join(''));
-
 /** A numbered line holds one person, so a word after the full name is a remark. Four are a group. */
 const countFullNameWords = (words, { isChinese }) => {
   if (
@@ -103,18 +100,6 @@ const countFullNameWords = (words, { isChinese }) => {
     return words.length;
   }
   return isChinese && words[1].length > MAX_GIVEN_NAME_LENGTH ? 1 : 2;
-};
-
-/** A Japanese name has at most two words and a Chinese name one. More are a reading or people. */
-const splitNames = (words, { isChinese, isMarked }) => {
-  const maxWordCount = isChinese && !isMarked && words.every(word => word.length > 1) ? 1 : 2;
-  if (words.length <= maxWordCount || !words.every(hasCjkLetter)) {
-    return [{ name: words.join(' ') }];
-  }
-  if (endsWithReading(words)) {
-    return [{ name: words.slice(0, 2).join(' '), reading: words.slice(2).join(' ') }];
-  }
-  return words.map(name => ({ name }));
 };
 
 /** Splits `text` at the honorific, punctuation or attendance word that ends the name. */

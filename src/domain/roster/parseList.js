@@ -135,8 +135,12 @@ const chooseAttendance = (remark, listAttendance) => {
   return isCorrection ? remark : listAttendance;
 };
 
-/** Adds the people in a chat message, a list of names or a recipient line to `collector`. */
-export const parseList = (text, { nameLineNumbers = [], hasHandicaps = false }, collector) => {
+/**
+ * Adds the people in a chat message, a list of names or a recipient line to `collector`. Returns
+ * the roster's `{ ambiguousNames }`.
+ */
+export const parseList = (text, options, collector) => {
+  const { nameLineNumbers = [], hasHandicaps = false, hasFullNames } = options;
   const sources = text
     .replace(LONG_SPACE_RUNS, '  ')
     .split('\n')
@@ -150,6 +154,7 @@ export const parseList = (text, { nameLineNumbers = [], hasHandicaps = false }, 
   const lines = readLines(sources, {
     isSignUp,
     nameLineNumbers,
+    hasFullNames,
     hasCourseSides: hasCjkLetter(text) || sampleTexts.some(startsWithGroup),
     hasInvertedNames: hasInvertedNames(sampleTexts),
     isChinese: SIMPLIFIED_CHINESE.test(text),
@@ -169,6 +174,7 @@ export const parseList = (text, { nameLineNumbers = [], hasHandicaps = false }, 
     !(isStructured || line.isAfterClosing);
 
   let previousEntryLineNumber;
+  let ambiguousNames;
   for (const line of lines) {
     const continuesList = line.source.lineNumber - 1 === previousEntryLineNumber;
     if (line.people.length === 0 || !(isEntry(line) || continuesList)) {
@@ -185,6 +191,8 @@ export const parseList = (text, { nameLineNumbers = [], hasHandicaps = false }, 
         { ...person, attendance: chooseAttendance(person.attendance, attendance) },
         { isResponse },
       );
+      ambiguousNames ??= person.ambiguousNames;
     }
   }
+  return { ambiguousNames: ambiguousNames ?? null };
 };

@@ -53,6 +53,7 @@ const INVISIBLE_CHARACTERS = /[\ufeff\u200b\u200e\u200f\u202a-\u202e\u2060-\u206
  * @property {{index, header, sample, meaning}[]} columns Empty unless there is a person per row.
  * @property {string[]} pollDates A poll's dates, as written.
  * @property {?number} pollDateIndex The date that was read; null until one is chosen.
+ * @property {?string} ambiguousNames The first run of words that the option `hasFullNames` affects.
  */
 const EMPTY_ROSTER = {
   refusal: null,
@@ -63,6 +64,7 @@ const EMPTY_ROSTER = {
   columns: [],
   pollDates: [],
   pollDateIndex: null,
+  ambiguousNames: null,
 };
 
 const assertLengthLimit = text => {
@@ -117,8 +119,7 @@ const readLayout = (text, options, collector) => {
     parseNamesAcross(layout, pollDateIndex, collector);
     return { layout: 'poll', pollDates, pollDateIndex };
   }
-  parseList(text, options, collector);
-  return { layout: 'list' };
+  return { layout: 'list', ...parseList(text, options, collector) };
 };
 
 /**
@@ -132,6 +133,7 @@ const readLayout = (text, options, collector) => {
  * @param {string} [options.competitionDate] YYYY-MM-DD; preselects that date of a poll.
  * @param {number[]} [options.nameLineNumbers] Ignored lines that the organiser says are people.
  * @param {boolean} [options.hasHandicaps] An unlabelled number in a list is a handicap.
+ * @param {boolean} [options.hasFullNames] Reads `ambiguousNames` as two words per person.
  * @returns {Roster}
  */
 export const parseRoster = (text, options = {}) => {

@@ -15,6 +15,7 @@ export const useRosterPreview = text => {
     columnMeanings: {},
     nameLineNumbers: [],
     hasHandicaps: false,
+    hasFullNames: null,
   });
   const [rowChoices, setRowChoices] = useState({});
   const [defaultAttendance, setDefaultAttendance] = useState('undecided');

@@ -74,6 +74,21 @@ test('one tap reads the numbers of a list as handicaps', async () => {
   expect(app.getData().participants).toMatchObject([{ handicap: 12 }, { handicap: 7 }]);
 });
 
+describe('words that can be family names or full names', () => {
+  const NAMES = '青木 翔 江口 恵';
+
+  test('cannot be imported before a choice', async () => {
+    await pasteRoster(NAMES);
+    expect(getControl('Import 4 people')).toBeDisabled();
+  });
+
+  test('are imported as chosen', async () => {
+    const app = await pasteRoster(NAMES);
+    await pressControls('Two words per person', 'Import 2 people');
+    expect(app.getNames()).toEqual(['青木 翔', '江口 恵']);
+  });
+});
+
 describe('a poll with several dates', () => {
   const POLL = 'Name,5/8,5/15\nAnn,×,○';
 

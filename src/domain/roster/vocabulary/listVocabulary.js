@@ -2,6 +2,9 @@ import { createExactPattern, createSearchPattern, joinTerms } from './patterns';
 
 export const HONORIFIC = joinTerms('さん さま 様 くん ちゃん 先生 女士 小姐');
 
+/** Endings of Japanese given names, apart from the family names that share them. */
+export const GIVEN_NAME = /^(?![金増益兼真眞猪神砂]子$|[我安]孫子$).+[郎朗子介輔夫彦]$/;
+
 export const POLITE_ENDING = /(します|できます|です|に変更|になりました).*/;
 
 export const SIGN_UP_MARKER = /#?接[龙龍]|[#＃] ?group ?note/gi;

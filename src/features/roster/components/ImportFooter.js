@@ -10,7 +10,7 @@ import { useSaveAndReturn } from '../../participant/useSaveAndReturn';
 import { importRoster } from '../rosterThunks';
 
 /** The button that imports the selected `items`, with the reason while it is disabled. */
-const ImportFooter = ({ items, needsPollDate }) => {
+const ImportFooter = ({ items, needsPollDate, needsNameFormat }) => {
   const { t } = useLocale();
   const saveAndReturn = useSaveAndReturn();
   const participantCount = useSelector(selectParticipants).length;
@@ -21,6 +21,7 @@ const ImportFooter = ({ items, needsPollDate }) => {
   const excessCount = participantCount + additions.length - MAX_RECORD_COUNT;
   const disabledReason = [
     needsPollDate && t('roster.choosePollDate'),
+    needsNameFormat && t('roster.chooseNameFormat'),
     questionCount > 0 && t('roster.openQuestions', { count: questionCount }),
     excessCount > 0 && t('roster.overLimit', { max: MAX_RECORD_COUNT, excessCount }),
   ].find(Boolean);

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ChoiceCard from '../../../components/ChoiceCard';
+import FieldFrame from '../../../components/form/FieldFrame';
 import PickerField from '../../../components/form/PickerField';
 import IconText from '../../../components/IconText';
 import { useOverlay } from '../../../components/overlay/overlayContext';
 import Pill from '../../../components/Pill';
+import SegmentedControl from '../../../components/SegmentedControl';
 import { canBeNameLine, COLUMN_MEANINGS } from '../../../domain/roster/parseRoster';
 import { assignColumnMeaning } from '../../../domain/roster/previewChoices';
 import { useLocale } from '../../../i18n/locale';
@@ -17,7 +19,7 @@ const ParserControls = ({ roster, options, onChange }) => {
   const { t, formatList } = useLocale();
   const { showMenu } = useOverlay();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { ignoredLines, pollDates, pollDateIndex } = roster;
+  const { ignoredLines, pollDates, pollDateIndex, ambiguousNames } = roster;
   const columns = roster.columns.filter(
     ({ header, sample }) => sample !== '' && !pollDates.includes(header),
   );
@@ -91,6 +93,21 @@ const ParserControls = ({ roster, options, onChange }) => {
           isRequired={pollDateIndex === null}
           onPress={showPollDates}
         />
+      )}
+      {ambiguousNames !== null && (
+        <FieldFrame
+          label={t('roster.nameFormat', { names: toExcerpt(ambiguousNames) })}
+          isRequired={options.hasFullNames === null}
+        >
+          <SegmentedControl
+            options={[
+              { value: false, label: t('roster.oneWordNames') },
+              { value: true, label: t('roster.fullNames') },
+            ]}
+            value={options.hasFullNames}
+            onChange={hasFullNames => updateOptions({ hasFullNames })}
+          />
+        </FieldFrame>
       )}
       {unusedColumns.length > 0 && (
         <IconText

@@ -21,6 +21,8 @@ const RosterPreviewScreen = ({ navigation, route }) => {
   const { roster, items } = preview;
   const { refusal } = roster;
   const needsPollDate = roster.pollDates.length > 0 && roster.pollDateIndex === null;
+  const needsNameFormat =
+    roster.ambiguousNames !== null && preview.parserOptions.hasFullNames === null;
   const hasRowsWithoutAttendance = items.some(
     ({ status, row }) => status === 'new' && !row.values.attendance,
   );
@@ -71,7 +73,13 @@ const RosterPreviewScreen = ({ navigation, route }) => {
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
       />
-      {items.length > 0 && <ImportFooter items={items} needsPollDate={needsPollDate} />}
+      {items.length > 0 && (
+        <ImportFooter
+          items={items}
+          needsPollDate={needsPollDate}
+          needsNameFormat={needsNameFormat}
+        />
+      )}
     </Screen>
   );
 };
