@@ -3,10 +3,25 @@ import Share from 'react-native-share';
 
 const ANDROID_10_API_LEVEL = 29;
 
+// The second tap of a double tap joins the pending share instead of opening another sheet. That
+// ends after a timeout, because the library never settles when iOS declines to present the sheet.
+const DOUBLE_TAP_TIMEOUT_MS = 1500;
+let pendingShare = null;
+
 // Cancelling is not an error, and the result is dropped: Android reports completed shares as
 // cancelled.
 const openShareSheet = async options => {
-  await Share.open({ ...options, failOnCancel: false });
+  if (pendingShare === null || Date.now() - pendingShare.startTime > DOUBLE_TAP_TIMEOUT_MS) {
+    pendingShare = {
+      startTime: Date.now(),
+      promise: Share.open({ ...options, failOnCancel: false }),
+    };
+  }
+  try {
+    await pendingShare.promise;
+  } finally {
+    pendingShare = null;
+  }
 };
 
 // On Android, more apps accept `url` than `urls`, but with it the library appends the extension that

@@ -82,3 +82,21 @@ describe.each([
     await expect(shareSheet[functionName](content)).rejects.toThrow('not_available');
   });
 });
+
+test('a double tap opens one sheet', async () => {
+  open.mockClear();
+
+  await Promise.all([shareSheet.shareText(TEXT), shareSheet.shareText(TEXT)]);
+
+  expect(open).toHaveBeenCalledTimes(1);
+});
+
+test('a share that never settles does not block a later one', async () => {
+  open.mockClear().mockReturnValueOnce(new Promise(() => {}));
+  shareSheet.shareText(TEXT);
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 2000);
+
+  await shareSheet.shareText(TEXT);
+
+  expect(open).toHaveBeenCalledTimes(2);
+});
