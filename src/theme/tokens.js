@@ -15,7 +15,7 @@ export const size = {
   floatingButton: 56,
   /** Bottom padding that keeps content clear of the floating button or a footer. */
   bottomClearance: 88,
-  /** The distance from the bottom safe area to a toast, which clears a footer or tray. */
+  /** The minimum distance from the bottom safe area to a toast, which clears a tray. */
   toastOffset: 112,
 };
 

@@ -40,3 +40,23 @@ test('toasts move to the top while a sheet is open', async () => {
 
   expect(screen.getByTestId('toasts')).toHaveStyle({ top: 8 });
 });
+
+describe('with a footer 200 dp high', () => {
+  beforeEach(async () => {
+    await renderHub({ players: ['Ann'] });
+    await pressControls('E-mail summary');
+    await runAction(() =>
+      fireEvent(screen.getByText('Copy'), 'layout', { nativeEvent: { layout: { height: 200 } } }),
+    );
+  });
+
+  test('toasts stay above the footer', () => {
+    expect(screen.getByTestId('toasts')).toHaveStyle({ bottom: 208 });
+  });
+
+  test('toasts return to their offset on leaving the screen', async () => {
+    await pressControls('Back');
+
+    expect(screen.getByTestId('toasts')).toHaveStyle({ bottom: 112 });
+  });
+});

@@ -16,7 +16,7 @@ const FormLayout = ({ footer, contentContainerStyle, children }) => {
       >
         {children}
       </KeyboardAwareScrollView>
-      <Footer onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</Footer>
+      <Footer onHeightChange={setFooterHeight}>{footer}</Footer>
     </>
   );
 };

@@ -10,13 +10,14 @@ import { OverlayContext } from './overlayContext';
 
 /**
  * Hosts every sheet and dialog, and hides the screen under them from screen readers. The component
- * `TopLayer` renders above them, with the prop `hasOpenOverlay`.
+ * `TopLayer` renders above them, with the props `hasOpenOverlay` and `footerHeight`.
  */
 const OverlayProvider = ({ TopLayer, children }) => {
   const { t } = useLocale();
   const [menu, setMenu] = useState(null);
   const [dialog, setDialog] = useState(null);
   const [openOverlayCount, setOpenOverlayCount] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
   const hasOpenOverlay = openOverlayCount > 0;
 
   const registerOverlay = useCallback(() => {
@@ -42,7 +43,14 @@ const OverlayProvider = ({ TopLayer, children }) => {
       setMenu(null);
       setDialog(null);
     };
-    return { showMenu: setMenu, showDialog, confirmAction, dismissOverlays, registerOverlay };
+    return {
+      showMenu: setMenu,
+      showDialog,
+      confirmAction,
+      dismissOverlays,
+      registerOverlay,
+      setFooterHeight,
+    };
   }, [t, registerOverlay]);
 
   // A dialog that is replaced or removed without an answer counts as dismissed.
@@ -76,7 +84,7 @@ const OverlayProvider = ({ TopLayer, children }) => {
           </Dialog>
         )}
       </Portal.Host>
-      <TopLayer hasOpenOverlay={hasOpenOverlay} />
+      <TopLayer hasOpenOverlay={hasOpenOverlay} footerHeight={footerHeight} />
     </OverlayContext>
   );
 };

@@ -43,12 +43,12 @@ const TimedToast = ({ id, message, undo, newerToastCount }) => {
  * Stacks the toasts above the keyboard and a screen's footer, tray or floating button. With
  * `hasOpenOverlay` they move to the top, clear of the sheet's or dialog's buttons.
  */
-const ToastHost = ({ hasOpenOverlay }) => {
+const ToastHost = ({ hasOpenOverlay, footerHeight }) => {
   const toasts = useSelector(selectToasts);
   const insets = useSafeAreaInsets();
   const position = hasOpenOverlay
     ? { top: insets.top + spacing.xs }
-    : { bottom: insets.bottom + size.toastOffset };
+    : { bottom: Math.max(insets.bottom + size.toastOffset, footerHeight + spacing.xs) };
   return (
     <KeyboardStickyView
       testID="toasts"
