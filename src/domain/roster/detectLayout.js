@@ -11,6 +11,7 @@ import { cleanName, isLikelyName, isPossibleName } from './names';
 import { parseEntries } from './parseEntries';
 import { hasListSyntax } from './parseLine';
 import { detectNamesAcross, findDateColumns, findDateHeader } from './parsePoll';
+import { isDateTitle } from './pollDates';
 import { countColumns, SAMPLE_SIZE, sampleColumn, splitRecords } from './records';
 import { restorePollTabs } from './restorePollTabs';
 
@@ -83,7 +84,9 @@ const isValueColumn = ({ index, meaning }, body) => {
 
 const detectHeaderlessTable = ({ records, delimiter }) => {
   const samples = records.slice(0, SAMPLE_SIZE);
-  const tabularSamples = samples.filter(hasSeveralCells);
+  const tabularSamples = samples.filter(
+    record => hasSeveralCells(record) && !isDateTitle(record.text),
+  );
   if (
     tabularSamples.length < samples.length / 2 ||
     countColumns(records) > MAX_COLUMN_COUNT ||

@@ -26,10 +26,11 @@ const NON_NAME_PATTERNS = [
   BLANK_VALUE,
 ];
 const CAPITALIZED_WORDS = /^[A-Z]\S*( [A-Z]\S*){1,2}$/;
-const TITLE_CASE_PAIR = /^[A-Z]\S* [A-Z][a-z]+$/;
 const LEADING_MARKS = /^[◎○◯●★☆◆◇■□*＊①-⑳]+ ?/;
 const TRAILING_MARKS = / ?[◎★☆*＊※]{1,3}$/;
 const TRAILING_HONORIFIC = new RegExp(`( ?${HONORIFIC}| [殿氏君])$`);
+
+export const TITLE_CASE_PAIR = /^[A-Z]\S* [A-Z][a-z]+$/;
 
 export const BRACKETED_TEXT = /[(（【[［〔][^()（）【】[\]［］〔〕]{0,100}[)）】\]］〕]/g;
 

@@ -7,6 +7,7 @@ import {
   isLikelyName,
   isPossibleName,
   MAX_NAME_WORD_COUNT,
+  TITLE_CASE_PAIR,
 } from './names';
 import { isBlankValue } from './parseFields';
 import { endsWithReading, splitNames } from './splitNames';
@@ -167,6 +168,9 @@ export const parseEntry = (text, options) => {
   const attendance = [remark, ...bracketedRemarks].find(parseAttendance);
   if (attendance) {
     details.attendance = attendance;
+  }
+  if (attendance && attendance === words[1] && TITLE_CASE_PAIR.test(words.join(' '))) {
+    details.ambiguousAnswer = attendance;
   }
   const number = [...otherWords, ...bracketedRemarks, remark].find(word => NUMBER.test(word));
   if (number && options.hasHandicaps) {

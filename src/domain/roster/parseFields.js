@@ -11,8 +11,8 @@ import { toVocabularyKey } from './vocabulary/patterns';
 
 export const ROSTER_FIELDS = ['name', 'reading', 'phone', 'email', 'handicap', 'attendance'];
 
-/** Text beside a name in a list, which is reported but not imported. */
-export const UNLABELLED_FIELDS = ['number', 'remark'];
+/** Text beside a name in a list, which the preview reports. An ambiguous answer can be a surname. */
+const UNLABELLED_FIELDS = ['number', 'remark', 'ambiguousAnswer'];
 
 /** As in a spreadsheet, text after a leading apostrophe is taken exactly as written. */
 export const LITERAL_PREFIX = "'";

@@ -3,6 +3,7 @@ import { assertIgnoredLineLimit, assertRowLimit } from './createCollector';
 import { isAttendanceLabel, parseHeading, parseIntroduction } from './headings';
 import { hasCjkLetter, hasLetter } from './names';
 import { hasInvertedNames, parseFieldLine, parseLine, startsWithGroup } from './parseLine';
+import { isDateTitle } from './pollDates';
 import { SAMPLE_SIZE } from './records';
 import {
   CLOSING,
@@ -43,7 +44,8 @@ const readSource = (source, section, options) => {
     isHeading ||
     (heading ?? section)?.isDetail ||
     !hasLetter(source.text) ||
-    EXAMPLE_LINE.test(source.text)
+    EXAMPLE_LINE.test(source.text) ||
+    isDateTitle(source.text)
   ) {
     return { source, heading, isHeading, people: [] };
   }
@@ -167,6 +169,9 @@ export const parseList = (text, options, collector) => {
   const isStructured = listedLines.length > (isSignUp ? 0 : entryLines.length / 2);
   // ○ is a mere bullet unless another line has △ or ×.
   const hasAttendanceMarks = entryLines.some(({ mark }) => mark && mark !== 'attending');
+  // "Mark Going" can be a full name, unless other entries have an answer too.
+  const hasSeveralAnswers =
+    entryLines.flatMap(({ people }) => people).filter(person => person.attendance).length > 1;
   const isEntry = line =>
     line.isListed ||
     line.isNameLine ||
@@ -188,7 +193,11 @@ export const parseList = (text, options, collector) => {
     for (const person of line.people) {
       collector.addRow(
         line.source,
-        { ...person, attendance: chooseAttendance(person.attendance, attendance) },
+        {
+          ...person,
+          attendance: chooseAttendance(person.attendance, attendance),
+          ambiguousAnswer: hasSeveralAnswers ? undefined : person.ambiguousAnswer,
+        },
         { isResponse },
       );
       ambiguousNames ??= person.ambiguousNames;

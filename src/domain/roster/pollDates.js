@@ -10,6 +10,7 @@ const TIME = /\d{1,2}:\d{2}(:\d{2})?|\d{1,2}(\.\d{2})? ?[ap]m\b/g;
 const YEAR = /(?:19|20)\d{2}/;
 const YEAR_FIRST = /(?:\d{4}|(?:令和|\br)\d{1,2})[-/.年]/;
 const NUMBER_PAIR = /(?<!\d)(\d{1,2})[-/.月](\d{1,2})(?!\d)/;
+const LEADING_WEEKDAY = /^(mon|tues?|wed|thur?s?|fri|sat|sun)[.,]? (?!\d+\.\d)/i;
 const DAY = /(?<!\d)\d{1,2}(?!\d)/;
 
 /** Returns `{ year, month, day, isOrderKnown }` or null. `year` is NaN when the label has none. */
@@ -27,6 +28,9 @@ const parseDateLabel = label => {
   const isOrderKnown = YEAR_FIRST.test(key) || hasCjkLetter(key);
   return pair && { year, month: Number(pair[1]), day: Number(pair[2]), isOrderKnown };
 };
+
+/** Whether `line` is a title such as "Sat 5/15". Sun 12.5 is a name and a handicap. */
+export const isDateTitle = line => LEADING_WEEKDAY.test(line) && parseDateLabel(line) !== null;
 
 export const isDateLabel = label =>
   parseDateLabel(label) !== null || POLL_OPTION.test(toVocabularyKey(label));

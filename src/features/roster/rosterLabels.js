@@ -1,5 +1,5 @@
 import { formatHandicap } from '../../domain/fieldValues';
-import { UNLABELLED_FIELDS } from '../../domain/roster/parseFields';
+import { ROSTER_FIELDS } from '../../domain/roster/parseFields';
 import { getAttendanceLabel, joinDetails } from '../core/labels';
 import { describePerson } from '../participant/personLabels';
 
@@ -56,6 +56,16 @@ const formatValue = (t, field, value) => {
   return field === 'handicap' ? formatHandicap(value) : value;
 };
 
+const describeUnreadValue = (t, value) => {
+  const text = toExcerpt(value.text);
+  if (value.field === 'ambiguousAnswer') {
+    return t('roster.ambiguousAnswer', { text });
+  }
+  return ROSTER_FIELDS.includes(value.field)
+    ? t('roster.unreadValue', { field: getFieldLabel(t, value.field), text })
+    : t('roster.unusedText', { text });
+};
+
 /**
  * Returns the props of an IconText for each error, change and warning of a preview item.
  * `lostAssignments` names the group and car that the participant would leave, or is empty.
@@ -88,12 +98,10 @@ export const listItemNotes = (
       color: 'warning',
       text: t('roster.willLeave', { assignments: lostAssignments }),
     },
-    ...unreadValues.map(({ field, text }) => ({
+    ...unreadValues.map(value => ({
       icon: 'alert-outline',
       color: 'warning',
-      text: UNLABELLED_FIELDS.includes(field)
-        ? t('roster.unusedText', { text: toExcerpt(text) })
-        : t('roster.unreadValue', { field: getFieldLabel(t, field), text: toExcerpt(text) }),
+      text: describeUnreadValue(t, value),
     })),
     hasNamesake && { icon: 'alert-outline', color: 'warning', text: t('roster.repeatedName') },
   ].filter(Boolean);

@@ -25,3 +25,24 @@ test.each([
   const { participants } = parseRoster(text, { nameLineNumbers: [lineNumber] });
   expect(participants).toContainEqual({ name: 'Will Sunday', ...expectedValues });
 });
+
+test('the only answer in a list is reported when it can be a family name', () => {
+  expect(parseRoster('Ann Lee\nMark Going').rows[1].unreadValues).toEqual([
+    { field: 'ambiguousAnswer', text: 'Going' },
+  ]);
+});
+
+test.each([
+  ['beside other answers', 'Ann Maybe\nMark Going'],
+  ['after punctuation', 'Ann Lee\nMark: Going'],
+])('an answer %s is not reported as a family name', (_description, text) => {
+  expect(parseRoster(text).rows[1].unreadValues).toEqual([]);
+});
+
+test.each(['Sat 5/15', 'Sun, 16 May'])('the title %s is not a name', title => {
+  expect(parseNames(`${title}\nAnn Lee`)).toEqual(['Ann Lee']);
+});
+
+test('a name that is also a weekday stays a name before a number', () => {
+  expect(parseNames('Sun 12.5\nAnn 8')).toEqual(['Sun', 'Ann']);
+});
