@@ -21,20 +21,25 @@ const ALIGNMENT_SPACES = /[ \u3000]{2,}/g;
 
 const hasSeveralCells = ({ cells }) => cells.length > 1;
 
-const findHeader = (records, delimiter) => {
-  const header = findNameHeader(records);
-  if (!header) {
-    const statusIndex = records
-      .slice(0, MAX_TITLE_ROW_COUNT)
-      .findIndex(
-        ({ cells }) => hasStatusColumns(cells) && cells.every(cell => !isLikelyName(cell)),
-      );
-    return statusIndex === -1 ? findDateHeader(records) : createHeader(records, statusIndex);
-  }
-  // "Hi all, here are the names" is not a header, because it has no columns under it.
+/** "Hi all, here are the names" is not a header, because it has no columns under it. */
+const hasColumnsBelow = (header, records, delimiter) => {
   const body = records.slice(header.endIndex, header.endIndex + SAMPLE_SIZE);
-  const isTabular = delimiter === '\t' || body.filter(hasSeveralCells).length >= body.length / 2;
-  return isTabular ? header : null;
+  return delimiter === '\t' || body.filter(hasSeveralCells).length >= body.length / 2;
+};
+
+const findHeader = (records, delimiter) => {
+  const nameHeader = findNameHeader(records);
+  if (nameHeader) {
+    return hasColumnsBelow(nameHeader, records, delimiter) ? nameHeader : null;
+  }
+  const statusIndex = records
+    .slice(0, MAX_TITLE_ROW_COUNT)
+    .findIndex(({ cells }) => hasStatusColumns(cells) && cells.every(cell => !isLikelyName(cell)));
+  if (statusIndex !== -1) {
+    return createHeader(records, statusIndex);
+  }
+  const dateHeader = findDateHeader(records);
+  return dateHeader && hasColumnsBelow(dateHeader, records, delimiter) ? dateHeader : null;
 };
 
 const createTable = (records, { startIndex, endIndex, cells }) => {

@@ -10,7 +10,10 @@ const TIME = /\d{1,2}:\d{2}(:\d{2})?|\d{1,2}(\.\d{2})? ?[ap]m\b/g;
 const YEAR = /(?:19|20)\d{2}/;
 const YEAR_FIRST = /(?:\d{4}|(?:令和|\br)\d{1,2})[-/.年]/;
 const NUMBER_PAIR = /(?<!\d)(\d{1,2})[-/.月](\d{1,2})(?!\d)/;
-const LEADING_WEEKDAY = /^(mon|tues?|wed|thur?s?|fri|sat|sun)[.,]? (?!\d+\.\d)/i;
+const WEEKDAY_BEFORE_DATE = new RegExp(
+  `^(mon|tues?|wed|thur?s?|fri|sat|sun)[.,]? (\\d+[-/]|(\\d\\w* )?${MONTH_NAME.source})`,
+  'i',
+);
 const DAY = /(?<!\d)\d{1,2}(?!\d)/;
 
 /** Returns `{ year, month, day, isOrderKnown }` or null. `year` is NaN when the label has none. */
@@ -29,8 +32,8 @@ const parseDateLabel = label => {
   return pair && { year, month: Number(pair[1]), day: Number(pair[2]), isOrderKnown };
 };
 
-/** Whether `line` is a title such as "Sat 5/15". Sun 12.5 is a name and a handicap. */
-export const isDateTitle = line => LEADING_WEEKDAY.test(line) && parseDateLabel(line) !== null;
+/** Whether `line` is a title such as "Sat 5/15". "Sun Li 12.5" is a name and a handicap. */
+export const isDateTitle = line => WEEKDAY_BEFORE_DATE.test(line) && parseDateLabel(line) !== null;
 
 export const isDateLabel = label =>
   parseDateLabel(label) !== null || POLL_OPTION.test(toVocabularyKey(label));

@@ -43,6 +43,15 @@ test.each(['Sat 5/15', 'Sun, 16 May'])('the title %s is not a name', title => {
   expect(parseNames(`${title}\nAnn Lee`)).toEqual(['Ann Lee']);
 });
 
-test('a name that is also a weekday stays a name before a number', () => {
-  expect(parseNames('Sun 12.5\nAnn 8')).toEqual(['Sun', 'Ann']);
+test.each([
+  ['Sun 12.5', 'Sun'],
+  ['Sun Li 12.5', 'Sun Li'],
+  ['Sun Li,12.5', 'Sun Li'],
+  ['Sun Li (paid 5/1)', 'Sun Li'],
+])('the entry %s is not a date title', (text, expectedName) => {
+  expect(parseNames(text)).toEqual([expectedName]);
+});
+
+test('a title with a date and a comma is not the header of a poll', () => {
+  expect(parseNames('Golf May 15, tee off 8:00\nTom - yes\nAnn - no')).toEqual(['Tom', 'Ann']);
 });
