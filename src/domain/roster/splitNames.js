@@ -1,6 +1,6 @@
 // Divides a run of name words, separated by one kind of space, into people.
 import { hasCjkLetter, isKana } from './names';
-import { GIVEN_NAME } from './vocabulary/listVocabulary';
+import { GIVEN_NAME, UNSPACED_FULL_NAME } from './vocabulary/listVocabulary';
 
 export const endsWithReading = words =>
   words.length <= 4 && !isKana(words[0]) && isKana(words.slice(2).join(''));
@@ -25,7 +25,7 @@ export const splitNames = (words, { isChinese, isMarked, hasFullNames }) => {
   if (endsWithReading(words)) {
     return [{ name: words.slice(0, 2).join(' '), reading: words.slice(2).join(' ') }];
   }
-  if (isChinese) {
+  if (isChinese || words.some(word => UNSPACED_FULL_NAME.test(word))) {
     return words.map(name => ({ name }));
   }
   const likelyNames = joinGivenNames(

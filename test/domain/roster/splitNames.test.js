@@ -10,12 +10,17 @@ test.each([
   expect(parseNames(text)).toEqual(expectedNames);
 });
 
+test('full names without an inner space stay separate people', () => {
+  expect(parseNames('田中誠 佐藤花子 高橋健')).toEqual(['田中誠', '佐藤花子', '高橋健']);
+});
+
 test('reports words that can be family names or full names', () => {
   expect(parseRoster('1組 青木 翔 江口 恵').ambiguousNames).toBe('青木 翔 江口 恵');
 });
 
 test.each([
   ['recognised full names', '山田 太郎 佐藤 花子'],
+  ['full names without an inner space', '山田健太 佐藤真由 高橋健 江口恵'],
   ['an odd number of words', '青木 石井 江口'],
   ['a Chinese list', '报名：\n张三 李四 王五 赵六'],
 ])('reports no ambiguity for %s', (_description, text) => {

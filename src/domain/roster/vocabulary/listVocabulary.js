@@ -3,7 +3,10 @@ import { createExactPattern, createSearchPattern, joinTerms } from './patterns';
 export const HONORIFIC = joinTerms('さん さま 様 くん ちゃん 先生 女士 小姐');
 
 /** Endings of Japanese given names, apart from the family names that share them. */
-export const GIVEN_NAME = /^(?![金増益兼真眞猪神砂]子$|[我安]孫子$).+[郎朗子介輔夫彦]$/;
+export const GIVEN_NAME = /^(?![金増益兼真眞猪神砂庄白丸尼]子$|[我安]孫子$).+[郎朗子介輔夫彦]$/;
+
+/** A word that is too long for a Japanese family name or given name alone: 山田太郎. */
+export const UNSPACED_FULL_NAME = /^[一-鿿々]{2}.{2}/;
 
 export const POLITE_ENDING = /(します|できます|です|に変更|になりました).*/;
 
