@@ -29,6 +29,8 @@ export const hasListSyntax = lines =>
 
 export const startsWithGroup = line => GROUP_PREFIX.test(line);
 
+export const removeListMarker = text => text.replace(NUMBER_MARKER, '').replace(BULLET, '');
+
 const readPeople = (text, options) => {
   if (options.hasInvertedNames && INVERTED_NAME.test(text)) {
     return { people: [{ name: text }] };
@@ -46,7 +48,7 @@ const readPeople = (text, options) => {
 export const parseLine = (text, options) => {
   const ungrouped = text.replace(BULLET, '').replace(GROUP_PREFIX, '');
   const isNumbered = NUMBER_MARKER.test(ungrouped);
-  const unnumbered = ungrouped.replace(NUMBER_MARKER, '').replace(BULLET, '');
+  const unnumbered = removeListMarker(ungrouped);
   const mark = ATTENDANCE_MARK.exec(unnumbered)?.[0] ?? '';
   const content = unnumbered.slice(mark.length);
   const isMarked = content !== text;

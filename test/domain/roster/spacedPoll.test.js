@@ -14,6 +14,11 @@ test.each([
   ['names down and comments', '若葉会\n参加者 5/8 (土) 5/15 (土) コメント\nTom ○ × 残念\nAnn × ○'],
   ['full-width spaces', '名前\u30005/8\u30005/15\nTom\u3000○\u3000×\nAnn\u3000×\u3000○'],
   ['no name header', '5/8 5/15\nTom ○ ×\nAnn × ○'],
+  ['a weekday after each date', '名前 5/8 土 5/15 土 5/22 土\nTom ○ × ○\nAnn × ○ ×'],
+  ['a name header of two words', 'Full name 5/8 5/15\nTom ○ ×\nAnn × ○'],
+  ['numbered rows', '5/8 5/15\n1. Tom ○ ×\n2. Ann × ○'],
+  ['emoji marks', 'Name 5/8 5/15\nTom ✅ ❌\nAnn ❌ ✅'],
+  ['a note below', 'Name 5/8 5/15\nTom ○ ×\nAnn × ○\nThere is no dress code'],
   ['English words', 'Name May 8 May 15\nTom Yes No\nAnn No Yes'],
 ])('reads a space-separated poll with %s', (_description, text) => {
   expect(parsePoll(text).participants).toEqual(EXPECTED_PARTICIPANTS);
@@ -34,4 +39,10 @@ test('a list of replies under a title with two dates is not a poll', () => {
     layout: 'list',
     participants: EXPECTED_PARTICIPANTS,
   });
+});
+
+test('a mark and its word are one reply, not two answers of a poll', () => {
+  expect(parsePoll('5/15 予備日 5/22\nTom × 欠席\nAnn ○').participants).toEqual(
+    EXPECTED_PARTICIPANTS,
+  );
 });

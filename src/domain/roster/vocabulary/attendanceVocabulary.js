@@ -72,10 +72,9 @@ export const COURSE_SIDE = /^(out|in)$/i;
 /** Answers that end an English entry, as in "Al Green out". */
 export const ANSWER_WORD = /^(yes|no|in|out|ok)$/i;
 
-/** One cell of a poll. */
-export const POLL_ANSWER = joinTerms(
-  '[○◯〇◎⭕△▲×✕✖❌✓√?] yes no maybe 不?参加 出席 欠席 未定 待定',
-);
+/** The cells of a poll hold either marks or words. */
+export const POLL_MARK = '[○◯〇◎⭕✓✔✅√△▲?？❓×✕✖✗❌]\ufe0f?';
+export const POLL_WORD = joinTerms('yes no maybe 不?参加 出席 欠席 未定 待定 请假');
 
 /** The header of a column that holds the ticks, or the names, of one status. */
 export const STATUS_HEADER = createExactPattern(
