@@ -60,7 +60,7 @@ const buildStyles = colors => ({
     backgroundColor: colors.inverseSurface,
   },
   passive: { paddingRight: spacing.md, pointerEvents: 'none' },
-  message: { flex: 1, minWidth: '52%', paddingVertical: spacing.sm },
+  message: { flex: 1, minWidth: '52%', marginVertical: spacing.sm },
   actions: { flexDirection: 'row', alignItems: 'center' },
   undoButton: {
     justifyContent: 'center',
