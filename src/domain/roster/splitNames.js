@@ -32,10 +32,13 @@ export const splitNames = (words, { isChinese, isMarked, hasFullNames }) => {
     words,
     index => index > 0 && GIVEN_NAME.test(words[index]) && !GIVEN_NAME.test(words[index - 1]),
   );
-  if (words.length % 2 === 1 || likelyNames.length === words.length / 2) {
+  const isWordCountEven = words.length % 2 === 0;
+  const isEveryWordJoined = likelyNames.length === words.length / 2;
+  const isNoWordJoined = likelyNames.length === words.length;
+  if (isWordCountEven ? isEveryWordJoined : isNoWordJoined) {
     return likelyNames.map(name => ({ name }));
   }
-  const names = hasFullNames ? joinGivenNames(words, index => index % 2 === 1) : likelyNames;
+  const fullNames = isWordCountEven ? joinGivenNames(words, index => index % 2 === 1) : likelyNames;
   const ambiguousNames = words.join(' ');
-  return names.map(name => ({ name, ambiguousNames }));
+  return (hasFullNames ? fullNames : words).map(name => ({ name, ambiguousNames }));
 };

@@ -3,7 +3,6 @@ import { parseNames } from './parsedValues';
 
 test.each([
   ['山田 太郎 佐藤 花子', ['山田 太郎', '佐藤 花子']],
-  ['青木 大輔 石井', ['青木 大輔', '石井']],
   ['青木 金子 石井', ['青木', '金子', '石井']],
   ['太郎 次郎 花子', ['太郎', '次郎', '花子']],
 ])('only a given name joins the family name before it in %s', (text, expectedNames) => {
@@ -32,4 +31,19 @@ test.each([
   [false, ['青木', '翔', '江口', '恵']],
 ])('hasFullNames %s decides ambiguous words', (hasFullNames, expectedNames) => {
   expect(parseNames('青木 翔 江口 恵', { hasFullNames })).toEqual(expectedNames);
+});
+
+describe('a line with one recognised given name', () => {
+  const NAMES = '青木 大輔 石井';
+
+  test('is reported as ambiguous', () => {
+    expect(parseRoster(NAMES).ambiguousNames).toBe(NAMES);
+  });
+
+  test.each([
+    [true, ['青木 大輔', '石井']],
+    [false, ['青木', '大輔', '石井']],
+  ])('follows hasFullNames %s', (hasFullNames, expectedNames) => {
+    expect(parseNames(NAMES, { hasFullNames })).toEqual(expectedNames);
+  });
 });
