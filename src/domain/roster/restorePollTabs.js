@@ -1,6 +1,7 @@
 // A poll copied from a web page or through a chat app can have one space between its cells.
 import { collapseWhitespace } from '../../utils/text';
 import Refusal from '../Refusal';
+import { assertIgnoredLineLimit, assertRowLimit } from './createCollector';
 import { MAX_TITLE_ROW_COUNT, readHeaderMeanings, toHeaderKey } from './headers';
 import { cleanName, isPossibleName } from './names';
 import { removeListMarker } from './parseLine';
@@ -77,17 +78,23 @@ export const restorePollTabs = text => {
     return null;
   }
   const { cells, answerCount } = parseHeader(topLines[headerIndex]);
+  let rowCount = 0;
+  let ignoredLineCount = 0;
   const restoreLine = (line, index) => {
     if (index === headerIndex) {
       return cells.join('\t');
     }
     const row = index > headerIndex ? parseAnswerRow(collapseWhitespace(line)) : null;
     if (row?.answers.length === answerCount) {
+      rowCount += 1;
+      assertRowLimit(rowCount);
       return [row.label, ...row.answers, row.comment].join('\t');
     }
     if (row && hasNameOrDateLabel(row)) {
       throw new Refusal('ROSTER_POLL_MISALIGNED', { lineNumber: index + 1 });
     }
+    ignoredLineCount += line.trim() ? 1 : 0;
+    assertIgnoredLineLimit(ignoredLineCount);
     return line;
   };
   return text.split('\n').map(restoreLine).join('\n');
