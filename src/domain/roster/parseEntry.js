@@ -11,7 +11,7 @@ import {
 } from './names';
 import { isBlankValue } from './parseFields';
 import { endsWithReading, splitNames } from './splitNames';
-import { ANSWER_WORD, ATTACHED_ATTENDANCE } from './vocabulary/attendanceVocabulary';
+import { ANSWER_WORD, ATTACHED_ATTENDANCE, POLL_MARK } from './vocabulary/attendanceVocabulary';
 import {
   HANDICAP_LABEL,
   HONORIFIC,
@@ -41,6 +41,7 @@ const SENTENCE_CASE = /^[A-Z]\S* .+ [a-z]\S*$/;
 const LEADING_HONORIFIC = new RegExp(`^${HONORIFIC}`);
 const REMARK_PREFIX = new RegExp(`^${HONORIFIC}?[\\s:：→⇒…=—※–-]*`);
 const SHARED_REMARK = /^([はもが]|are\b)/i;
+const SEVERAL_MARKS = new RegExp(`^${POLL_MARK}\\s*${POLL_MARK}`);
 const EMOJI = /[☀-➿⬀-⯿]|\ufe0f|\u200d|[\ud83c-\ud83e][\udc00-\udfff]/g;
 const TRAILING_PUNCTUATION = /(?:[。!！+＋–-]|(?<=[a-z]{3})\.)\s*$/i;
 const NUMBER = /^[+＋]?[\d０-９][\d０-９.,．，]*$/;
@@ -168,6 +169,9 @@ export const parseEntry = (text, options) => {
   const attendance = [remark, ...bracketedRemarks].find(parseAttendance);
   if (attendance) {
     details.attendance = attendance;
+  } else if (SEVERAL_MARKS.test(remark)) {
+    // The preview reports these as an unreadable answer.
+    details.attendance = remark;
   }
   if (attendance && attendance === words[1] && TITLE_CASE_PAIR.test(words.join(' '))) {
     details.ambiguousAnswer = attendance;

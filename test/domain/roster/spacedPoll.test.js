@@ -46,3 +46,10 @@ test('a mark and its word are one reply, not two answers of a poll', () => {
     EXPECTED_PARTICIPANTS,
   );
 });
+
+test('several marks without a header of dates are reported, not read', () => {
+  const [row] = parsePoll('参加者\nTom ○ ×').rows;
+
+  expect(row.values).toEqual({ name: 'Tom' });
+  expect(row.unreadValues).toEqual([{ field: 'attendance', text: '○ ×' }]);
+});
