@@ -9,6 +9,8 @@ import BottomSheet from './BottomSheet';
 import MenuItem from './MenuItem';
 
 const MAX_ITEMS_WITHOUT_SEARCH = 12;
+/** The number of items that fill the sheet under its search input. */
+const INITIAL_ITEMS_WITH_SEARCH = 10;
 
 /**
  * A sheet of actions or options. Each of `items` has the props of MenuItem, and optionally
@@ -18,6 +20,7 @@ const MenuSheet = ({ title, items, emptyText, onDismiss }) => {
   const { t } = useLocale();
   const [query, setQuery] = useState('');
   const availableItems = items.filter(Boolean);
+  const hasSearch = availableItems.length > MAX_ITEMS_WITHOUT_SEARCH;
 
   const renderItem = ({ item }) => {
     const handlePress = () => {
@@ -29,7 +32,7 @@ const MenuSheet = ({ title, items, emptyText, onDismiss }) => {
 
   return (
     <BottomSheet title={title} onDismiss={onDismiss}>
-      {availableItems.length > MAX_ITEMS_WITHOUT_SEARCH && (
+      {hasSearch && (
         <SearchInput
           label={t('common.search')}
           query={query}
@@ -44,7 +47,7 @@ const MenuSheet = ({ title, items, emptyText, onDismiss }) => {
           item.keywords,
         ])}
         renderItem={renderItem}
-        initialNumToRender={MAX_ITEMS_WITHOUT_SEARCH}
+        initialNumToRender={hasSearch ? INITIAL_ITEMS_WITH_SEARCH : MAX_ITEMS_WITHOUT_SEARCH}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <AppText color="secondaryText" align="center" style={styles.emptyText}>
