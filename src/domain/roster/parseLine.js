@@ -5,11 +5,12 @@ import { readHeaderMeanings } from './headers';
 import { parseEntries } from './parseEntries';
 import { ROSTER_FIELDS } from './parseFields';
 import { hasRecipients, parseRecipients } from './parseRecipients';
+import { ATTENDANCE_MARKS } from './vocabulary/attendanceVocabulary';
 
 const NUMBER_MARKER =
   /^(?:[①-⒛㉑-㉟㊱-㊿❶-➓]|\(?[a-z]\)|\d\ufe0f?\u20e3|(?:no\.? ?|[#(（])?[\d０-９]{1,3}(?:[.．、,，)）:：](?![\d０-９])|\s|(?=[一-鿿])(?![月年日時名人組组位号点])))\s*/i;
 const BULLET = /^(?:[-–—・･•·‣◦*＊●■□◆◇▪▶►▼➤→★☆>＞@＠]\ufe0f?\s*)+/;
-const ATTENDANCE_MARK = /^[○◯〇◎△▲×✕✖❌⭕✅✓✔❓]\ufe0f?\s*/;
+const LEADING_MARK = new RegExp(`^[${ATTENDANCE_MARKS}]\ufe0f?\\s*`);
 const GROUP_PREFIX =
   /^(?:(?:第?[\d０-９一二三四五六七八九十a-z]{1,2}[組组]目?|(?:group|flight) ?\d+|(?:out|in)(?=\s*[\d０-９])|[\d０-９]{1,2}[:：][\d０-９]{2}(?: ?[ap]m\b)?(?:\s(?:out|in)\b)?)[\s:：)）～~(（–-]*){1,4}/i;
 const INVERTED_NAME = /^[a-zà-ÿ'’-]+, [a-zà-ÿ'’-]+( [a-z]\.?)?$/i;
@@ -49,7 +50,7 @@ export const parseLine = (text, options) => {
   const ungrouped = text.replace(BULLET, '').replace(GROUP_PREFIX, '');
   const isNumbered = NUMBER_MARKER.test(ungrouped);
   const unnumbered = removeListMarker(ungrouped);
-  const mark = ATTENDANCE_MARK.exec(unnumbered)?.[0] ?? '';
+  const mark = LEADING_MARK.exec(unnumbered)?.[0] ?? '';
   const content = unnumbered.slice(mark.length);
   const isMarked = content !== text;
   const unquoted = content.replace(/^"([^"]*)"$/, '$1');

@@ -72,8 +72,11 @@ export const COURSE_SIDE = /^(out|in)$/i;
 /** Answers that end an English entry, as in "Al Green out". */
 export const ANSWER_WORD = /^(yes|no|in|out|ok)$/i;
 
+/** The characters that state attendance before or after a name in a list. */
+export const ATTENDANCE_MARKS = '○◯〇◎△▲×✕✖❌⭕✅✓✔❓';
+
 /** The cells of a poll hold either marks or words. */
-export const POLL_MARK = '[○◯〇◎⭕✓✔✅√△▲?？❓×✕✖✗❌]\ufe0f?';
+export const POLL_MARK = `[${ATTENDANCE_MARKS}√✗?？]\ufe0f?`;
 export const POLL_WORD = joinTerms('yes no maybe 不?参加 出席 欠席 未定 待定 请假');
 
 /** The header of a column that holds the ticks, or the names, of one status. */
@@ -84,7 +87,7 @@ export const STATUS_HEADER = createExactPattern(
 /** Attendance words that may follow a name without a space: 山田欠席, 张三请假. */
 export const ATTACHED_ATTENDANCE = new RegExp(
   joinTerms(`[はもが]?(?:不?[参參]加|欠席|出席|未定|保留) (?:不能|无法|可能|确认)参加 待定 请假 缺席
-    已?报名 [来去]不了 [○◯〇◎△▲×✕✖❌⭕✅✓✔❓]`),
+    已?报名 [来去]不了 [${ATTENDANCE_MARKS}]`),
 );
 
 const HEADING_PREFIX = joinTerms(
