@@ -108,6 +108,10 @@ module.exports = [
       'no-restricted-imports': [
         'error',
         ...DEVICE_LIBRARIES.map(name => ({ name, message: SERVICE_MESSAGE })),
+        {
+          name: 'es-toolkit',
+          message: 'Metro bundles a whole entry point. Import es-toolkit/array, /math or /object.',
+        },
         { name: 'react-native', importNames: ['Linking', 'Share'], message: SERVICE_MESSAGE },
       ],
     },

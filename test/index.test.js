@@ -4,7 +4,7 @@ import { AppRegistry, NativeModules, Platform } from 'react-native';
 import { nativeSqlite, resetNativeSqlite } from './support/nativeSqlite';
 import { fillField, pressControls, runAction } from './support/renderApp';
 
-const selectRows = sql => nativeSqlite.execute('fairday.sqlite', sql).results;
+const selectRecords = sql => nativeSqlite.execute('fairday.sqlite', sql).results;
 
 const startEntryPoint = async () => {
   await resetNativeSqlite();
@@ -37,12 +37,12 @@ test("the phone's entry point creates a competition, and deletes it with its rec
   await fillField('Name', 'May Medal');
   await pickDate('2027-05-15');
   await pressControls('Save', 'To-do', 'Add starter tasks', 'Back');
-  expect(selectRows('SELECT name, date FROM competitions')).toEqual([
+  expect(selectRecords('SELECT name, date FROM competitions')).toEqual([
     { name: 'May Medal', date: '2027-05-15' },
   ]);
-  expect(selectRows('SELECT id FROM tasks')).toHaveLength(8);
+  expect(selectRecords('SELECT id FROM tasks')).toHaveLength(8);
 
   await pressControls('Menu', 'Delete', 'Delete');
   expect(screen.getByText('No competitions yet')).toBeOnTheScreen();
-  expect(selectRows('SELECT id FROM tasks')).toEqual([]);
+  expect(selectRecords('SELECT id FROM tasks')).toEqual([]);
 });

@@ -36,6 +36,6 @@ export const createBrowserServices = ({ storagePrefix, languageTag, fillNewDatab
     writeSettings: async settings =>
       localStorage.setItem(`${storagePrefix}:settings`, JSON.stringify(settings)),
   },
-  shareSheet: { shareText: async ({ text }) => showText('Share sheet', text), shareFile },
+  sharing: { shareText: async ({ text }) => showText('Share sheet', text), shareFile },
   subscribeToOpenedFiles: subscribeToDroppedFiles,
 });

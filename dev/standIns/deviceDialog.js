@@ -1,4 +1,4 @@
-// Shows what the app would hand to the phone's share sheet, mail app or dialer.
+// Shows what the app would hand to the phone's share dialog, mail app or dialer.
 
 const createElement = (tagName, properties) =>
   Object.assign(document.createElement(tagName), properties);

@@ -1,8 +1,9 @@
 // The rules for group slots and car seats that foreign keys, UNIQUE and CHECK cannot express.
-import { countPassengerSeats, isAttending } from '../domain/assignments';
-import Refusal from '../domain/Refusal';
+import { countPassengerSeats } from '../domain/cars/carViews';
+import { isAttending } from '../domain/participants/attendance';
+import RefusalError from '../domain/rules/RefusalError';
 import { requireRecord } from './records';
-import { countRows } from './rows';
+import { countRecords } from './statements';
 
 export const requireAttendingParticipant = (connection, competitionId, participantId) => {
   const participant = requireRecord(connection, 'participants', {
@@ -10,7 +11,7 @@ export const requireAttendingParticipant = (connection, competitionId, participa
     id: participantId,
   });
   if (!isAttending(participant)) {
-    throw new Refusal('NOT_ATTENDING', { name: participant.name });
+    throw new RefusalError('NOT_ATTENDING', { name: participant.name });
   }
   return participant;
 };
@@ -18,20 +19,20 @@ export const requireAttendingParticipant = (connection, competitionId, participa
 /** Refuses a participant who does not attend, or who is already a driver or a passenger. */
 export const assertCanEnterCar = (connection, competitionId, participantId) => {
   const { name } = requireAttendingParticipant(connection, competitionId, participantId);
-  if (countRows(connection, 'cars', { driverParticipantId: participantId }) > 0) {
-    throw new Refusal('ALREADY_DRIVER', { name });
+  if (countRecords(connection, 'cars', { driverParticipantId: participantId }) > 0) {
+    throw new RefusalError('ALREADY_DRIVER', { name });
   }
-  if (countRows(connection, 'carPassengers', { participantId }) > 0) {
-    throw new Refusal('ALREADY_PASSENGER', { name });
+  if (countRecords(connection, 'carPassengers', { participantId }) > 0) {
+    throw new RefusalError('ALREADY_PASSENGER', { name });
   }
 };
 
 export const assertFreeSeat = (connection, competitionId, carId) => {
   const car = requireRecord(connection, 'cars', { competitionId, id: carId });
   if (
-    countRows(connection, 'carPassengers', { competitionId, carId }) >= countPassengerSeats(car)
+    countRecords(connection, 'carPassengers', { competitionId, carId }) >= countPassengerSeats(car)
   ) {
-    throw new Refusal('CAR_FULL', { capacity: car.capacity });
+    throw new RefusalError('CAR_FULL', { capacity: car.capacity });
   }
 };
 

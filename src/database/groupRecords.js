@@ -1,23 +1,24 @@
 // Steps on groups that more than one repository uses.
+import { groupBy } from 'es-toolkit/array';
 import { v4 as createId } from 'uuid';
-import { GROUP_CAPACITY } from '../domain/limits';
-import Refusal from '../domain/Refusal';
-import { planNewGroups } from '../domain/startTimes';
-import { findFreeNumbers, groupBy, indexBy } from '../utils/collections';
+import { planNewGroups } from '../domain/groups/startTimes';
+import { GROUP_CAPACITY } from '../domain/rules/limits';
+import RefusalError from '../domain/rules/RefusalError';
+import { findFreeNumbers, indexBy } from '../utils/collections';
 import { assertRecordLimit, requireCompetition } from './records';
-import { deleteRows, insertRows, selectRows } from './rows';
+import { deleteRecords, insertRecords, selectRecords } from './statements';
 
 /** Creates `groupCount` empty groups with the lowest free numbers, and returns them. */
 export const createGroups = (connection, competitionId, groupCount) => {
   assertRecordLimit(connection, 'groups', competitionId, groupCount);
   const competition = requireCompetition(connection, competitionId);
-  const groups = selectRows(connection, 'groups', { competitionId });
+  const groups = selectRecords(connection, 'groups', { competitionId });
   const newGroups = planNewGroups({ competition, groups }, groupCount).map(group => ({
     ...group,
     id: createId(),
     competitionId,
   }));
-  insertRows(connection, 'groups', newGroups);
+  insertRecords(connection, 'groups', newGroups);
   return newGroups;
 };
 
@@ -28,7 +29,7 @@ export const createGroups = (connection, competitionId, groupCount) => {
  */
 export const assignToGroups = (connection, competitionId, assignments) => {
   const groupIds = assignments.map(assignment => assignment.groupId);
-  const members = selectRows(connection, 'groupMembers', { competitionId, groupId: groupIds });
+  const members = selectRecords(connection, 'groupMembers', { competitionId, groupId: groupIds });
   const membersById = indexBy(members, 'participantId');
   const moves = assignments.filter(
     ({ participantId, groupId }) => membersById.get(participantId)?.groupId !== groupId,
@@ -39,14 +40,15 @@ export const assignToGroups = (connection, competitionId, assignments) => {
     member => member.groupId,
   );
 
-  const rows = [...groupBy(moves, move => move.groupId)].flatMap(([groupId, groupMoves]) => {
-    const usedSlots = (remainingMembersByGroupId.get(groupId) ?? []).map(member => member.slot);
+  const movesByGroupId = groupBy(moves, move => move.groupId);
+  const movedMembers = Object.entries(movesByGroupId).flatMap(([groupId, groupMoves]) => {
+    const usedSlots = (remainingMembersByGroupId[groupId] ?? []).map(member => member.slot);
     if (usedSlots.length + groupMoves.length > GROUP_CAPACITY) {
-      throw new Refusal('GROUP_FULL', { capacity: GROUP_CAPACITY });
+      throw new RefusalError('GROUP_FULL', { capacity: GROUP_CAPACITY });
     }
     const slots = findFreeNumbers(usedSlots, groupMoves.length);
     return groupMoves.map((move, index) => ({ ...move, competitionId, slot: slots[index] }));
   });
-  deleteRows(connection, 'groupMembers', { participantId: [...movedIds] });
-  insertRows(connection, 'groupMembers', rows);
+  deleteRecords(connection, 'groupMembers', { participantId: [...movedIds] });
+  insertRecords(connection, 'groupMembers', movedMembers);
 };

@@ -1,4 +1,4 @@
-import Refusal from '../domain/Refusal';
+import RefusalError from '../domain/rules/RefusalError';
 import initialSchema from './migrations/001_initialSchema';
 import { runTransaction } from './runTransaction';
 
@@ -15,7 +15,7 @@ export const prepareDatabase = (connection, migrations = MIGRATIONS) => {
 
   const [{ user_version: storedVersion }] = connection.executeSql('PRAGMA user_version');
   if (storedVersion > migrations.length) {
-    throw new Refusal('DATABASE_TOO_NEW', { version: storedVersion });
+    throw new RefusalError('DATABASE_TOO_NEW', { version: storedVersion });
   }
   for (let version = storedVersion + 1; version <= migrations.length; version += 1) {
     runTransaction(connection, () => {

@@ -1,17 +1,23 @@
 // Steps that the repositories share: existence, the record limit, ids and sort order.
 import { v4 as createId } from 'uuid';
-import { MAX_RECORD_COUNT } from '../domain/limits';
-import Refusal from '../domain/Refusal';
-import { countRows, deleteRows, insertRows, selectRows, updateRows } from './rows';
+import { MAX_RECORD_COUNT } from '../domain/rules/limits';
+import RefusalError from '../domain/rules/RefusalError';
+import {
+  countRecords,
+  deleteRecords,
+  insertRecords,
+  selectRecords,
+  updateRecords,
+} from './statements';
 
 /** Returns `values` as `schema` casts them, with its defaults and without unknown fields. */
 export const validateValues = (schema, values) =>
   schema.validateSync(values, { stripUnknown: true });
 
 export const requireRecord = (connection, table, filter) => {
-  const [record] = selectRows(connection, table, filter);
+  const [record] = selectRecords(connection, table, filter);
   if (!record) {
-    throw new Refusal('RECORD_NOT_FOUND', { table });
+    throw new RefusalError('RECORD_NOT_FOUND', { table });
   }
   return record;
 };
@@ -20,8 +26,8 @@ export const requireCompetition = (connection, competitionId) =>
   requireRecord(connection, 'competitions', { id: competitionId });
 
 export const assertRecordLimit = (connection, table, competitionId, addedCount) => {
-  if (countRows(connection, table, { competitionId }) + addedCount > MAX_RECORD_COUNT) {
-    throw new Refusal('TOO_MANY_RECORDS', { max: MAX_RECORD_COUNT });
+  if (countRecords(connection, table, { competitionId }) + addedCount > MAX_RECORD_COUNT) {
+    throw new RefusalError('TOO_MANY_RECORDS', { max: MAX_RECORD_COUNT });
   }
 };
 
@@ -43,13 +49,13 @@ export const appendRecords = (connection, table, competitionId, valuesList) => {
     competitionId,
     sortOrder: firstSortOrder + index,
   }));
-  insertRows(connection, table, records);
+  insertRecords(connection, table, records);
   return records.map(record => record.id);
 };
 
 export const updateRecord = (connection, table, { competitionId, id }, values) => {
   requireRecord(connection, table, { competitionId, id });
-  updateRows(connection, table, { id }, values);
+  updateRecords(connection, table, { id }, values);
 };
 
 /** Updates the record `id`, or appends a record when `id` is undefined. Returns the id. */
@@ -64,6 +70,6 @@ export const saveRecord = (connection, table, { competitionId, id }, values) => 
 /** Deletes the record `id` of a competition, and returns it. */
 export const deleteRecord = (connection, table, { competitionId, id }) => {
   const record = requireRecord(connection, table, { competitionId, id });
-  deleteRows(connection, table, { id });
+  deleteRecords(connection, table, { id });
   return record;
 };

@@ -7,7 +7,7 @@ import { openDatabase } from './openDatabase';
 import { openUrl } from './openUrl';
 import { readLocalFile } from './readLocalFile';
 import { settingsStorage } from './settingsStorage';
-import { shareSheet } from './shareSheet';
+import { sharing } from './sharing';
 import { subscribeToOpenedFiles } from './subscribeToOpenedFiles';
 
 export const deviceServices = {
@@ -20,6 +20,6 @@ export const deviceServices = {
   openUrl,
   readLocalFile,
   settingsStorage,
-  shareSheet,
+  sharing,
   subscribeToOpenedFiles,
 };

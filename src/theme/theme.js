@@ -16,7 +16,7 @@ export const SystemThemeProvider = ({ children }) => (
 
 export const useAppTheme = () => useContext(ThemeContext);
 
-/** Returns the style sheet for `buildStyles(colors)`, which runs once per theme. */
+/** Returns the styles for `buildStyles(colors)`, which runs once per theme. */
 export const useStyles = buildStyles => {
   const { colors, styleCache } = useAppTheme();
   if (!styleCache.has(buildStyles)) {

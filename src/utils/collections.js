@@ -1,37 +1,29 @@
+import { difference } from 'es-toolkit/array';
+import { range } from 'es-toolkit/math';
 import isEqual from 'fast-deep-equal';
 
 /** Returns a Map from each record's `field` value to that record. */
 export const indexBy = (records, field) => new Map(records.map(record => [record[field], record]));
 
-/** Returns a Map from each `getKey(item)` value to its items, in their original order. */
-export const groupBy = (items, getKey) => {
-  const itemsByKey = new Map();
+/**
+ * groupBy for keys that users type. It returns a Map, because a plain object already has keys such
+ * as "constructor" and moves numeric keys to the front.
+ */
+export const groupByText = (items, getText) => {
+  const itemsByText = new Map();
   for (const item of items) {
-    const key = getKey(item);
-    if (!itemsByKey.has(key)) {
-      itemsByKey.set(key, []);
+    const text = getText(item);
+    if (!itemsByText.has(text)) {
+      itemsByText.set(text, []);
     }
-    itemsByKey.get(key).push(item);
+    itemsByText.get(text).push(item);
   }
-  return itemsByKey;
+  return itemsByText;
 };
-
-export const sumBy = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0);
-
-/** Returns `length` consecutive integers, beginning with `start`. */
-export const createRange = (length, start = 0) =>
-  Array.from({ length }, (_, index) => start + index);
-
-export const pickFields = (record, fields) =>
-  Object.fromEntries(fields.map(field => [field, record[field]]));
 
 /** Returns the `count` lowest positive integers that are not in `usedNumbers`. */
-export const findFreeNumbers = (usedNumbers, count) => {
-  const usedSet = new Set(usedNumbers);
-  return createRange(usedSet.size + count, 1)
-    .filter(number => !usedSet.has(number))
-    .slice(0, count);
-};
+export const findFreeNumbers = (usedNumbers, count) =>
+  difference(range(1, usedNumbers.length + count + 1), usedNumbers).slice(0, count);
 
 /** Returns the lowest positive integer that is not the `number` of one of `records`. */
 export const findNextNumber = records =>

@@ -12,7 +12,7 @@ const mockBackButton = () => {
   return () => runAction(() => [...listeners].reverse().some(listener => listener()));
 };
 
-test('Back closes the open sheet before it leaves the screen', async () => {
+test('Back closes the open panel before it leaves the screen', async () => {
   const pressBack = mockBackButton();
   await renderHub({ players: ['Ann'] });
   await pressControls('Participants', 'Menu for Ann');
@@ -23,13 +23,13 @@ test('Back closes the open sheet before it leaves the screen', async () => {
   expect(getControl('Menu for Ann')).toBeOnTheScreen();
 });
 
-test('a sheet hides the screen under it from screen readers', async () => {
+test('a panel hides the screen under it from screen readers', async () => {
   await renderHub();
   await pressControls('Menu');
   expect(screen.queryByRole('button', { name: 'Participants' })).toBeNull();
 });
 
-test('a toast stays reachable while a sheet is open', async () => {
+test('a toast stays reachable while a panel is open', async () => {
   await renderHub({ players: ['Ann', 'Ben'] });
   await pressControls('Participants');
   await swipeRow('Ann');

@@ -4,8 +4,8 @@ import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import App from '../../App';
-import AppText from '../../src/components/AppText';
-import ErrorState from '../../src/components/ErrorState';
+import ErrorState from '../../src/components/feedback/ErrorState';
+import AppText from '../../src/components/text/AppText';
 import { createI18n } from '../../src/i18n/createI18n';
 import {
   doubleTapControl,

@@ -33,7 +33,7 @@ test('a hidden toast still times out', async () => {
   expect(listToastMessages()).toEqual([]);
 });
 
-test('toasts move to the top while a sheet is open', async () => {
+test('toasts move to the top while a panel is open', async () => {
   await deleteParticipants('Ann');
 
   await pressControls('Menu for Ben');

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { buildCarViews, listOccupants, listUnseatedPlayers } from '../../src/domain/assignments';
-import { countMissingSeats } from '../../src/domain/carSeats';
+import { countMissingSeats } from '../../src/domain/cars/carSeats';
+import { buildCarViews, listOccupants, listUnseatedPlayers } from '../../src/domain/cars/carViews';
 import { seedCompetition } from '../support/seedCompetition';
 
 describe('the order of preference', () => {

@@ -1,4 +1,4 @@
-import { listChanges } from '../../src/domain/competitionData';
+import { listChanges } from '../../src/domain/competition/competitionData';
 import { seedCompetition } from '../support/seedCompetition';
 
 const INITIAL_CARS = [

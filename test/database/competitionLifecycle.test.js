@@ -1,5 +1,5 @@
-import { insertRows } from '../../src/database/rows';
-import { COLLECTIONS } from '../../src/domain/competitionData';
+import { insertRecords } from '../../src/database/statements';
+import { COLLECTIONS } from '../../src/domain/competition/competitionData';
 import { seedCompetition } from '../support/seedCompetition';
 
 const seedFullCompetition = async () => {
@@ -10,7 +10,7 @@ const seedFullCompetition = async () => {
   });
   const { connection, competitionId, getId } = seed;
   const insertRecord = (table, values) =>
-    insertRows(connection, table, [{ id: table, competitionId, sortOrder: 1, ...values }]);
+    insertRecords(connection, table, [{ id: table, competitionId, sortOrder: 1, ...values }]);
   insertRecord('prizes', {
     rankLabel: 'Winner',
     status: 'handed_out',
@@ -64,7 +64,7 @@ test('the schema rejects a link to another competition', async () => {
     participantId: second.getId('Ben'),
     slot: 1,
   };
-  expect(() => insertRows(first.connection, 'groupMembers', [member])).toThrow(
+  expect(() => insertRecords(first.connection, 'groupMembers', [member])).toThrow(
     'FOREIGN KEY constraint failed',
   );
 });

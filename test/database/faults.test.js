@@ -1,9 +1,9 @@
 // The method of https://sqlite.org/testing.html: move one failure through an operation, and check
 // the database after each attempt.
+import { range } from 'es-toolkit/math';
 import { createRepository, WRITES } from '../../src/database/createRepository';
 import { prepareDatabase } from '../../src/database/prepareDatabase';
 import { runTransaction } from '../../src/database/runTransaction';
-import { createRange } from '../../src/utils/collections';
 import { dumpTables } from '../support/backupFixtures';
 import { openInMemoryConnection } from '../support/createInMemoryRepository';
 import { createPlayerNames } from '../support/seedCompetition';
@@ -99,7 +99,7 @@ describe('a full disk', () => {
     const addedPageCount = countPages(unlimitedDatabase) - countPages(database);
     expect(addedPageCount).toBeGreaterThan(1);
 
-    for (const pageCount of createRange(addedPageCount, countPages(database))) {
+    for (const pageCount of range(countPages(database), countPages(unlimitedDatabase))) {
       limitPageCount(database, pageCount);
       expect(() => runWrite(database)).toThrow('database or disk is full');
       expectIntactDatabase(database.connection, expectedTables);

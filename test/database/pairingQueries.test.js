@@ -1,4 +1,4 @@
-import { updateRows } from '../../src/database/rows';
+import { updateRecords } from '../../src/database/statements';
 import { indexBy } from '../../src/utils/collections';
 import { seedCompetition } from '../support/seedCompetition';
 import { seedOtherRound } from '../support/seedPairing';
@@ -13,7 +13,7 @@ const listPastNames = seed => {
 };
 
 const markAsCopy = (copy, original) =>
-  updateRows(
+  updateRecords(
     copy.connection,
     'competitions',
     { id: copy.competitionId },
@@ -39,7 +39,7 @@ test('a later competition is not history', async () => {
 test('a round on the same date is history when it was created first', async () => {
   const seed = await seedField();
   const { competitionId: id } = await seedOtherRound(seed, [['Ann', 'Ben']], '2027-05-15');
-  updateRows(seed.connection, 'competitions', { id }, { createdAt: '2020-01-01T00:00:00.000Z' });
+  updateRecords(seed.connection, 'competitions', { id }, { createdAt: '2020-01-01T00:00:00.000Z' });
   expect(listPastNames(seed)).toEqual([['Ann', 'Ben']]);
 });
 

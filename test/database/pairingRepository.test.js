@@ -1,4 +1,4 @@
-import { planArrangement } from '../../src/domain/groupArrangement';
+import { planArrangement } from '../../src/domain/groups/groupArrangement';
 import { createPlayerNames, seedCompetition } from '../support/seedCompetition';
 import { addPairRule, listGroupSizes, lockPlayers } from '../support/seedPairing';
 

@@ -1,9 +1,9 @@
+import { range } from 'es-toolkit/math';
 import { WRITES } from '../../src/database/createRepository';
 import {
   getCompetitionData,
   listCompetitions,
 } from '../../src/database/queries/competitionQueries';
-import { createRange } from '../../src/utils/collections';
 import { seedPreparedCompetition } from './support/seedPreparedCompetition';
 import { recordStatements, runAndRollBack } from './support/statements';
 import { getCaseParameters } from './support/writeCases';
@@ -25,7 +25,7 @@ beforeAll(async () => {
   smallDatabase = await seedPreparedCompetition(24);
   manyPlayersDatabase = await seedPreparedCompetition(144);
   manyCompetitionsDatabase = await seedPreparedCompetition(24);
-  for (const number of createRange(199, 2)) {
+  for (const number of range(2, 201)) {
     manyCompetitionsDatabase.write('duplicateCompetition', {
       values: { name: `Cup ${number}`, date: '2026-05-15' },
     });

@@ -1,4 +1,4 @@
-import { insertRows } from '../../src/database/rows';
+import { insertRecords } from '../../src/database/statements';
 import { seedCompetition } from '../support/seedCompetition';
 import { writeWithUndo } from './support/writeWithUndo';
 
@@ -8,7 +8,7 @@ const seedAssignedPlayers = async () => {
     groups: [['Ann', 'Ben']],
     cars: [{ driver: 'Ann', passengers: ['Ben'], capacity: 2 }],
   });
-  insertRows(seed.connection, 'prizes', [
+  insertRecords(seed.connection, 'prizes', [
     {
       id: 'prize',
       competitionId: seed.competitionId,

@@ -1,4 +1,4 @@
-import { formatHandicap, parseHandicap, parseYen } from '../../src/domain/fieldValues';
+import { formatHandicap, parseHandicap, parseYen } from '../../src/domain/fields/fieldValues';
 
 describe('parseYen', () => {
   test.each(['5000', '5,000', '５，０００', '5000円', '￥5,000', ' 5000 日元 ', 'JPY 5000'])(

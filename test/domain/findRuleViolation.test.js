@@ -1,5 +1,5 @@
-import { findRuleViolation } from '../../src/domain/findRuleViolation';
-import { createRange } from '../../src/utils/collections';
+import { range } from 'es-toolkit/math';
+import { findRuleViolation } from '../../src/domain/rules/findRuleViolation';
 import { seedFullCompetition } from '../support/backupFixtures';
 import { createPlayerNames, seedCompetition } from '../support/seedCompetition';
 
@@ -18,7 +18,7 @@ test.each([
   [501, 'tooManyRecords'],
 ])('%i tasks give %s', async (taskCount, expected) => {
   const violation = await findViolationAfter(data => {
-    data.tasks = createRange(taskCount).map(index => ({ ...data.tasks[0], id: `task-${index}` }));
+    data.tasks = range(taskCount).map(index => ({ ...data.tasks[0], id: `task-${index}` }));
   });
 
   expect(violation).toBe(expected);

@@ -1,4 +1,4 @@
-import { planArrangement } from '../../src/domain/groupArrangement';
+import { planArrangement } from '../../src/domain/groups/groupArrangement';
 import { seedCompetition } from '../support/seedCompetition';
 
 test('a pair that is kept together is not reported as a repeat', async () => {

@@ -1,4 +1,4 @@
-import { sortByReading } from '../../src/domain/participantOrder';
+import { sortByReading } from '../../src/domain/participants/participantOrder';
 
 const sortNames = people =>
   sortByReading(people.map(([name, reading = null]) => ({ name, reading }))).map(

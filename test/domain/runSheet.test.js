@@ -1,4 +1,8 @@
-import { findNextItem, listTypicalDayItems, suggestItemTime } from '../../src/domain/runSheet';
+import {
+  findNextItem,
+  listTypicalDayItems,
+  suggestItemTime,
+} from '../../src/domain/schedule/runSheet';
 
 const toItems = times => times.map(time => ({ time }));
 

@@ -3,7 +3,7 @@ import {
   listDoneTasks,
   listOpenTasks,
   listStarterTasks,
-} from '../../src/domain/tasks';
+} from '../../src/domain/schedule/tasks';
 
 const listDueDates = tasks => tasks.map(task => task.dueDate);
 

@@ -1,4 +1,4 @@
-import { listWarnings } from '../../src/domain/warnings';
+import { listWarnings } from '../../src/domain/warnings/warnings';
 import { createPlayerNames, seedCompetition } from '../support/seedCompetition';
 
 const NAMES = createPlayerNames(6);

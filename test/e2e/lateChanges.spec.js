@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { createRange } from '../../src/utils/collections';
+import { range } from 'es-toolkit/math';
 import { getControl, readClipboard, tapButtons } from './support/actions';
 import { openSeededApp } from './support/openSeededApp';
 
@@ -17,11 +17,11 @@ const CARS = [
 
 const SEED = {
   details: { startFormat: 'out_in', meetTime: '07:30' },
-  players: createRange(24, 1).map(number => ({
+  players: range(1, 25).map(number => ({
     name: toName(number),
     email: `p${number}@example.com`,
   })),
-  groups: createRange(6).map(index => createRange(4, 4 * index + 1).map(toName)),
+  groups: range(6).map(index => range(4 * index + 1, 4 * index + 5).map(toName)),
   cars: CARS.map(([driver, ...passengers]) => ({
     driver: toName(driver),
     passengers: passengers.map(toName),

@@ -1,15 +1,15 @@
 import { expect, test } from '@playwright/test';
+import { range } from 'es-toolkit/math';
 import { buildMemberList } from '../../src/features/group/sheets/buildMemberList';
 import { buildPairingSheet } from '../../src/features/group/sheets/buildPairingSheet';
 import { renderSheet } from '../../src/features/sheet/renderSheet';
-import { createRange } from '../../src/utils/collections';
 import { seedCompetition } from '../support/seedCompetition';
 import { createSheetLocale } from '../support/sheetContent';
 
 /** Loads a sheet for `groupCount` groups into `page`, and returns the players' names. */
 const loadSheet = async (page, buildSheet, { startFormat, groupCount, groupSize, namePrefix }) => {
-  const groups = createRange(groupCount).map(groupIndex =>
-    createRange(groupSize, groupIndex * groupSize + 1).map(number => `${namePrefix} ${number}`),
+  const groups = range(groupCount).map(groupIndex =>
+    range(groupSize, groupIndex * groupSize + 1).map(number => `${namePrefix} ${number}`),
   );
   const names = groups.flat();
   const { getData } = await seedCompetition({

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { createRange } from '../../src/utils/collections';
+import { range } from 'es-toolkit/math';
 import { createPlayerNames } from '../support/seedCompetition';
 import { fillField, getControl, pickDateTime, readClipboard, tapButtons } from './support/actions';
 import { openSeededApp } from './support/openSeededApp';
@@ -54,7 +54,7 @@ test('final details for 24 pasted players in balanced groups take at most 20 tap
 test('a change notice for one cancellation takes at most 10 taps from the hub', async ({
   page,
 }) => {
-  const groups = createRange(6).map(index => NAMES.slice(4 * index, 4 * index + 4));
+  const groups = range(6).map(index => NAMES.slice(4 * index, 4 * index + 4));
   await openSeededApp(page, { players: NAMES, groups });
   await tapButtons(page, 'Spring Cup', 'E-mail summary', 'Copy', 'Back');
   const getTapCount = await startTapCounter(page);

@@ -40,7 +40,7 @@ test('no key is defined in two files', () => {
 test('every literal key and refusal code in the source has a translation', () => {
   const usedKeys = [
     ...listCaptures(/\bt\(\s*'([\w.]+)'/g),
-    ...listCaptures(/new Refusal\(\s*'(\w+)'/g).map(code => `refusal.${code}`),
+    ...listCaptures(/new RefusalError\(\s*'(\w+)'/g).map(code => `refusal.${code}`),
   ];
   expect(usedKeys.filter(key => !keys.includes(key))).toEqual([]);
 });

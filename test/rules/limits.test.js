@@ -1,8 +1,8 @@
+import { range } from 'es-toolkit/math';
 import { carSchema } from '../../src/domain/schemas/carSchema';
 import { competitionSchema } from '../../src/domain/schemas/competitionSchema';
 import { prizeSchema } from '../../src/domain/schemas/prizeSchema';
 import { runSheetItemSchema } from '../../src/domain/schemas/runSheetItemSchema';
-import { createRange } from '../../src/utils/collections';
 import { seedCompetition } from '../support/seedCompetition';
 
 test.each([
@@ -12,7 +12,7 @@ test.each([
   ['saveTask', { title: 'Book' }],
 ])('%s refuses record 501 and states the limit', async (writeName, values) => {
   const { write } = await seedCompetition({ details: { firstTeeTime: null } });
-  createRange(500).forEach(() => write(writeName, { values }));
+  range(500).forEach(() => write(writeName, { values }));
   expect(() => write(writeName, { values })).toThrow(
     expect.objectContaining({ code: 'TOO_MANY_RECORDS', parameters: { max: 500 } }),
   );

@@ -1,4 +1,4 @@
-import { insertRows } from '../../src/database/rows';
+import { insertRecords } from '../../src/database/statements';
 import { seedCompetition } from '../support/seedCompetition';
 
 const seedAssignments = () =>
@@ -22,7 +22,7 @@ const insertLink = ({ connection, competitionId, groupIds, carIds }, table, part
       winnerParticipantId: participantId,
     },
   };
-  insertRows(connection, table, [{ ...rowsByTable[table], competitionId }]);
+  insertRecords(connection, table, [{ ...rowsByTable[table], competitionId }]);
 };
 
 test.each([

@@ -1,4 +1,4 @@
-import { insertRows, updateRows } from '../../src/database/rows';
+import { insertRecords, updateRecords } from '../../src/database/statements';
 import { parseBackup, serializeBackup } from '../../src/domain/backup/backupFile';
 import { sentSnapshotContentSchema } from '../../src/domain/schemas/sentSnapshotSchema';
 import { seedCompetition } from './seedCompetition';
@@ -77,18 +77,23 @@ export const seedFullCompetition = async ({ details, database: sharedDatabase } 
   });
   const { connection, competitionId, getId, getData } = database;
   const insertRow = (table, values) =>
-    insertRows(connection, table, [{ ...values, competitionId }]);
+    insertRecords(connection, table, [{ ...values, competitionId }]);
 
-  updateRows(connection, 'competitions', { id: competitionId }, { broughtForwardYen: -800 });
-  updateRows(connection, 'participants', { id: getId('Ann') }, { feeYen: 0, hasArrived: true });
-  updateRows(
+  updateRecords(connection, 'competitions', { id: competitionId }, { broughtForwardYen: -800 });
+  updateRecords(connection, 'participants', { id: getId('Ann') }, { feeYen: 0, hasArrived: true });
+  updateRecords(
     connection,
     'participants',
     { id: getId('Dee') },
     { vacatedGroupNumber: 2, vacatedCarNumber: 1 },
   );
-  updateRows(connection, 'groups', { id: database.groupIds[0] }, { isStartTimeOverridden: true });
-  updateRows(connection, 'groupMembers', { participantId: getId('Ann') }, { isLocked: true });
+  updateRecords(
+    connection,
+    'groups',
+    { id: database.groupIds[0] },
+    { isStartTimeOverridden: true },
+  );
+  updateRecords(connection, 'groupMembers', { participantId: getId('Ann') }, { isLocked: true });
   for (const [table, values] of Object.entries(buildRecords(database))) {
     insertRow(table, { ...values, id: `${competitionId}-${table}`, sortOrder: 1 });
   }

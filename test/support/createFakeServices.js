@@ -51,7 +51,7 @@ export const createFakeServices = (
         storedSettings = nextSettings;
       }),
     },
-    shareSheet: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+    sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
     subscribeToOpenedFiles: jest.fn(onOpen => {
       if (initialUrl !== null) {
         onOpen(initialUrl);

@@ -98,7 +98,7 @@ export const listTourSteps = (database, language) => {
     ['Groups', back, cancel, back, t('hub.groups')],
     ['move menu', PASSENGER, t('common.moveTo')],
     ['GroupForm', close, getMenuName(t('common.groupName', { number: 1 })), t('group.editStart')],
-    ['arrange sheet', cancel, t('pairing.arrange')],
+    ['arrange panel', cancel, t('pairing.arrange')],
     ['PairRules', t('pairing.rules')],
     ['PairRuleForm', t('pairing.addRule')],
     ['ArrangementPreview', cancel, back, t('pairing.preview')],

@@ -1,4 +1,4 @@
-import { calculateAccounts } from '../../src/domain/accounts';
+import { calculateAccounts } from '../../src/domain/accounts/accounts';
 import { seedCompetition } from './seedCompetition';
 
 /**

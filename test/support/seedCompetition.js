@@ -1,9 +1,10 @@
-import { buildCarViews, buildGroupViews } from '../../src/domain/assignments';
-import { createRange } from '../../src/utils/collections';
+import { range } from 'es-toolkit/math';
+import { buildCarViews } from '../../src/domain/cars/carViews';
+import { buildGroupViews } from '../../src/domain/groups/groupViews';
 import { createInMemoryRepository } from './createInMemoryRepository';
 
 /** Returns the names "Player 1" to "Player <count>". */
-export const createPlayerNames = count => createRange(count, 1).map(number => `Player ${number}`);
+export const createPlayerNames = count => range(1, count + 1).map(number => `Player ${number}`);
 
 const findId = (participants, name) =>
   participants.find(participant => participant.name === name).id;

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { createAnimatedComponent } from 'react-native-reanimated';
-import List from '../List';
+import List from '../list/List';
 import DragArea from './DragArea';
 import { useAutoScroll } from './useAutoScroll';
 import { useDropTargets } from './useDropTargets';

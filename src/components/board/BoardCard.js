@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import { useLocale } from '../../i18n/locale';
 import { useStyles } from '../../theme/theme';
 import { radius, size, spacing } from '../../theme/tokens';
-import AppText from '../AppText';
-import Card from '../Card';
-import Icon from '../Icon';
-import Touchable from '../Touchable';
+import Touchable from '../controls/Touchable';
+import Card from '../display/Card';
+import Icon from '../display/Icon';
+import AppText from '../text/AppText';
 import DropTarget from './DropTarget';
 
 /** A group or a car: a header strip that opens its menu, over its players and empty slots. */

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { size, spacing } from '../../theme/tokens';
-import AppText from '../AppText';
-import Avatar from '../Avatar';
-import Touchable from '../Touchable';
+import Touchable from '../controls/Touchable';
+import Avatar from '../display/Avatar';
+import AppText from '../text/AppText';
 import DraggablePlayer from './DraggablePlayer';
 
 /**

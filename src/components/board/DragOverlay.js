@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useStyles } from '../../theme/theme';
 import { radius, size, spacing } from '../../theme/tokens';
-import AppText from '../AppText';
-import Avatar from '../Avatar';
+import Avatar from '../display/Avatar';
+import AppText from '../text/AppText';
 
 /** The lifted `player`, drawn just above the finger. `point` is a shared value of `{ x, y }`. */
 const DragOverlay = ({ player, point }) => {

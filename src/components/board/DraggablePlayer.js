@@ -1,7 +1,7 @@
 import { useContext } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useLocale } from '../../i18n/locale';
-import Touchable from '../Touchable';
+import Touchable from '../controls/Touchable';
 import { DragContext, TargetIdContext } from './dragContext';
 
 const LIFTED_OPACITY = 0.3;

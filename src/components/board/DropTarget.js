@@ -4,7 +4,7 @@ import Animated, { useAnimatedRef, useAnimatedStyle } from 'react-native-reanima
 import { useLocale } from '../../i18n/locale';
 import { useStyles } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
-import Badge from '../Badge';
+import Badge from '../display/Badge';
 import { DragContext, TargetIdContext } from './dragContext';
 
 const OUTLINE_WIDTH = 3;

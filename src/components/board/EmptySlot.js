@@ -1,7 +1,7 @@
 import { useStyles } from '../../theme/theme';
 import { radius, size, spacing } from '../../theme/tokens';
-import IconText from '../IconText';
-import Touchable from '../Touchable';
+import Touchable from '../controls/Touchable';
+import IconText from '../text/IconText';
 
 const EmptySlot = ({ text, label, onPress }) => {
   const styles = useStyles(buildStyles);

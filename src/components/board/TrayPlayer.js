@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { useStyles } from '../../theme/theme';
 import { radius, size, spacing } from '../../theme/tokens';
-import AppText from '../AppText';
-import Avatar from '../Avatar';
-import Badge from '../Badge';
+import Avatar from '../display/Avatar';
+import Badge from '../display/Badge';
+import AppText from '../text/AppText';
 import DraggablePlayer from './DraggablePlayer';
 
 const TrayPlayer = ({ player, badge, onPress, onMove }) => {

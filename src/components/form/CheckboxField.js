@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import ChoiceCard from '../ChoiceCard';
+import ChoiceCard from '../controls/ChoiceCard';
 
 const CheckboxField = ({ name, label, hint }) => {
   const { field } = useController({ name });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../i18n/locale';
 import { spacing } from '../../theme/tokens';
-import AppText from '../AppText';
+import AppText from '../text/AppText';
 
 /** The label, hint and validation message around a control. `error` is react-hook-form's. */
 const FieldFrame = ({ label, hint, isRequired = false, error, accessory, children }) => {

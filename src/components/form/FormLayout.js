@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { spacing } from '../../theme/tokens';
-import Footer from '../Footer';
+import Footer from '../layout/Footer';
 
 /** Scrolls `children` so that the focused input stays above both the keyboard and `footer`. */
 const FormLayout = ({ footer, contentContainerStyle, children }) => {

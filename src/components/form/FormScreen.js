@@ -4,9 +4,9 @@ import { FormProvider, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../i18n/locale';
 import { spacing } from '../../theme/tokens';
-import Button from '../Button';
-import ButtonRow from '../ButtonRow';
-import Screen from '../Screen';
+import Button from '../controls/Button';
+import ButtonRow from '../controls/ButtonRow';
+import Screen from '../layout/Screen';
 import FormLayout from './FormLayout';
 import { useConfirmDiscard } from './useConfirmDiscard';
 

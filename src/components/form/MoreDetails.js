@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useLocale } from '../../i18n/locale';
-import Button from '../Button';
+import Button from '../controls/Button';
 
 /** Optional fields, hidden until requested. They then stay, so no validation message is hidden. */
 const MoreDetails = ({ isInitiallyExpanded = false, children }) => {

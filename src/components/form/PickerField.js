@@ -2,12 +2,12 @@ import { StyleSheet } from 'react-native';
 import { useLocale } from '../../i18n/locale';
 import { useStyles } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
-import AppText from '../AppText';
-import Icon from '../Icon';
-import IconButton from '../IconButton';
-import { buildInputStyles } from '../Input';
-import Touchable from '../Touchable';
+import IconButton from '../controls/IconButton';
+import Touchable from '../controls/Touchable';
+import Icon from '../display/Icon';
+import AppText from '../text/AppText';
 import FieldFrame from './FieldFrame';
+import { buildInputStyles } from './Input';
 
 /** A field that shows `valueText` and opens a picker. With `onClear` its value can be removed. */
 const PickerField = ({ icon, valueText, onPress, onClear, ...frameProps }) => {

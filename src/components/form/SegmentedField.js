@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import SegmentedControl from '../SegmentedControl';
+import SegmentedControl from '../controls/SegmentedControl';
 import FieldFrame from './FieldFrame';
 
 const SegmentedField = ({ name, options, ...frameProps }) => {

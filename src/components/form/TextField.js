@@ -2,8 +2,8 @@ import { useController } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useLocale } from '../../i18n/locale';
-import Input from '../Input';
 import FieldFrame from './FieldFrame';
+import Input from './Input';
 
 const INPUT_PROPS_BY_TYPE = {
   text: {},

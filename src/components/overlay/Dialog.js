@@ -1,7 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { useStyles } from '../../theme/theme';
 import { radius, spacing } from '../../theme/tokens';
-import AppText from '../AppText';
+import AppText from '../text/AppText';
 import Overlay from './Overlay';
 
 const MAX_WIDTH = 340;

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { size, spacing } from '../../theme/tokens';
-import Badge from '../Badge';
-import Icon from '../Icon';
-import IconTile from '../IconTile';
-import LabelWithDetail from '../LabelWithDetail';
-import Touchable from '../Touchable';
+import Touchable from '../controls/Touchable';
+import Badge from '../display/Badge';
+import Icon from '../display/Icon';
+import IconTile from '../display/IconTile';
+import LabelWithDetail from '../text/LabelWithDetail';
 
 /** `badge` has the props of Badge. */
 const MenuItem = ({

@@ -2,14 +2,14 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useLocale } from '../../i18n/locale';
-import Button from '../Button';
-import ButtonRow from '../ButtonRow';
+import Button from '../controls/Button';
+import ButtonRow from '../controls/ButtonRow';
 import Dialog from './Dialog';
-import MenuSheet from './MenuSheet';
+import MenuPanel from './MenuPanel';
 import { OverlayContext } from './overlayContext';
 
 /**
- * Hosts every sheet and dialog, and hides the screen under them from screen readers. The component
+ * Hosts every panel and dialog, and hides the screen under them from screen readers. The component
  * `TopLayer` renders above them, with the props `hasOpenOverlay` and `footerHeight`.
  */
 const OverlayProvider = ({ TopLayer, children }) => {
@@ -68,7 +68,7 @@ const OverlayProvider = ({ TopLayer, children }) => {
         <View collapsable={false} aria-hidden={hasOpenOverlay} style={styles.content}>
           {children}
         </View>
-        {menu && <MenuSheet key={menu.title} {...menu} onDismiss={() => setMenu(null)} />}
+        {menu && <MenuPanel key={menu.title} {...menu} onDismiss={() => setMenu(null)} />}
         {dialog && (
           <Dialog title={dialog.title} message={dialog.message} onDismiss={() => closeDialog(null)}>
             <ButtonRow>

@@ -4,7 +4,7 @@ export const OverlayContext = createContext(null);
 
 /**
  * Returns:
- * - `showMenu({ title, items, emptyText? })`; see MenuSheet for the items.
+ * - `showMenu({ title, items, emptyText? })`; see MenuPanel for the items.
  * - `showDialog({ title, message?, choices })`, which resolves to the `value` of the pressed choice,
  *   `{ value, label, variant? }`, or to null when it is dismissed.
  * - `confirmAction({ title, message?, confirmLabel, isDestructive? })`, which resolves to a boolean.

@@ -1,5 +1,5 @@
+import { groupBy } from 'es-toolkit/array';
 import { hasSameContent } from '../../domain/backup/competitionCopies';
-import { groupBy } from '../../utils/collections';
 import { getCompetitionData } from './competitionQueries';
 
 export const exportCompetitions = (connection, { competitionIds }) =>
@@ -10,18 +10,18 @@ export const exportCompetitions = (connection, { competitionIds }) =>
  * same content, "different" when it holds other content under the same id, and otherwise "new".
  */
 export const listImportStatuses = (connection, { competitions }) => {
-  const storedRows = connection.executeSql('SELECT id, originId FROM competitions');
-  const storedIds = new Set(storedRows.map(row => row.id));
+  const storedCompetitions = connection.executeSql('SELECT id, originId FROM competitions');
+  const storedIds = new Set(storedCompetitions.map(stored => stored.id));
   const importedIds = new Set(competitions.map(data => data.competition.id));
   // After "Keep both", the content is under another id, where a repeated import must find it.
   const copiesByOriginId = groupBy(
-    storedRows.filter(row => !importedIds.has(row.id)),
-    row => row.originId,
+    storedCompetitions.filter(stored => !importedIds.has(stored.id)),
+    stored => stored.originId,
   );
 
   return competitions.map(data => {
     const { id, originId } = data.competition;
-    const copyIds = (copiesByOriginId.get(originId) ?? []).map(row => row.id);
+    const copyIds = (copiesByOriginId[originId] ?? []).map(stored => stored.id);
     const candidateIds = storedIds.has(id) ? [id, ...copyIds] : copyIds;
     const isUnchanged = candidateIds.some(competitionId =>
       hasSameContent(getCompetitionData(connection, { competitionId }), data),

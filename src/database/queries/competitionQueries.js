@@ -1,5 +1,5 @@
-import { mapCollections } from '../../domain/competitionData';
-import { selectRows } from '../rows';
+import { mapCollections } from '../../domain/competition/competitionData';
+import { selectRecords } from '../statements';
 
 /** Lists every competition in date order, with the counts that its card shows. */
 export const listCompetitions = connection =>
@@ -15,12 +15,12 @@ export const listCompetitions = connection =>
 
 /** Returns the competition with all its records, or null when it does not exist. */
 export const getCompetitionData = (connection, { competitionId }) => {
-  const [competition] = selectRows(connection, 'competitions', { id: competitionId });
+  const [competition] = selectRecords(connection, 'competitions', { id: competitionId });
   if (!competition) {
     return null;
   }
   return {
     competition,
-    ...mapCollections(collection => selectRows(connection, collection, { competitionId })),
+    ...mapCollections(collection => selectRecords(connection, collection, { competitionId })),
   };
 };

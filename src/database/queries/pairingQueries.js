@@ -1,5 +1,5 @@
 import { indexBy } from '../../utils/collections';
-import { selectRows } from '../rows';
+import { selectRecords } from '../statements';
 
 // Imported copies of one event share an originId. Of those with groups, the latest one counts.
 // GROUP BY follows an index, so nothing is sorted, and one row is faster to read than thousands.
@@ -28,7 +28,7 @@ const PAST_GROUPS_SQL = `
  * of their ids in `competitionId`.
  */
 export const listPastGroups = (connection, { competitionId }) => {
-  const participants = selectRows(connection, 'participants', { competitionId });
+  const participants = selectRecords(connection, 'participants', { competitionId });
   const participantsByPersonId = indexBy(participants, 'personId');
   const [{ groupsJson }] = connection.executeSql(PAST_GROUPS_SQL, [competitionId]);
   return JSON.parse(groupsJson)

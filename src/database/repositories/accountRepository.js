@@ -1,4 +1,4 @@
-import { calculateFeeStatus } from '../../domain/fees';
+import { calculateFeeStatus } from '../../domain/accounts/fees';
 import { accountEntrySchema } from '../../domain/schemas/accountEntrySchema';
 import {
   broughtForwardSchema,
@@ -14,16 +14,16 @@ import {
   updateRecord,
   validateValues,
 } from '../records';
-import { deleteRows, selectRows, updateRows } from '../rows';
+import { deleteRecords, selectRecords, updateRecords } from '../statements';
 
 /** Sets the total held from `participant`. A total of 0 is stored as no payment. */
 const setPaidYen = (connection, participant, amountYen) => {
   const { competitionId, id: participantId, name: payerName } = participant;
   if (amountYen === 0) {
-    deleteRows(connection, 'payments', { participantId });
+    deleteRecords(connection, 'payments', { participantId });
     return;
   }
-  const [payment] = selectRows(connection, 'payments', { participantId });
+  const [payment] = selectRecords(connection, 'payments', { participantId });
   saveRecord(
     connection,
     'payments',
@@ -41,7 +41,7 @@ export const setArrival = (connection, { competitionId, id, hasArrived }) =>
  */
 export const settleFee = (connection, { competitionId, participantId }) => {
   const participant = requireAttendingParticipant(connection, competitionId, participantId);
-  const [payment] = selectRows(connection, 'payments', { participantId });
+  const [payment] = selectRecords(connection, 'payments', { participantId });
   const status = calculateFeeStatus(
     requireCompetition(connection, competitionId),
     participant,
@@ -55,7 +55,7 @@ export const settleFee = (connection, { competitionId, participantId }) => {
 export const saveFeeAndPayment = (connection, { competitionId, participantId, values }) => {
   const participant = requireAttendingParticipant(connection, competitionId, participantId);
   const { feeYen, paidYen } = validateValues(feeAndPaymentSchema, values);
-  updateRows(connection, 'participants', { id: participantId }, { feeYen });
+  updateRecords(connection, 'participants', { id: participantId }, { feeYen });
   setPaidYen(connection, participant, paidYen ?? 0);
   return participant.name;
 };
@@ -69,9 +69,9 @@ export const settleAbsenteePayment = (connection, { competitionId, id, values })
   const { refundYen } = validateValues(createRefundSchema(payment), values);
   const amountYen = payment.amountYen - refundYen;
   if (amountYen === 0) {
-    deleteRows(connection, 'payments', { id });
+    deleteRecords(connection, 'payments', { id });
   } else {
-    updateRows(connection, 'payments', { id }, { amountYen, isKept: true });
+    updateRecords(connection, 'payments', { id }, { amountYen, isKept: true });
   }
 };
 
@@ -80,7 +80,7 @@ export const markPaymentForRefund = (connection, { competitionId, id }) =>
 
 export const setBroughtForward = (connection, { competitionId, values }) => {
   requireCompetition(connection, competitionId);
-  updateRows(
+  updateRecords(
     connection,
     'competitions',
     { id: competitionId },

@@ -1,30 +1,30 @@
+import { pick } from 'es-toolkit/object';
 import { v4 as createId } from 'uuid';
 import { assertConsistentCompetitions } from '../../domain/backup/backupFile';
 import { copyWithNewIds } from '../../domain/backup/competitionCopies';
 import { RECORD_SCHEMAS } from '../../domain/backup/recordSchemas';
-import { COLLECTIONS } from '../../domain/competitionData';
-import Refusal from '../../domain/Refusal';
-import { pickFields } from '../../utils/collections';
+import { COLLECTIONS } from '../../domain/competition/competitionData';
+import RefusalError from '../../domain/rules/RefusalError';
 import { listImportStatuses } from '../queries/backupQueries';
-import { deleteRows, insertRows } from '../rows';
+import { deleteRecords, insertRecords } from '../statements';
 
-// insertRows puts a row's keys into SQL, so they come from the schema and never from the file.
-const toRow = (table, record) => pickFields(record, Object.keys(RECORD_SCHEMAS[table].fields));
+// insertRecords puts a row's keys into SQL, so they come from the schema and never from the file.
+const toRow = (table, record) => pick(record, Object.keys(RECORD_SCHEMAS[table].fields));
 
 const insertCompetitionData = (connection, data) => {
   const { id: competitionId, name } = data.competition;
   try {
-    insertRows(connection, 'competitions', [toRow('competitions', data.competition)]);
+    insertRecords(connection, 'competitions', [toRow('competitions', data.competition)]);
     for (const collection of COLLECTIONS) {
       const rows = data[collection].map(record => ({
         ...toRow(collection, record),
         competitionId,
       }));
-      insertRows(connection, collection, rows);
+      insertRecords(connection, collection, rows);
     }
   } catch (error) {
     if (error.message.includes('UNIQUE constraint failed')) {
-      throw new Refusal('BACKUP_ID_IN_USE', { name });
+      throw new RefusalError('BACKUP_ID_IN_USE', { name });
     }
     throw error;
   }
@@ -46,7 +46,9 @@ export const importCompetitions = (connection, { competitions, resolutions = {} 
   const copies = listByResolution('keepBoth').map(data => copyWithNewIds(data, createId));
   const additions = [...listByStatus('new'), ...replacements, ...copies];
 
-  replacements.forEach(data => deleteRows(connection, 'competitions', { id: data.competition.id }));
+  replacements.forEach(data =>
+    deleteRecords(connection, 'competitions', { id: data.competition.id }),
+  );
   additions.forEach(data => insertCompetitionData(connection, data));
   return additions.length;
 };

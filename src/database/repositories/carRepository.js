@@ -1,7 +1,11 @@
 import { v4 as createId } from 'uuid';
-import { buildCarViews, countPassengerSeats, listUnseatedPlayers } from '../../domain/assignments';
-import { countMissingSeats, planCarSeats } from '../../domain/carSeats';
-import Refusal from '../../domain/Refusal';
+import { countMissingSeats, planCarSeats } from '../../domain/cars/carSeats';
+import {
+  buildCarViews,
+  countPassengerSeats,
+  listUnseatedPlayers,
+} from '../../domain/cars/carViews';
+import RefusalError from '../../domain/rules/RefusalError';
 import { carSchema } from '../../domain/schemas/carSchema';
 import { findNextNumber } from '../../utils/collections';
 import { assertCanEnterCar, assertFreeSeat } from '../assignmentRules';
@@ -14,26 +18,33 @@ import {
   updateRecord,
   validateValues,
 } from '../records';
-import { countRows, deleteRows, insertRows, selectRows, updateRows, upsertRows } from '../rows';
+import {
+  countRecords,
+  deleteRecords,
+  insertRecords,
+  selectRecords,
+  updateRecords,
+  upsertRecords,
+} from '../statements';
 
 /** A new driver leaves their passenger seat. A null `participantId` leaves the car driverless. */
 export const setDriver = (connection, { competitionId, id, participantId }) => {
   updateRecord(connection, 'cars', { competitionId, id }, { driverParticipantId: null });
   if (participantId !== null) {
-    deleteRows(connection, 'carPassengers', { competitionId, participantId });
+    deleteRecords(connection, 'carPassengers', { competitionId, participantId });
     assertCanEnterCar(connection, competitionId, participantId);
-    updateRows(connection, 'cars', { id }, { driverParticipantId: participantId });
+    updateRecords(connection, 'cars', { id }, { driverParticipantId: participantId });
   }
 };
 
 export const addCar = (connection, { competitionId, values }) => {
   const { driverParticipantId, ...details } = validateValues(carSchema, values);
   assertRecordLimit(connection, 'cars', competitionId, 1);
-  const number = findNextNumber(selectRows(connection, 'cars', { competitionId }));
+  const number = findNextNumber(selectRecords(connection, 'cars', { competitionId }));
   const id = createId();
-  insertRows(connection, 'cars', [{ ...details, id, competitionId, number }]);
+  insertRecords(connection, 'cars', [{ ...details, id, competitionId, number }]);
   // The number may have been that of a deleted car, whose vacated seats are not in this one.
-  updateRows(
+  updateRecords(
     connection,
     'participants',
     { competitionId, vacatedCarNumber: number },
@@ -46,9 +57,9 @@ export const addCar = (connection, { competitionId, values }) => {
 export const updateCar = (connection, { competitionId, id, values }) => {
   const { driverParticipantId, ...details } = validateValues(carSchema, values);
   setDriver(connection, { competitionId, id, participantId: driverParticipantId });
-  const passengerCount = countRows(connection, 'carPassengers', { competitionId, carId: id });
+  const passengerCount = countRecords(connection, 'carPassengers', { competitionId, carId: id });
   if (passengerCount > countPassengerSeats(details)) {
-    throw new Refusal('CAPACITY_BELOW_OCCUPANCY', { min: passengerCount + 1 });
+    throw new RefusalError('CAPACITY_BELOW_OCCUPANCY', { min: passengerCount + 1 });
   }
   updateRecord(connection, 'cars', { competitionId, id }, details);
 };
@@ -57,20 +68,22 @@ export const deleteCar = (connection, parameters) => deleteRecord(connection, 'c
 
 /** Seats a participant as a passenger of `carId`, or frees their seat when it is null. */
 export const moveToCar = (connection, { competitionId, participantId, carId }) => {
-  if (countRows(connection, 'carPassengers', { participantId, carId }) > 0) {
+  if (countRecords(connection, 'carPassengers', { participantId, carId }) > 0) {
     return;
   }
-  deleteRows(connection, 'carPassengers', { competitionId, participantId });
+  deleteRecords(connection, 'carPassengers', { competitionId, participantId });
   if (carId !== null) {
     assertCanEnterCar(connection, competitionId, participantId);
     assertFreeSeat(connection, competitionId, carId);
     const sortOrder = getNextSortOrder(connection, 'carPassengers', competitionId);
-    insertRows(connection, 'carPassengers', [{ participantId, competitionId, carId, sortOrder }]);
+    insertRecords(connection, 'carPassengers', [
+      { participantId, competitionId, carId, sortOrder },
+    ]);
   }
 };
 
 export const releasePassengers = (connection, { competitionId, id }) =>
-  deleteRows(connection, 'carPassengers', { competitionId, carId: id });
+  deleteRecords(connection, 'carPassengers', { competitionId, carId: id });
 
 const seatPlayers = (connection, data, players) => {
   const competitionId = data.competition.id;
@@ -80,7 +93,7 @@ const seatPlayers = (connection, data, players) => {
     competitionId,
     sortOrder: firstSortOrder + index,
   }));
-  upsertRows(connection, 'carPassengers', seats);
+  upsertRecords(connection, 'carPassengers', seats);
   // Each seated player uses up one free seat, so the shortage is the same before and after.
   return { seatedCount: seats.length, missingSeatCount: countMissingSeats(data) };
 };

@@ -1,22 +1,28 @@
 import { v4 as createId } from 'uuid';
-import { calculateAccounts } from '../../domain/accounts';
-import { copyRecordsForDuplicate } from '../../domain/copyRecordsForDuplicate';
-import { MAX_YEN } from '../../domain/limits';
-import Refusal from '../../domain/Refusal';
-import { competitionSchema } from '../../domain/schemas/competitionSchema';
+import { calculateAccounts } from '../../domain/accounts/accounts';
+import { copyRecordsForDuplicate } from '../../domain/competition/copyRecordsForDuplicate';
 import {
   assertGroupNumberAllowed,
   calculateStartTime,
   getDefaultSide,
-} from '../../domain/startTimes';
+} from '../../domain/groups/startTimes';
+import { MAX_YEN } from '../../domain/rules/limits';
+import RefusalError from '../../domain/rules/RefusalError';
+import { competitionSchema } from '../../domain/schemas/competitionSchema';
 import { getCompetitionData } from '../queries/competitionQueries';
 import { requireCompetition, validateValues } from '../records';
-import { deleteRows, insertRows, selectRows, updateRows, upsertRows } from '../rows';
+import {
+  deleteRecords,
+  insertRecords,
+  selectRecords,
+  updateRecords,
+  upsertRecords,
+} from '../statements';
 
 export const createCompetition = (connection, { values }) => {
   const id = createId();
   const createdAt = new Date().toISOString();
-  insertRows(connection, 'competitions', [
+  insertRecords(connection, 'competitions', [
     {
       ...validateValues(competitionSchema, values),
       id,
@@ -38,14 +44,14 @@ export const updateCompetition = (
 ) => {
   const previous = requireCompetition(connection, competitionId);
   const details = validateValues(competitionSchema, values);
-  updateRows(
+  updateRecords(
     connection,
     'competitions',
     { id: competitionId },
     { ...details, updatedAt: new Date().toISOString() },
   );
 
-  const groups = selectRows(connection, 'groups', { competitionId });
+  const groups = selectRecords(connection, 'groups', { competitionId });
   groups.forEach(group => assertGroupNumberAllowed(details, group.number));
   const isNewFormat = details.startFormat !== previous.startFormat;
   const recalculatedGroups = groups
@@ -57,15 +63,15 @@ export const updateCompetition = (
       startTime: calculateStartTime(details, group.number),
       side: isNewFormat ? getDefaultSide(details, group.number) : group.side,
     }));
-  upsertRows(connection, 'groups', recalculatedGroups);
+  upsertRecords(connection, 'groups', recalculatedGroups);
 };
 
 const carryBalanceForward = (connection, sourceData, targetId) => {
   const { balanceYen } = calculateAccounts(sourceData);
   if (Math.abs(balanceYen) > MAX_YEN) {
-    throw new Refusal('BALANCE_TOO_LARGE', { max: MAX_YEN });
+    throw new RefusalError('BALANCE_TOO_LARGE', { max: MAX_YEN });
   }
-  updateRows(connection, 'competitions', { id: targetId }, { broughtForwardYen: balanceYen });
+  updateRecords(connection, 'competitions', { id: targetId }, { broughtForwardYen: balanceYen });
 };
 
 /**
@@ -81,7 +87,7 @@ export const duplicateCompetition = (
   const duplicate = requireCompetition(connection, createCompetition(connection, { values }));
   const collections = copyRecordsForDuplicate(sourceData, duplicate, createId);
   for (const [collection, records] of Object.entries(collections)) {
-    insertRows(connection, collection, records);
+    insertRecords(connection, collection, records);
   }
   if (shouldCarryBalance) {
     carryBalanceForward(connection, sourceData, duplicate.id);
@@ -90,7 +96,7 @@ export const duplicateCompetition = (
 };
 
 export const deleteCompetition = (connection, { competitionId }) =>
-  deleteRows(connection, 'competitions', { id: competitionId });
+  deleteRecords(connection, 'competitions', { id: competitionId });
 
 export const deleteAllCompetitions = connection => {
   connection.executeSql('DELETE FROM competitions');

@@ -1,12 +1,18 @@
-import { listUngroupedPlayers } from '../../domain/assignments';
-import { GROUP_CAPACITY } from '../../domain/limits';
+import { groupBy } from 'es-toolkit/array';
+import { listUngroupedPlayers } from '../../domain/groups/groupViews';
+import { calculateStartTime, getDefaultSide } from '../../domain/groups/startTimes';
+import { GROUP_CAPACITY } from '../../domain/rules/limits';
 import { groupSchema } from '../../domain/schemas/groupSchema';
-import { calculateStartTime, getDefaultSide } from '../../domain/startTimes';
-import { groupBy } from '../../utils/collections';
 import { requireAttendingParticipant } from '../assignmentRules';
 import { assignToGroups, createGroups } from '../groupRecords';
 import { deleteRecord, requireCompetition, requireRecord, validateValues } from '../records';
-import { deleteRows, insertRows, selectRows, updateRows, upsertRows } from '../rows';
+import {
+  deleteRecords,
+  insertRecords,
+  selectRecords,
+  updateRecords,
+  upsertRecords,
+} from '../statements';
 
 export const addGroup = (connection, { competitionId }) =>
   createGroups(connection, competitionId, 1)[0].id;
@@ -15,7 +21,7 @@ export const addGroup = (connection, { competitionId }) =>
 export const updateGroup = (connection, { competitionId, id, values }) => {
   const group = requireRecord(connection, 'groups', { competitionId, id });
   const { startTime, side } = validateValues(groupSchema, values);
-  updateRows(
+  updateRecords(
     connection,
     'groups',
     { id },
@@ -36,7 +42,7 @@ export const deleteGroup = (connection, parameters) =>
 /** Closes the gaps in the group numbers and recalculates the times that were not overridden. */
 export const renumberGroups = (connection, { competitionId }) => {
   const competition = requireCompetition(connection, competitionId);
-  const groups = selectRows(connection, 'groups', { competitionId }).map((group, index) => {
+  const groups = selectRecords(connection, 'groups', { competitionId }).map((group, index) => {
     const number = index + 1;
     if (group.isStartTimeOverridden) {
       return { ...group, number };
@@ -50,14 +56,14 @@ export const renumberGroups = (connection, { competitionId }) => {
       side: keepsSide ? group.side : getDefaultSide(competition, number),
     };
   });
-  upsertRows(connection, 'groups', groups);
-  updateRows(connection, 'participants', { competitionId }, { vacatedGroupNumber: null });
+  upsertRecords(connection, 'groups', groups);
+  updateRecords(connection, 'participants', { competitionId }, { vacatedGroupNumber: null });
 };
 
 /** Moves a player to the first free slot of `groupId`, or out of any group when it is null. */
 export const moveToGroup = (connection, { competitionId, participantId, groupId }) => {
   if (groupId === null) {
-    deleteRows(connection, 'groupMembers', { competitionId, participantId });
+    deleteRecords(connection, 'groupMembers', { competitionId, participantId });
     return;
   }
   requireRecord(connection, 'groups', { competitionId, id: groupId });
@@ -69,9 +75,9 @@ export const moveToGroup = (connection, { competitionId, participantId, groupId 
 export const swapGroupMembers = (connection, { competitionId, participantIds }) => {
   participantIds.forEach(id => requireAttendingParticipant(connection, competitionId, id));
   const [firstId, secondId] = participantIds;
-  const members = selectRows(connection, 'groupMembers', { participantId: participantIds });
-  deleteRows(connection, 'groupMembers', { participantId: participantIds });
-  insertRows(
+  const members = selectRecords(connection, 'groupMembers', { participantId: participantIds });
+  deleteRecords(connection, 'groupMembers', { participantId: participantIds });
+  insertRecords(
     connection,
     'groupMembers',
     members.map(member => ({
@@ -87,15 +93,15 @@ export const swapGroupMembers = (connection, { competitionId, participantIds }) 
  * ones. Returns the number of players assigned.
  */
 export const autoFillGroups = (connection, { competitionId }) => {
-  const groupMembers = selectRows(connection, 'groupMembers', { competitionId });
-  const participants = selectRows(connection, 'participants', { competitionId });
+  const groupMembers = selectRecords(connection, 'groupMembers', { competitionId });
+  const participants = selectRecords(connection, 'participants', { competitionId });
   const players = listUngroupedPlayers({ participants, groupMembers });
 
   const membersByGroupId = groupBy(groupMembers, member => member.groupId);
   // A vacancy is the id of a group, repeated for each of its free slots.
   const listVacancies = ({ id }) =>
-    new Array(GROUP_CAPACITY - (membersByGroupId.get(id)?.length ?? 0)).fill(id);
-  const vacancies = selectRows(connection, 'groups', { competitionId }).flatMap(listVacancies);
+    new Array(GROUP_CAPACITY - (membersByGroupId[id]?.length ?? 0)).fill(id);
+  const vacancies = selectRecords(connection, 'groups', { competitionId }).flatMap(listVacancies);
   const newGroupCount = Math.ceil(Math.max(0, players.length - vacancies.length) / GROUP_CAPACITY);
   vacancies.push(...createGroups(connection, competitionId, newGroupCount).flatMap(listVacancies));
 

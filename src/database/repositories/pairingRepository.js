@@ -1,12 +1,12 @@
-import { isValidArrangement, planCompetitionEvenOut } from '../../domain/groupArrangement';
+import { isValidArrangement, planCompetitionEvenOut } from '../../domain/groups/groupArrangement';
 import { getRulePair } from '../../domain/recordLinks';
-import Refusal from '../../domain/Refusal';
+import RefusalError from '../../domain/rules/RefusalError';
 import { pairRuleSchema } from '../../domain/schemas/pairRuleSchema';
 import { indexBy } from '../../utils/collections';
 import { assignToGroups, createGroups } from '../groupRecords';
 import { getCompetitionData } from '../queries/competitionQueries';
 import { deleteRecord, requireRecord, saveRecord, validateValues } from '../records';
-import { selectRows, updateRows } from '../rows';
+import { selectRecords, updateRecords } from '../statements';
 
 /** Makes the moves of planCompetitionEvenOut, and returns them. */
 export const evenOutGroups = (connection, { competitionId }) => {
@@ -31,7 +31,7 @@ export const applyArrangement = (connection, { competitionId, arrangement }) => 
   const groupsByNumber = indexBy([...data.groups, ...newGroups], 'number');
   const hasEveryGroup = arrangement.every(({ number }) => groupsByNumber.has(number));
   if (!hasEveryGroup || !isValidArrangement(data, arrangement)) {
-    throw new Refusal('ARRANGEMENT_OUTDATED');
+    throw new RefusalError('ARRANGEMENT_OUTDATED');
   }
   assignToGroups(
     connection,
@@ -44,7 +44,7 @@ export const applyArrangement = (connection, { competitionId, arrangement }) => 
 
 export const setMemberLock = (connection, { competitionId, participantId, isLocked }) => {
   requireRecord(connection, 'groupMembers', { competitionId, participantId });
-  updateRows(connection, 'groupMembers', { participantId }, { isLocked });
+  updateRecords(connection, 'groupMembers', { participantId }, { isLocked });
 };
 
 /** Updates the rule `id`, or adds one when `id` is undefined. Two people have at most one rule. */
@@ -55,13 +55,13 @@ export const savePairRule = (connection, { competitionId, id, values }) => {
     participantId =>
       requireRecord(connection, 'participants', { competitionId, id: participantId }).name,
   );
-  const hasOtherRule = selectRows(connection, 'pairRules', {
+  const hasOtherRule = selectRecords(connection, 'pairRules', {
     competitionId,
     firstParticipantId: pair,
     secondParticipantId: pair,
   }).some(otherRule => otherRule.id !== id);
   if (hasOtherRule) {
-    throw new Refusal('PAIR_RULE_EXISTS', { first, second });
+    throw new RefusalError('PAIR_RULE_EXISTS', { first, second });
   }
   return saveRecord(connection, 'pairRules', { competitionId, id }, rule);
 };

@@ -2,7 +2,7 @@ import { v4 as createId } from 'uuid';
 import { participantSchema } from '../../domain/schemas/participantSchema';
 import { releaseAbsentParticipants } from '../assignmentRules';
 import { appendRecords, requireRecord, updateRecord, validateValues } from '../records';
-import { deleteRows, updateRows } from '../rows';
+import { deleteRecords, updateRecords } from '../statements';
 
 /** An entry of `valuesList` with a `personId` is linked to that person. Returns the new ids. */
 export const addParticipants = (connection, { competitionId, valuesList }) =>
@@ -27,12 +27,12 @@ export const updateParticipant = (connection, { competitionId, id, values }) => 
 };
 
 export const setAttendance = (connection, { competitionId, ids, attendance }) => {
-  updateRows(connection, 'participants', { competitionId, id: ids }, { attendance });
+  updateRecords(connection, 'participants', { competitionId, id: ids }, { attendance });
   releaseAbsentParticipants(connection, competitionId);
 };
 
 export const markTravelsIndependently = (connection, { competitionId, ids }) =>
-  updateRows(
+  updateRecords(
     connection,
     'participants',
     { competitionId, id: ids },
@@ -42,7 +42,7 @@ export const markTravelsIndependently = (connection, { competitionId, ids }) =>
 /** Returns the deleted participant. Their payment stays, under their latest name. */
 export const deleteParticipant = (connection, { competitionId, id }) => {
   const participant = requireRecord(connection, 'participants', { competitionId, id });
-  updateRows(connection, 'payments', { participantId: id }, { payerName: participant.name });
-  deleteRows(connection, 'participants', { id });
+  updateRecords(connection, 'payments', { participantId: id }, { payerName: participant.name });
+  deleteRecords(connection, 'participants', { id });
   return participant;
 };

@@ -1,10 +1,10 @@
 import { prizeSchema } from '../../domain/schemas/prizeSchema';
 import { deleteRecord, requireRecord, saveRecord, validateValues } from '../records';
-import { selectRows, upsertRows } from '../rows';
+import { selectRecords, upsertRecords } from '../statements';
 
 /** Stores the order of `prizes`, which holds every prize of one competition. */
 const saveOrder = (connection, prizes) =>
-  upsertRows(
+  upsertRecords(
     connection,
     'prizes',
     prizes
@@ -24,14 +24,14 @@ export const savePrize = (connection, { competitionId, id, values }) => {
 /** Moves the prize `id` to the zero-based `index` of the presentation order. */
 export const movePrize = (connection, { competitionId, id, index }) => {
   const movedPrize = requireRecord(connection, 'prizes', { competitionId, id });
-  const otherPrizes = selectRows(connection, 'prizes', { competitionId }).filter(
+  const otherPrizes = selectRecords(connection, 'prizes', { competitionId }).filter(
     prize => prize.id !== id,
   );
   saveOrder(connection, otherPrizes.toSpliced(index, 0, movedPrize));
 };
 
 export const reversePrizes = (connection, { competitionId }) =>
-  saveOrder(connection, selectRows(connection, 'prizes', { competitionId }).reverse());
+  saveOrder(connection, selectRecords(connection, 'prizes', { competitionId }).reverse());
 
 export const deletePrize = (connection, parameters) =>
   deleteRecord(connection, 'prizes', parameters);

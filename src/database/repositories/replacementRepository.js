@@ -1,8 +1,8 @@
-import Refusal from '../../domain/Refusal';
-import { findVacancy, listSubstitutes } from '../../domain/replacement';
+import { findVacancy, listSubstitutes } from '../../domain/participants/replacement';
+import RefusalError from '../../domain/rules/RefusalError';
 import { getCompetitionData } from '../queries/competitionQueries';
 import { requireRecord } from '../records';
-import { updateRows } from '../rows';
+import { updateRecords } from '../statements';
 import { moveToCar } from './carRepository';
 import { moveToGroup } from './groupRepository';
 import { setAttendance } from './participantRepository';
@@ -22,17 +22,17 @@ export const replaceParticipant = (connection, { competitionId, id, substituteId
   const substitute = requireRecord(connection, 'participants', { competitionId, id: substituteId });
   const data = getCompetitionData(connection, { competitionId });
   if (!listSubstitutes(data, id).some(candidate => candidate.id === substituteId)) {
-    throw new Refusal('SUBSTITUTE_UNAVAILABLE', { name: substitute.name });
+    throw new RefusalError('SUBSTITUTE_UNAVAILABLE', { name: substitute.name });
   }
   const vacancy = findVacancy(data, id);
   const group = vacancy.group;
   const car = hasOwnTransport(data, substitute) ? undefined : vacancy.car;
 
   setAttendance(connection, { competitionId, ids: [substituteId], attendance: 'attending' });
-  // If participant `id` still has the slot or seat, updateRows transfers it and the move does
-  // nothing. If they vacated it earlier, updateRows matches no row and the move assigns a free one.
+  // If participant `id` still has the slot or seat, updateRecords transfers it and the move does
+  // nothing. If they vacated it earlier, updateRecords matches no row and the move assigns a free one.
   if (group) {
-    updateRows(
+    updateRecords(
       connection,
       'groupMembers',
       { participantId: id },
@@ -41,11 +41,16 @@ export const replaceParticipant = (connection, { competitionId, id, substituteId
     moveToGroup(connection, { competitionId, participantId: substituteId, groupId: group.id });
   }
   if (car) {
-    updateRows(connection, 'carPassengers', { participantId: id }, { participantId: substituteId });
+    updateRecords(
+      connection,
+      'carPassengers',
+      { participantId: id },
+      { participantId: substituteId },
+    );
     moveToCar(connection, { competitionId, participantId: substituteId, carId: car.id });
   }
   setAttendance(connection, { competitionId, ids: [id], attendance: 'declined' });
-  updateRows(
+  updateRecords(
     connection,
     'participants',
     { id },

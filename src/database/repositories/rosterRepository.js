@@ -1,9 +1,9 @@
-import Refusal from '../../domain/Refusal';
+import RefusalError from '../../domain/rules/RefusalError';
 import { participantSchema } from '../../domain/schemas/participantSchema';
 import { indexBy } from '../../utils/collections';
 import { releaseAbsentParticipants } from '../assignmentRules';
 import { validateValues } from '../records';
-import { selectRows, upsertRows } from '../rows';
+import { selectRecords, upsertRecords } from '../statements';
 import { addParticipants } from './participantRepository';
 
 /**
@@ -11,15 +11,18 @@ import { addParticipants } from './participantRepository';
  * `{ id, values }`, where `values` has only the fields that change.
  */
 export const importRoster = (connection, { competitionId, additions, updates }) => {
-  const participantsById = indexBy(selectRows(connection, 'participants', { competitionId }), 'id');
+  const participantsById = indexBy(
+    selectRecords(connection, 'participants', { competitionId }),
+    'id',
+  );
   const updatedParticipants = updates.map(({ id, values }) => {
     const participant = participantsById.get(id);
     if (!participant) {
-      throw new Refusal('RECORD_NOT_FOUND', { table: 'participants' });
+      throw new RefusalError('RECORD_NOT_FOUND', { table: 'participants' });
     }
     return { ...participant, ...validateValues(participantSchema, { ...participant, ...values }) };
   });
-  upsertRows(connection, 'participants', updatedParticipants);
+  upsertRecords(connection, 'participants', updatedParticipants);
   addParticipants(connection, { competitionId, valuesList: additions });
   releaseAbsentParticipants(connection, competitionId);
 };

@@ -1,25 +1,29 @@
-import { COLLECTION_KEYS, getChangeKey, listChanges } from '../../domain/competitionData';
-import { isAssignment, planUndo } from '../../domain/planUndo';
-import { groupBy } from '../../utils/collections';
+import { groupBy } from 'es-toolkit/array';
+import {
+  COLLECTION_KEYS,
+  getChangeKey,
+  listChanges,
+} from '../../domain/competition/competitionData';
+import { isAssignment, planUndo } from '../../domain/competition/planUndo';
 import { releaseAbsentParticipants } from '../assignmentRules';
 import { getCompetitionData } from '../queries/competitionQueries';
 import { requireCompetition } from '../records';
-import { deleteRows, upsertRows } from '../rows';
+import { deleteRecords, upsertRecords } from '../statements';
 
-const groupByCollection = changes => groupBy(changes, change => change.collection);
+const groupByCollection = changes => Object.entries(groupBy(changes, change => change.collection));
 
 /** Writes `changes` with at most two statements for each collection. */
 const storeChanges = (connection, changes) => {
   const deletions = changes.filter(change => change.after === null || isAssignment(change));
   for (const [collection, collectionChanges] of groupByCollection(deletions)) {
-    deleteRows(connection, collection, {
+    deleteRecords(connection, collection, {
       [COLLECTION_KEYS[collection]]: collectionChanges.map(getChangeKey),
     });
   }
   const upserts = changes.filter(change => change.after !== null);
   for (const [collection, collectionChanges] of groupByCollection(upserts)) {
     // UNIQUE is checked row by row, so renumbered groups return to higher numbers last group first.
-    upsertRows(connection, collection, collectionChanges.map(change => change.after).reverse());
+    upsertRecords(connection, collection, collectionChanges.map(change => change.after).reverse());
   }
 };
 

@@ -1,9 +1,9 @@
 // The backup file, as docs/backup-format.md describes it. In memory, a backup is
 // `{ createdOn, competitions }`, where `competitions` is an array of competition data.
 /* global TextEncoder */
-import { mapCollections } from '../competitionData';
-import { findRuleViolation } from '../findRuleViolation';
-import Refusal from '../Refusal';
+import { mapCollections } from '../competition/competitionData';
+import { findRuleViolation } from '../rules/findRuleViolation';
+import RefusalError from '../rules/RefusalError';
 import { validateFields } from './validateFields';
 
 const FORMAT_NAME = 'fairday-backup';
@@ -14,7 +14,7 @@ export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1000 * 1000;
 
 export const assertBackupSize = byteCount => {
   if (byteCount > MAX_BACKUP_BYTES) {
-    throw new Refusal('BACKUP_TOO_LARGE', { max: MAX_BACKUP_MEGABYTES });
+    throw new RefusalError('BACKUP_TOO_LARGE', { max: MAX_BACKUP_MEGABYTES });
   }
 };
 
@@ -47,24 +47,26 @@ export const serializeBackup = ({ createdOn, competitions }) => {
 
 const parseJson = text => {
   if (text === '') {
-    throw new Refusal('BACKUP_EMPTY');
+    throw new RefusalError('BACKUP_EMPTY');
   }
   try {
     return JSON.parse(text);
   } catch {
-    throw new Refusal(text.includes(`"${FORMAT_NAME}"`) ? 'BACKUP_TRUNCATED' : 'BACKUP_FOREIGN');
+    throw new RefusalError(
+      text.includes(`"${FORMAT_NAME}"`) ? 'BACKUP_TRUNCATED' : 'BACKUP_FOREIGN',
+    );
   }
 };
 
 const assertSupportedFormat = file => {
   if (file?.format !== FORMAT_NAME) {
-    throw new Refusal('BACKUP_FOREIGN');
+    throw new RefusalError('BACKUP_FOREIGN');
   }
   if (file.version > FORMAT_VERSION) {
-    throw new Refusal('BACKUP_TOO_NEW');
+    throw new RefusalError('BACKUP_TOO_NEW');
   }
   if (file.version !== FORMAT_VERSION) {
-    throw new Refusal('BACKUP_INVALID_VALUE', { path: 'version' });
+    throw new RefusalError('BACKUP_INVALID_VALUE', { path: 'version' });
   }
 };
 
@@ -75,13 +77,13 @@ export const assertConsistentCompetitions = competitions => {
     const { id, name } = data.competition;
     const violation = previousIds.has(id) ? 'duplicateRecord' : findRuleViolation(data);
     if (violation !== null) {
-      throw new Refusal('BACKUP_INCONSISTENT', { name, violation });
+      throw new RefusalError('BACKUP_INCONSISTENT', { name, violation });
     }
     previousIds.add(id);
   }
 };
 
-/** Returns the backup that `text` holds, or throws a Refusal that names what is wrong with it. */
+/** Returns the backup that `text` holds, or throws a RefusalError that names what is wrong with it. */
 export const parseBackup = text => {
   assertBackupSize(encodeText(text).length);
   // trim also removes a byte order mark.

@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { COLLECTION_KEYS, listChanges, mapCollections } from '../competitionData';
+import { COLLECTION_KEYS, listChanges, mapCollections } from '../competition/competitionData';
 import { listLinks } from '../recordLinks';
 
 /**

@@ -1,11 +1,11 @@
 // A stored record is the fields of its form, plus the fields that the repository sets.
 import isEqual from 'fast-deep-equal';
 import { object } from 'yup';
-import { GROUP_CAPACITY, MAX_RECORD_COUNT } from '../limits';
+import { createBooleanField, createIntegerField, createTextField } from '../fields/fieldSchemas';
+import { GROUP_CAPACITY, MAX_RECORD_COUNT } from '../rules/limits';
 import { accountEntrySchema } from '../schemas/accountEntrySchema';
 import { carSchema } from '../schemas/carSchema';
 import { competitionSchema } from '../schemas/competitionSchema';
-import { createBooleanField, createIntegerField, createTextField } from '../schemas/fields';
 import { groupSchema } from '../schemas/groupSchema';
 import { messageTemplateSchema } from '../schemas/messageTemplateSchema';
 import { pairRuleSchema } from '../schemas/pairRuleSchema';

@@ -1,25 +1,25 @@
+import { pick } from 'es-toolkit/object';
 import { object } from 'yup';
-import { pickFields } from '../../utils/collections';
-import { mapCollections } from '../competitionData';
-import Refusal from '../Refusal';
-import { createDateField } from '../schemas/fields';
+import { mapCollections } from '../competition/competitionData';
+import { createDateField } from '../fields/fieldSchemas';
+import RefusalError from '../rules/RefusalError';
 import { RECORD_SCHEMAS } from './recordSchemas';
 
 const headerSchema = object({ createdOn: createDateField().required() });
 
 const validateRecord = (schema, record, pathPrefix) => {
   // Not stripUnknown: with it, yup throws a TypeError for a field named "constructor".
-  const values = pickFields(record ?? {}, Object.keys(schema.fields));
+  const values = pick(record ?? {}, Object.keys(schema.fields));
   try {
     return schema.validateSync(values);
   } catch (error) {
-    throw new Refusal('BACKUP_INVALID_VALUE', { path: pathPrefix + (error.path ?? '') });
+    throw new RefusalError('BACKUP_INVALID_VALUE', { path: pathPrefix + (error.path ?? '') });
   }
 };
 
 const validateArray = (items, path, validateItem) => {
   if (!Array.isArray(items)) {
-    throw new Refusal('BACKUP_INVALID_VALUE', { path });
+    throw new RefusalError('BACKUP_INVALID_VALUE', { path });
   }
   return items.map((item, index) => validateItem(item, `${path}[${index}].`));
 };

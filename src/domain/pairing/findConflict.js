@@ -1,4 +1,4 @@
-import { GROUP_CAPACITY } from '../limits';
+import { GROUP_CAPACITY } from '../rules/limits';
 import { listTogetherPairs } from './locks';
 import { filterPairs } from './pairs';
 import { createUnits } from './units';

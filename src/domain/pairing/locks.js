@@ -1,10 +1,11 @@
-import { createRange, groupBy } from '../../utils/collections';
+import { groupBy } from 'es-toolkit/array';
+import { range } from 'es-toolkit/math';
 import { listPairs } from './pairs';
 
 /** Returns the required pairs of `rules`, plus the pairs of players locked in the same group. */
 export const listTogetherPairs = ({ requiredPairs, lockedPlayerIds, groupIndexById }) => {
   const lockedIdsByGroup = groupBy(lockedPlayerIds, id => groupIndexById.get(id));
-  return [...requiredPairs, ...[...lockedIdsByGroup.values()].flatMap(listPairs)];
+  return [...requiredPairs, ...Object.values(lockedIdsByGroup).flatMap(listPairs)];
 };
 
 /**
@@ -16,7 +17,7 @@ export const matchExistingGroups = (groups, existingGroupCount, rules) => {
   const lockedIds = new Set(rules.lockedPlayerIds);
   const findLockedIndex = group => rules.groupIndexById.get(group.find(id => lockedIds.has(id)));
   const lockedIndexes = new Set(groups.map(findLockedIndex));
-  const freeIndexes = createRange(groups.length).filter(index => !lockedIndexes.has(index));
+  const freeIndexes = range(groups.length).filter(index => !lockedIndexes.has(index));
 
   const matches = [...groups]
     .sort((first, second) => first.length - second.length)

@@ -1,5 +1,5 @@
-import { groupBy } from '../../utils/collections';
-import { MIN_GROUP_SIZE } from '../limits';
+import { groupBy } from 'es-toolkit/array';
+import { MIN_GROUP_SIZE } from '../rules/limits';
 import { createGroupState } from './evenOut/groupState';
 import { searchMoves } from './evenOut/searchMoves';
 import { filterPairs } from './pairs';
@@ -40,8 +40,8 @@ export const planEvenOut = ({
     lockedPlayerIds: lockedPlayerIds.filter(id => groupIndexById.has(id)),
   });
   const unitsByGroupIndex = groupBy(units, unit => groupIndexById.get(unit.playerIds[0]));
-  const groupStates = Array.from(unitsByGroupIndex, ([index, members]) =>
-    createGroupState(index, members),
+  const groupStates = Object.entries(unitsByGroupIndex).map(([index, members]) =>
+    createGroupState(Number(index), members),
   );
   const movableSizes = new Set(units.filter(unit => !unit.isLocked).map(unit => unit.size));
 

@@ -1,4 +1,4 @@
-import { sumBy } from '../../utils/collections';
+import { sumBy } from 'es-toolkit/math';
 
 /** Returns the mean of the known handicaps, or null when no player has one. */
 export const calculateMeanHandicap = players => {

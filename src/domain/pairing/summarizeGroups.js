@@ -1,4 +1,4 @@
-import { sumBy } from '../../utils/collections';
+import { sumBy } from 'es-toolkit/math';
 import { listPairs } from './pairs';
 import { calculateMeanHandicap, createPlayerTables } from './playerTables';
 

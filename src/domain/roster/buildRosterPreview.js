@@ -1,4 +1,4 @@
-import { groupBy } from '../../utils/collections';
+import { groupByText } from '../../utils/collections';
 import { toSearchKey } from '../../utils/text';
 import { findEarlierPeople, linkToPerson } from './findEarlierPerson';
 import { planRosterImport } from './planRosterImport';
@@ -24,7 +24,7 @@ const compareByDisplayOrder = (first, second) =>
 const identifyNewRows = (newRows, earlierPeopleIndex) => {
   const valuesList = newRows.map(row => row.values);
   const earlierPeople = findEarlierPeople(valuesList, earlierPeopleIndex);
-  const valuesByName = groupBy(valuesList, ({ name }) => toSearchKey(name));
+  const valuesByName = groupByText(valuesList, ({ name }) => toSearchKey(name));
   return new Map(
     newRows.map((row, index) => [
       row,

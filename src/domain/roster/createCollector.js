@@ -1,6 +1,6 @@
 import { toSearchKey } from '../../utils/text';
-import { MAX_RECORD_COUNT } from '../limits';
-import Refusal from '../Refusal';
+import { MAX_RECORD_COUNT } from '../rules/limits';
+import RefusalError from '../rules/RefusalError';
 import { compareEmails, comparePhones } from './identity';
 import { parseFields } from './parseFields';
 
@@ -9,19 +9,19 @@ const MAX_IGNORED_LINE_COUNT = 10000;
 
 export const assertIgnoredLineLimit = lineCount => {
   if (lineCount > MAX_IGNORED_LINE_COUNT) {
-    throw new Refusal('ROSTER_TOO_MANY_LINES', { max: MAX_IGNORED_LINE_COUNT });
+    throw new RefusalError('ROSTER_TOO_MANY_LINES', { max: MAX_IGNORED_LINE_COUNT });
   }
 };
 
 export const assertRowLimit = rowCount => {
   if (rowCount > MAX_RECORD_COUNT) {
-    throw new Refusal('ROSTER_TOO_MANY_PARTICIPANTS', { max: MAX_RECORD_COUNT });
+    throw new RefusalError('ROSTER_TOO_MANY_PARTICIPANTS', { max: MAX_RECORD_COUNT });
   }
 };
 
 /**
  * Collects the rows and ignored lines that a layout parser finds. A `source` is
- * `{ lineNumber, text }`. Both functions throw a Refusal as soon as a limit is passed.
+ * `{ lineNumber, text }`. Both functions throw a RefusalError as soon as a limit is passed.
  */
 export const createCollector = ({ hasJapaneseNumbers }) => {
   const rows = [];

@@ -1,8 +1,9 @@
 // Decides what each column of a table means: from its header where that is known, else its cells.
-import { createRange, isMajority } from '../../utils/collections';
+import { range } from 'es-toolkit/math';
+import { isMajority } from '../../utils/collections';
 import { toHalfWidth } from '../../utils/text';
-import { isEmailAddress } from '../fieldValues';
-import { MAX_HANDICAP, MAX_RECORD_COUNT } from '../limits';
+import { isEmailAddress } from '../fields/fieldValues';
+import { MAX_HANDICAP, MAX_RECORD_COUNT } from '../rules/limits';
 import { parseAttendance } from './attendance';
 import {
   hasStatusColumns,
@@ -173,7 +174,7 @@ const ignoreDuplicateMeanings = columns => {
 export const detectColumns = (headerCells, body) => {
   const headerMeanings = readHeaderMeanings(headerCells);
   const records = body.slice(0, MAX_RECORD_COUNT);
-  const columns = createRange(countColumns([{ cells: headerCells }, ...records])).map(index => {
+  const columns = range(countColumns([{ cells: headerCells }, ...records])).map(index => {
     const header = headerCells[index] ?? '';
     const column = {
       index,

@@ -1,4 +1,4 @@
-import { MAX_RECORD_COUNT } from '../limits';
+import { MAX_RECORD_COUNT } from '../rules/limits';
 import { detectColumns } from './detectColumns';
 import {
   createHeader,

@@ -1,4 +1,4 @@
-import { groupBy } from '../../utils/collections';
+import { groupByText } from '../../utils/collections';
 import { toSearchKey } from '../../utils/text';
 import { compareEmails, comparePhones } from './identity';
 
@@ -7,7 +7,7 @@ import { compareEmails, comparePhones } from './identity';
  * once per list, without the people who are already in the competition.
  */
 export const indexEarlierPeople = earlierPeople =>
-  groupBy(earlierPeople, ({ name }) => toSearchKey(name));
+  groupByText(earlierPeople, ({ name }) => toSearchKey(name));
 
 /** Returns the only earlier person with the name in `values`, if no contact detail differs. */
 export const findEarlierPerson = (values, earlierPeopleIndex) => {
@@ -36,7 +36,7 @@ export const findEarlierPeople = (valuesList, earlierPeopleIndex) => {
     compareEmails(values, person) === 'same' || comparePhones(values, person) === 'same';
 
   const people = valuesList.map(() => null);
-  for (const group of groupBy(matches, ({ person }) => person.personId).values()) {
+  for (const group of groupByText(matches, ({ person }) => person.personId).values()) {
     const candidates = group.length === 1 ? group : group.filter(sharesContact);
     if (candidates.length === 1) {
       people[candidates[0].index] = candidates[0].person;

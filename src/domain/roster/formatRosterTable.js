@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { collapseWhitespace } from '../../utils/text';
-import { formatHandicap } from '../fieldValues';
+import { formatHandicap } from '../fields/fieldValues';
 import { LITERAL_PREFIX, parseField, ROSTER_FIELDS } from './parseFields';
 import { isReservedName } from './parseTable';
 

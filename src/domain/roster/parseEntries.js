@@ -1,5 +1,5 @@
 // Splits one line of a list into its people.
-import { MAX_RECORD_COUNT } from '../limits';
+import { MAX_RECORD_COUNT } from '../rules/limits';
 import { BRACKETED_TEXT, isKana } from './names';
 import { parseEntry } from './parseEntry';
 import { HONORIFIC } from './vocabulary/listVocabulary';

@@ -1,8 +1,13 @@
 // Turns the text of one person's fields into values. The checks equal participantSchema's, which
 // is too slow to run on every row; a property test keeps the two in agreement.
 import { collapseWhitespace, countCodePoints, toHalfWidth } from '../../utils/text';
-import { HANDICAP_RANGE, isEmailAddress, parseHandicap } from '../fieldValues';
-import { MAX_HANDICAP, MAX_PERSON_NAME_LENGTH, MAX_TEXT_LENGTH, MIN_HANDICAP } from '../limits';
+import { HANDICAP_RANGE, isEmailAddress, parseHandicap } from '../fields/fieldValues';
+import {
+  MAX_HANDICAP,
+  MAX_PERSON_NAME_LENGTH,
+  MAX_TEXT_LENGTH,
+  MIN_HANDICAP,
+} from '../rules/limits';
 import { parseAttendance } from './attendance';
 import { BRACKETED_TEXT, cleanName, hasCjkLetter, normalizeNameWidth } from './names';
 import { BLANK_VALUE, SCORE, SCRATCH } from './vocabulary/columnVocabulary';

@@ -1,6 +1,7 @@
 // A poll with names across has its own parser. One with names down is a table with date columns.
+import { range } from 'es-toolkit/math';
 import isEqual from 'fast-deep-equal';
-import { createRange, isMajority } from '../../utils/collections';
+import { isMajority } from '../../utils/collections';
 import { parseAttendance } from './attendance';
 import { isUnrelatedHeader, MAX_TITLE_ROW_COUNT, readHeaderMeanings, toHeaderKey } from './headers';
 import { isBlankValue } from './parseFields';
@@ -84,7 +85,7 @@ export const parseNamesAcross = ({ records, header, dateRecords }, pollDateIndex
 export const findDateColumns = (headerCells, body) => {
   const records = body.slice(0, SAMPLE_SIZE);
   const getAnswers = index => sampleColumn(records, index).filter(cell => /[^\d:-]/.test(cell));
-  const indexes = createRange(headerCells.length).filter(
+  const indexes = range(headerCells.length).filter(
     index => isDateLabel(headerCells[index]) && !isUnrelatedHeader(toHeaderKey(headerCells[index])),
   );
   const answeredIndexes = indexes.filter(index => isMajority(getAnswers(index), parseAttendance));
@@ -96,7 +97,7 @@ export const findDateColumns = (headerCells, body) => {
 // A merged cell is pasted in its first column only, so a blank repeats the cell to its left.
 const mergeHeaderRows = records => {
   const currentCells = records.map(() => '');
-  return createRange(countColumns(records)).map(columnIndex => {
+  return range(countColumns(records)).map(columnIndex => {
     records.forEach(({ cells }, rowIndex) => {
       currentCells[rowIndex] = cells[columnIndex] || currentCells[rowIndex];
     });
@@ -110,9 +111,7 @@ const mergeHeaderRows = records => {
  */
 export const findDateHeader = records => {
   const isDateRow = record => record?.cells.slice(1).some(cell => /[\d０-９]/.test(cell));
-  for (const startIndex of createRange(MAX_TITLE_ROW_COUNT).filter(index =>
-    isDateRow(records[index]),
-  )) {
+  for (const startIndex of range(MAX_TITLE_ROW_COUNT).filter(index => isDateRow(records[index]))) {
     let endIndex = startIndex + 1;
     while (
       endIndex - startIndex < MAX_HEADER_ROW_COUNT &&

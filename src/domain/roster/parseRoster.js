@@ -1,5 +1,5 @@
 import { countCodePoints } from '../../utils/text';
-import Refusal from '../Refusal';
+import RefusalError from '../rules/RefusalError';
 import { createCollector } from './createCollector';
 import { detectLayout } from './detectLayout';
 import { hasLetter } from './names';
@@ -73,7 +73,7 @@ const assertLengthLimit = text => {
     text.length > 2 * MAX_ROSTER_LENGTH ||
     (text.length > MAX_ROSTER_LENGTH && countCodePoints(text) > MAX_ROSTER_LENGTH)
   ) {
-    throw new Refusal('ROSTER_TOO_LONG', { max: MAX_ROSTER_LENGTH });
+    throw new RefusalError('ROSTER_TOO_LONG', { max: MAX_ROSTER_LENGTH });
   }
 };
 
@@ -150,7 +150,7 @@ export const parseRoster = (text, options = {}) => {
       ignoredLines: ignoredLines.sort((first, second) => first.lineNumber - second.lineNumber),
     };
   } catch (error) {
-    if (error instanceof Refusal) {
+    if (error instanceof RefusalError) {
       return { ...EMPTY_ROSTER, refusal: { code: error.code, parameters: error.parameters } };
     }
     throw error;

@@ -1,6 +1,6 @@
 import { isMajority } from '../../utils/collections';
-import { isEmailAddress, parseHandicap } from '../fieldValues';
-import { MAX_HANDICAP } from '../limits';
+import { isEmailAddress, parseHandicap } from '../fields/fieldValues';
+import { MAX_HANDICAP } from '../rules/limits';
 import { parseAttendance } from './attendance';
 import { hasStatusColumns, isNameMeaning, readHeaderStatus, toHeaderKey } from './headers';
 import { parseHeading } from './headings';

@@ -1,4 +1,4 @@
-import { groupBy, indexBy } from '../../utils/collections';
+import { groupByText, indexBy } from '../../utils/collections';
 import { collapseWhitespace, toSearchKey } from '../../utils/text';
 import { compareEmails, toEmailKey, toPhoneKey } from './identity';
 import { createSimilarNameFinder } from './similarNames';
@@ -61,8 +61,8 @@ const planNamesakes = (rows, participants, answers) => {
   }
 
   for (const getKey of DISTINGUISHING_KEYS) {
-    const participantsByKey = groupBy([...unmatchedParticipants.values()], getKey);
-    for (const [key, keyRows] of groupBy([...unmatchedRows], ({ values }) => getKey(values))) {
+    const participantsByKey = groupByText([...unmatchedParticipants.values()], getKey);
+    for (const [key, keyRows] of groupByText([...unmatchedRows], ({ values }) => getKey(values))) {
       if (key && keyRows.length === 1 && participantsByKey.get(key)?.length === 1) {
         resolveRow(keyRows[0], participantsByKey.get(key)[0]);
       }
@@ -123,9 +123,9 @@ const questionSimilarNames = (items, participants, answers) => {
  *   `candidates` are the participants that an ambiguous row could be.
  */
 export const planRosterImport = (rows, participants, answers = {}) => {
-  const participantsByName = groupBy(participants, ({ name }) => toSearchKey(name));
+  const participantsByName = groupByText(participants, ({ name }) => toSearchKey(name));
   const validRows = rows.filter(({ error }) => !error);
-  const items = [...groupBy(validRows, ({ values }) => toSearchKey(values.name))].flatMap(
+  const items = [...groupByText(validRows, ({ values }) => toSearchKey(values.name))].flatMap(
     ([nameKey, namesakeRows]) =>
       planNamesakes(namesakeRows, participantsByName.get(nameKey) ?? [], answers),
   );

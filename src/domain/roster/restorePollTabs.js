@@ -1,6 +1,6 @@
 // A poll copied from a web page or through a chat app can have one space between its cells.
 import { collapseWhitespace } from '../../utils/text';
-import Refusal from '../Refusal';
+import RefusalError from '../rules/RefusalError';
 import { assertIgnoredLineLimit, assertRowLimit } from './createCollector';
 import { MAX_TITLE_ROW_COUNT, readHeaderMeanings, toHeaderKey } from './headers';
 import { cleanName, isPossibleName } from './names';
@@ -66,7 +66,7 @@ const parseHeader = line => {
 
 /**
  * Returns `text` with tabs between the cells of its poll, or null if it has none. A blank cell is
- * invisible between spaces, so a row with too few or too many answers throws a Refusal.
+ * invisible between spaces, so a row with too few or too many answers throws a RefusalError.
  */
 export const restorePollTabs = text => {
   const topLines = text.split('\n', MAX_TITLE_ROW_COUNT).map(collapseWhitespace);
@@ -91,7 +91,7 @@ export const restorePollTabs = text => {
       return [row.label, ...row.answers, row.comment].join('\t');
     }
     if (row && hasNameOrDateLabel(row)) {
-      throw new Refusal('ROSTER_POLL_MISALIGNED', { lineNumber: index + 1 });
+      throw new RefusalError('ROSTER_POLL_MISALIGNED', { lineNumber: index + 1 });
     }
     ignoredLineCount += line.trim() ? 1 : 0;
     assertIgnoredLineLimit(ignoredLineCount);

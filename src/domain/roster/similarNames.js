@@ -1,4 +1,4 @@
-import { groupBy } from '../../utils/collections';
+import { groupByText } from '../../utils/collections';
 import { toLooseKey } from '../../utils/search';
 import { hasCjkLetter } from './names';
 
@@ -18,8 +18,8 @@ const listShortKeys = name => {
  * differ only in kanji variants, or one shortens the other, as 岡田 does 岡田 茂.
  */
 export const createSimilarNameFinder = participants => {
-  const participantsByFullKey = groupBy(participants, ({ name }) => toLooseKey(name));
-  const entriesByShortKey = groupBy(
+  const participantsByFullKey = groupByText(participants, ({ name }) => toLooseKey(name));
+  const entriesByShortKey = groupByText(
     participants.flatMap(participant =>
       listShortKeys(participant.name).map(key => ({ key, participant })),
     ),

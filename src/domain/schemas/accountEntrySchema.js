@@ -1,12 +1,12 @@
 import { object } from 'yup';
-import { MAX_RECORD_COUNT, MAX_TITLE_LENGTH, MAX_YEN } from '../limits';
 import {
   createEnumField,
   createIntegerField,
   createTextField,
   createYenField,
   REQUIRED,
-} from './fields';
+} from '../fields/fieldSchemas';
+import { MAX_RECORD_COUNT, MAX_TITLE_LENGTH, MAX_YEN } from '../rules/limits';
 
 export const ACCOUNT_ENTRY_KINDS = ['expense', 'income'];
 

@@ -1,6 +1,11 @@
 import { object } from 'yup';
-import { MAX_CAR_CAPACITY, MAX_NOTE_LENGTH } from '../limits';
-import { createIntegerField, createTextField, createTimeField, REQUIRED } from './fields';
+import {
+  createIntegerField,
+  createTextField,
+  createTimeField,
+  REQUIRED,
+} from '../fields/fieldSchemas';
+import { MAX_CAR_CAPACITY, MAX_NOTE_LENGTH } from '../rules/limits';
 
 export const carSchema = object({
   // A car without a label is shown by its number, in the current language.

@@ -1,5 +1,4 @@
 import { object } from 'yup';
-import { MAX_NOTE_LENGTH, MAX_TEE_INTERVAL_MIN, MAX_TITLE_LENGTH } from '../limits';
 import {
   createDateField,
   createEnumField,
@@ -8,7 +7,8 @@ import {
   createTimeField,
   createYenField,
   REQUIRED,
-} from './fields';
+} from '../fields/fieldSchemas';
+import { MAX_NOTE_LENGTH, MAX_TEE_INTERVAL_MIN, MAX_TITLE_LENGTH } from '../rules/limits';
 
 export const START_FORMATS = ['one_tee', 'out_in', 'shotgun'];
 

@@ -1,5 +1,5 @@
 import { object } from 'yup';
-import { createEnumField, createTimeField } from './fields';
+import { createEnumField, createTimeField } from '../fields/fieldSchemas';
 
 export const SIDES = ['OUT', 'IN'];
 

@@ -1,7 +1,7 @@
 import { object } from 'yup';
 import { LANGUAGES } from '../../utils/languages';
-import { MAX_NOTE_LENGTH } from '../limits';
-import { createEnumField, createTextField } from './fields';
+import { createEnumField, createTextField } from '../fields/fieldSchemas';
+import { MAX_NOTE_LENGTH } from '../rules/limits';
 
 export const MESSAGE_TYPES = ['final_details', 'invitation', 'reminder', 'change_notice', 'thanks'];
 

@@ -1,5 +1,5 @@
 import { object } from 'yup';
-import { createEnumField, createTextField, REQUIRED } from './fields';
+import { createEnumField, createTextField, REQUIRED } from '../fields/fieldSchemas';
 
 export const PAIR_RULE_KINDS = ['together', 'apart'];
 

@@ -1,5 +1,4 @@
 import { object } from 'yup';
-import { MAX_NOTE_LENGTH, MAX_PERSON_NAME_LENGTH } from '../limits';
 import {
   createBooleanField,
   createEmailField,
@@ -7,7 +6,8 @@ import {
   createHandicapField,
   createTextField,
   REQUIRED,
-} from './fields';
+} from '../fields/fieldSchemas';
+import { MAX_NOTE_LENGTH, MAX_PERSON_NAME_LENGTH } from '../rules/limits';
 
 const ATTENDANCE_STATUSES = ['undecided', 'attending', 'declined'];
 

@@ -1,13 +1,13 @@
 import { object } from 'yup';
-import { parseYen } from '../fieldValues';
-import { MAX_PERSON_NAME_LENGTH, MAX_YEN } from '../limits';
 import {
   createBooleanField,
   createIntegerField,
   createTextField,
   createYenField,
   REQUIRED,
-} from './fields';
+} from '../fields/fieldSchemas';
+import { parseYen } from '../fields/fieldValues';
+import { MAX_PERSON_NAME_LENGTH, MAX_YEN } from '../rules/limits';
 
 /**
  * `amountYen` is the money held from one payer. `participantId` is null after the payer's deletion.

@@ -1,5 +1,5 @@
 import { object } from 'yup';
-import { createEnumField, createTextField, createYenField, REQUIRED } from './fields';
+import { createEnumField, createTextField, createYenField, REQUIRED } from '../fields/fieldSchemas';
 
 export const PRIZE_STATUSES = ['not_started', 'ordered', 'ready', 'handed_out'];
 

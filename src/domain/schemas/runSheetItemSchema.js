@@ -1,6 +1,6 @@
 import { object } from 'yup';
-import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '../limits';
-import { createTextField, createTimeField, REQUIRED } from './fields';
+import { createTextField, createTimeField, REQUIRED } from '../fields/fieldSchemas';
+import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '../rules/limits';
 
 export const runSheetItemSchema = object({
   time: createTimeField().required(REQUIRED),

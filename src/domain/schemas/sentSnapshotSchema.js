@@ -1,8 +1,13 @@
 import { array, object } from 'yup';
-import { MAX_PERSON_NAME_LENGTH, MAX_RECORD_COUNT } from '../limits';
+import {
+  createBooleanField,
+  createIntegerField,
+  createTextField,
+  REQUIRED,
+} from '../fields/fieldSchemas';
+import { MAX_PERSON_NAME_LENGTH, MAX_RECORD_COUNT } from '../rules/limits';
 import { carSchema } from './carSchema';
 import { competitionSchema } from './competitionSchema';
-import { createBooleanField, createIntegerField, createTextField, REQUIRED } from './fields';
 import { groupSchema } from './groupSchema';
 
 /** The fields of a competition whose change concerns everyone attending. */

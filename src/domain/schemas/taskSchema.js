@@ -1,6 +1,6 @@
 import { object } from 'yup';
-import { MAX_TASK_TITLE_LENGTH } from '../limits';
-import { createDateField, createTextField, REQUIRED } from './fields';
+import { createDateField, createTextField, REQUIRED } from '../fields/fieldSchemas';
+import { MAX_TASK_TITLE_LENGTH } from '../rules/limits';
 
 export const taskSchema = object({
   title: createTextField(MAX_TASK_TITLE_LENGTH).required(REQUIRED),

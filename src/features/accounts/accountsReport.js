@@ -1,5 +1,5 @@
 // The accounts report is shared with everyone, so it holds totals and never a payer's name.
-import { calculateAccounts } from '../../domain/accounts';
+import { calculateAccounts } from '../../domain/accounts/accounts';
 import { formatHeading, joinLines, joinParagraphs } from '../../utils/plainText';
 import { listBalanceNotes, listExpenseLines, listIncomeLines } from './ledgerLines';
 

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { calculateAccounts } from '../../domain/accounts';
-import { listAbsenteePayments, listFeeStatuses } from '../../domain/fees';
+import { calculateAccounts } from '../../domain/accounts/accounts';
+import { listAbsenteePayments, listFeeStatuses } from '../../domain/accounts/fees';
 import { createListSelector } from '../core/createListSelector';
 import { selectCompetitionData } from '../core/selectors';
 

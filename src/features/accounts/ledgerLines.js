@@ -1,6 +1,6 @@
 // The lines of the accounts, for both the screen and the report. A line is
 // `{ id, label, detail?, amountYen }`. A derived line also has the `routeName` where it is changed.
-import { calculateEntryYen } from '../../domain/accounts';
+import { calculateEntryYen } from '../../domain/accounts/accounts';
 
 const describeBreakdown = ({ breakdown }, { t, formatYen, formatList }) =>
   formatList(

@@ -5,7 +5,7 @@ import {
   parseBackup,
   serializeBackup,
 } from '../../domain/backup/backupFile';
-import Refusal from '../../domain/Refusal';
+import RefusalError from '../../domain/rules/RefusalError';
 import { toDateString } from '../../utils/dateTime';
 import { createWriteThunk } from '../core/createWriteThunk';
 import { clearToasts, showErrorToast, showToast } from '../core/toastSlice';
@@ -25,7 +25,7 @@ export const shareBackup =
       if (bytes === null) {
         return { isTooLarge: true };
       }
-      await services.shareSheet.shareFile({ ...BACKUP_FILE, base64: fromUint8Array(bytes) });
+      await services.sharing.shareFile({ ...BACKUP_FILE, base64: fromUint8Array(bytes) });
     } catch (error) {
       dispatch(showErrorToast(error, 'backup.couldNotShare'));
     }
@@ -40,7 +40,7 @@ const readSourceText = async (source, { clipboard, readLocalFile }) => {
   assertBackupSize(byteCount);
   if (text === null) {
     // A file that ends inside a character is not valid UTF-8.
-    throw new Refusal('BACKUP_TRUNCATED');
+    throw new RefusalError('BACKUP_TRUNCATED');
   }
   return text;
 };

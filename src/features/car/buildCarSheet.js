@@ -1,9 +1,9 @@
 import {
   buildCarViews,
   indexCarsByParticipantId,
-  isAttending,
   listUnseatedPlayers,
-} from '../../domain/assignments';
+} from '../../domain/cars/carViews';
+import { isAttending } from '../../domain/participants/attendance';
 import { joinLines } from '../../utils/plainText';
 import { getCarName, joinDetails } from '../core/labels';
 import { describeOrganizer, getHonorificsNote, listTimeFacts } from '../sheet/sheetTexts';

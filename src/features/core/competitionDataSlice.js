@@ -1,6 +1,6 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import isEqual from 'fast-deep-equal';
-import { COLLECTION_KEYS, mapCollections } from '../../domain/competitionData';
+import { COLLECTION_KEYS, mapCollections } from '../../domain/competition/competitionData';
 import { reuseUnchangedItems } from '../../utils/collections';
 import { showErrorToast } from './toastSlice';
 

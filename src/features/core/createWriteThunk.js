@@ -1,5 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
-import { listChanges } from '../../domain/competitionData';
+import { listChanges } from '../../domain/competition/competitionData';
 import { getLocale } from '../../i18n/locale';
 import { loadCompetition } from './competitionDataSlice';
 import { selectCompetition, selectCompetitionData } from './selectors';

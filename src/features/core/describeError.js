@@ -1,5 +1,5 @@
-import Refusal from '../../domain/Refusal';
+import RefusalError from '../../domain/rules/RefusalError';
 
-/** Returns the translation of a Refusal, or of `fallbackKey` for any other `error`. */
+/** Returns the translation of a RefusalError, or of `fallbackKey` for any other `error`. */
 export const describeError = (t, error, fallbackKey) =>
-  error instanceof Refusal ? t(`refusal.${error.code}`, error.parameters) : t(fallbackKey);
+  error instanceof RefusalError ? t(`refusal.${error.code}`, error.parameters) : t(fallbackKey);

@@ -21,12 +21,12 @@ export const copyText =
     dispatch(showToast(i18n.t('common.copied')));
   };
 
-/** Resolves to whether the share sheet opened. */
+/** Resolves to whether the share dialog opened. */
 export const shareText =
   ({ subject, text }) =>
   async (dispatch, _getState, { services }) => {
     try {
-      await services.shareSheet.shareText({ subject, text });
+      await services.sharing.shareText({ subject, text });
       return true;
     } catch (error) {
       dispatch(showErrorToast(error, 'common.couldNotShare'));

@@ -1,5 +1,5 @@
 // How groups, cars and players are named on every screen, in messages and on sheets.
-import { formatHandicap } from '../../domain/fieldValues';
+import { formatHandicap } from '../../domain/fields/fieldValues';
 
 /** Joins the non-empty `parts` of one line of metadata. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');

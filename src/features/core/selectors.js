@@ -1,13 +1,15 @@
 import { createSelector } from '@reduxjs/toolkit';
 import {
   buildCarViews,
-  buildGroupViews,
   indexCarsByParticipantId,
-  indexGroupsByParticipantId,
-  isAttending,
-  listUngroupedPlayers,
   listUnseatedPlayers,
-} from '../../domain/assignments';
+} from '../../domain/cars/carViews';
+import {
+  buildGroupViews,
+  indexGroupsByParticipantId,
+  listUngroupedPlayers,
+} from '../../domain/groups/groupViews';
+import { isAttending } from '../../domain/participants/attendance';
 import { indexBy } from '../../utils/collections';
 import { createListSelector } from './createListSelector';
 

@@ -1,5 +1,5 @@
 import { getVacancyBadge } from '../../components/board/getVacancyBadge';
-import { GROUP_CAPACITY } from '../../domain/limits';
+import { GROUP_CAPACITY } from '../../domain/rules/limits';
 import {
   describeGroupStart,
   describeHandicap,

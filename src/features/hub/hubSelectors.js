@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { countDriverlessPassengers } from '../../domain/carSeats';
-import { isPrizeReady } from '../../domain/prizes';
-import { isTaskOverdue } from '../../domain/tasks';
-import { listWarnings } from '../../domain/warnings';
+import { countDriverlessPassengers } from '../../domain/cars/carSeats';
+import { isPrizeReady } from '../../domain/prizes/prizes';
+import { isTaskOverdue } from '../../domain/schedule/tasks';
+import { listWarnings } from '../../domain/warnings/warnings';
 import { createListSelector } from '../core/createListSelector';
 import {
   selectAttendingPlayers,

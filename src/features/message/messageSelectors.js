@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { buildPrizeViews } from '../../domain/prizes';
-import { buildSnapshot } from '../../domain/sentSnapshot';
-import { compareSnapshots } from '../../domain/snapshotChanges';
+import { buildSnapshot } from '../../domain/messages/sentSnapshot';
+import { compareSnapshots } from '../../domain/messages/snapshotChanges';
+import { buildPrizeViews } from '../../domain/prizes/prizes';
 import {
   selectCarViews,
   selectCompetitionData,

@@ -14,7 +14,7 @@ export const markChangesAsSent = createWriteThunk('saveSentSnapshot', {
 });
 
 /**
- * Opens `mail`, the result of prepareMail for `message`, or the share sheet when there is no mail
+ * Opens `mail`, the result of prepareMail for `message`, or the share dialog when there is no mail
  * app. Resolves to whether either opened.
  */
 export const openMail =

@@ -1,4 +1,4 @@
-import { isAttending } from '../../domain/assignments';
+import { isAttending } from '../../domain/participants/attendance';
 
 /**
  * For each message type: the `optionalSections` that the organiser can switch off, the

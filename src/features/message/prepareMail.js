@@ -1,4 +1,4 @@
-import { groupBy } from '../../utils/collections';
+import { uniqBy } from 'es-toolkit/array';
 import { buildMailtoUrl } from '../../utils/contactUrls';
 
 /** A cautious choice: neither platform documents a limit, and a mail app may truncate silently. */
@@ -7,10 +7,7 @@ const MAX_MAILTO_URL_LENGTH = 8000;
 /** Keeps the first of the addresses that differ only in letter case. */
 const listUniqueAddresses = recipients => {
   const addresses = recipients.map(({ email }) => email).filter(Boolean);
-  return Array.from(
-    groupBy(addresses, address => address.toLowerCase()).values(),
-    ([first]) => first,
-  );
+  return uniqBy(addresses, address => address.toLowerCase());
 };
 
 /** Returns the `url` that mails `recipients` as BCC. With `isBodyOmitted`, `text` did not fit in it. */

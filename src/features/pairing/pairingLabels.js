@@ -1,4 +1,4 @@
-import { formatHandicap } from '../../domain/fieldValues';
+import { formatHandicap } from '../../domain/fields/fieldValues';
 import { getGroupName } from '../core/labels';
 import { selectGroupsByParticipantId, selectParticipantsById } from '../core/selectors';
 

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { planCompetitionEvenOut } from '../../domain/groupArrangement';
+import { planCompetitionEvenOut } from '../../domain/groups/groupArrangement';
 import { getRulePair } from '../../domain/recordLinks';
 import { createListSelector } from '../core/createListSelector';
 import { selectCompetitionData, selectParticipantsById } from '../core/selectors';

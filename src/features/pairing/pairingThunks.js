@@ -1,5 +1,5 @@
-import { planArrangement } from '../../domain/groupArrangement';
-import { sumBy } from '../../utils/collections';
+import { sumBy } from 'es-toolkit/math';
+import { planArrangement } from '../../domain/groups/groupArrangement';
 import { createWriteThunk } from '../core/createWriteThunk';
 import { getGroupName } from '../core/labels';
 import { selectCompetitionData, selectParticipantsById } from '../core/selectors';

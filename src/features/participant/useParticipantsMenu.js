@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { useOverlay } from '../../components/overlay/overlayContext';
-import { PARTICIPANT_ORDERS } from '../../domain/participantOrder';
+import { PARTICIPANT_ORDERS } from '../../domain/participants/participantOrder';
 import { formatRosterTable } from '../../domain/roster/formatRosterTable';
 import { ROSTER_FIELDS } from '../../domain/roster/parseFields';
 import { useLocale } from '../../i18n/locale';

@@ -1,4 +1,4 @@
-import { buildPrizeViews } from '../../domain/prizes';
+import { buildPrizeViews } from '../../domain/prizes/prizes';
 import { getHonorificsNote } from '../sheet/sheetTexts';
 
 /**

@@ -1,4 +1,4 @@
-import { isAttending } from '../../domain/assignments';
+import { isAttending } from '../../domain/participants/attendance';
 import { PRIZE_STATUSES } from '../../domain/schemas/prizeSchema';
 import { getAttendanceLabel, joinDetails } from '../core/labels';
 

@@ -1,4 +1,4 @@
-import { buildPrizeViews } from '../../domain/prizes';
+import { buildPrizeViews } from '../../domain/prizes/prizes';
 import { createListSelector } from '../core/createListSelector';
 import { selectParticipants, selectPrizes } from '../core/selectors';
 

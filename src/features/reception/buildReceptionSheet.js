@@ -1,5 +1,5 @@
-import { isExempt, isFullyPaid } from '../../domain/fees';
-import { sumBy } from '../../utils/collections';
+import { sumBy } from 'es-toolkit/math';
+import { isExempt, isFullyPaid } from '../../domain/accounts/fees';
 import { getTeeName, joinDetails } from '../core/labels';
 import { describePaymentDifference } from './describePaymentDifference';
 

@@ -1,6 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { sortByReading } from '../../domain/participantOrder';
-import { indexBy, pickFields, sumBy } from '../../utils/collections';
+import { sumBy } from 'es-toolkit/math';
+import { pick } from 'es-toolkit/object';
+import { sortByReading } from '../../domain/participants/participantOrder';
+import { indexBy } from '../../utils/collections';
 import { selectFeeStatuses } from '../accounts/accountsSelectors';
 import { createListSelector } from '../core/createListSelector';
 import {
@@ -31,7 +33,7 @@ export const selectReceptionRows = createListSelector(
         id,
         player: playersById.get(id),
         feeStatus: feeStatusesById.get(id),
-        group: group && pickFields(group, GROUP_FIELDS),
+        group: group && pick(group, GROUP_FIELDS),
       };
     });
   },

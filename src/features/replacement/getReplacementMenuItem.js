@@ -1,4 +1,4 @@
-import { findVacancy, listSubstitutes } from '../../domain/replacement';
+import { findVacancy, listSubstitutes } from '../../domain/participants/replacement';
 import { toParticipantOptionWithAttendance } from '../core/labels';
 import { selectCompetitionData } from '../core/selectors';
 import { replaceParticipant } from './replacementThunks';

@@ -1,4 +1,4 @@
-import { formatHandicap } from '../../domain/fieldValues';
+import { formatHandicap } from '../../domain/fields/fieldValues';
 import { ROSTER_FIELDS } from '../../domain/roster/parseFields';
 import { getAttendanceLabel, joinDetails } from '../core/labels';
 import { describePerson } from '../participant/personLabels';

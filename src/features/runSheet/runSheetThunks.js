@@ -1,4 +1,4 @@
-import { listTypicalDayItems } from '../../domain/runSheet';
+import { listTypicalDayItems } from '../../domain/schedule/runSheet';
 import { createDeleteThunk, createWriteThunk } from '../core/createWriteThunk';
 import { selectCompetitionData } from '../core/selectors';
 

@@ -23,7 +23,7 @@ const convertToPdf =
   };
 
 /**
- * Shares a sheet of the open competition as a PDF; the share sheet also offers printing.
+ * Shares a sheet of the open competition as a PDF; the share dialog also offers printing.
  * `buildSheet(competitionData, locale)` returns the `sheet` of renderSheet.
  */
 export const exportSheet =
@@ -40,7 +40,7 @@ export const exportSheet =
       return;
     }
     try {
-      await services.shareSheet.shareFile({
+      await services.sharing.shareFile({
         baseName: toFileBaseName(`${sheet.title} ${data.competition.name}`),
         extension: 'pdf',
         mimeType: 'application/pdf',

@@ -1,4 +1,4 @@
-import { listStarterTasks } from '../../domain/tasks';
+import { listStarterTasks } from '../../domain/schedule/tasks';
 import { createDeleteThunk, createWriteThunk } from '../core/createWriteThunk';
 import { selectCompetitionData } from '../core/selectors';
 

@@ -5,9 +5,9 @@ import fc from 'fast-check';
 import { v4 as createId } from 'uuid';
 import { ValidationError } from 'yup';
 import { copyWithNewIds } from '../../../src/domain/backup/competitionCopies';
-import { listChanges } from '../../../src/domain/competitionData';
-import { planArrangement } from '../../../src/domain/groupArrangement';
-import Refusal from '../../../src/domain/Refusal';
+import { listChanges } from '../../../src/domain/competition/competitionData';
+import { planArrangement } from '../../../src/domain/groups/groupArrangement';
+import RefusalError from '../../../src/domain/rules/RefusalError';
 import { operationArbitrary } from './operationArbitraries';
 import { seedPreparedCompetition } from './seedPreparedCompetition';
 
@@ -70,7 +70,7 @@ const ignoreRefusal = operation => {
   try {
     return operation();
   } catch (error) {
-    if (error instanceof Refusal || error instanceof ValidationError) {
+    if (error instanceof RefusalError || error instanceof ValidationError) {
       return {};
     }
     throw error;

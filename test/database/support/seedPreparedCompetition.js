@@ -1,4 +1,4 @@
-import { createRange } from '../../../src/utils/collections';
+import { range } from 'es-toolkit/math';
 import { createPlayerNames, seedCompetition } from '../../support/seedCompetition';
 
 /**
@@ -21,7 +21,7 @@ export const seedPreparedCompetition = async playerCount => {
   write('settleAbsenteePayment', { id: getData().payments[0].id, values: { refundYen: 0 } });
 
   const firstGroupId = write('addGroup');
-  for (const pairIndex of createRange(playerCount / 6)) {
+  for (const pairIndex of range(playerCount / 6)) {
     const [firstId, secondId] = ids.slice(2 * pairIndex);
     const groupId = write('addGroup');
     write('moveToGroup', { participantId: firstId, groupId });

@@ -1,5 +1,5 @@
 // Assertions on the state that a step or a sequence of runSequences leaves.
-import { findRuleViolation } from '../../../src/domain/findRuleViolation';
+import { findRuleViolation } from '../../../src/domain/rules/findRuleViolation';
 import { createBackupText, dumpTables, importBackupText } from '../../support/backupFixtures';
 import { listCompetitionIds } from './runSequences';
 

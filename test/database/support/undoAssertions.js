@@ -1,7 +1,7 @@
 // Assertions on Undo, for the steps of runSequences.
+import { pick } from 'es-toolkit/object';
 import { revertChanges } from '../../../src/database/repositories/undoRepository';
-import { COLLECTION_KEYS, listChanges } from '../../../src/domain/competitionData';
-import { pickFields } from '../../../src/utils/collections';
+import { COLLECTION_KEYS, listChanges } from '../../../src/domain/competition/competitionData';
 import { runAndRollBack } from './statements';
 
 /** These are cleared for anyone who attends, whichever write set them. */
@@ -18,7 +18,7 @@ const expectChangesInData = (changes, data, ignoredFields) => {
       const changedFields = Object.keys(after).filter(
         field => after[field] !== before?.[field] && !ignoredFields.includes(field),
       );
-      expect(record).toMatchObject(pickFields(after, changedFields));
+      expect(record).toMatchObject(pick(after, changedFields));
     }
   }
 };

@@ -1,5 +1,5 @@
-import { listChanges } from '../../../src/domain/competitionData';
-import { createRange } from '../../../src/utils/collections';
+import { range } from 'es-toolkit/math';
+import { listChanges } from '../../../src/domain/competition/competitionData';
 
 const DETAILS = { name: 'Autumn Cup', date: '2027-10-16', firstTeeTime: '09:00' };
 
@@ -9,7 +9,7 @@ const listGuests = participants => participants.map(({ name }) => ({ name: `Gues
 
 const arrangeInListOrder = participants => {
   const ids = listIds(participants.filter(({ attendance }) => attendance === 'attending'));
-  return createRange(Math.ceil(ids.length / 4)).map(index => ({
+  return range(Math.ceil(ids.length / 4)).map(index => ({
     number: index + 1,
     memberIds: ids.slice(4 * index, 4 * index + 4),
   }));

@@ -1,4 +1,4 @@
-import { listChanges } from '../../../src/domain/competitionData';
+import { listChanges } from '../../../src/domain/competition/competitionData';
 
 /** Performs a write on a result of seedCompetition, and returns the function that undoes it. */
 export const writeWithUndo = (seed, writeName, parameters) => {

@@ -1,5 +1,5 @@
+import { range } from 'es-toolkit/math';
 import { planGroups } from '../../../src/domain/pairing/planGroups';
-import { createRange } from '../../../src/utils/collections';
 import { createGroups, createPlayers } from './fixtures';
 
 const planWithRules = rules =>
@@ -65,7 +65,7 @@ test('names the locks that leave no room for a required partner', () => {
 });
 
 test('names four pairs of a chain that joins 500 players', () => {
-  const requiredPairs = createRange(499, 1).map(id => [id, id + 1]);
+  const requiredPairs = range(1, 500).map(id => [id, id + 1]);
   const { conflict } = planGroups({ players: createPlayers(500), requiredPairs });
   expect(conflict.requiredPairs).toEqual([
     [1, 2],

@@ -1,5 +1,5 @@
+import { sumBy } from 'es-toolkit/math';
 import { mapGroupIndexes } from '../../../src/domain/pairing/units';
-import { sumBy } from '../../../src/utils/collections';
 
 export const countMissingPlayers = groups =>
   sumBy(groups, group => (group.length === 0 ? 0 : Math.max(0, 3 - group.length)));

@@ -1,17 +1,17 @@
+import { range } from 'es-toolkit/math';
 import fc from 'fast-check';
 import { listPairs } from '../../../src/domain/pairing/pairs';
 import { createRandomGenerator, drawIndex } from '../../../src/domain/pairing/random';
 import { mapGroupIndexes } from '../../../src/domain/pairing/units';
-import { createRange } from '../../../src/utils/collections';
 
 /** Returns players 1 to `playerCount`, each with a handicap equal to the id. */
 export const createPlayers = playerCount =>
-  createRange(playerCount, 1).map(id => ({ id, handicap: id }));
+  range(1, playerCount + 1).map(id => ({ id, handicap: id }));
 
 /** Returns groups of the given sizes, with consecutive ids from 1. */
 export const createGroups = sizes => {
   let nextId = 1;
-  return sizes.map(size => createRange(size).map(() => nextId++));
+  return sizes.map(size => range(size).map(() => nextId++));
 };
 
 export const listSizes = groups => groups.map(group => group.length);

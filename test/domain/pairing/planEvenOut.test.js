@@ -1,6 +1,6 @@
+import { sumBy } from 'es-toolkit/math';
 import fc from 'fast-check';
 import { planEvenOut } from '../../../src/domain/pairing/planEvenOut';
-import { sumBy } from '../../../src/utils/collections';
 import { countMissingPlayers, findBestRepair } from './findBestRepair';
 import {
   createGroups,

@@ -1,6 +1,6 @@
+import { range } from 'es-toolkit/math';
 import { listPairs } from '../../../src/domain/pairing/pairs';
 import { planGroups } from '../../../src/domain/pairing/planGroups';
-import { createRange } from '../../../src/utils/collections';
 import { createGroups, createPlayers, listSizes, sortGroups } from './fixtures';
 
 const toPlayers = handicaps => handicaps.map((handicap, index) => ({ id: index + 1, handicap }));
@@ -110,7 +110,7 @@ describe('seeds', () => {
   });
 
   test('different seeds give different arrangements', () => {
-    const plans = createRange(10).map(seed => planGroups({ players: createPlayers(24), seed }));
+    const plans = range(10).map(seed => planGroups({ players: createPlayers(24), seed }));
     expect(new Set(plans.map(plan => sortGroups(plan.groups).join(' '))).size).toBe(10);
   });
 

@@ -20,7 +20,7 @@ const seedCompetitions = async (detailsList, players) => {
 };
 
 const listSharedNames = services => {
-  const [{ base64 }] = services.shareSheet.shareFile.mock.lastCall;
+  const [{ base64 }] = services.sharing.shareFile.mock.lastCall;
   const { competitions } = parseBackup(Buffer.from(base64, 'base64').toString());
   return competitions.map(data => data.competition.name);
 };
@@ -32,7 +32,7 @@ describe('Back up all data', () => {
     await pressControls('Back up all data');
 
     expect(screen.getByText(/contact details and your private notes/)).toBeOnTheScreen();
-    expect(services.shareSheet.shareFile).not.toHaveBeenCalled();
+    expect(services.sharing.shareFile).not.toHaveBeenCalled();
   });
 
   test('shares one .fairday.json file with every competition', async () => {
@@ -40,7 +40,7 @@ describe('Back up all data', () => {
 
     await pressControls('Back up all data', 'Share file');
 
-    expect(services.shareSheet.shareFile.mock.calls).toMatchObject([
+    expect(services.sharing.shareFile.mock.calls).toMatchObject([
       [{ baseName: 'backup.fairday', extension: 'json', mimeType: 'application/json' }],
     ]);
     expect(listSharedNames(services)).toEqual([
@@ -59,9 +59,9 @@ describe('Back up all data', () => {
     expect(screen.getByText('There is no competition to back up yet')).toBeOnTheScreen();
   });
 
-  test('reports a share sheet that fails', async () => {
+  test('reports a share dialog that fails', async () => {
     const { services } = await renderSettings({ database: await seedCompetition() });
-    services.shareSheet.shareFile.mockRejectedValueOnce(new Error('not_available'));
+    services.sharing.shareFile.mockRejectedValueOnce(new Error('not_available'));
 
     await pressControls('Back up all data', 'Share file');
 
@@ -93,7 +93,7 @@ describe('with more than 20 MB of data', () => {
     expect(
       screen.getByText('The file would be over 20 MB. Select fewer competitions.'),
     ).toBeOnTheScreen();
-    expect(services.shareSheet.shareFile).not.toHaveBeenCalled();
+    expect(services.sharing.shareFile).not.toHaveBeenCalled();
   });
 });
 

@@ -88,6 +88,6 @@ test.each([
 test("Share in a car's menu shares that car alone", async () => {
   const { services } = await renderCars();
   await pressControls('Menu for Car 1', 'Share');
-  const [{ text }] = services.shareSheet.shareText.mock.calls[0];
+  const [{ text }] = services.sharing.shareText.mock.calls[0];
   expect(text.match(/Ann|Ben|Cho/g)).toEqual(['Ann', 'Ben']);
 });

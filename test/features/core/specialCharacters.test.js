@@ -134,7 +134,7 @@ test('a mailto: URL decodes to names as typed', async () => {
 test('a backup has names as typed', async () => {
   const { services } = await renderSpecialNames();
   await pressControls('Settings', 'Back up all data', 'Share file');
-  const [{ base64 }] = services.shareSheet.shareFile.mock.lastCall;
+  const [{ base64 }] = services.sharing.shareFile.mock.lastCall;
   expect(JSON.parse(Buffer.from(base64, 'base64')).competitions).toMatchObject([
     {
       competition: { name: COMPETITION },

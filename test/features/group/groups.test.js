@@ -127,7 +127,7 @@ test.each([
 ])('"%s" shares that sheet', async (menuLabel, expectedName) => {
   const { services } = await renderGroups({ players: ['Ann'], groups: [['Ann']] });
   await pressControls('Menu', menuLabel);
-  expect(services.shareSheet.shareFile).toHaveBeenCalledWith(
+  expect(services.sharing.shareFile).toHaveBeenCalledWith(
     expect.objectContaining({ baseName: expect.stringMatching(expectedName), extension: 'pdf' }),
   );
 });

@@ -28,7 +28,7 @@ test('shareCarMessage shares the destination and that car alone', async () => {
 
   await store.dispatch(shareCarMessage(carIds[1]));
 
-  expect(services.shareSheet.shareText).toHaveBeenCalledWith({
+  expect(services.sharing.shareText).toHaveBeenCalledWith({
     subject: 'Spring Cup: travel details for Car 2',
     text: [
       'Hello, here are the travel details for your car.',

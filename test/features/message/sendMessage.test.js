@@ -17,10 +17,10 @@ test('a section that is switched off is left out of the copied text', async () =
   expect((await services.clipboard.readText()).match(/■.*/g)).toEqual(['■ Spring Cup', '■ Fee']);
 });
 
-test('Share passes the subject and text to the share sheet', async () => {
+test('Share passes the subject and text to the share dialog', async () => {
   const { services } = await renderSummary();
   await pressControls('Share');
-  expect(services.shareSheet.shareText).toHaveBeenCalledWith({
+  expect(services.sharing.shareText).toHaveBeenCalledWith({
     subject: SUBJECT,
     text: expect.stringContaining('Group 1 (08:00 OUT)\nAnn'),
   });
@@ -67,11 +67,11 @@ test('a body too long for a mail URL goes whole to the clipboard instead', async
   expect(await services.clipboard.readText()).toContain(LONG_NOTES);
 });
 
-test('without a mail app, Open mail falls back to the share sheet', async () => {
+test('without a mail app, Open mail falls back to the share dialog', async () => {
   const { services } = await renderSummary();
   services.openUrl.mockResolvedValue(false);
   await pressControls('Open mail');
-  expect(services.shareSheet.shareText).toHaveBeenCalledWith({
+  expect(services.sharing.shareText).toHaveBeenCalledWith({
     subject: SUBJECT,
     text: expect.stringContaining('■ Spring Cup'),
   });
@@ -92,9 +92,9 @@ test('a cancelled mail takes no snapshot', async () => {
   expect(getData().sentSnapshots).toEqual([]);
 });
 
-test('a share sheet that fails to open takes no snapshot', async () => {
+test('a share dialog that fails to open takes no snapshot', async () => {
   const { getData, services } = await renderSummary();
-  services.shareSheet.shareText.mockRejectedValue(new Error('No activity'));
+  services.sharing.shareText.mockRejectedValue(new Error('No activity'));
   await pressControls('Share');
   expect(getData().sentSnapshots).toEqual([]);
 });

@@ -138,7 +138,7 @@ describe('deleting', () => {
 test('the header menu shares the prize list', async () => {
   const { services } = await renderPrizes([CUP]);
   await pressControls('Menu', 'Prize list (PDF)');
-  expect(services.shareSheet.shareFile.mock.calls).toMatchObject([
+  expect(services.sharing.shareFile.mock.calls).toMatchObject([
     [{ baseName: 'Prize_list_Spring_Cup' }],
   ]);
 });

@@ -20,7 +20,7 @@ test.each([
 ])('a competition named %s is shared under a safe file name', async (name, baseName) => {
   const { services } = await renderExportableSheet({ name });
   await pressControls(EXPORT_LABEL);
-  expect(services.shareSheet.shareFile).toHaveBeenCalledWith({
+  expect(services.sharing.shareFile).toHaveBeenCalledWith({
     baseName,
     extension: 'pdf',
     mimeType: 'application/pdf',
@@ -35,9 +35,9 @@ test('a failed conversion shows a toast', async () => {
   expect(screen.getByText('Could not create the PDF')).toBeOnTheScreen();
 });
 
-test('a failed share sheet shows a toast', async () => {
+test('a failed share dialog shows a toast', async () => {
   const { services } = await renderExportableSheet();
-  services.shareSheet.shareFile.mockRejectedValueOnce(new Error('No activity'));
+  services.sharing.shareFile.mockRejectedValueOnce(new Error('No activity'));
   await pressControls(EXPORT_LABEL);
   expect(screen.getByText('Could not open the share sheet')).toBeOnTheScreen();
 });
@@ -46,7 +46,7 @@ test('an export can be retried after a failure', async () => {
   const { services } = await renderExportableSheet();
   services.createPdf.mockRejectedValueOnce(new Error('PDF_WRITE_FAILED'));
   await pressControls(EXPORT_LABEL, EXPORT_LABEL);
-  expect(services.shareSheet.shareFile).toHaveBeenCalledTimes(1);
+  expect(services.sharing.shareFile).toHaveBeenCalledTimes(1);
 });
 
 test('a double tap starts one conversion', async () => {

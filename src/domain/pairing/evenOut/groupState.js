@@ -1,5 +1,5 @@
 // The mutable state of one group while moves are searched. A move is `{ unit, source, target }`.
-import { GROUP_CAPACITY, MIN_GROUP_SIZE } from '../../limits';
+import { GROUP_CAPACITY, MIN_GROUP_SIZE } from '../../rules/limits';
 import { countPlayers } from '../units';
 
 export const createGroupState = (index, units) => ({

@@ -8,7 +8,7 @@
 // - The search deepens iteratively: each pass allows chains one move longer than the previous pass.
 //
 // The group states are changed in place, and restored on backtracking.
-import { GROUP_CAPACITY, MIN_GROUP_SIZE } from '../../limits';
+import { GROUP_CAPACITY, MIN_GROUP_SIZE } from '../../rules/limits';
 import { applyMove, isInvalid, listMoves, needsRepair } from './groupState';
 import { calculateShortfall, countSizes, listTransfers } from './sizeCounts';
 

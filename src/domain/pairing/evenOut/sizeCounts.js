@@ -1,5 +1,5 @@
 // Arithmetic on group sizes alone. `sizeCounts[size]` is the number of groups of that size.
-import { GROUP_CAPACITY, MIN_GROUP_SIZE } from '../../limits';
+import { GROUP_CAPACITY, MIN_GROUP_SIZE } from '../../rules/limits';
 
 /** A group exceeds its capacity between the two halves of an exchange. */
 const MAX_TEMPORARY_SIZE = 2 * GROUP_CAPACITY;

@@ -1,4 +1,4 @@
-import { GROUP_CAPACITY } from '../../limits';
+import { GROUP_CAPACITY } from '../../rules/limits';
 import { canShareGroup } from '../units';
 import { calculateMinSizeCost, SIZE_COSTS } from './sizeCosts';
 

@@ -1,4 +1,4 @@
-import { GROUP_CAPACITY } from '../../limits';
+import { GROUP_CAPACITY } from '../../rules/limits';
 import { canShareGroup, countPlayers } from '../units';
 import { SIZE_COSTS } from './sizeCosts';
 

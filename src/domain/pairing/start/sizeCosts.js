@@ -1,4 +1,4 @@
-import { GROUP_CAPACITY, MAX_RECORD_COUNT } from '../../limits';
+import { GROUP_CAPACITY, MAX_RECORD_COUNT } from '../../rules/limits';
 
 /**
  * The cost of a group, indexed by its size. Any number of groups of three costs less than one

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import AmountLine from '../../../components/AmountLine';
-import Card from '../../../components/Card';
-import Icon from '../../../components/Icon';
+import Card from '../../../components/display/Card';
+import Icon from '../../../components/display/Icon';
+import AmountLine from '../../../components/text/AmountLine';
 import { size, spacing } from '../../../theme/tokens';
 import { joinDetails } from '../../core/labels';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useDispatch } from 'react-redux';
-import AmountLine from '../../../components/AmountLine';
-import RecordCard from '../../../components/RecordCard';
+import RecordCard from '../../../components/list/RecordCard';
+import AmountLine from '../../../components/text/AmountLine';
 import { useLocale } from '../../../i18n/locale';
 import { joinDetails } from '../../core/labels';
 import { deleteAccountEntry } from '../accountsThunks';

@@ -1,11 +1,11 @@
 import { useDispatch, useSelector } from 'react-redux';
-import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
-import ButtonRow from '../../../components/ButtonRow';
-import Card from '../../../components/Card';
-import Footer from '../../../components/Footer';
-import Screen from '../../../components/Screen';
-import ScrollArea from '../../../components/ScrollArea';
+import Button from '../../../components/controls/Button';
+import ButtonRow from '../../../components/controls/ButtonRow';
+import Card from '../../../components/display/Card';
+import Footer from '../../../components/layout/Footer';
+import Screen from '../../../components/layout/Screen';
+import ScrollArea from '../../../components/layout/ScrollArea';
+import AppText from '../../../components/text/AppText';
 import { useLocale } from '../../../i18n/locale';
 import { useStyles } from '../../../theme/theme';
 import { copyText, shareText } from '../../core/deviceActions';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
-import ListRow from '../../../components/ListRow';
+import ListRow from '../../../components/list/ListRow';
 import { useOverlay } from '../../../components/overlay/overlayContext';
 import { useLocale } from '../../../i18n/locale';
 import { runQuery } from '../../core/runQuery';

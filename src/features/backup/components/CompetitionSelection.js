@@ -1,12 +1,12 @@
 import { memo, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import Button from '../../../components/Button';
-import Card from '../../../components/Card';
-import ChoiceCard from '../../../components/ChoiceCard';
-import Footer from '../../../components/Footer';
-import IconText from '../../../components/IconText';
-import List from '../../../components/List';
+import Button from '../../../components/controls/Button';
+import ChoiceCard from '../../../components/controls/ChoiceCard';
+import Card from '../../../components/display/Card';
+import Footer from '../../../components/layout/Footer';
+import List from '../../../components/list/List';
+import IconText from '../../../components/text/IconText';
 import { MAX_BACKUP_MEGABYTES } from '../../../domain/backup/backupFile';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';

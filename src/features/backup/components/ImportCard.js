@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../../components/AppText';
-import Badge from '../../../components/Badge';
-import Card from '../../../components/Card';
-import SegmentedControl from '../../../components/SegmentedControl';
+import SegmentedControl from '../../../components/controls/SegmentedControl';
+import Badge from '../../../components/display/Badge';
+import Card from '../../../components/display/Card';
+import AppText from '../../../components/text/AppText';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
 import { joinDetails } from '../../core/labels';

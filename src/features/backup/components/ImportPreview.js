@@ -1,10 +1,10 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
-import Footer from '../../../components/Footer';
-import List from '../../../components/List';
+import Button from '../../../components/controls/Button';
+import Footer from '../../../components/layout/Footer';
+import List from '../../../components/list/List';
 import { useOverlay } from '../../../components/overlay/overlayContext';
+import AppText from '../../../components/text/AppText';
 import { useLocale } from '../../../i18n/locale';
 import { importBackup } from '../backupThunks';
 import ImportCard from './ImportCard';

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
-import AppText from '../../../components/AppText';
-import Screen from '../../../components/Screen';
-import SectionHeading from '../../../components/SectionHeading';
+import Screen from '../../../components/layout/Screen';
+import AppText from '../../../components/text/AppText';
+import SectionHeading from '../../../components/text/SectionHeading';
 import { useLocale } from '../../../i18n/locale';
 import { selectCompetition } from '../../core/selectors';
 import CompetitionSelection from '../components/CompetitionSelection';

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useDispatch } from 'react-redux';
-import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
-import Screen from '../../../components/Screen';
-import ScrollArea from '../../../components/ScrollArea';
+import Button from '../../../components/controls/Button';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Screen from '../../../components/layout/Screen';
+import ScrollArea from '../../../components/layout/ScrollArea';
 import { useLocale } from '../../../i18n/locale';
 import { useAppTheme } from '../../../theme/theme';
 import { joinLines } from '../../../utils/plainText';

@@ -1,11 +1,11 @@
-import AppText from '../../../components/AppText';
-import Screen from '../../../components/Screen';
+import Screen from '../../../components/layout/Screen';
+import AppText from '../../../components/text/AppText';
 import { MAX_BACKUP_MEGABYTES } from '../../../domain/backup/backupFile';
 import { useLocale } from '../../../i18n/locale';
 import CompetitionSelection from '../components/CompetitionSelection';
 import { useStoredCompetitions } from '../useStoredCompetitions';
 
-/** Opens in place of the share sheet when all the data does not fit in one file. */
+/** Opens in place of the share dialog when all the data does not fit in one file. */
 const PartialBackupScreen = () => {
   const { t } = useLocale();
   const competitions = useStoredCompetitions();

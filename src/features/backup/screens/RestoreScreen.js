@@ -1,11 +1,11 @@
 import { Platform, StyleSheet } from 'react-native';
-import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
-import Card from '../../../components/Card';
-import IconTile from '../../../components/IconTile';
-import Screen from '../../../components/Screen';
-import ScrollArea from '../../../components/ScrollArea';
-import SectionHeading from '../../../components/SectionHeading';
+import Button from '../../../components/controls/Button';
+import Card from '../../../components/display/Card';
+import IconTile from '../../../components/display/IconTile';
+import Screen from '../../../components/layout/Screen';
+import ScrollArea from '../../../components/layout/ScrollArea';
+import AppText from '../../../components/text/AppText';
+import SectionHeading from '../../../components/text/SectionHeading';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
 

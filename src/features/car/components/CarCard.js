@@ -1,15 +1,15 @@
+import { range } from 'es-toolkit/math';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../../components/AppText';
-import Badge from '../../../components/Badge';
 import BoardCard from '../../../components/board/BoardCard';
 import BoardPlayer from '../../../components/board/BoardPlayer';
 import EmptySlot from '../../../components/board/EmptySlot';
-import IconText from '../../../components/IconText';
-import { listOccupants } from '../../../domain/assignments';
+import Badge from '../../../components/display/Badge';
+import AppText from '../../../components/text/AppText';
+import IconText from '../../../components/text/IconText';
+import { listOccupants } from '../../../domain/cars/carViews';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
-import { createRange } from '../../../utils/collections';
 import { getCarName, joinDetails } from '../../core/labels';
 import { getPickupBadge } from '../carOptions';
 import { useCarMenus } from '../useCarMenus';
@@ -67,7 +67,7 @@ const CarCard = ({ car }) => {
           </View>
         </BoardPlayer>
       ))}
-      {createRange(car.freeSeatCount).map(index => (
+      {range(car.freeSeatCount).map(index => (
         <EmptySlot
           key={index}
           text={t('car.addPassenger')}

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import Button from '../../../components/Button';
-import ButtonRow from '../../../components/ButtonRow';
-import IconText from '../../../components/IconText';
+import Button from '../../../components/controls/Button';
+import ButtonRow from '../../../components/controls/ButtonRow';
+import IconText from '../../../components/text/IconText';
 import { useLocale } from '../../../i18n/locale';
 import { useStyles } from '../../../theme/theme';
 import { radius, spacing } from '../../../theme/tokens';

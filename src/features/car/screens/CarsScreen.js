@@ -1,11 +1,11 @@
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import Board from '../../../components/board/Board';
 import Tray from '../../../components/board/Tray';
-import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
-import Pill from '../../../components/Pill';
-import PillBar from '../../../components/PillBar';
-import Screen from '../../../components/Screen';
+import Button from '../../../components/controls/Button';
+import Pill from '../../../components/controls/Pill';
+import PillBar from '../../../components/controls/PillBar';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Screen from '../../../components/layout/Screen';
 import { useLocale } from '../../../i18n/locale';
 import { selectCarViews, selectUnseatedPlayers } from '../../core/selectors';
 import { exportSheet } from '../../sheet/exportSheet';

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../../components/AppText';
-import Card from '../../../components/Card';
-import IconButton from '../../../components/IconButton';
-import IconText from '../../../components/IconText';
+import IconButton from '../../../components/controls/IconButton';
+import Card from '../../../components/display/Card';
 import { useOverlay } from '../../../components/overlay/overlayContext';
+import AppText from '../../../components/text/AppText';
+import IconText from '../../../components/text/IconText';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
 import { joinDetails } from '../../core/labels';

@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
-import FloatingButton from '../../../components/FloatingButton';
-import List from '../../../components/List';
-import { buildListSection, createSectionRenderer } from '../../../components/listSections';
-import Screen from '../../../components/Screen';
+import Button from '../../../components/controls/Button';
+import FloatingButton from '../../../components/controls/FloatingButton';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Screen from '../../../components/layout/Screen';
+import List from '../../../components/list/List';
+import { buildListSection, createSectionRenderer } from '../../../components/list/listSections';
 import { useLocale } from '../../../i18n/locale';
 import DatabaseErrorScreen from '../../core/components/DatabaseErrorScreen';
 import { useToday } from '../../core/useClock';

@@ -1,9 +1,9 @@
 import { useDispatch, useSelector } from 'react-redux';
-import AppText from '../../../components/AppText';
 import FormScreen from '../../../components/form/FormScreen';
 import { useRecordForm } from '../../../components/form/useRecordForm';
+import AppText from '../../../components/text/AppText';
+import { createBooleanField } from '../../../domain/fields/fieldSchemas';
 import { competitionSchema } from '../../../domain/schemas/competitionSchema';
-import { createBooleanField } from '../../../domain/schemas/fields';
 import { useLocale } from '../../../i18n/locale';
 import CarryBalanceField from '../../accounts/components/CarryBalanceField';
 import { selectCompetition } from '../../core/selectors';

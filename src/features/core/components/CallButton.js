@@ -1,5 +1,5 @@
 import { useDispatch } from 'react-redux';
-import IconButton from '../../../components/IconButton';
+import IconButton from '../../../components/controls/IconButton';
 import { useLocale } from '../../../i18n/locale';
 import { callPhone } from '../deviceActions';
 

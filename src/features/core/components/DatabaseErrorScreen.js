@@ -1,4 +1,4 @@
-import ErrorState from '../../../components/ErrorState';
+import ErrorState from '../../../components/feedback/ErrorState';
 import { useLocale } from '../../../i18n/locale';
 import { describeError } from '../describeError';
 

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import Button from '../../../components/Button';
+import Button from '../../../components/controls/Button';
 import PickerField from '../../../components/form/PickerField';
-import BottomSheet from '../../../components/overlay/BottomSheet';
+import BottomPanel from '../../../components/overlay/BottomPanel';
 import { useLocale } from '../../../i18n/locale';
 import { toDateObject, toDateString, toTimeString } from '../../../utils/dateTime';
 import { useServices } from '../services';
@@ -32,7 +32,7 @@ const DateTimeField = ({ name, mode, suggestedValue, ...pickerProps }) => {
   const { dateTimePicker } = useServices();
   const dispatch = useDispatch();
   const { field, fieldState } = useController({ name });
-  // The spinner's Date while its sheet is open, otherwise null.
+  // The spinner's Date while its panel is open, otherwise null.
   const [draft, setDraft] = useState(null);
   const { icon, toPickerValue, toFieldValue } = MODES[mode];
 
@@ -69,7 +69,7 @@ const DateTimeField = ({ name, mode, suggestedValue, ...pickerProps }) => {
         {...pickerProps}
       />
       {draft && (
-        <BottomSheet
+        <BottomPanel
           title={pickerProps.label}
           footer={<Button label={t('common.done')} onPress={handleDone} />}
           onDismiss={() => setDraft(null)}
@@ -82,7 +82,7 @@ const DateTimeField = ({ name, mode, suggestedValue, ...pickerProps }) => {
               onChange={setDraft}
             />
           </View>
-        </BottomSheet>
+        </BottomPanel>
       )}
     </>
   );

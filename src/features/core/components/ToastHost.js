@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
-import Toast from '../../../components/Toast';
+import Toast from '../../../components/feedback/Toast';
 import { size, spacing } from '../../../theme/tokens';
 import { undoWrite } from '../createWriteThunk';
 import { dismissToast, selectToasts } from '../toastSlice';
@@ -41,7 +41,7 @@ const TimedToast = ({ id, message, undo, newerToastCount }) => {
 
 /**
  * Stacks the toasts above the keyboard and a screen's footer, tray or floating button. With
- * `hasOpenOverlay` they move to the top, clear of the sheet's or dialog's buttons.
+ * `hasOpenOverlay` they move to the top, clear of the panel's or dialog's buttons.
  */
 const ToastHost = ({ hasOpenOverlay, footerHeight }) => {
   const toasts = useSelector(selectToasts);

@@ -1,9 +1,9 @@
+import { range } from 'es-toolkit/math';
 import { memo } from 'react';
 import BoardCard from '../../../components/board/BoardCard';
 import EmptySlot from '../../../components/board/EmptySlot';
-import { GROUP_CAPACITY } from '../../../domain/limits';
+import { GROUP_CAPACITY } from '../../../domain/rules/limits';
 import { useLocale } from '../../../i18n/locale';
-import { createRange } from '../../../utils/collections';
 import { describeGroupStart, getGroupName } from '../../core/labels';
 import { useGroupMenus } from '../useGroupMenus';
 import GroupMember from './GroupMember';
@@ -29,7 +29,7 @@ const GroupCard = ({ group }) => {
           onMove={showMoveMenu}
         />
       ))}
-      {createRange(GROUP_CAPACITY - group.members.length).map(index => (
+      {range(GROUP_CAPACITY - group.members.length).map(index => (
         <EmptySlot
           key={index}
           text={t('group.addPlayer')}

@@ -2,19 +2,19 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import Board from '../../../components/board/Board';
 import Tray from '../../../components/board/Tray';
-import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
+import Button from '../../../components/controls/Button';
+import Pill from '../../../components/controls/Pill';
+import PillBar from '../../../components/controls/PillBar';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Screen from '../../../components/layout/Screen';
 import { useOverlay } from '../../../components/overlay/overlayContext';
-import Pill from '../../../components/Pill';
-import PillBar from '../../../components/PillBar';
-import Screen from '../../../components/Screen';
 import { useLocale } from '../../../i18n/locale';
 import {
-  selectHasAttendingPlayers,
   selectGroupViews,
+  selectHasAttendingPlayers,
   selectUngroupedPlayers,
 } from '../../core/selectors';
-import ArrangeSheet from '../../pairing/components/ArrangeSheet';
+import ArrangePanel from '../../pairing/components/ArrangePanel';
 import { selectCanEvenOut } from '../../pairing/pairingSelectors';
 import { evenOutGroups } from '../../pairing/pairingThunks';
 import { exportSheet } from '../../sheet/exportSheet';
@@ -35,9 +35,9 @@ const GroupsScreen = ({ navigation }) => {
   const ungroupedPlayers = useSelector(selectUngroupedPlayers);
   const hasPlayers = useSelector(selectHasAttendingPlayers);
   const canEvenOut = useSelector(selectCanEvenOut);
-  const [isArrangeSheetOpen, setIsArrangeSheetOpen] = useState(false);
+  const [isArrangePanelOpen, setIsArrangePanelOpen] = useState(false);
 
-  const handleArrange = () => setIsArrangeSheetOpen(true);
+  const handleArrange = () => setIsArrangePanelOpen(true);
 
   const handleRenumber = async () => {
     const isConfirmed = await confirmAction({
@@ -125,7 +125,7 @@ const GroupsScreen = ({ navigation }) => {
           />
         }
       />
-      {isArrangeSheetOpen && <ArrangeSheet onDismiss={() => setIsArrangeSheetOpen(false)} />}
+      {isArrangePanelOpen && <ArrangePanel onDismiss={() => setIsArrangePanelOpen(false)} />}
     </Screen>
   );
 };

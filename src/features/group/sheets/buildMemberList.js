@@ -1,5 +1,5 @@
-import { listUngroupedPlayers } from '../../../domain/assignments';
-import { formatHandicap } from '../../../domain/fieldValues';
+import { formatHandicap } from '../../../domain/fields/fieldValues';
+import { listUngroupedPlayers } from '../../../domain/groups/groupViews';
 import { describeOrganizer } from '../../sheet/sheetTexts';
 import { listCountFacts, listStartCells, listStartColumns, listTeeBlocks } from './teeBlocks';
 

@@ -1,5 +1,5 @@
-import { listUngroupedPlayers } from '../../../domain/assignments';
-import { createRange } from '../../../utils/collections';
+import { range } from 'es-toolkit/math';
+import { listUngroupedPlayers } from '../../../domain/groups/groupViews';
 import { describeHandicap } from '../../core/labels';
 import { describeOrganizer, getHonorificsNote, listTimeFacts } from '../../sheet/sheetTexts';
 import { listCountFacts, listStartCells, listStartColumns, listTeeBlocks } from './teeBlocks';
@@ -14,7 +14,7 @@ export const buildPairingSheet = (data, { t, language, formatList }) => {
   const groupSizes = blocks.flatMap(block => block.groups.map(group => group.members.length));
   const columns = [
     ...listStartColumns(t, competition),
-    ...createRange(Math.max(0, ...groupSizes)).map(() => ({ label: t('participant.name') })),
+    ...range(Math.max(0, ...groupSizes)).map(() => ({ label: t('participant.name') })),
   ];
   const toRow = group => ({
     cells: [

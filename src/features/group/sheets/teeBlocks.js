@@ -1,6 +1,7 @@
-import { buildGroupViews, isAttending } from '../../../domain/assignments';
+import { buildGroupViews } from '../../../domain/groups/groupViews';
+import { listStartingGroups } from '../../../domain/groups/startingOrder';
+import { isAttending } from '../../../domain/participants/attendance';
 import { SIDES } from '../../../domain/schemas/groupSchema';
-import { listStartingGroups } from '../../../domain/startingOrder';
 
 const isShotgunStart = competition => competition.startFormat === 'shotgun';
 

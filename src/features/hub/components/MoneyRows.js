@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import ListRow from '../../../components/ListRow';
+import ListRow from '../../../components/list/ListRow';
 import { useLocale } from '../../../i18n/locale';
 import { selectAccounts } from '../../accounts/accountsSelectors';
 import { useIsForecast } from '../../accounts/useIsForecast';

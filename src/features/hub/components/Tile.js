@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import AppText from '../../../components/AppText';
-import Card from '../../../components/Card';
-import IconTile from '../../../components/IconTile';
+import Card from '../../../components/display/Card';
+import IconTile from '../../../components/display/IconTile';
+import AppText from '../../../components/text/AppText';
 import { spacing } from '../../../theme/tokens';
 
 /** Above this font scale a label no longer fits half of a small phone's width. */

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
-import Card from '../../../components/Card';
-import Icon from '../../../components/Icon';
-import Touchable from '../../../components/Touchable';
+import Button from '../../../components/controls/Button';
+import Touchable from '../../../components/controls/Touchable';
+import Card from '../../../components/display/Card';
+import Icon from '../../../components/display/Icon';
+import AppText from '../../../components/text/AppText';
 import { useLocale } from '../../../i18n/locale';
 import { useStyles } from '../../../theme/theme';
 import { size, spacing } from '../../../theme/tokens';

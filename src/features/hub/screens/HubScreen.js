@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
-import Screen from '../../../components/Screen';
-import ScrollArea from '../../../components/ScrollArea';
+import Screen from '../../../components/layout/Screen';
+import ScrollArea from '../../../components/layout/ScrollArea';
 import { useLocale } from '../../../i18n/locale';
 import SummaryCard from '../../competition/components/SummaryCard';
 import { useCompetitionActions } from '../../competition/useCompetitionActions';

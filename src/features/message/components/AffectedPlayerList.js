@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import Avatar from '../../../components/Avatar';
-import Card from '../../../components/Card';
-import EmptyState from '../../../components/EmptyState';
-import LabelWithDetail from '../../../components/LabelWithDetail';
-import List from '../../../components/List';
+import Avatar from '../../../components/display/Avatar';
+import Card from '../../../components/display/Card';
+import EmptyState from '../../../components/feedback/EmptyState';
+import List from '../../../components/list/List';
+import LabelWithDetail from '../../../components/text/LabelWithDetail';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
 import CallButton from '../../core/components/CallButton';

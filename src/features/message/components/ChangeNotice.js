@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import Button from '../../../components/Button';
-import Footer from '../../../components/Footer';
-import ListControls from '../../../components/ListControls';
-import SegmentedControl from '../../../components/SegmentedControl';
+import Button from '../../../components/controls/Button';
+import SegmentedControl from '../../../components/controls/SegmentedControl';
+import Footer from '../../../components/layout/Footer';
+import ListControls from '../../../components/list/ListControls';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
 import { markChangesAsSent } from '../messageThunks';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import ListRow from '../../../components/ListRow';
+import ListRow from '../../../components/list/ListRow';
 import { useLocale } from '../../../i18n/locale';
-import { selectHasAttendingPlayers, selectCompetition } from '../../core/selectors';
+import { selectCompetition, selectHasAttendingPlayers } from '../../core/selectors';
 import { formatPoliteNames } from '../compose/textLayout';
 import { selectUnsentChanges } from '../messageSelectors';
 import { MESSAGE_DEFINITIONS } from '../messageTypes';

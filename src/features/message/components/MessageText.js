@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import AppText from '../../../components/AppText';
-import List from '../../../components/List';
+import List from '../../../components/list/List';
+import AppText from '../../../components/text/AppText';
 import { useLocale } from '../../../i18n/locale';
 import { useStyles } from '../../../theme/theme';
 import { radius, spacing } from '../../../theme/tokens';

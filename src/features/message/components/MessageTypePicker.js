@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import ListRow from '../../../components/ListRow';
+import ListRow from '../../../components/list/ListRow';
 import { useOverlay } from '../../../components/overlay/overlayContext';
 import { MESSAGE_TYPES } from '../../../domain/schemas/messageTemplateSchema';
 import { useLocale } from '../../../i18n/locale';

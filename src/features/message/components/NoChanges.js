@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
-import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
-import ScrollArea from '../../../components/ScrollArea';
+import Button from '../../../components/controls/Button';
+import EmptyState from '../../../components/feedback/EmptyState';
+import ScrollArea from '../../../components/layout/ScrollArea';
 import { useLocale } from '../../../i18n/locale';
 import { selectHasSentSnapshot } from '../messageSelectors';
 

@@ -1,5 +1,5 @@
-import Pill from '../../../components/Pill';
-import PillBar from '../../../components/PillBar';
+import Pill from '../../../components/controls/Pill';
+import PillBar from '../../../components/controls/PillBar';
 import { useLocale } from '../../../i18n/locale';
 
 /** `onChange` receives the new `hiddenSections`. */

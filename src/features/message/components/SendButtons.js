@@ -1,6 +1,6 @@
 import { useDispatch } from 'react-redux';
-import Button from '../../../components/Button';
-import ButtonRow from '../../../components/ButtonRow';
+import Button from '../../../components/controls/Button';
+import ButtonRow from '../../../components/controls/ButtonRow';
 import { useOverlay } from '../../../components/overlay/overlayContext';
 import { useLocale } from '../../../i18n/locale';
 import { joinParagraphs } from '../../../utils/plainText';

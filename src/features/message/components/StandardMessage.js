@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import Footer from '../../../components/Footer';
-import ListControls from '../../../components/ListControls';
+import Footer from '../../../components/layout/Footer';
+import ListControls from '../../../components/list/ListControls';
 import { saveFirstSentSnapshot } from '../messageThunks';
 import { useMessage } from '../useMessage';
 import MessageSuggestion from './MessageSuggestion';

@@ -1,7 +1,7 @@
 // The sections of a message body. Each composer takes the locale and the result of
 // selectMessageSource, and returns paragraphs: none when it has nothing to say.
-import { listOccupants } from '../../../domain/assignments';
-import { listStartingGroups } from '../../../domain/startingOrder';
+import { listOccupants } from '../../../domain/cars/carViews';
+import { listStartingGroups } from '../../../domain/groups/startingOrder';
 import { joinLines } from '../../../utils/plainText';
 import { getCarName, getGroupName } from '../../core/labels';
 import { composeChanges } from './composeChanges';

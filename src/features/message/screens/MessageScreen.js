@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import Screen from '../../../components/Screen';
+import Screen from '../../../components/layout/Screen';
 import { useLocale } from '../../../i18n/locale';
 import ChangeNotice from '../components/ChangeNotice';
 import MessageTypePicker from '../components/MessageTypePicker';

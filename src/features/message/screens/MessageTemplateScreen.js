@@ -1,11 +1,11 @@
 import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
+import Button from '../../../components/controls/Button';
 import FormScreen from '../../../components/form/FormScreen';
 import TextField from '../../../components/form/TextField';
 import { useRecordForm } from '../../../components/form/useRecordForm';
+import AppText from '../../../components/text/AppText';
 import { messageTemplateSchema } from '../../../domain/schemas/messageTemplateSchema';
 import { useLocale } from '../../../i18n/locale';
 import { getDefaultTemplate, getTemplate } from '../compose/composeMessage';

@@ -1,8 +1,8 @@
+import { sumBy } from 'es-toolkit/math';
 import { StyleSheet, View } from 'react-native';
-import Badge from '../../../components/Badge';
+import Badge from '../../../components/display/Badge';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
-import { sumBy } from '../../../utils/collections';
 import { formatMeanHandicap } from '../pairingLabels';
 
 const describeMeans = (t, means) => {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../../components/AppText';
-import IconText from '../../../components/IconText';
+import AppText from '../../../components/text/AppText';
+import IconText from '../../../components/text/IconText';
 import { useLocale } from '../../../i18n/locale';
 import { describeHandicap } from '../../core/labels';
 

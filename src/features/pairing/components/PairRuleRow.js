@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useDispatch } from 'react-redux';
-import IconTile from '../../../components/IconTile';
-import LabelWithDetail from '../../../components/LabelWithDetail';
-import RecordCard from '../../../components/RecordCard';
-import { isAttending } from '../../../domain/assignments';
+import IconTile from '../../../components/display/IconTile';
+import RecordCard from '../../../components/list/RecordCard';
+import LabelWithDetail from '../../../components/text/LabelWithDetail';
+import { isAttending } from '../../../domain/participants/attendance';
 import { useLocale } from '../../../i18n/locale';
 import { joinDetails } from '../../core/labels';
 import { getPairName } from '../pairingLabels';

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import AppText from '../../../components/AppText';
-import Card from '../../../components/Card';
-import IconText from '../../../components/IconText';
+import Card from '../../../components/display/Card';
+import AppText from '../../../components/text/AppText';
+import IconText from '../../../components/text/IconText';
 import { useLocale } from '../../../i18n/locale';
 import { useStyles } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import Button from '../../../components/Button';
-import ButtonRow from '../../../components/ButtonRow';
-import Footer from '../../../components/Footer';
-import List from '../../../components/List';
-import Screen from '../../../components/Screen';
+import Button from '../../../components/controls/Button';
+import ButtonRow from '../../../components/controls/ButtonRow';
+import Footer from '../../../components/layout/Footer';
+import Screen from '../../../components/layout/Screen';
+import List from '../../../components/list/List';
 import { useLocale } from '../../../i18n/locale';
 import ArrangementSummary from '../components/ArrangementSummary';
 import PreviewGroupCard from '../components/PreviewGroupCard';

@@ -1,9 +1,9 @@
 import { useSelector } from 'react-redux';
-import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
-import FloatingButton from '../../../components/FloatingButton';
-import List from '../../../components/List';
-import Screen from '../../../components/Screen';
+import Button from '../../../components/controls/Button';
+import FloatingButton from '../../../components/controls/FloatingButton';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Screen from '../../../components/layout/Screen';
+import List from '../../../components/list/List';
 import { useLocale } from '../../../i18n/locale';
 import PairRuleRow from '../components/PairRuleRow';
 import { selectPairRuleViews } from '../pairingSelectors';

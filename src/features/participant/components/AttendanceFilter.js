@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import AppText from '../../../components/AppText';
-import Touchable from '../../../components/Touchable';
+import Touchable from '../../../components/controls/Touchable';
+import AppText from '../../../components/text/AppText';
 import { useLocale } from '../../../i18n/locale';
 import { useStyles } from '../../../theme/theme';
 import { radius, size, spacing } from '../../../theme/tokens';

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
+import IconButton from '../../../components/controls/IconButton';
 import TextField from '../../../components/form/TextField';
-import IconButton from '../../../components/IconButton';
 
 /** A phone or e-mail field with a button that passes its text to `onContact`. */
 const ContactField = ({ buttonIcon, buttonLabel, onContact, ...fieldProps }) => {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
-import ChoiceCard from '../../../components/ChoiceCard';
+import ChoiceCard from '../../../components/controls/ChoiceCard';
 import FormScreen from '../../../components/form/FormScreen';
 import { useRecordForm } from '../../../components/form/useRecordForm';
 import { findEarlierPerson, linkToPerson } from '../../../domain/roster/findEarlierPerson';

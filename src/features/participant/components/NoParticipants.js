@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
+import Button from '../../../components/controls/Button';
+import EmptyState from '../../../components/feedback/EmptyState';
 import { useLocale } from '../../../i18n/locale';
 import { selectCompetitions } from '../../competition/competitionListSlice';
 import { selectCompetition } from '../../core/selectors';

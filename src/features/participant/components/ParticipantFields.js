@@ -3,7 +3,7 @@ import CheckboxField from '../../../components/form/CheckboxField';
 import MoreDetails from '../../../components/form/MoreDetails';
 import SegmentedField from '../../../components/form/SegmentedField';
 import TextField from '../../../components/form/TextField';
-import { formatHandicap } from '../../../domain/fieldValues';
+import { formatHandicap } from '../../../domain/fields/fieldValues';
 import { useLocale } from '../../../i18n/locale';
 import { callPhone, writeMailTo } from '../../core/deviceActions';
 import { getAttendanceOptions } from '../attendanceOptions';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useDispatch, useStore } from 'react-redux';
-import Avatar from '../../../components/Avatar';
-import LabelWithDetail from '../../../components/LabelWithDetail';
+import SegmentedControl from '../../../components/controls/SegmentedControl';
+import Avatar from '../../../components/display/Avatar';
+import RecordCard from '../../../components/list/RecordCard';
 import { useOverlay } from '../../../components/overlay/overlayContext';
-import RecordCard from '../../../components/RecordCard';
-import SegmentedControl from '../../../components/SegmentedControl';
+import LabelWithDetail from '../../../components/text/LabelWithDetail';
 import { useLocale } from '../../../i18n/locale';
 import { callPhone, writeMailTo } from '../../core/deviceActions';
 import { describeHandicap, joinDetails } from '../../core/labels';

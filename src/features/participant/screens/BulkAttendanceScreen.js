@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
-import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
-import ButtonRow from '../../../components/ButtonRow';
-import Footer from '../../../components/Footer';
-import Screen from '../../../components/Screen';
-import { PARTICIPANT_ORDERS } from '../../../domain/participantOrder';
+import Button from '../../../components/controls/Button';
+import ButtonRow from '../../../components/controls/ButtonRow';
+import Footer from '../../../components/layout/Footer';
+import Screen from '../../../components/layout/Screen';
+import AppText from '../../../components/text/AppText';
+import { PARTICIPANT_ORDERS } from '../../../domain/participants/participantOrder';
 import { useLocale } from '../../../i18n/locale';
 import { getAttendanceLabel, joinDetails } from '../../core/labels';
 import { selectParticipants } from '../../core/selectors';

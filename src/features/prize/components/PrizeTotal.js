@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../../components/AppText';
-import { sumPrizeCosts } from '../../../domain/prizes';
+import AppText from '../../../components/text/AppText';
+import { sumPrizeCosts } from '../../../domain/prizes/prizes';
 import { useLocale } from '../../../i18n/locale';
 import { joinDetails } from '../../core/labels';
 

@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
+import Pill from '../../../components/controls/Pill';
+import PillBar from '../../../components/controls/PillBar';
 import { useOverlay } from '../../../components/overlay/overlayContext';
-import Pill from '../../../components/Pill';
-import PillBar from '../../../components/PillBar';
 import { useLocale } from '../../../i18n/locale';
 import { quickAddPrize } from '../prizeThunks';
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
-import Footer from '../../../components/Footer';
-import List from '../../../components/List';
-import Screen from '../../../components/Screen';
+import Button from '../../../components/controls/Button';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Footer from '../../../components/layout/Footer';
+import Screen from '../../../components/layout/Screen';
+import List from '../../../components/list/List';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
 import { exportSheet } from '../../sheet/exportSheet';

@@ -1,6 +1,6 @@
-import AppText from '../../../components/AppText';
-import SelectionIcon from '../../../components/SelectionIcon';
-import Touchable from '../../../components/Touchable';
+import SelectionIcon from '../../../components/controls/SelectionIcon';
+import Touchable from '../../../components/controls/Touchable';
+import AppText from '../../../components/text/AppText';
 import { useStyles } from '../../../theme/theme';
 import { radius, size, spacing } from '../../../theme/tokens';
 

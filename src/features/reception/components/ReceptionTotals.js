@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
-import StatisticRow from '../../../components/StatisticRow';
+import StatisticRow from '../../../components/display/StatisticRow';
 import { useLocale } from '../../../i18n/locale';
 import { useStyles } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';

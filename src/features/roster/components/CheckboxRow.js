@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import SelectionIcon from '../../../components/SelectionIcon';
-import Touchable from '../../../components/Touchable';
+import SelectionIcon from '../../../components/controls/SelectionIcon';
+import Touchable from '../../../components/controls/Touchable';
 import { size, spacing } from '../../../theme/tokens';
 
 /** A check box with `children` beside it, for use inside a card. */

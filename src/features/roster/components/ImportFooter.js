@@ -1,9 +1,9 @@
 import { useSelector } from 'react-redux';
-import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
-import Footer from '../../../components/Footer';
-import { MAX_RECORD_COUNT } from '../../../domain/limits';
+import Button from '../../../components/controls/Button';
+import Footer from '../../../components/layout/Footer';
+import AppText from '../../../components/text/AppText';
 import { listSelectedItems, toImportParameters } from '../../../domain/roster/buildRosterPreview';
+import { MAX_RECORD_COUNT } from '../../../domain/rules/limits';
 import { useLocale } from '../../../i18n/locale';
 import { selectParticipants } from '../../core/selectors';
 import { useSaveAndReturn } from '../../participant/useSaveAndReturn';

@@ -1,4 +1,4 @@
-import Button from '../../../components/Button';
+import Button from '../../../components/controls/Button';
 import { useOverlay } from '../../../components/overlay/overlayContext';
 import { NEW_PERSON } from '../../../domain/roster/planRosterImport';
 import { useLocale } from '../../../i18n/locale';

@@ -1,24 +1,24 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ChoiceCard from '../../../components/ChoiceCard';
+import ChoiceCard from '../../../components/controls/ChoiceCard';
+import Pill from '../../../components/controls/Pill';
+import SegmentedControl from '../../../components/controls/SegmentedControl';
 import FieldFrame from '../../../components/form/FieldFrame';
 import PickerField from '../../../components/form/PickerField';
-import IconText from '../../../components/IconText';
 import { useOverlay } from '../../../components/overlay/overlayContext';
-import Pill from '../../../components/Pill';
-import SegmentedControl from '../../../components/SegmentedControl';
+import IconText from '../../../components/text/IconText';
 import { canBeNameLine, COLUMN_MEANINGS } from '../../../domain/roster/parseRoster';
 import { assignColumnMeaning } from '../../../domain/roster/previewChoices';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
 import { getFieldLabel, toExcerpt } from '../rosterLabels';
-import IgnoredLinesSheet from './IgnoredLinesSheet';
+import IgnoredLinesPanel from './IgnoredLinesPanel';
 
 /** Shows what was left out of `roster`, and edits the `options` of parseRoster that produced it. */
 const ParserControls = ({ roster, options, onChange }) => {
   const { t, formatList } = useLocale();
   const { showMenu } = useOverlay();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isPanelOpen, setIsPanelOpen] = useState(false);
   const { ignoredLines, pollDates, pollDateIndex, ambiguousNames } = roster;
   const columns = roster.columns.filter(
     ({ header, sample }) => sample !== '' && !pollDates.includes(header),
@@ -79,7 +79,7 @@ const ParserControls = ({ roster, options, onChange }) => {
     });
 
   const handleAddName = lineNumber => {
-    setIsSheetOpen(false);
+    setIsPanelOpen(false);
     updateOptions({ nameLineNumbers: [...options.nameLineNumbers, lineNumber] });
   };
 
@@ -136,7 +136,7 @@ const ParserControls = ({ roster, options, onChange }) => {
               icon="eye-off-outline"
               label={t('roster.ignoredLines')}
               count={ignoredLines.length}
-              onPress={() => setIsSheetOpen(true)}
+              onPress={() => setIsPanelOpen(true)}
             />
           )}
         </View>
@@ -149,11 +149,11 @@ const ParserControls = ({ roster, options, onChange }) => {
           onPress={() => updateOptions({ hasHandicaps: !options.hasHandicaps })}
         />
       )}
-      {isSheetOpen && (
-        <IgnoredLinesSheet
+      {isPanelOpen && (
+        <IgnoredLinesPanel
           roster={roster}
           onAddName={handleAddName}
-          onDismiss={() => setIsSheetOpen(false)}
+          onDismiss={() => setIsPanelOpen(false)}
         />
       )}
     </>

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
-import Footer from '../../../components/Footer';
-import Screen from '../../../components/Screen';
-import ScrollArea from '../../../components/ScrollArea';
+import Button from '../../../components/controls/Button';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Footer from '../../../components/layout/Footer';
+import Screen from '../../../components/layout/Screen';
+import ScrollArea from '../../../components/layout/ScrollArea';
 import { useLocale } from '../../../i18n/locale';
 import { joinDetails } from '../../core/labels';
 import PersonPicker from '../../participant/components/PersonPicker';

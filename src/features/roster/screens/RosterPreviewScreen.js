@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
+import Button from '../../../components/controls/Button';
+import SegmentedControl from '../../../components/controls/SegmentedControl';
+import EmptyState from '../../../components/feedback/EmptyState';
 import FieldFrame from '../../../components/form/FieldFrame';
-import List from '../../../components/List';
-import Screen from '../../../components/Screen';
-import SegmentedControl from '../../../components/SegmentedControl';
+import Screen from '../../../components/layout/Screen';
+import List from '../../../components/list/List';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
 import { getAttendanceOptions } from '../../participant/attendanceOptions';

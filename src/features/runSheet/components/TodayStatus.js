@@ -1,4 +1,4 @@
-import IconText from '../../../components/IconText';
+import IconText from '../../../components/text/IconText';
 import { useLocale } from '../../../i18n/locale';
 import { toMinuteOfDay } from '../../../utils/dateTime';
 

@@ -2,7 +2,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import FormScreen from '../../../components/form/FormScreen';
 import TextField from '../../../components/form/TextField';
 import { useRecordForm } from '../../../components/form/useRecordForm';
-import { suggestItemTime } from '../../../domain/runSheet';
+import { suggestItemTime } from '../../../domain/schedule/runSheet';
 import { runSheetItemSchema } from '../../../domain/schemas/runSheetItemSchema';
 import { useLocale } from '../../../i18n/locale';
 import DateTimeField from '../../core/components/DateTimeField';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import Button from '../../../components/Button';
-import ButtonRow from '../../../components/ButtonRow';
+import Button from '../../../components/controls/Button';
+import ButtonRow from '../../../components/controls/ButtonRow';
 import FieldFrame from '../../../components/form/FieldFrame';
-import Input from '../../../components/Input';
+import Input from '../../../components/form/Input';
 import Dialog from '../../../components/overlay/Dialog';
 import { useLocale } from '../../../i18n/locale';
 import { toSearchKey } from '../../../utils/text';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import ChoiceCard from '../../../components/ChoiceCard';
+import ChoiceCard from '../../../components/controls/ChoiceCard';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
 import { LANGUAGE_SETTINGS } from '../settings';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { version } from '../../../../package.json';
-import AppText from '../../../components/AppText';
-import ListRow from '../../../components/ListRow';
-import Screen from '../../../components/Screen';
-import ScrollArea from '../../../components/ScrollArea';
-import SectionHeading from '../../../components/SectionHeading';
+import Screen from '../../../components/layout/Screen';
+import ScrollArea from '../../../components/layout/ScrollArea';
+import ListRow from '../../../components/list/ListRow';
+import AppText from '../../../components/text/AppText';
+import SectionHeading from '../../../components/text/SectionHeading';
 import { useLocale } from '../../../i18n/locale';
 import BackupRows from '../../backup/components/BackupRows';
 import DeleteAllDialog from '../components/DeleteAllDialog';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
-import AppText from '../../../components/AppText';
+import AppText from '../../../components/text/AppText';
 import { useLocale } from '../../../i18n/locale';
 import { useStyles } from '../../../theme/theme';
 import { radius, spacing } from '../../../theme/tokens';

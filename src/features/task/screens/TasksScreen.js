@@ -1,11 +1,11 @@
 import { useDispatch, useSelector } from 'react-redux';
-import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
-import FloatingButton from '../../../components/FloatingButton';
-import List from '../../../components/List';
-import { buildListSection, createSectionRenderer } from '../../../components/listSections';
-import Screen from '../../../components/Screen';
-import { listDoneTasks, listOpenTasks } from '../../../domain/tasks';
+import Button from '../../../components/controls/Button';
+import FloatingButton from '../../../components/controls/FloatingButton';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Screen from '../../../components/layout/Screen';
+import List from '../../../components/list/List';
+import { buildListSection, createSectionRenderer } from '../../../components/list/listSections';
+import { listDoneTasks, listOpenTasks } from '../../../domain/schedule/tasks';
 import { useLocale } from '../../../i18n/locale';
 import { selectTasks } from '../../core/selectors';
 import { useToday } from '../../core/useClock';

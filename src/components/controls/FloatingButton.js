@@ -1,0 +1,31 @@
+import { FAB } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppTheme, useStyles } from '../../theme/theme';
+import { radius, size, spacing } from '../../theme/tokens';
+
+const FloatingButton = ({ label, onPress }) => {
+  const { colors } = useAppTheme();
+  const styles = useStyles(buildStyles);
+  const insets = useSafeAreaInsets();
+  return (
+    <FAB
+      icon="plus"
+      accessibilityLabel={label}
+      color={colors.onAccent}
+      customSize={size.floatingButton}
+      onPress={onPress}
+      style={[styles.button, { bottom: insets.bottom + spacing.md }]}
+    />
+  );
+};
+
+const buildStyles = colors => ({
+  button: {
+    position: 'absolute',
+    right: spacing.md,
+    borderRadius: radius.full,
+    backgroundColor: colors.accent,
+  },
+});
+
+export default FloatingButton;

@@ -1,0 +1,39 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, spacing } from '../../theme/tokens';
+
+const INITIAL_ROW_COUNT = 10;
+/** The rendered area, in viewport heights. */
+const WINDOW_SIZE = 3;
+/** Bottom padding that lets the last row scroll above a toast of two lines. */
+const TOAST_CLEARANCE = size.toastOffset + 72;
+
+const Separator = () => <View style={styles.separator} />;
+
+/** The virtualised list of a screen. Each item of `data` has an `id`. */
+const List = listProps => {
+  const insets = useSafeAreaInsets();
+  const bottomPadding = listProps.data.length > 0 ? TOAST_CLEARANCE : size.bottomClearance;
+  return (
+    <FlatList
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={WINDOW_SIZE}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponentStyle={styles.footer}
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + bottomPadding }]}
+      {...listProps}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+  separator: { height: spacing.sm },
+  header: { paddingBottom: spacing.sm },
+  footer: { paddingTop: spacing.sm },
+});
+
+export default List;

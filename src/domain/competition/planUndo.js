@@ -1,0 +1,138 @@
+// Calculates the records after an Undo. An "edit" is `{ collection, key, record }`, where a null
+// `record` is a deletion.
+import { groupBy } from 'es-toolkit/array';
+import { pick } from 'es-toolkit/object';
+import isEqual from 'fast-deep-equal';
+import { indexBy } from '../../utils/collections';
+import { findRuleViolation } from '../rules/findRuleViolation';
+import { COLLECTION_KEYS, getChangeKey, mapCollections } from './competitionData';
+
+/**
+ * A changed slot or seat is deleted and inserted again instead of updated, so that two people can
+ * exchange slots without a duplicate in between.
+ */
+export const isAssignment = ({ collection }) =>
+  collection === 'groupMembers' || collection === 'carPassengers';
+
+/** When restoring `record` would break a rule: the record to try instead, or null. */
+const FALLBACKS = {
+  groupMembers: ({ current }) => current,
+  carPassengers: ({ current }) => current,
+  cars: ({ record }) => ({ ...record, driverParticipantId: null }),
+  prizes: ({ record }) => ({ ...record, winnerParticipantId: null }),
+  // A payer who still exists has a newer payment, which is their total and so includes this one.
+  payments: ({ record }, { participants }) =>
+    participants.has(record.participantId) ? null : { ...record, participantId: null },
+};
+
+const indexRecords = data =>
+  mapCollections(collection => indexBy(data[collection], COLLECTION_KEYS[collection]));
+
+const findRecord = (recordIndex, change) =>
+  recordIndex[change.collection].get(getChangeKey(change)) ?? null;
+
+const listChangedFields = ({ before, after }) =>
+  Object.keys(before).filter(field => before[field] !== after?.[field]);
+
+/** Returns `current` without `change`, or as it is when a later write has overwritten `change`. */
+const revertRecord = (current, change) => {
+  const { before, after } = change;
+  if (before === null || after === null || isAssignment(change)) {
+    return isEqual(current, after) ? before : current;
+  }
+  const fields = listChangedFields(change);
+  const isOverwritten = field => ![before[field], after[field]].includes(current?.[field]);
+  return fields.some(isOverwritten) ? current : { ...current, ...pick(before, fields) };
+};
+
+const isReverted = (record, change) =>
+  change.before === null
+    ? record === null
+    : listChangedFields(change).every(field => record?.[field] === change.before[field]);
+
+const listEdits = (data, changes) => {
+  const recordIndex = indexRecords(data);
+  return changes
+    .map(change => {
+      const current = findRecord(recordIndex, change);
+      const record = revertRecord(current, change);
+      return { collection: change.collection, key: getChangeKey(change), current, record };
+    })
+    .filter(({ current, record }) => record !== current);
+};
+
+const listFallbackEdits = (data, restorations) => {
+  const recordIndex = indexRecords(data);
+  return restorations
+    .filter(({ collection, key }) => collection in FALLBACKS && !recordIndex[collection].has(key))
+    .map(edit => ({ ...edit, record: FALLBACKS[edit.collection](edit, recordIndex) }));
+};
+
+const applyEdits = (data, edits) => {
+  const recordIndex = indexRecords(data);
+  edits.forEach(({ collection, key, record }) => recordIndex[collection].set(key, record));
+  return {
+    competition: data.competition,
+    ...mapCollections(collection => Array.from(recordIndex[collection].values()).filter(Boolean)),
+  };
+};
+
+/** Applies `edits` in order, except those that break a rule, which it finds by bisection. */
+const applyAllowedEdits = (data, edits) => {
+  const editedData = applyEdits(data, edits);
+  if (findRuleViolation(editedData) === null) {
+    return editedData;
+  }
+  if (edits.length <= 1) {
+    return data;
+  }
+  const middleIndex = Math.floor(edits.length / 2);
+  const halfEditedData = applyAllowedEdits(data, edits.slice(0, middleIndex));
+  return applyAllowedEdits(halfEditedData, edits.slice(middleIndex));
+};
+
+/** Moves each record whose restored sortOrder another record has taken to the end of its list. */
+const resolveSortOrders = (records, currentRecords, keyField) => {
+  const currentByKey = indexBy(currentRecords, keyField);
+  const isRestored = record => record.sortOrder !== currentByKey.get(record[keyField])?.sortOrder;
+  const takenSortOrders = new Set(
+    records.filter(record => !isRestored(record)).map(record => record.sortOrder),
+  );
+  let nextSortOrder = Math.max(...records.map(record => record.sortOrder ?? 0)) + 1;
+  return records.map(record =>
+    isRestored(record) && takenSortOrders.has(record.sortOrder)
+      ? { ...record, sortOrder: nextSortOrder++ }
+      : record,
+  );
+};
+
+/**
+ * Returns the `collections` of competition `data` without the `changes` (see listChanges) of one
+ * earlier write. Later writes take precedence: a change stays when one has overwritten it, or when
+ * reverting it would break a rule, such as a later record's link. `isComplete` is then false.
+ */
+export const planUndo = (data, changes) => {
+  const edits = listEdits(data, changes);
+  const removals = edits
+    .filter(edit => edit.record === null || isAssignment(edit))
+    .map(edit => ({ ...edit, record: null }))
+    .reverse();
+  const restorationsByCollection = groupBy(
+    edits.filter(edit => edit.record !== null),
+    edit => edit.collection,
+  );
+
+  let nextData = applyAllowedEdits(data, removals);
+  for (const restorations of Object.values(restorationsByCollection)) {
+    nextData = applyAllowedEdits(nextData, restorations);
+    nextData = applyAllowedEdits(nextData, listFallbackEdits(nextData, restorations));
+  }
+
+  const recordIndex = indexRecords(nextData);
+  return {
+    collections: mapCollections(collection =>
+      resolveSortOrders(nextData[collection], data[collection], COLLECTION_KEYS[collection]),
+    ),
+    isComplete: changes.every(change => isReverted(findRecord(recordIndex, change), change)),
+  };
+};

@@ -1,0 +1,81 @@
+// Field builders for the record schemas. A field accepts both typed text and the stored value, so
+// one schema validates a form, a repository write and a backup. A validation message is
+// `{ code, parameters }`, which the UI shows as the translation `validation.<code>`.
+import { boolean, number, string } from 'yup';
+import { isDateString, isTimeString } from '../../utils/dateTime';
+import { countCodePoints, toHalfWidth } from '../../utils/text';
+import { MAX_HANDICAP, MAX_TEXT_LENGTH, MAX_YEN, MIN_HANDICAP } from '../rules/limits';
+import {
+  HANDICAP_RANGE,
+  isEmailAddress,
+  parseHandicap,
+  parseInteger,
+  parseYen,
+} from './fieldValues';
+
+export const REQUIRED = { code: 'required' };
+const INVALID = { code: 'invalid' };
+
+const allowBlank = isValid => value => value === null || isValid(value);
+
+// SQLite ends text at a NUL character, and UTF-8 cannot hold a lone surrogate.
+const cleanText = text => text.replaceAll('\0', '').toWellFormed().trim() || null;
+
+const createStringField = () =>
+  string()
+    .typeError(INVALID)
+    .transform(value => (typeof value === 'string' ? cleanText(value) : value))
+    .nullable()
+    .default(null);
+
+const createNumberField = ({ parseText, min, max, message }) =>
+  number()
+    .transform((value, input) => {
+      if (typeof input !== 'string') {
+        return value;
+      }
+      return input.trim() === '' ? null : parseText(input);
+    })
+    .typeError(message)
+    .min(min, message)
+    .max(max, message)
+    .nullable()
+    .default(null);
+
+export const createTextField = (max = MAX_TEXT_LENGTH) =>
+  createStringField().test(
+    'length',
+    { code: 'tooLong', parameters: { max } },
+    allowBlank(text => countCodePoints(text) <= max),
+  );
+
+export const createEmailField = () =>
+  createTextField()
+    .transform(value => (typeof value === 'string' ? toHalfWidth(value) : value))
+    .test('email', { code: 'email' }, allowBlank(isEmailAddress));
+
+export const createDateField = () =>
+  createStringField().test('date', INVALID, allowBlank(isDateString));
+
+export const createTimeField = () =>
+  createStringField().test('time', INVALID, allowBlank(isTimeString));
+
+export const createIntegerField = (min, max, parseText = parseInteger) => {
+  const message = { code: 'integer', parameters: { min, max } };
+  return createNumberField({ parseText, min, max, message }).integer(message);
+};
+
+export const createYenField = (min = 0) => createIntegerField(min, MAX_YEN, parseYen);
+
+export const createHandicapField = () =>
+  createNumberField({
+    parseText: parseHandicap,
+    min: MIN_HANDICAP,
+    max: MAX_HANDICAP,
+    message: { code: 'handicap', parameters: HANDICAP_RANGE },
+  });
+
+/** The default is the first of `values`. */
+export const createEnumField = values => string().oneOf(values, INVALID).default(values[0]);
+
+export const createBooleanField = () => boolean().typeError(INVALID).default(false);

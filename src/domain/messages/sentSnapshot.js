@@ -1,0 +1,28 @@
+import { pick } from 'es-toolkit/object';
+import { buildCarViews, indexCarsByParticipantId, listOccupants } from '../cars/carViews';
+import { buildGroupViews, listUngroupedPlayers } from '../groups/groupViews';
+import { SENT_CAR_FIELDS, SENT_DETAIL_FIELDS } from '../schemas/sentSnapshotSchema';
+
+/** Returns what Final details say about competition `data`, as sentSnapshotContentSchema defines. */
+export const buildSnapshot = data => {
+  const groups = buildGroupViews(data).filter(group => group.members.length > 0);
+  const cars = buildCarViews(data).filter(car => listOccupants(car).length > 0);
+  const carsByParticipantId = indexCarsByParticipantId(cars);
+  const toSnapshotPlayer = ({ id, personId, name }, groupNumber) => {
+    const car = carsByParticipantId.get(id);
+    const carNumber = car?.number ?? null;
+    return { personId, name, groupNumber, carNumber, isDriver: car?.driverParticipantId === id };
+  };
+
+  return {
+    details: pick(data.competition, SENT_DETAIL_FIELDS),
+    players: [
+      ...groups.flatMap(({ members, number }) =>
+        members.map(member => toSnapshotPlayer(member, number)),
+      ),
+      ...listUngroupedPlayers(data).map(player => toSnapshotPlayer(player, null)),
+    ],
+    groups: groups.map(group => pick(group, ['number', 'startTime', 'side', 'holeLabel'])),
+    cars: cars.map(car => pick(car, ['number', ...SENT_CAR_FIELDS])),
+  };
+};

@@ -1,0 +1,148 @@
+// Compares two results of buildSnapshot. Groups and cars are compared in the same way, as records
+// with a `number` and `people`.
+import { groupBy } from 'es-toolkit/array';
+import { indexBy } from '../../utils/collections';
+import { toSearchKey } from '../../utils/text';
+import { SENT_DETAIL_FIELDS } from '../schemas/sentSnapshotSchema';
+
+/** People are compared as a set, so their order is no change. */
+const toPeopleKey = people =>
+  people
+    .map(person => person.personId)
+    .sort()
+    .join();
+
+/** The group on hole 7 still starts first when a second group turns its label into "7A". */
+const toTeeKey = ({ holeLabel, side }) => holeLabel?.replace('A', '') ?? side;
+
+const getComparedGroupValues = group => ({
+  number: group.number,
+  start: [group.startTime, toTeeKey(group)].join(),
+  players: toPeopleKey(group.people),
+});
+
+const getComparedCarValues = car => ({
+  name: car.label ?? car.number,
+  driver: car.driver?.personId,
+  passengers: toPeopleKey(car.passengers),
+  departure: [car.departTime, car.departPlace].join(),
+  pickupNote: car.pickupNote,
+});
+
+/** Ignores white space, letter case and character width. */
+const isSameValue = (first, second) =>
+  first === second || toSearchKey(String(first ?? '')) === toSearchKey(String(second ?? ''));
+
+const listChangedFields = (before, after, fields = Object.keys(after)) =>
+  fields.filter(field => !isSameValue(before[field], after[field]));
+
+const attachPeople = (records, players, numberField) => {
+  const playersByNumber = groupBy(players, player => player[numberField]);
+  return records.map(record => ({ ...record, people: playersByNumber[record.number] ?? [] }));
+};
+
+const expandGroups = ({ groups, players }) => attachPeople(groups, players, 'groupNumber');
+
+const expandCars = ({ cars, players }) =>
+  attachPeople(cars, players, 'carNumber').map(car => ({
+    ...car,
+    driver: car.people.find(person => person.isDriver) ?? null,
+    passengers: car.people.filter(person => !person.isDriver),
+  }));
+
+/**
+ * Returns a `{ before, after }` for each record, with null on the side where it is absent. Records
+ * match by their people first, so that a renumbered group is not reported as new players.
+ */
+const matchRecords = (sentRecords, currentRecords) => {
+  const unmatchedRecords = new Set(currentRecords);
+  const pairs = sentRecords.map(before => ({ before, after: null }));
+  for (const getKey of [record => toPeopleKey(record.people), record => record.number]) {
+    const candidatesByKey = groupBy([...unmatchedRecords], getKey);
+    for (const pair of pairs) {
+      pair.after ??= candidatesByKey[getKey(pair.before)]?.[0] ?? null;
+      unmatchedRecords.delete(pair.after);
+    }
+  }
+  return [...pairs, ...Array.from(unmatchedRecords, after => ({ before: null, after }))];
+};
+
+const listRecordChanges = (sentRecords, currentRecords, getComparedValues) =>
+  matchRecords(sentRecords, currentRecords)
+    .map(({ before, after }) => ({
+      before,
+      after,
+      changedFields:
+        before && after
+          ? listChangedFields(getComparedValues(before), getComparedValues(after))
+          : [],
+    }))
+    .filter(({ before, after, changedFields }) => !before || !after || changedFields.length > 0);
+
+const isAssigned = player => player.groupNumber !== null || player.carNumber !== null;
+
+/** Whether `playersByPersonId` has `player` under the same name. */
+const includesPlayer = (playersByPersonId, { personId, name }) =>
+  isSameValue(playersByPersonId.get(personId)?.name, name);
+
+/**
+ * Returns null when nothing that concerns a player differs between the snapshots `sent` and
+ * `current`. Otherwise `details`, and each entry of `groups` and `cars`, is
+ * `{ before, after, changedFields }`, `affectedPersonIds` holds the players still attending whom a
+ * change concerns, and `uninformedPlayers` are those whom `sent` does not name.
+ *
+ * A changed name can be a spelling correction or another person. It is reported as a change to
+ * the player's group and car, and not as a withdrawal, which would be wrong for a correction.
+ */
+export const compareSnapshots = (sent, current) => {
+  const sentPlayers = indexBy(sent.players, 'personId');
+  const currentPlayers = indexBy(current.players, 'personId');
+  const previous = {
+    ...sent,
+    players: sent.players.map(player =>
+      includesPlayer(currentPlayers, player)
+        ? player
+        : { ...player, personId: `former:${player.personId}` },
+    ),
+  };
+
+  const changedFields = listChangedFields(sent.details, current.details, SENT_DETAIL_FIELDS);
+  const groups = listRecordChanges(
+    expandGroups(previous),
+    expandGroups(current),
+    getComparedGroupValues,
+  );
+  const cars = listRecordChanges(expandCars(previous), expandCars(current), getComparedCarValues);
+  const joinedPlayers = current.players.filter(player => !sentPlayers.has(player.personId));
+  if ([changedFields, groups, cars, joinedPlayers].every(changes => changes.length === 0)) {
+    return null;
+  }
+
+  const involvedPlayers = [
+    ...(changedFields.length > 0 ? current.players : joinedPlayers),
+    ...[...groups, ...cars].flatMap(({ before, after }) => [
+      ...(before?.people ?? []),
+      ...(after?.people ?? []),
+    ]),
+  ];
+  const listReleasedPlayers = numberField =>
+    current.players.filter(
+      player => player[numberField] === null && sentPlayers.get(player.personId)?.[numberField],
+    );
+
+  return {
+    details: { before: sent.details, after: current.details, changedFields },
+    groups,
+    cars,
+    withdrawnPlayers: sent.players.filter(
+      player => isAssigned(player) && !currentPlayers.has(player.personId),
+    ),
+    joinedPlayers,
+    uninformedPlayers: current.players.filter(player => !includesPlayer(sentPlayers, player)),
+    ungroupedPlayers: listReleasedPlayers('groupNumber'),
+    unseatedPlayers: listReleasedPlayers('carNumber'),
+    affectedPersonIds: new Set(
+      involvedPlayers.map(player => player.personId).filter(id => currentPlayers.has(id)),
+    ),
+  };
+};

@@ -1,0 +1,1 @@
+export const isAttending = participant => participant.attendance === 'attending';

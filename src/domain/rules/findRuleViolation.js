@@ -1,0 +1,86 @@
+// The rules between records, stated over a whole competition. The repositories and the database's
+// constraints enforce the same rules one write at a time.
+import { groupBy } from 'es-toolkit/array';
+import { buildCarViews } from '../cars/carViews';
+import { COLLECTION_KEYS, COLLECTIONS } from '../competition/competitionData';
+import { MAX_SHOTGUN_GROUP_COUNT } from '../groups/startTimes';
+import { isAttending } from '../participants/attendance';
+import { getRulePair, listLinks } from '../recordLinks';
+import { GROUP_CAPACITY, MAX_RECORD_COUNT } from './limits';
+
+const listValues = (records, field) =>
+  records.map(record => record[field]).filter(value => value !== null);
+
+const hasDuplicates = values => new Set(values).size < values.length;
+
+const listCarOccupantIds = ({ cars, carPassengers }) => [
+  ...listValues(cars, 'driverParticipantId'),
+  ...listValues(carPassengers, 'participantId'),
+];
+
+const hasTooManyRecords = data =>
+  COLLECTIONS.some(collection => data[collection].length > MAX_RECORD_COUNT);
+
+const hasForeignRecord = data =>
+  COLLECTIONS.some(collection =>
+    data[collection].some(record => record.competitionId !== data.competition.id),
+  );
+
+const hasMissingLinkTarget = data =>
+  COLLECTIONS.some(collection =>
+    listLinks(collection).some(([field, targetCollection]) => {
+      const targetIds = new Set(listValues(data[targetCollection], 'id'));
+      return listValues(data[collection], field).some(id => !targetIds.has(id));
+    }),
+  );
+
+const hasAbsentAssignee = data => {
+  const assignedIds = new Set([
+    ...listValues(data.groupMembers, 'participantId'),
+    ...listCarOccupantIds(data),
+  ]);
+  return data.participants.some(
+    participant => assignedIds.has(participant.id) && !isAttending(participant),
+  );
+};
+
+const hasOverfullGroup = ({ groupMembers }) =>
+  Object.values(groupBy(groupMembers, member => member.groupId)).some(
+    members => members.length > GROUP_CAPACITY,
+  );
+
+const hasTooManyShotgunGroups = ({ competition, groups }) =>
+  competition.startFormat === 'shotgun' &&
+  groups.some(group => group.number > MAX_SHOTGUN_GROUP_COUNT);
+
+const hasDuplicateRecord = data => {
+  const pairs = data.pairRules.map(getRulePair);
+  const uniqueValueLists = [
+    ...COLLECTIONS.map(collection => listValues(data[collection], COLLECTION_KEYS[collection])),
+    listValues(data.participants, 'personId'),
+    listValues(data.groups, 'number'),
+    listValues(data.cars, 'number'),
+    listValues(data.payments, 'participantId'),
+    data.groupMembers.map(({ groupId, slot }) => `${groupId} ${slot}`),
+    data.messageTemplates.map(({ messageType, language }) => `${messageType} ${language}`),
+    pairs.map(pair => [...pair].sort().join(' ')),
+    ...pairs,
+  ];
+  return uniqueValueLists.some(hasDuplicates);
+};
+
+const VIOLATION_CHECKS = {
+  tooManyRecords: hasTooManyRecords,
+  brokenLink: data => hasForeignRecord(data) || hasMissingLinkTarget(data),
+  notAttending: hasAbsentAssignee,
+  inTwoGroups: data => hasDuplicates(listValues(data.groupMembers, 'participantId')),
+  inTwoCars: data => hasDuplicates(listCarOccupantIds(data)),
+  groupOverCapacity: hasOverfullGroup,
+  carOverCapacity: data => buildCarViews(data).some(car => car.freeSeatCount < 0),
+  tooManyShotgunGroups: hasTooManyShotgunGroups,
+  duplicateRecord: hasDuplicateRecord,
+};
+
+/** Returns the first key of VIOLATION_CHECKS that applies to `competitionData`, or null. */
+export const findRuleViolation = competitionData =>
+  Object.keys(VIOLATION_CHECKS).find(name => VIOLATION_CHECKS[name](competitionData)) ?? null;

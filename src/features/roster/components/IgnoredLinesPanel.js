@@ -1,0 +1,60 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import Button from '../../../components/controls/Button';
+import BottomPanel from '../../../components/overlay/BottomPanel';
+import AppText from '../../../components/text/AppText';
+import { canBeNameLine } from '../../../domain/roster/parseRoster';
+import { useLocale } from '../../../i18n/locale';
+import { spacing } from '../../../theme/tokens';
+import { joinDetails } from '../../core/labels';
+import { toExcerpt } from '../rosterLabels';
+
+const IgnoredLinesPanel = ({ roster, onAddName, onDismiss }) => {
+  const { t } = useLocale();
+
+  const renderLine = ({ item: line }) => {
+    const { lineNumber, reason } = line;
+    const text = toExcerpt(line.text);
+    return (
+      <View style={styles.line}>
+        <View style={styles.text}>
+          <AppText>{text}</AppText>
+          <AppText variant="detail" color="secondaryText">
+            {joinDetails(
+              t('roster.lineNumber', { lineNumber }),
+              t(`roster.ignoredReasons.${reason.code}`, reason.parameters),
+            )}
+          </AppText>
+        </View>
+        {canBeNameLine(roster, line) && (
+          <Button
+            label={t('roster.addAsName')}
+            aria-label={`${text}: ${t('roster.addAsName')}`}
+            variant="secondary"
+            isCompact
+            onPress={() => onAddName(lineNumber)}
+          />
+        )}
+      </View>
+    );
+  };
+
+  return (
+    <BottomPanel title={t('roster.ignoredLines')} onDismiss={onDismiss}>
+      <FlatList data={roster.ignoredLines} renderItem={renderLine} />
+    </BottomPanel>
+  );
+};
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  text: { flexGrow: 1, flexBasis: '50%' },
+});
+
+export default IgnoredLinesPanel;
