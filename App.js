@@ -10,8 +10,10 @@ import OverlayProvider from './src/components/overlay/OverlayProvider';
 import { createRepository } from './src/database/createRepository';
 import { prepareDatabase } from './src/database/prepareDatabase';
 import CrashScreen from './src/features/core/components/CrashScreen';
+import CurrencyProvider from './src/features/core/components/CurrencyProvider';
 import DatabaseErrorScreen from './src/features/core/components/DatabaseErrorScreen';
 import ToastHost from './src/features/core/components/ToastHost';
+import { logUnexpectedError } from './src/features/core/errors';
 import { ServicesContext } from './src/features/core/services';
 import { readSettings, resolveLanguage } from './src/features/settings/settings';
 import { createI18n } from './src/i18n/createI18n';
@@ -36,7 +38,10 @@ const App = ({ services }) => {
   const handleStart = useCallback(() => {
     startApp(services, i18n).then(
       store => setStartup({ store }),
-      error => setStartup({ error }),
+      error => {
+        logUnexpectedError(services, 'startApp', error);
+        setStartup({ error });
+      },
     );
   }, [services, i18n]);
 
@@ -53,12 +58,17 @@ const App = ({ services }) => {
                   <DatabaseErrorScreen error={startup.error} onRetry={handleStart} />
                 )}
                 {startup.store && (
-                  <ErrorBoundary FallbackComponent={CrashScreen}>
+                  <ErrorBoundary
+                    FallbackComponent={CrashScreen}
+                    onError={error => logUnexpectedError(services, 'render', error)}
+                  >
                     <ServicesContext value={services}>
                       <StoreProvider store={startup.store}>
-                        <OverlayProvider TopLayer={ToastHost}>
-                          <AppNavigator />
-                        </OverlayProvider>
+                        <CurrencyProvider>
+                          <OverlayProvider TopLayer={ToastHost}>
+                            <AppNavigator />
+                          </OverlayProvider>
+                        </CurrencyProvider>
                       </StoreProvider>
                     </ServicesContext>
                   </ErrorBoundary>

@@ -121,6 +121,7 @@ module.exports = [
     files: ['src/services/readLocalFile.js'],
     rules: { 'no-restricted-globals': ['error', ...nodeOnlyGlobals] },
   },
+  { files: ['src/services/logError.js'], rules: { 'no-console': 'off' } },
   {
     files: ['dev/**', 'scripts/**', 'test/**', '*.config.js'],
     languageOptions: { globals: { ...globals.node, ...globals.es2021 } },

@@ -4,6 +4,7 @@ import { blockInputDuringDrag } from './blockInputDuringDrag';
 import { loadSample, SAMPLE_LANGUAGES } from './sample/loadSample';
 import { createBrowserServices } from './standIns/createBrowserServices';
 import { suppressClickAfterMouseDrag } from './suppressClickAfterMouseDrag';
+import { treatMouseAsTouch } from './treatMouseAsTouch';
 
 const query = new URLSearchParams(window.location.search);
 const sampleLanguage = SAMPLE_LANGUAGES.find(language => language === query.get('sample'));
@@ -29,5 +30,9 @@ const rootTag = document.getElementById('phone');
 rootTag.lang = services.getSystemLanguageTag();
 blockInputDuringDrag(rootTag);
 suppressClickAfterMouseDrag(rootTag);
+treatMouseAsTouch(rootTag);
+
+// React Navigation would put each route's name in the tab.
+Object.defineProperty(document, 'title', { get: () => 'Fairday', set: () => {} });
 AppRegistry.registerComponent('Fairday', () => PreviewApp);
 AppRegistry.runApplication('Fairday', { rootTag });

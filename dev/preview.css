@@ -97,3 +97,8 @@ dialog iframe {
 dialog form {
   margin-top: 12px;
 }
+
+/* gesture-handler turns off a browser's scrolling under each gesture. A phone still scrolls there. */
+#phone [style*='touch-action: none']:not([data-testid='board']) {
+  touch-action: pan-y !important;
+}

@@ -17,16 +17,16 @@ export const addAccounts = (repository, language, competitionId, { isPast }) => 
     .participants.filter(participant => participant.attendance === 'attending')
     .map(participant => participant.id);
 
-  repository.setBroughtForward({ competitionId, values: { broughtForwardYen: 8400 } });
+  repository.setBroughtForward({ competitionId, values: { broughtForwardAmount: 8400 } });
   repository.saveFeeAndPayment({
     competitionId,
     participantId: playerIds.at(-1),
-    values: { feeYen: 0 },
+    values: { feeAmount: 0 },
   });
   for (const values of [
-    { kind: 'income', label: labels.sponsorship, unitYen: 10000 },
-    { kind: 'expense', label: labels.party, unitYen: 2200, quantity: playerIds.length },
-    { kind: 'expense', label: labels.sundries, unitYen: 1800 },
+    { kind: 'income', label: labels.sponsorship, unitAmount: 10000 },
+    { kind: 'expense', label: labels.party, unitAmount: 2200, quantity: playerIds.length },
+    { kind: 'expense', label: labels.sundries, unitAmount: 1800 },
   ]) {
     repository.saveAccountEntry({ competitionId, values });
   }

@@ -21,7 +21,7 @@ const addCompetition = (repository, texts, { name, dayCount, people }) => {
       replyDeadline: getDateFromToday(dayCount + REPLY_DEADLINE_OFFSET_DAYS),
       meetTime: '07:30',
       firstTeeTime: '08:00',
-      feeYen: 5000,
+      feeAmount: 5000,
     },
   });
   const participantIds = repository.addParticipants({ competitionId, valuesList: people });

@@ -2,7 +2,7 @@
 import { getDateFromToday } from './getDateFromToday';
 
 // With 24 players, this total makes each closing balance equal the next one brought forward.
-const PRIZE_COSTS_YEN = [22000, 15000, 10000, 10000, 5500, 4900, 3000];
+const PRIZE_COSTS = [22000, 15000, 10000, 10000, 5500, 4900, 3000];
 const UPCOMING_PRIZE_STATUSES = [
   'ready',
   'ordered',
@@ -29,7 +29,7 @@ export const addPrizes = (repository, texts, competitionId, winnerIds) =>
       values: {
         rankLabel,
         itemName,
-        costYen: PRIZE_COSTS_YEN[index],
+        costAmount: PRIZE_COSTS[index],
         status: winnerIds ? 'handed_out' : UPCOMING_PRIZE_STATUSES[index],
         winnerParticipantId: winnerIds?.[(5 * index + 2) % winnerIds.length],
       },

@@ -25,6 +25,7 @@ export const createBrowserServices = ({ storagePrefix, languageTag, fillNewDatab
   createPdf: async html => encode(html),
   dateTimePicker: { Spinner },
   getSystemLanguageTag: () => languageTag,
+  logError: report => console.error(JSON.stringify(report)),
   openDatabase: () => openBrowserDatabase(`${storagePrefix}:database`, fillNewDatabase),
   openUrl: async url => {
     showText(url.startsWith('tel:') ? 'Dialer' : 'Mail app', decodeURIComponent(url));

@@ -1,3 +1,4 @@
+import { applyWrite } from './applyWrite';
 import * as backupQueries from './queries/backupQueries';
 import * as competitionQueries from './queries/competitionQueries';
 import * as pairingQueries from './queries/pairingQueries';
@@ -43,6 +44,8 @@ export const createRepository = connection => {
   const repository = {
     /** Rewrites the database file without its unused space. VACUUM cannot run in a transaction. */
     compactDatabase: () => connection.executeSql('VACUUM'),
+    applyWrite: (writeName, parameters, options) =>
+      applyWrite(connection, () => WRITES[writeName](connection, parameters), options),
   };
   for (const [name, query] of Object.entries(QUERIES)) {
     repository[name] = parameters => query(connection, parameters);

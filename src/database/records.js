@@ -1,5 +1,6 @@
 // Steps that the repositories share: existence, the record limit, ids and sort order.
 import { v4 as createId } from 'uuid';
+import { mapCollections } from '../domain/competition/competitionData';
 import { MAX_RECORD_COUNT } from '../domain/rules/limits';
 import RefusalError from '../domain/rules/RefusalError';
 import {
@@ -24,6 +25,14 @@ export const requireRecord = (connection, table, filter) => {
 
 export const requireCompetition = (connection, competitionId) =>
   requireRecord(connection, 'competitions', { id: competitionId });
+
+export const selectCollections = (connection, competitionId) =>
+  mapCollections(collection => selectRecords(connection, collection, { competitionId }));
+
+export const requireCompetitionData = (connection, competitionId) => ({
+  competition: requireCompetition(connection, competitionId),
+  ...selectCollections(connection, competitionId),
+});
 
 export const assertRecordLimit = (connection, table, competitionId, addedCount) => {
   if (countRecords(connection, table, { competitionId }) + addedCount > MAX_RECORD_COUNT) {

@@ -1,26 +1,12 @@
 // Single-table SQL. Table and column names come from the code and values are always bound. A
 // `filter` maps columns to a value, or to an array of accepted values.
-import { COLLECTION_KEYS } from '../domain/competition/competitionData';
+import { intersection } from 'es-toolkit/array';
+import { mapValues } from 'es-toolkit/object';
+import { listFields, TABLES } from '../domain/records/tables';
 
-const TABLES = {
-  competitions: { orderBy: 'date, createdAt' },
-  participants: {
-    orderBy: 'sortOrder',
-    booleanColumns: ['needsPickup', 'travelsIndependently', 'hasArrived'],
-  },
-  groups: { orderBy: 'number', booleanColumns: ['isStartTimeOverridden'] },
-  groupMembers: { orderBy: 'groupId, slot', booleanColumns: ['isLocked'] },
-  pairRules: { orderBy: 'sortOrder' },
-  cars: { orderBy: 'number' },
-  carPassengers: { orderBy: 'sortOrder' },
-  prizes: { orderBy: 'sortOrder' },
-  runSheetItems: { orderBy: 'time, sortOrder' },
-  tasks: { orderBy: 'sortOrder', booleanColumns: ['done'] },
-  messageTemplates: { orderBy: 'messageType, language' },
-  sentSnapshots: { orderBy: 'sentAt' },
-  payments: { orderBy: 'sortOrder', booleanColumns: ['isKept'] },
-  accountEntries: { orderBy: 'sortOrder' },
-};
+const BOOLEAN_COLUMNS = mapValues(TABLES, ({ name }) =>
+  listFields(name, field => field.type === 'boolean'),
+);
 
 const toPlaceholders = values => values.map(() => '?').join(', ');
 
@@ -33,18 +19,21 @@ const toCondition = filter =>
 
 const toParameters = filter => Object.values(filter).flat();
 
-export const selectRecords = (connection, table, filter) => {
-  const { orderBy, booleanColumns = [] } = TABLES[table];
-  const records = connection.executeSql(
-    `SELECT * FROM ${table} WHERE ${toCondition(filter)} ORDER BY ${orderBy}, rowid`,
-    toParameters(filter),
-  );
+/** SQLite returns a boolean as 0 or 1. Converts those in `records` of `table`, in place. */
+export const convertBooleans = (table, records) => {
+  const columns = intersection(BOOLEAN_COLUMNS[table], Object.keys(records[0] ?? {}));
   for (const record of records) {
-    for (const column of booleanColumns) {
+    for (const column of columns) {
       record[column] = record[column] === 1;
     }
   }
   return records;
+};
+
+export const selectRecords = (connection, table, filter) => {
+  const sql = `SELECT * FROM ${table} WHERE ${toCondition(filter)}
+    ORDER BY ${TABLES[table].order.join(', ')}, rowid`;
+  return convertBooleans(table, connection.executeSql(sql, toParameters(filter)));
 };
 
 export const countRecords = (connection, table, filter) => {
@@ -71,11 +60,11 @@ const executeInsert = (connection, table, records, getConflictClause) => {
 export const insertRecords = (connection, table, records) =>
   executeInsert(connection, table, records, () => '');
 
-/** Inserts or overwrites the complete `records` of a collection, by key, in one statement. */
+/** Inserts or overwrites the complete `records` of `table`, by key, in one statement. */
 export const upsertRecords = (connection, table, records) =>
   executeInsert(connection, table, records, columns => {
     const assignments = columns.map(column => `${column} = excluded.${column}`);
-    return `ON CONFLICT (${COLLECTION_KEYS[table]}) DO UPDATE SET ${assignments.join(', ')}`;
+    return `ON CONFLICT (${TABLES[table].key}) DO UPDATE SET ${assignments.join(', ')}`;
   });
 
 export const updateRecords = (connection, table, filter, values) => {

@@ -4,6 +4,7 @@ import board from './translations/board.json';
 import car from './translations/car.json';
 import common from './translations/common.json';
 import competition from './translations/competition.json';
+import currency from './translations/currency.json';
 import group from './translations/group.json';
 import hub from './translations/hub.json';
 import message from './translations/message.json';
@@ -27,6 +28,7 @@ export const TRANSLATION_FILES = [
   car,
   common,
   competition,
+  currency,
   group,
   hub,
   message,

@@ -31,11 +31,7 @@ const AppNavigator = () => {
   useSystemLanguage();
 
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      theme={navigationTheme}
-      documentTitle={{ enabled: false }}
-    >
+    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
       <Stack.Navigator initialRouteName="CompetitionList" screenOptions={SCREEN_OPTIONS}>
         {Object.entries(ROUTES).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />

@@ -3,6 +3,7 @@ import { clipboard } from './clipboard';
 import { createPdf } from './createPdf';
 import { dateTimePicker } from './dateTimePicker';
 import { getSystemLanguageTag } from './getSystemLanguageTag';
+import { logError } from './logError';
 import { openDatabase } from './openDatabase';
 import { openUrl } from './openUrl';
 import { readLocalFile } from './readLocalFile';
@@ -16,6 +17,7 @@ export const deviceServices = {
   createPdf,
   dateTimePicker,
   getSystemLanguageTag,
+  logError,
   openDatabase,
   openUrl,
   readLocalFile,

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { expectLoggedErrors } from '../support/loggedErrors';
 import { getControl, pressControls } from '../support/renderApp';
 import { pickIcon, renderSettings } from '../support/settingsActions';
 
@@ -31,4 +32,5 @@ test('check 12: when the system refuses, the previous icon stays and a toast say
   expect(screen.getByText('Could not change the icon')).toBeOnTheScreen();
   expect(getControl('Green')).toBeChecked();
   expect(await services.settingsStorage.readSettings()).toMatchObject({ iconVariant: 'green' });
+  expectLoggedErrors('changeIcon');
 });

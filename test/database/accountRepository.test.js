@@ -5,22 +5,24 @@ const settleFee = (database, name) =>
 
 describe('fees', () => {
   test.each([
-    ['no payment', 0, { incomeYen: 0, owedYen: 5000, refundYen: 0 }],
-    ['a partial payment', 3000, { incomeYen: 3000, owedYen: 2000, refundYen: 0 }],
-    ['a full payment', 5000, { incomeYen: 5000, owedYen: 0, refundYen: 0 }],
-    ['an overpayment', 10000, { incomeYen: 5000, owedYen: 0, refundYen: 5000 }],
-  ])('%s is split into income, uncollected and to refund', async (_title, paidYen, expected) => {
-    const database = await seedAccounts({ players: ['Ann'], payments: { Ann: paidYen } });
-    const { incomeYen, uncollectedFees, refunds } = database.getAccounts();
-    expect({ incomeYen, owedYen: uncollectedFees.amountYen, refundYen: refunds.amountYen }).toEqual(
-      expected,
-    );
+    ['no payment', 0, { incomeAmount: 0, owedAmount: 5000, refundAmount: 0 }],
+    ['a partial payment', 3000, { incomeAmount: 3000, owedAmount: 2000, refundAmount: 0 }],
+    ['a full payment', 5000, { incomeAmount: 5000, owedAmount: 0, refundAmount: 0 }],
+    ['an overpayment', 10000, { incomeAmount: 5000, owedAmount: 0, refundAmount: 5000 }],
+  ])('%s is split into income, uncollected and to refund', async (_title, paidAmount, expected) => {
+    const database = await seedAccounts({ players: ['Ann'], payments: { Ann: paidAmount } });
+    const { incomeAmount, uncollectedFees, refunds } = database.getAccounts();
+    expect({
+      incomeAmount,
+      owedAmount: uncollectedFees.amount,
+      refundAmount: refunds.amount,
+    }).toEqual(expected);
   });
 
   test.each([0, 3000, 5000, 10000])(
     'settling after %i yen leaves exactly the fee',
-    async paidYen => {
-      const database = await seedAccounts({ payments: { Ann: paidYen } });
+    async paidAmount => {
+      const database = await seedAccounts({ payments: { Ann: paidAmount } });
       settleFee(database, 'Ann');
       expect(database.getPaidAmounts()).toEqual([5000]);
     },
@@ -33,19 +35,19 @@ describe('fees', () => {
   });
 
   test.each([
-    [6000, { balanceYen: 5000, uncollectedFees: { amountYen: 1000 }, refunds: { amountYen: 0 } }],
-    [4000, { balanceYen: 4000, uncollectedFees: { amountYen: 0 }, refunds: { amountYen: 1000 } }],
-    [null, { balanceYen: 5000, uncollectedFees: { amountYen: 0 }, refunds: { amountYen: 0 } }],
-  ])('a fee changed to %s after payment shows the difference', async (feeYen, expected) => {
+    [6000, { balanceAmount: 5000, uncollectedFees: { amount: 1000 }, refunds: { amount: 0 } }],
+    [4000, { balanceAmount: 4000, uncollectedFees: { amount: 0 }, refunds: { amount: 1000 } }],
+    [null, { balanceAmount: 5000, uncollectedFees: { amount: 0 }, refunds: { amount: 0 } }],
+  ])('a fee changed to %s after payment shows the difference', async (feeAmount, expected) => {
     const database = await seedAccounts({ players: ['Ann'], payments: { Ann: 5000 } });
-    database.setFee(feeYen);
+    database.setFee(feeAmount);
     expect(database.getAccounts()).toMatchObject(expected);
   });
 
   test('a guest with a fee of 0 owes nothing', async () => {
     const { write, getId, getAccounts } = await seedAccounts();
-    write('saveFeeAndPayment', { participantId: getId('Ann'), values: { feeYen: 0 } });
-    expect(getAccounts().uncollectedFees).toMatchObject({ amountYen: 5000, personCount: 1 });
+    write('saveFeeAndPayment', { participantId: getId('Ann'), values: { feeAmount: 0 } });
+    expect(getAccounts().uncollectedFees).toMatchObject({ amount: 5000, personCount: 1 });
   });
 
   test('a payment from someone who does not attend is refused', async () => {
@@ -58,8 +60,8 @@ describe('a payer who does not attend', () => {
   const seedDeclinedPayer = () =>
     seedAccounts({ players: ['Ann'], payments: { Ann: 5000 }, declinedNames: ['Ann'] });
 
-  const recordRefund = ({ write, getData }, refundYen) =>
-    write('settleAbsenteePayment', { id: getData().payments[0].id, values: { refundYen } });
+  const recordRefund = ({ write, getData }, refundAmount) =>
+    write('settleAbsenteePayment', { id: getData().payments[0].id, values: { refundAmount } });
 
   test('their payment keeps their latest name when they are deleted', async () => {
     const { write, getId, getData } = await seedDeclinedPayer();
@@ -75,16 +77,16 @@ describe('a payer who does not attend', () => {
     database.write('setAttendance', { ids: [participantId], attendance: 'attending' });
     database.write('settleFee', { participantId });
     database.write('setAttendance', { ids: [participantId], attendance: 'declined' });
-    expect(database.getAccounts().refunds.amountYen).toBe(5000);
+    expect(database.getAccounts().refunds.amount).toBe(5000);
   });
 
   test('their money is to refund, and in no balance', async () => {
     const database = await seedDeclinedPayer();
     expect(database.getAccounts()).toMatchObject({
-      refunds: { amountYen: 5000 },
-      balanceYen: 0,
-      expectedBalanceYen: 0,
-      prizeBudgetYen: 0,
+      refunds: { amount: 5000 },
+      balanceAmount: 0,
+      expectedBalanceAmount: 0,
+      prizeBudgetAmount: 0,
     });
   });
 
@@ -92,16 +94,16 @@ describe('a payer who does not attend', () => {
     [5000, 0],
     [2000, 3000],
     [0, 5000],
-  ])('a refund of %i leaves %i as income', async (refundYen, incomeYen) => {
+  ])('a refund of %i leaves %i as income', async (refundAmount, incomeAmount) => {
     const database = await seedDeclinedPayer();
-    recordRefund(database, refundYen);
-    expect(database.getAccounts()).toMatchObject({ incomeYen, refunds: { amountYen: 0 } });
+    recordRefund(database, refundAmount);
+    expect(database.getAccounts()).toMatchObject({ incomeAmount, refunds: { amount: 0 } });
   });
 
   test('a refund above the payment is rejected', async () => {
     const database = await seedDeclinedPayer();
     expect(() => recordRefund(database, 5001)).toThrow(
-      expect.objectContaining({ path: 'refundYen' }),
+      expect.objectContaining({ path: 'refundAmount' }),
     );
   });
 
@@ -110,8 +112,8 @@ describe('a payer who does not attend', () => {
     recordRefund(database, 0);
     database.write('setAttendance', { ids: [database.getId('Ann')], attendance: 'attending' });
     expect(database.getAccounts()).toMatchObject({
-      fees: { amountYen: 5000 },
-      expectedIncomeYen: 5000,
+      fees: { amount: 5000 },
+      expectedIncomeAmount: 5000,
     });
   });
 
@@ -121,24 +123,24 @@ describe('a payer who does not attend', () => {
     });
     write('deleteParticipant', { id: getId('Ann') });
     write('deleteParticipant', { id: getId('Ben') });
-    expect(getAccounts().refunds).toMatchObject({ amountYen: 8000, personCount: 2 });
+    expect(getAccounts().refunds).toMatchObject({ amount: 8000, personCount: 2 });
   });
 });
 
 describe('balances', () => {
-  const PARTY = { kind: 'expense', label: 'Party', unitYen: 2200, quantity: 2 };
+  const PARTY = { kind: 'expense', label: 'Party', unitAmount: 2200, quantity: 2 };
 
   test('expenses are the known prize costs and the entries', async () => {
     const { getAccounts } = await seedAccounts({
       prizeCosts: [3000, null, 2000],
       entries: [PARTY],
     });
-    expect(getAccounts().expenseYen).toBe(9400);
+    expect(getAccounts().expenseAmount).toBe(9400);
   });
 
   test('the balance is negative when expenses exceed the income received', async () => {
     const { getAccounts } = await seedAccounts({ payments: { Ann: 3000 }, entries: [PARTY] });
-    expect(getAccounts().balanceYen).toBe(-1400);
+    expect(getAccounts().balanceAmount).toBe(-1400);
   });
 
   test('the forecast assumes that every fee is collected', async () => {
@@ -147,7 +149,7 @@ describe('balances', () => {
       prizeCosts: [1000],
       entries: [PARTY],
     });
-    expect(getAccounts()).toMatchObject({ expectedBalanceYen: 4600, prizeBudgetYen: 5600 });
+    expect(getAccounts()).toMatchObject({ expectedBalanceAmount: 4600, prizeBudgetAmount: 5600 });
   });
 });
 
@@ -164,12 +166,12 @@ describe('Duplicate', () => {
     const database = await seedAccounts({
       players: ['Ann'],
       payments: { Ann: 5000 },
-      broughtForwardYen: 8400,
-      entries: [{ label: 'Sundries', unitYen: 1800 }],
+      broughtForwardAmount: 8400,
+      entries: [{ label: 'Sundries', unitAmount: 1800 }],
     });
     database.write('setArrival', { id: database.getId('Ann'), hasArrived: true });
     expect(duplicateCompetition(database, false)).toMatchObject({
-      competition: { broughtForwardYen: 0 },
+      competition: { broughtForwardAmount: 0 },
       participants: [{ hasArrived: false }],
       payments: [],
       accountEntries: [],
@@ -177,7 +179,7 @@ describe('Duplicate', () => {
   });
 
   test.each([
-    ['without uncollected fees', { payments: { Ann: 5000 }, broughtForwardYen: 400 }, 5400],
+    ['without uncollected fees', { payments: { Ann: 5000 }, broughtForwardAmount: 400 }, 5400],
     [
       'without money to refund',
       { payments: { Ann: 5000, Ben: 5000 }, declinedNames: ['Ben'] },
@@ -186,11 +188,11 @@ describe('Duplicate', () => {
     ['when it is negative', { prizeCosts: [3000] }, -3000],
   ])('carries the balance forward %s', async (_title, seed, expected) => {
     const duplicate = duplicateCompetition(await seedAccounts(seed), true);
-    expect(duplicate.competition.broughtForwardYen).toBe(expected);
+    expect(duplicate.competition.broughtForwardAmount).toBe(expected);
   });
 
   test('refuses to carry a balance above the limit', async () => {
-    const database = await seedAccounts({ broughtForwardYen: 99999999, payments: { Ann: 1 } });
+    const database = await seedAccounts({ broughtForwardAmount: 99999999, payments: { Ann: 1 } });
     expect(() => duplicateCompetition(database, true)).toThrow('BALANCE_TOO_LARGE');
   });
 });

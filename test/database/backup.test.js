@@ -1,5 +1,5 @@
 import { parseBackup } from '../../src/domain/backup/backupFile';
-import { COLLECTIONS } from '../../src/domain/competition/competitionData';
+import { COLLECTIONS } from '../../src/domain/records/tables';
 import {
   createBackupText,
   dumpTables,

@@ -1,5 +1,5 @@
-import { listChanges } from '../../src/domain/competition/competitionData';
 import { seedCompetition } from '../support/seedCompetition';
+import { writeWithUndo } from './support/writeWithUndo';
 
 const INITIAL_CARS = [
   { driver: 'Ann', passengers: ['Ben', 'Cho'] },
@@ -118,10 +118,9 @@ describe('reseating two passengers when one seat is free', () => {
   });
 
   test('can be undone', async () => {
-    const { write, carIds, getData, getCarNames } = await seedDriverlessCar();
-    const previousData = getData();
-    write('reseatPassengers', { id: carIds[0] });
-    write('revertChanges', { changes: listChanges(previousData, getData()) });
-    expect(getCarNames().map(car => car.passengers)).toEqual([['Ben', 'Cho'], []]);
+    const database = await seedDriverlessCar();
+    const undo = writeWithUndo(database, 'reseatPassengers', { id: database.carIds[0] });
+    undo();
+    expect(database.getCarNames().map(car => car.passengers)).toEqual([['Ben', 'Cho'], []]);
   });
 });

@@ -1,5 +1,5 @@
 import { insertRecords } from '../../src/database/statements';
-import { COLLECTIONS } from '../../src/domain/competition/competitionData';
+import { COLLECTIONS } from '../../src/domain/records/tables';
 import { seedCompetition } from '../support/seedCompetition';
 
 const seedFullCompetition = async () => {

@@ -1,4 +1,4 @@
-import { sentSnapshotContentSchema } from '../../src/domain/schemas/sentSnapshotSchema';
+import { sentSnapshotContentSchema } from '../../src/domain/records/sentSnapshot';
 import { seedCompetition } from '../support/seedCompetition';
 
 const SEED = {
@@ -24,7 +24,8 @@ test('the snapshot refers to people by personId, and to groups and cars by numbe
       courseAddress: null,
       meetTime: null,
       firstTeeTime: '08:00',
-      feeYen: null,
+      feeAmount: null,
+      currency: 'JPY',
       organizerContact: null,
       notes: null,
     },

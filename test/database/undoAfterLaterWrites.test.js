@@ -79,7 +79,7 @@ test('restores a payment whose payer has been deleted since', async () => {
   seed.write('deleteParticipant', { id: seed.getId('Ann') });
 
   expect(undoDeletion()).toBe(false);
-  expect(seed.getData().payments).toMatchObject([{ payerName: 'Ann', amountYen: 5000 }]);
+  expect(seed.getData().payments).toMatchObject([{ payerName: 'Ann', amount: 5000 }]);
 });
 
 test('restores a record at the end of its list when its sortOrder has been taken', async () => {

@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import {
   fillField,
   getControl,
@@ -7,6 +7,7 @@ import {
   readClipboard,
   tapButtons,
 } from './support/actions';
+import { test } from './support/test';
 
 const PLAYER_NAMES = Array.from({ length: 22 }, (_, index) => `会員${index + 10}`);
 

@@ -1,5 +1,6 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { getText, tapButtons } from './support/actions';
+import { test } from './support/test';
 
 /** A full card's buttons are its header and then its players. */
 const readFirstGroup = async page => {

@@ -1,6 +1,7 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { fillField, getControl, getText, readClipboard, tapButtons } from './support/actions';
+import { test } from './support/test';
 
 const MESSAGE_TYPE_NAMES = ['Invitation', 'Reminder', 'Thanks', 'Final details'];
 

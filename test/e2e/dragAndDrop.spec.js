@@ -1,5 +1,7 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { getControl, getText, tapButtons } from './support/actions';
+import { openSeededApp } from './support/openSeededApp';
+import { test } from './support/test';
 import { createTouch, getCenter } from './support/touch';
 
 const PLAYERS = ['Alex Morgan', 'Priya Patel', 'Ken Tanaka', "Maeve O'Brien", 'Lily Chen'];
@@ -133,4 +135,24 @@ test('a swipe that starts on a player scrolls the tray', async ({ page }) => {
   await tapButtons(page, 'Menu for Group 1', 'Delete group', 'Dismiss');
   await touch.swipeFrom(getControl(page, 'Priya Patel'), -200, 0);
   await expect(getControl(page, "Maeve O'Brien")).toBeInViewport();
+});
+
+test.describe('in the preview on a computer', () => {
+  test.use({ hasTouch: false, isMobile: false });
+
+  test('a mouse drags a player', async ({ page }) => {
+    await openSeededApp(page, { players: ['Ann'], groups: [[]] });
+    await getControl(page, 'Spring Cup').click();
+    await getControl(page, 'Groups').click();
+    const card = page.getByTestId('card:Group 1');
+    const { x, y } = await getCenter(card);
+
+    await getControl(page, 'Ann').hover();
+    await page.mouse.down();
+    await expect(page.getByTestId('dragOverlay')).toBeVisible();
+    await page.mouse.move(x, y, { steps: 5 });
+    await page.mouse.up();
+
+    await expect(card).toContainText('Ann');
+  });
 });

@@ -1,7 +1,8 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { range } from 'es-toolkit/math';
 import { getControl, readClipboard, tapButtons } from './support/actions';
 import { openSeededApp } from './support/openSeededApp';
+import { test } from './support/test';
 
 const toName = number => `Player ${number}`;
 

@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import {
   fillField,
   getControl,
@@ -7,6 +7,7 @@ import {
   readClipboard,
   tapButtons,
 } from './support/actions';
+import { test } from './support/test';
 
 const ATTENDANCE_BY_NAME = {
   Ann: 'Attending',

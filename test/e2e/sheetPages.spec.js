@@ -1,10 +1,11 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { range } from 'es-toolkit/math';
 import { buildMemberList } from '../../src/features/group/sheets/buildMemberList';
 import { buildPairingSheet } from '../../src/features/group/sheets/buildPairingSheet';
 import { renderSheet } from '../../src/features/sheet/renderSheet';
 import { seedCompetition } from '../support/seedCompetition';
 import { createSheetLocale } from '../support/sheetContent';
+import { test } from './support/test';
 
 /** Loads a sheet for `groupCount` groups into `page`, and returns the players' names. */
 const loadSheet = async (page, buildSheet, { startFormat, groupCount, groupSize, namePrefix }) => {

@@ -1,8 +1,9 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { range } from 'es-toolkit/math';
 import { createPlayerNames } from '../support/seedCompetition';
 import { fillField, getControl, pickDateTime, readClipboard, tapButtons } from './support/actions';
 import { openSeededApp } from './support/openSeededApp';
+import { test } from './support/test';
 
 const NAMES = createPlayerNames(24);
 // Each player's handicap equals their number, so a balanced group's numbers add up to 50.

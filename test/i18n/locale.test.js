@@ -4,7 +4,7 @@ import { getLocale } from '../../src/i18n/locale';
 const createLocale = async language => {
   const i18n = createI18n();
   await i18n.changeLanguage(language);
-  return getLocale(i18n);
+  return getLocale(i18n, 'JPY');
 };
 
 test.each([
@@ -21,7 +21,7 @@ test.each([
   ['ja', 5000, '5,000円'],
   ['zh', 5000, '5,000日元'],
 ])('%s writes %d yen as %s', async (language, amount, expected) => {
-  expect((await createLocale(language)).formatYen(amount)).toBe(expected);
+  expect((await createLocale(language)).formatAmount(amount)).toBe(expected);
 });
 
 test.each([

@@ -24,8 +24,10 @@ describe('permissions', () => {
     ]);
   });
 
-  test('Info.plist has no usage description', () => {
-    expect(Object.keys(infoPlist).filter(key => key.endsWith('UsageDescription'))).toEqual([]);
+  test('Info.plist has only the usage description that react-native-share makes necessary', () => {
+    expect(Object.keys(infoPlist).filter(key => key.endsWith('UsageDescription'))).toEqual([
+      'NSPhotoLibraryUsageDescription',
+    ]);
   });
 });
 

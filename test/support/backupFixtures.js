@@ -1,6 +1,6 @@
 import { insertRecords, updateRecords } from '../../src/database/statements';
 import { parseBackup, serializeBackup } from '../../src/domain/backup/backupFile';
-import { sentSnapshotContentSchema } from '../../src/domain/schemas/sentSnapshotSchema';
+import { sentSnapshotContentSchema } from '../../src/domain/records/sentSnapshot';
 import { seedCompetition } from './seedCompetition';
 
 const TIMESTAMP = '2027-03-30T01:02:03.000Z';
@@ -12,7 +12,7 @@ const SEED = {
     meetTime: '07:30',
     teeIntervalMin: 7,
     startFormat: 'out_in',
-    feeYen: 5000,
+    feeAmount: 5000,
     notes: 'Jacket required\nSoft spikes only',
     replyDeadline: '2027-04-15',
     organizerName: 'Ann',
@@ -52,7 +52,7 @@ const buildRecords = ({ getId }) => ({
   prizes: {
     rankLabel: 'Winner',
     itemName: 'Putter',
-    costYen: 9000,
+    costAmount: 9000,
     status: 'ready',
     winnerParticipantId: getId('Ben'),
   },
@@ -64,8 +64,8 @@ const buildRecords = ({ getId }) => ({
     note: 'Change',
   },
   tasks: { title: 'Book the course', dueDate: '2027-03-31', done: true, doneAt: TIMESTAMP },
-  payments: { participantId: getId('Dee'), payerName: 'Dee', amountYen: 5000, isKept: true },
-  accountEntries: { kind: 'income', label: 'Sponsor', unitYen: 10000, quantity: 2 },
+  payments: { participantId: getId('Dee'), payerName: 'Dee', amount: 5000, isKept: true },
+  accountEntries: { kind: 'income', label: 'Sponsor', unitAmount: 10000, quantity: 2 },
 });
 
 /** seedCompetition with a row in every table, and a value other than the default in every column. */
@@ -79,8 +79,13 @@ export const seedFullCompetition = async ({ details, database: sharedDatabase } 
   const insertRow = (table, values) =>
     insertRecords(connection, table, [{ ...values, competitionId }]);
 
-  updateRecords(connection, 'competitions', { id: competitionId }, { broughtForwardYen: -800 });
-  updateRecords(connection, 'participants', { id: getId('Ann') }, { feeYen: 0, hasArrived: true });
+  updateRecords(connection, 'competitions', { id: competitionId }, { broughtForwardAmount: -800 });
+  updateRecords(
+    connection,
+    'participants',
+    { id: getId('Ann') },
+    { feeAmount: 0, hasArrived: true },
+  );
   updateRecords(
     connection,
     'participants',

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { recordLoggedError } from './loggedErrors';
 
 /**
  * The test counterpart of src/services/deviceServices.js. Each function is a jest.fn. `files` maps
@@ -36,6 +37,7 @@ export const createFakeServices = (
       Spinner: props => <View testID="spinner" {...props} />,
     },
     getSystemLanguageTag: jest.fn(() => systemLanguageTag),
+    logError: jest.fn(recordLoggedError),
     openDatabase: jest.fn(async () => connection),
     openUrl: jest.fn(async () => true),
     readLocalFile: jest.fn(async (url, maxByteCount) => {

@@ -15,28 +15,30 @@ export const seedAccounts = async ({
   declinedNames = [],
   entries = [],
   prizeCosts = [],
-  broughtForwardYen = 0,
+  broughtForwardAmount = 0,
   ...seed
 } = {}) => {
   const database = await seedCompetition({
     players: ['Ann', 'Ben'],
-    details: { feeYen: 5000, ...details },
+    details: { feeAmount: 5000, ...details },
     ...seed,
   });
   const { write, getId, getData } = database;
 
-  for (const [name, paidYen] of Object.entries(payments)) {
-    write('saveFeeAndPayment', { participantId: getId(name), values: { paidYen } });
+  for (const [name, paidAmount] of Object.entries(payments)) {
+    write('saveFeeAndPayment', { participantId: getId(name), values: { paidAmount } });
   }
   write('setAttendance', { ids: declinedNames.map(getId), attendance: 'declined' });
-  write('setBroughtForward', { values: { broughtForwardYen } });
+  write('setBroughtForward', { values: { broughtForwardAmount } });
   entries.forEach(values => write('saveAccountEntry', { values }));
-  prizeCosts.forEach(costYen => write('savePrize', { values: { rankLabel: 'Prize', costYen } }));
+  prizeCosts.forEach(costAmount =>
+    write('savePrize', { values: { rankLabel: 'Prize', costAmount } }),
+  );
 
   return {
     ...database,
     getAccounts: () => calculateAccounts(getData()),
-    getPaidAmounts: () => getData().payments.map(payment => payment.amountYen),
-    setFee: feeYen => database.updateDetails({ feeYen }),
+    getPaidAmounts: () => getData().payments.map(payment => payment.amount),
+    setFee: feeAmount => database.updateDetails({ feeAmount }),
   };
 };

@@ -4,7 +4,7 @@ import { getLocale } from '../../src/i18n/locale';
 export const createSheetLocale = (language = 'en') => {
   const i18n = createI18n();
   i18n.changeLanguage(language);
-  return getLocale(i18n);
+  return getLocale(i18n, 'JPY');
 };
 
 /** Returns the main text of each cell of a sheet's `table`, row by row. */

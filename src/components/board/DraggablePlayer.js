@@ -18,14 +18,14 @@ const DraggablePlayer = ({ player, onMove, ...touchableProps }) => {
     opacity: drag.get()?.playerId === playerId ? LIFTED_OPACITY : 1,
   }));
 
-  // A touch is recorded before it bubbles to DragArea; onPressIn covers a mouse.
-  const handlePressStart = () => recordPress({ player, sourceId });
+  // A touch is recorded before it bubbles to DragArea.
+  const handleTouchStart = () => recordPress({ player, sourceId });
 
   return (
-    <Animated.View onTouchStart={handlePressStart} style={liftedStyle}>
+    <Animated.View onTouchStart={handleTouchStart} style={liftedStyle}>
       <Touchable
         actions={[{ label: t('common.moveTo'), onPress: () => onMove(player) }]}
-        onPressIn={handlePressStart}
+
         {...touchableProps}
       />
     </Animated.View>

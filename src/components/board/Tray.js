@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../../i18n/locale';
 import { useStyles } from '../../theme/theme';
@@ -7,6 +7,7 @@ import { size, spacing } from '../../theme/tokens';
 import IconButton from '../controls/IconButton';
 import Touchable from '../controls/Touchable';
 import Icon from '../display/Icon';
+import VirtualList from '../list/VirtualList';
 import { useOverlay } from '../overlay/overlayContext';
 import AppText from '../text/AppText';
 import { TRAY_TARGET_ID } from './dragContext';
@@ -75,7 +76,7 @@ const Tray = ({ title, players, getBadge, onPressPlayer, onMove }) => {
         )}
       </View>
       {isExpanded && players.length > 0 && (
-        <FlatList
+        <VirtualList
           horizontal
           data={players}
           renderItem={renderPlayer}

@@ -1,20 +1,32 @@
+import { clamp } from 'es-toolkit/math';
 import { useState } from 'react';
-import { TextInput } from 'react-native';
+import { TextInput, useWindowDimensions } from 'react-native';
 import { useAppTheme, useStyles } from '../../theme/theme';
 import { fontFamily, getMaxFontScale, radius, size, spacing, typography } from '../../theme/tokens';
 
+const MIN_LINE_COUNT = 3;
+const MAX_LINE_COUNT = 12;
+
+/** On iOS, an uncontrolled multiline input that starts empty does not grow by itself. */
+const getMultilineHeight = (text, fontScale) => {
+  const lineCount = clamp(text.split('\n').length, MIN_LINE_COUNT, MAX_LINE_COUNT);
+  const lineHeight = typography.body.lineHeight * Math.min(fontScale, getMaxFontScale('body'));
+  return lineCount * lineHeight + spacing.xl;
+};
+
 /**
  * An uncontrolled text input: writing text back while it is typed interrupts Japanese and Chinese
- * composition. Pass the current text as `initialText`; it is read on mount and on a change of theme.
- * To replace the text, remount the input with a new `key`.
+ * composition. Pass the current text as `initialText`; it is read on mount and on a change of
+ * theme or font scale. To replace the text, remount the input with a new `key`.
  */
 const Input = ({ label, initialText = '', hasError = false, style, ...inputProps }) => {
   const { colors } = useAppTheme();
   const styles = useStyles(buildInputStyles);
-  const [defaults, setDefaults] = useState({ colors, text: initialText });
-  // Fabric resets the native text to defaultValue when the text color changes.
-  if (defaults.colors !== colors) {
-    setDefaults({ colors, text: initialText });
+  const { fontScale } = useWindowDimensions();
+  const [defaults, setDefaults] = useState({ colors, fontScale, text: initialText });
+  // Fabric resets the native text to defaultValue when the text's color or size changes.
+  if (defaults.colors !== colors || defaults.fontScale !== fontScale) {
+    setDefaults({ colors, fontScale, text: initialText });
   }
   return (
     <TextInput
@@ -26,7 +38,10 @@ const Input = ({ label, initialText = '', hasError = false, style, ...inputProps
       style={[
         styles.box,
         styles.text,
-        inputProps.multiline && styles.multiline,
+        inputProps.multiline && [
+          styles.multiline,
+          { minHeight: getMultilineHeight(initialText, fontScale) },
+        ],
         hasError && styles.error,
         style,
       ]}
@@ -47,7 +62,7 @@ export const buildInputStyles = colors => ({
     backgroundColor: colors.surface,
   },
   text: { color: colors.text, fontFamily, fontSize: typography.body.fontSize },
-  multiline: { minHeight: 2 * size.input, paddingTop: spacing.sm, textAlignVertical: 'top' },
+  multiline: { paddingTop: spacing.sm, textAlignVertical: 'top' },
   error: { borderColor: colors.error },
 });
 

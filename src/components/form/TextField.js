@@ -10,6 +10,7 @@ const INPUT_PROPS_BY_TYPE = {
   name: { autoCapitalize: 'words' },
   multiline: { multiline: true },
   integer: { keyboardType: 'number-pad' },
+  decimal: { keyboardType: 'decimal-pad' },
   // The decimal keypads have no sign key.
   signedNumber: {
     keyboardType: Platform.select({ ios: 'numbers-and-punctuation', default: 'phone-pad' }),

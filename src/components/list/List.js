@@ -1,6 +1,7 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, spacing } from '../../theme/tokens';
+import VirtualList from './VirtualList';
 
 const INITIAL_ROW_COUNT = 10;
 /** The rendered area, in viewport heights. */
@@ -15,11 +16,10 @@ const List = listProps => {
   const insets = useSafeAreaInsets();
   const bottomPadding = listProps.data.length > 0 ? TOAST_CLEARANCE : size.bottomClearance;
   return (
-    <FlatList
+    <VirtualList
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={WINDOW_SIZE}
       keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       ItemSeparatorComponent={Separator}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponentStyle={styles.footer}

@@ -38,7 +38,7 @@ const SwipeToDelete = ({ name, onDelete, children }) => {
       <View style={styles.underlay}>
         <Icon name="trash-can-outline" size={size.iconLarge} color="onDanger" />
       </View>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
+      <GestureDetector gesture={gesture}>
         <Animated.View style={cardStyle}>{children}</Animated.View>
       </GestureDetector>
     </View>

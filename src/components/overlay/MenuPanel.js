@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLocale } from '../../i18n/locale';
 import { spacing } from '../../theme/tokens';
 import { filterByQuery } from '../../utils/search';
 import SearchInput from '../form/SearchInput';
+import VirtualList from '../list/VirtualList';
 import AppText from '../text/AppText';
 import BottomPanel from './BottomPanel';
 import MenuItem from './MenuItem';
@@ -40,7 +41,7 @@ const MenuPanel = ({ title, items, emptyText, onDismiss }) => {
           style={styles.search}
         />
       )}
-      <FlatList
+      <VirtualList
         data={filterByQuery(availableItems, query, item => [
           item.label,
           item.detail,
@@ -48,7 +49,6 @@ const MenuPanel = ({ title, items, emptyText, onDismiss }) => {
         ])}
         renderItem={renderItem}
         initialNumToRender={hasSearch ? INITIAL_ITEMS_WITH_SEARCH : MAX_ITEMS_WITHOUT_SEARCH}
-        keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <AppText color="secondaryText" align="center" style={styles.emptyText}>
             {query === '' ? emptyText : t('common.noMatches')}

@@ -1,10 +1,10 @@
-import { mapCollections } from '../../domain/competition/competitionData';
+import { selectCollections } from '../records';
 import { selectRecords } from '../statements';
 
 /** Lists every competition in date order, with the counts that its card shows. */
 export const listCompetitions = connection =>
   connection.executeSql(`
-    SELECT id, name, date, courseName,
+    SELECT id, name, date, courseName, currency, createdAt,
       id <> originId AND originId IN (SELECT id FROM competitions) AS isImportedCopy,
       (SELECT count(*) FROM participants WHERE competitionId = competitions.id) AS participantCount,
       (SELECT count(*) FROM participants
@@ -16,11 +16,5 @@ export const listCompetitions = connection =>
 /** Returns the competition with all its records, or null when it does not exist. */
 export const getCompetitionData = (connection, { competitionId }) => {
   const [competition] = selectRecords(connection, 'competitions', { id: competitionId });
-  if (!competition) {
-    return null;
-  }
-  return {
-    competition,
-    ...mapCollections(collection => selectRecords(connection, collection, { competitionId })),
-  };
+  return competition ? { competition, ...selectCollections(connection, competitionId) } : null;
 };

@@ -1,3 +1,8 @@
+import { PERSON_FIELDS } from '../../domain/records/participant';
+import { convertBooleans } from '../statements';
+
+const PERSON_COLUMNS = PERSON_FIELDS.map(field => `participants.${field}`).join(', ');
+
 // The entries of a person who is already in the competition are not read at all.
 const EARLIER_PEOPLE_SQL = `
   WITH absentPeople AS (
@@ -12,8 +17,7 @@ const EARLIER_PEOPLE_SQL = `
       ORDER BY date DESC, createdAt DESC LIMIT 1
     ) FROM absentPeople
   )
-  SELECT personId, participants.name, reading, phone, email, handicap, needsPickup, pickupArea,
-    travelsIndependently, competitions.name AS competitionName
+  SELECT personId, ${PERSON_COLUMNS}, competitions.name AS competitionName
   FROM participants JOIN competitions ON competitions.id = competitionId
   WHERE participants.rowid IN latestEntries
   ORDER BY date DESC, competitionId, sortOrder`;
@@ -23,8 +27,4 @@ const EARLIER_PEOPLE_SQL = `
  * competition that they were entered in. The people of the latest competition come first.
  */
 export const listEarlierPeople = (connection, { competitionId }) =>
-  connection.executeSql(EARLIER_PEOPLE_SQL, [competitionId]).map(person => ({
-    ...person,
-    needsPickup: person.needsPickup === 1,
-    travelsIndependently: person.travelsIndependently === 1,
-  }));
+  convertBooleans('participants', connection.executeSql(EARLIER_PEOPLE_SQL, [competitionId]));

@@ -1,10 +1,7 @@
 import { calculateFeeStatus } from '../../domain/accounts/fees';
-import { accountEntrySchema } from '../../domain/schemas/accountEntrySchema';
-import {
-  broughtForwardSchema,
-  createRefundSchema,
-  feeAndPaymentSchema,
-} from '../../domain/schemas/paymentSchema';
+import { accountEntrySchema } from '../../domain/records/accountEntry';
+import { broughtForwardSchema } from '../../domain/records/competition';
+import { createRefundSchema, feeAndPaymentSchema } from '../../domain/records/payment';
 import { requireAttendingParticipant } from '../assignmentRules';
 import {
   deleteRecord,
@@ -17,9 +14,9 @@ import {
 import { deleteRecords, selectRecords, updateRecords } from '../statements';
 
 /** Sets the total held from `participant`. A total of 0 is stored as no payment. */
-const setPaidYen = (connection, participant, amountYen) => {
+const setPaidAmount = (connection, participant, amount) => {
   const { competitionId, id: participantId, name: payerName } = participant;
-  if (amountYen === 0) {
+  if (amount === 0) {
     deleteRecords(connection, 'payments', { participantId });
     return;
   }
@@ -28,7 +25,7 @@ const setPaidYen = (connection, participant, amountYen) => {
     connection,
     'payments',
     { competitionId, id: payment?.id },
-    { participantId, payerName, amountYen, isKept: false },
+    { participantId, payerName, amount, isKept: false },
   );
 };
 
@@ -45,33 +42,37 @@ export const settleFee = (connection, { competitionId, participantId }) => {
   const status = calculateFeeStatus(
     requireCompetition(connection, competitionId),
     participant,
-    payment?.amountYen ?? 0,
+    payment?.amount ?? 0,
   );
-  setPaidYen(connection, participant, status.paidYen + status.owedYen - status.refundYen);
+  setPaidAmount(
+    connection,
+    participant,
+    status.paidAmount + status.owedAmount - status.refundAmount,
+  );
   return { name: participant.name, ...status };
 };
 
 /** Returns the participant's name. */
 export const saveFeeAndPayment = (connection, { competitionId, participantId, values }) => {
   const participant = requireAttendingParticipant(connection, competitionId, participantId);
-  const { feeYen, paidYen } = validateValues(feeAndPaymentSchema, values);
-  updateRecords(connection, 'participants', { id: participantId }, { feeYen });
-  setPaidYen(connection, participant, paidYen ?? 0);
+  const { feeAmount, paidAmount } = validateValues(feeAndPaymentSchema, values);
+  updateRecords(connection, 'participants', { id: participantId }, { feeAmount });
+  setPaidAmount(connection, participant, paidAmount ?? 0);
   return participant.name;
 };
 
 export const deletePayment = (connection, parameters) =>
   deleteRecord(connection, 'payments', parameters);
 
-/** Refunds `values.refundYen` to a payer who does not attend, and keeps the rest as income. */
+/** Refunds `values.refundAmount` to a payer who does not attend, and keeps the rest as income. */
 export const settleAbsenteePayment = (connection, { competitionId, id, values }) => {
   const payment = requireRecord(connection, 'payments', { competitionId, id });
-  const { refundYen } = validateValues(createRefundSchema(payment), values);
-  const amountYen = payment.amountYen - refundYen;
-  if (amountYen === 0) {
+  const { refundAmount } = validateValues(createRefundSchema(payment), values);
+  const amount = payment.amount - refundAmount;
+  if (amount === 0) {
     deleteRecords(connection, 'payments', { id });
   } else {
-    updateRecords(connection, 'payments', { id }, { amountYen, isKept: true });
+    updateRecords(connection, 'payments', { id }, { amount, isKept: true });
   }
 };
 

@@ -2,25 +2,24 @@ import { pick } from 'es-toolkit/object';
 import { v4 as createId } from 'uuid';
 import { assertConsistentCompetitions } from '../../domain/backup/backupFile';
 import { copyWithNewIds } from '../../domain/backup/competitionCopies';
-import { RECORD_SCHEMAS } from '../../domain/backup/recordSchemas';
-import { COLLECTIONS } from '../../domain/competition/competitionData';
+import { COLLECTIONS, RECORD_SCHEMAS } from '../../domain/records/tables';
 import RefusalError from '../../domain/rules/RefusalError';
 import { listImportStatuses } from '../queries/backupQueries';
 import { deleteRecords, insertRecords } from '../statements';
 
-// insertRecords puts a row's keys into SQL, so they come from the schema and never from the file.
-const toRow = (table, record) => pick(record, Object.keys(RECORD_SCHEMAS[table].fields));
+// insertRecords puts a record's keys into SQL, so they come from the schema and never from the file.
+const pickColumns = (table, record) => pick(record, Object.keys(RECORD_SCHEMAS[table].fields));
 
 const insertCompetitionData = (connection, data) => {
   const { id: competitionId, name } = data.competition;
   try {
-    insertRecords(connection, 'competitions', [toRow('competitions', data.competition)]);
+    insertRecords(connection, 'competitions', [pickColumns('competitions', data.competition)]);
     for (const collection of COLLECTIONS) {
-      const rows = data[collection].map(record => ({
-        ...toRow(collection, record),
+      const records = data[collection].map(record => ({
+        ...pickColumns(collection, record),
         competitionId,
       }));
-      insertRecords(connection, collection, rows);
+      insertRecords(connection, collection, records);
     }
   } catch (error) {
     if (error.message.includes('UNIQUE constraint failed')) {

@@ -5,8 +5,8 @@ import {
   countPassengerSeats,
   listUnseatedPlayers,
 } from '../../domain/cars/carViews';
+import { carSchema } from '../../domain/records/car';
 import RefusalError from '../../domain/rules/RefusalError';
-import { carSchema } from '../../domain/schemas/carSchema';
 import { findNextNumber } from '../../utils/collections';
 import { assertCanEnterCar, assertFreeSeat } from '../assignmentRules';
 import { getCompetitionData } from '../queries/competitionQueries';

@@ -1,16 +1,18 @@
+import { omit } from 'es-toolkit/object';
 import { v4 as createId } from 'uuid';
 import { calculateAccounts } from '../../domain/accounts/accounts';
-import { copyRecordsForDuplicate } from '../../domain/competition/copyRecordsForDuplicate';
+import { changeCurrency } from '../../domain/competition/changeCurrency';
+import { copyRecordsForDuplicate } from '../../domain/competition/copyRecords';
 import {
   assertGroupNumberAllowed,
   calculateStartTime,
   getDefaultSide,
 } from '../../domain/groups/startTimes';
-import { MAX_YEN } from '../../domain/rules/limits';
+import { competitionSchema } from '../../domain/records/competition';
+import { MAX_AMOUNT } from '../../domain/rules/limits';
 import RefusalError from '../../domain/rules/RefusalError';
-import { competitionSchema } from '../../domain/schemas/competitionSchema';
-import { getCompetitionData } from '../queries/competitionQueries';
-import { requireCompetition, validateValues } from '../records';
+import { formatDecimal } from '../../utils/currencies';
+import { requireCompetition, requireCompetitionData, validateValues } from '../records';
 import {
   deleteRecords,
   insertRecords,
@@ -18,6 +20,7 @@ import {
   updateRecords,
   upsertRecords,
 } from '../statements';
+import { storeChanges } from '../storeChanges';
 
 export const createCompetition = (connection, { values }) => {
   const id = createId();
@@ -34,6 +37,18 @@ export const createCompetition = (connection, { values }) => {
   return id;
 };
 
+/** Rescales the stored amounts to `details.currency`. Those in `details` are already in it. */
+const rescaleStoredAmounts = (connection, competitionId, details) => {
+  const data = requireCompetitionData(connection, competitionId);
+  const { currency, ...otherDetails } = details;
+  const keptValues = omit(data.competition, Object.keys(otherDetails));
+  const nextData = changeCurrency({ ...data, competition: keptValues }, currency);
+  storeChanges(connection, data, {
+    ...nextData,
+    competition: { ...nextData.competition, ...details },
+  });
+};
+
 /**
  * With `shouldRecalculate`, every start time that was not overridden is calculated again. A group
  * without a start time is calculated in either case. A new start format also reassigns the sides.
@@ -44,6 +59,9 @@ export const updateCompetition = (
 ) => {
   const previous = requireCompetition(connection, competitionId);
   const details = validateValues(competitionSchema, values);
+  if (details.currency !== previous.currency) {
+    rescaleStoredAmounts(connection, competitionId, details);
+  }
   updateRecords(
     connection,
     'competitions',
@@ -66,12 +84,20 @@ export const updateCompetition = (
   upsertRecords(connection, 'groups', recalculatedGroups);
 };
 
-const carryBalanceForward = (connection, sourceData, targetId) => {
-  const { balanceYen } = calculateAccounts(sourceData);
-  if (Math.abs(balanceYen) > MAX_YEN) {
-    throw new RefusalError('BALANCE_TOO_LARGE', { max: MAX_YEN });
+const carryBalanceForward = (connection, sourceData, { id: targetId, currency }) => {
+  if (currency !== sourceData.competition.currency) {
+    throw new RefusalError('BALANCE_IN_OTHER_CURRENCY');
   }
-  updateRecords(connection, 'competitions', { id: targetId }, { broughtForwardYen: balanceYen });
+  const { balanceAmount } = calculateAccounts(sourceData);
+  if (Math.abs(balanceAmount) > MAX_AMOUNT) {
+    throw new RefusalError('BALANCE_TOO_LARGE', { max: formatDecimal(MAX_AMOUNT, currency) });
+  }
+  updateRecords(
+    connection,
+    'competitions',
+    { id: targetId },
+    { broughtForwardAmount: balanceAmount },
+  );
 };
 
 /**
@@ -82,15 +108,14 @@ export const duplicateCompetition = (
   connection,
   { competitionId, values, shouldCarryBalance = false },
 ) => {
-  requireCompetition(connection, competitionId);
-  const sourceData = getCompetitionData(connection, { competitionId });
+  const sourceData = requireCompetitionData(connection, competitionId);
   const duplicate = requireCompetition(connection, createCompetition(connection, { values }));
   const collections = copyRecordsForDuplicate(sourceData, duplicate, createId);
   for (const [collection, records] of Object.entries(collections)) {
     insertRecords(connection, collection, records);
   }
   if (shouldCarryBalance) {
-    carryBalanceForward(connection, sourceData, duplicate.id);
+    carryBalanceForward(connection, sourceData, duplicate);
   }
   return duplicate.id;
 };

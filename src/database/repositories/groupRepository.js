@@ -1,8 +1,8 @@
 import { groupBy } from 'es-toolkit/array';
 import { listUngroupedPlayers } from '../../domain/groups/groupViews';
 import { calculateStartTime, getDefaultSide } from '../../domain/groups/startTimes';
+import { groupSchema } from '../../domain/records/group';
 import { GROUP_CAPACITY } from '../../domain/rules/limits';
-import { groupSchema } from '../../domain/schemas/groupSchema';
 import { requireAttendingParticipant } from '../assignmentRules';
 import { assignToGroups, createGroups } from '../groupRecords';
 import { deleteRecord, requireCompetition, requireRecord, validateValues } from '../records';

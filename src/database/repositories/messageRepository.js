@@ -1,8 +1,7 @@
 import { v4 as createId } from 'uuid';
 import { buildSnapshot } from '../../domain/messages/sentSnapshot';
-import { messageTemplateSchema } from '../../domain/schemas/messageTemplateSchema';
-import { getCompetitionData } from '../queries/competitionQueries';
-import { requireCompetition, validateValues } from '../records';
+import { messageTemplateSchema } from '../../domain/records/messageTemplate';
+import { requireCompetitionData, validateValues } from '../records';
 import { countRecords, deleteRecords, selectRecords, upsertRecords } from '../statements';
 
 export const saveMessageTemplate = (connection, { competitionId, values }) => {
@@ -23,8 +22,7 @@ export const deleteMessageTemplate = (connection, { competitionId, messageType, 
 
 /** Stores the current details, groups and cars as the state that the players have been told. */
 export const saveSentSnapshot = (connection, { competitionId }) => {
-  requireCompetition(connection, competitionId);
-  const content = JSON.stringify(buildSnapshot(getCompetitionData(connection, { competitionId })));
+  const content = JSON.stringify(buildSnapshot(requireCompetitionData(connection, competitionId)));
   upsertRecords(connection, 'sentSnapshots', [
     { competitionId, content, sentAt: new Date().toISOString() },
   ]);

@@ -1,7 +1,6 @@
 import { isValidArrangement, planCompetitionEvenOut } from '../../domain/groups/groupArrangement';
-import { getRulePair } from '../../domain/recordLinks';
+import { getRulePair, pairRuleSchema } from '../../domain/records/pairRule';
 import RefusalError from '../../domain/rules/RefusalError';
-import { pairRuleSchema } from '../../domain/schemas/pairRuleSchema';
 import { indexBy } from '../../utils/collections';
 import { assignToGroups, createGroups } from '../groupRecords';
 import { getCompetitionData } from '../queries/competitionQueries';

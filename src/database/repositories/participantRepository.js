@@ -1,5 +1,5 @@
 import { v4 as createId } from 'uuid';
-import { participantSchema } from '../../domain/schemas/participantSchema';
+import { participantSchema } from '../../domain/records/participant';
 import { releaseAbsentParticipants } from '../assignmentRules';
 import { appendRecords, requireRecord, updateRecord, validateValues } from '../records';
 import { deleteRecords, updateRecords } from '../statements';

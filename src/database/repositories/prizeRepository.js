@@ -1,4 +1,4 @@
-import { prizeSchema } from '../../domain/schemas/prizeSchema';
+import { prizeSchema } from '../../domain/records/prize';
 import { deleteRecord, requireRecord, saveRecord, validateValues } from '../records';
 import { selectRecords, upsertRecords } from '../statements';
 

@@ -1,5 +1,5 @@
+import { participantSchema } from '../../domain/records/participant';
 import RefusalError from '../../domain/rules/RefusalError';
-import { participantSchema } from '../../domain/schemas/participantSchema';
 import { indexBy } from '../../utils/collections';
 import { releaseAbsentParticipants } from '../assignmentRules';
 import { validateValues } from '../records';

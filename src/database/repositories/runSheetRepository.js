@@ -1,4 +1,4 @@
-import { runSheetItemSchema } from '../../domain/schemas/runSheetItemSchema';
+import { runSheetItemSchema } from '../../domain/records/runSheetItem';
 import { appendRecords, deleteRecord, saveRecord, validateValues } from '../records';
 
 const validateItem = values => validateValues(runSheetItemSchema, values);

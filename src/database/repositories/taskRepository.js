@@ -1,4 +1,4 @@
-import { taskSchema } from '../../domain/schemas/taskSchema';
+import { taskSchema } from '../../domain/records/task';
 import { appendRecords, deleteRecord, saveRecord, updateRecord, validateValues } from '../records';
 
 const validateTask = values => validateValues(taskSchema, values);

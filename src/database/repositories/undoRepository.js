@@ -1,41 +1,22 @@
-import { groupBy } from 'es-toolkit/array';
-import {
-  COLLECTION_KEYS,
-  getChangeKey,
-  listChanges,
-} from '../../domain/competition/competitionData';
-import { isAssignment, planUndo } from '../../domain/competition/planUndo';
+import { planUndo } from '../../domain/competition/planUndo';
+import RefusalError from '../../domain/rules/RefusalError';
 import { releaseAbsentParticipants } from '../assignmentRules';
-import { getCompetitionData } from '../queries/competitionQueries';
-import { requireCompetition } from '../records';
-import { deleteRecords, upsertRecords } from '../statements';
-
-const groupByCollection = changes => Object.entries(groupBy(changes, change => change.collection));
-
-/** Writes `changes` with at most two statements for each collection. */
-const storeChanges = (connection, changes) => {
-  const deletions = changes.filter(change => change.after === null || isAssignment(change));
-  for (const [collection, collectionChanges] of groupByCollection(deletions)) {
-    deleteRecords(connection, collection, {
-      [COLLECTION_KEYS[collection]]: collectionChanges.map(getChangeKey),
-    });
-  }
-  const upserts = changes.filter(change => change.after !== null);
-  for (const [collection, collectionChanges] of groupByCollection(upserts)) {
-    // UNIQUE is checked row by row, so renumbered groups return to higher numbers last group first.
-    upsertRecords(connection, collection, collectionChanges.map(change => change.after).reverse());
-  }
-};
+import { requireCompetitionData } from '../records';
+import { storeChanges } from '../storeChanges';
 
 /**
  * Undoes a write, given its `changes` from listChanges, as far as later writes allow (see
- * planUndo). Returns whether every change was reverted.
+ * planUndo). `currency` is the competition's after that write. Returns whether every change was
+ * reverted.
  */
-export const revertChanges = (connection, { competitionId, changes }) => {
-  requireCompetition(connection, competitionId);
-  const data = getCompetitionData(connection, { competitionId });
-  const { collections, isComplete } = planUndo(data, changes);
-  storeChanges(connection, listChanges(data, collections));
+export const revertChanges = (connection, { competitionId, changes, currency }) => {
+  const data = requireCompetitionData(connection, competitionId);
+  // The amounts in `changes` would be read in another unit.
+  if (currency !== data.competition.currency) {
+    throw new RefusalError('UNDO_AFTER_CURRENCY_CHANGE');
+  }
+  const { nextData, isComplete } = planUndo(data, changes);
+  storeChanges(connection, data, nextData);
   releaseAbsentParticipants(connection, competitionId);
   return isComplete;
 };

@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit/math';
 import { sumPrizeCosts } from '../prizes/prizes';
 import { listAbsenteePayments, listFeeStatuses } from './fees';
 
-export const calculateEntryYen = ({ unitYen, quantity }) => unitYen * quantity;
+export const calculateEntryAmount = ({ unitAmount, quantity }) => unitAmount * quantity;
 
 /**
  * Totals one amount per person, without the zeros. `breakdown` has the number of people for each
@@ -12,10 +12,10 @@ export const calculateEntryYen = ({ unitYen, quantity }) => unitYen * quantity;
 const summarizeAmounts = amounts => {
   const positiveAmounts = amounts.filter(amount => amount > 0);
   const breakdown = Object.values(groupBy(positiveAmounts, amount => amount))
-    .map(equalAmounts => ({ unitYen: equalAmounts[0], quantity: equalAmounts.length }))
-    .sort((first, second) => second.unitYen - first.unitYen);
+    .map(equalAmounts => ({ unitAmount: equalAmounts[0], quantity: equalAmounts.length }))
+    .sort((first, second) => second.unitAmount - first.unitAmount);
   return {
-    amountYen: sumBy(breakdown, calculateEntryYen),
+    amount: sumBy(breakdown, calculateEntryAmount),
     personCount: positiveAmounts.length,
     breakdown,
   };
@@ -26,46 +26,46 @@ const summarizeAmounts = amounts => {
  * is part of no other figure. The expected figures assume that every fee is collected.
  */
 export const calculateAccounts = data => {
-  const { broughtForwardYen } = data.competition;
+  const { broughtForwardAmount } = data.competition;
   const feeStatuses = listFeeStatuses(data);
   const absenteePayments = listAbsenteePayments(data);
   const incomeEntries = data.accountEntries.filter(entry => entry.kind === 'income');
   const expenseEntries = data.accountEntries.filter(entry => entry.kind === 'expense');
 
-  const fees = summarizeAmounts(feeStatuses.map(status => status.paidYen - status.refundYen));
+  const fees = summarizeAmounts(feeStatuses.map(status => status.paidAmount - status.refundAmount));
   const keptFees = summarizeAmounts(
-    absenteePayments.filter(payment => payment.isKept).map(payment => payment.amountYen),
+    absenteePayments.filter(payment => payment.isKept).map(payment => payment.amount),
   );
-  const uncollectedFees = summarizeAmounts(feeStatuses.map(status => status.owedYen));
+  const uncollectedFees = summarizeAmounts(feeStatuses.map(status => status.owedAmount));
   const refunds = summarizeAmounts([
-    ...feeStatuses.map(status => status.refundYen),
-    ...absenteePayments.filter(payment => !payment.isKept).map(payment => payment.amountYen),
+    ...feeStatuses.map(status => status.refundAmount),
+    ...absenteePayments.filter(payment => !payment.isKept).map(payment => payment.amount),
   ]);
 
-  const prizeYen = sumPrizeCosts(data.prizes);
-  const incomeYen =
-    broughtForwardYen +
-    fees.amountYen +
-    keptFees.amountYen +
-    sumBy(incomeEntries, calculateEntryYen);
-  const expenseYen = prizeYen + sumBy(expenseEntries, calculateEntryYen);
-  const balanceYen = incomeYen - expenseYen;
-  const expectedBalanceYen = balanceYen + uncollectedFees.amountYen;
+  const prizeAmount = sumPrizeCosts(data.prizes);
+  const incomeAmount =
+    broughtForwardAmount +
+    fees.amount +
+    keptFees.amount +
+    sumBy(incomeEntries, calculateEntryAmount);
+  const expenseAmount = prizeAmount + sumBy(expenseEntries, calculateEntryAmount);
+  const balanceAmount = incomeAmount - expenseAmount;
+  const expectedBalanceAmount = balanceAmount + uncollectedFees.amount;
 
   return {
-    broughtForwardYen,
+    broughtForwardAmount,
     fees,
     keptFees,
     uncollectedFees,
     refunds,
     incomeEntries,
     expenseEntries,
-    prizeYen,
-    incomeYen,
-    expenseYen,
-    balanceYen,
-    expectedIncomeYen: incomeYen + uncollectedFees.amountYen,
-    expectedBalanceYen,
-    prizeBudgetYen: expectedBalanceYen + prizeYen,
+    prizeAmount,
+    incomeAmount,
+    expenseAmount,
+    balanceAmount,
+    expectedIncomeAmount: incomeAmount + uncollectedFees.amount,
+    expectedBalanceAmount,
+    prizeBudgetAmount: expectedBalanceAmount + prizeAmount,
   };
 };

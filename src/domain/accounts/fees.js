@@ -1,25 +1,25 @@
-// What each person has paid, owes or gets back. All amounts are whole yen.
+// What each person has paid, owes or gets back.
 import { indexBy } from '../../utils/collections';
 import { isAttending } from '../participants/attendance';
 
 /**
- * Compares the `paidYen` of an attending participant with their fee. `feeYen` is null when neither
+ * Compares the `paidAmount` of an attending participant with their fee. `feeAmount` is null when neither
  * they nor the competition have one; nothing is then owed or to refund.
  */
-export const calculateFeeStatus = (competition, participant, paidYen) => {
-  const feeYen = participant.feeYen ?? competition.feeYen;
-  const differenceYen = feeYen === null ? 0 : paidYen - feeYen;
+export const calculateFeeStatus = (competition, participant, paidAmount) => {
+  const feeAmount = participant.feeAmount ?? competition.feeAmount;
+  const differenceAmount = feeAmount === null ? 0 : paidAmount - feeAmount;
   return {
-    feeYen,
-    paidYen,
-    owedYen: Math.max(0, -differenceYen),
-    refundYen: Math.max(0, differenceYen),
+    feeAmount,
+    paidAmount,
+    owedAmount: Math.max(0, -differenceAmount),
+    refundAmount: Math.max(0, differenceAmount),
   };
 };
 
-export const isFullyPaid = ({ paidYen, owedYen }) => paidYen > 0 && owedYen === 0;
+export const isFullyPaid = ({ paidAmount, owedAmount }) => paidAmount > 0 && owedAmount === 0;
 
-export const isExempt = ({ feeYen, paidYen }) => feeYen === 0 && paidYen === 0;
+export const isExempt = ({ feeAmount, paidAmount }) => feeAmount === 0 && paidAmount === 0;
 
 /** Returns the `id`, `name` and fee status of each attending participant. */
 export const listFeeStatuses = ({ competition, participants, payments }) => {
@@ -30,7 +30,7 @@ export const listFeeStatuses = ({ competition, participants, payments }) => {
       id: participant.id,
       name: participant.name,
       paymentId: payment?.id ?? null,
-      ...calculateFeeStatus(competition, participant, payment?.amountYen ?? 0),
+      ...calculateFeeStatus(competition, participant, payment?.amount ?? 0),
     };
   });
 };

@@ -4,10 +4,10 @@
 import { mapCollections } from '../competition/competitionData';
 import { findRuleViolation } from '../rules/findRuleViolation';
 import RefusalError from '../rules/RefusalError';
+import { FORMAT_VERSION } from './migrations/backupMigrations';
 import { validateFields } from './validateFields';
 
 const FORMAT_NAME = 'fairday-backup';
-const FORMAT_VERSION = 1;
 
 export const MAX_BACKUP_MEGABYTES = 20;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1000 * 1000;
@@ -65,7 +65,7 @@ const assertSupportedFormat = file => {
   if (file.version > FORMAT_VERSION) {
     throw new RefusalError('BACKUP_TOO_NEW');
   }
-  if (file.version !== FORMAT_VERSION) {
+  if (!Number.isInteger(file.version) || file.version < 1) {
     throw new RefusalError('BACKUP_INVALID_VALUE', { path: 'version' });
   }
 };

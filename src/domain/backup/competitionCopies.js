@@ -1,32 +1,13 @@
-import isEqual from 'fast-deep-equal';
-import { COLLECTION_KEYS, listChanges, mapCollections } from '../competition/competitionData';
-import { listLinks } from '../recordLinks';
+import { listChanges } from '../competition/competitionData';
+import { copyRecords } from '../competition/copyRecords';
 
 /**
- * Returns `data` with an id from `createId` for the competition and for each record. originId and
- * every personId stay, so pairing history sees the same event and the same people.
+ * Returns `data` with an id from `createId` for the competition and for each record. originId
+ * stays, so pairing history sees the same event.
  */
 export const copyWithNewIds = (data, createId) => {
-  const competitionId = createId();
-  const newIds = mapCollections(() => new Map());
-
-  // A collection links only to earlier ones, whose new ids therefore exist.
-  const copyRecord = (collection, record) => {
-    const copy = { ...record, competitionId };
-    if (COLLECTION_KEYS[collection] === 'id') {
-      copy.id = createId();
-      newIds[collection].set(record.id, copy.id);
-    }
-    for (const [field, targetCollection] of listLinks(collection)) {
-      copy[field] = newIds[targetCollection].get(record[field]) ?? null;
-    }
-    return copy;
-  };
-
-  return {
-    competition: { ...data.competition, id: competitionId },
-    ...mapCollections(collection => data[collection].map(record => copyRecord(collection, record))),
-  };
+  const id = createId();
+  return { competition: { ...data.competition, id }, ...copyRecords(data, id, createId) };
 };
 
 const toComparableData = data => {
@@ -36,8 +17,5 @@ const toComparableData = data => {
 };
 
 /** Whether two competitions are equal in everything except their ids and updatedAt. */
-export const hasSameContent = (firstData, secondData) => {
-  const first = toComparableData(firstData);
-  const second = toComparableData(secondData);
-  return isEqual(first.competition, second.competition) && listChanges(first, second).length === 0;
-};
+export const hasSameContent = (firstData, secondData) =>
+  listChanges(toComparableData(firstData), toComparableData(secondData)).length === 0;

@@ -2,8 +2,9 @@ import { pick } from 'es-toolkit/object';
 import { object } from 'yup';
 import { mapCollections } from '../competition/competitionData';
 import { createDateField } from '../fields/fieldSchemas';
+import { RECORD_SCHEMAS } from '../records/tables';
 import RefusalError from '../rules/RefusalError';
-import { RECORD_SCHEMAS } from './recordSchemas';
+import { upgradeCompetition } from './migrations/backupMigrations';
 
 const headerSchema = object({ createdOn: createDateField().required() });
 
@@ -27,7 +28,7 @@ const validateArray = (items, path, validateItem) => {
 const validateCompetition = (data, pathPrefix) => ({
   competition: validateRecord(
     RECORD_SCHEMAS.competitions,
-    data?.competition,
+    data.competition,
     `${pathPrefix}competition.`,
   ),
   ...mapCollections(collection =>
@@ -37,8 +38,16 @@ const validateCompetition = (data, pathPrefix) => ({
   ),
 });
 
-/** Returns the parsed JSON `file` as the record schemas cast it, without unknown fields. */
+/**
+ * Returns the parsed JSON `file` in the current format, as the record schemas cast it, without
+ * unknown fields.
+ */
 export const validateFields = file => ({
   ...validateRecord(headerSchema, file, ''),
-  competitions: validateArray(file.competitions, 'competitions', validateCompetition),
+  competitions: validateArray(file.competitions, 'competitions', (data, pathPrefix) => {
+    if (!data?.competition) {
+      throw new RefusalError('BACKUP_INVALID_VALUE', { path: `${pathPrefix}competition` });
+    }
+    return validateCompetition(upgradeCompetition(data, file.version), pathPrefix);
+  }),
 });

@@ -1,18 +1,18 @@
-// Calculates the records after an Undo. An "edit" is `{ collection, key, record }`, where a null
+// Calculates the records after an Undo. An "edit" is `{ table, key, record }`, where a null
 // `record` is a deletion.
 import { groupBy } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
+import { mapValues, pick } from 'es-toolkit/object';
 import isEqual from 'fast-deep-equal';
 import { indexBy } from '../../utils/collections';
+import { COLLECTION_KEYS, TABLES } from '../records/tables';
 import { findRuleViolation } from '../rules/findRuleViolation';
-import { COLLECTION_KEYS, getChangeKey, mapCollections } from './competitionData';
+import { listRecords, mapCollections } from './competitionData';
 
 /**
  * A changed slot or seat is deleted and inserted again instead of updated, so that two people can
  * exchange slots without a duplicate in between.
  */
-export const isAssignment = ({ collection }) =>
-  collection === 'groupMembers' || collection === 'carPassengers';
+export const isAssignment = ({ table }) => table === 'groupMembers' || table === 'carPassengers';
 
 /** When restoring `record` would break a rule: the record to try instead, or null. */
 const FALLBACKS = {
@@ -26,13 +26,13 @@ const FALLBACKS = {
 };
 
 const indexRecords = data =>
-  mapCollections(collection => indexBy(data[collection], COLLECTION_KEYS[collection]));
+  mapValues(TABLES, table => indexBy(listRecords(data, table.name), table.key));
 
-const findRecord = (recordIndex, change) =>
-  recordIndex[change.collection].get(getChangeKey(change)) ?? null;
+const findRecord = (recordIndex, { table, key }) => recordIndex[table].get(key) ?? null;
 
+/** An Undo is itself a write, so it never sets updatedAt back. */
 const listChangedFields = ({ before, after }) =>
-  Object.keys(before).filter(field => before[field] !== after?.[field]);
+  Object.keys(before).filter(field => field !== 'updatedAt' && before[field] !== after?.[field]);
 
 /** Returns `current` without `change`, or as it is when a later write has overwritten `change`. */
 const revertRecord = (current, change) => {
@@ -56,7 +56,7 @@ const listEdits = (data, changes) => {
     .map(change => {
       const current = findRecord(recordIndex, change);
       const record = revertRecord(current, change);
-      return { collection: change.collection, key: getChangeKey(change), current, record };
+      return { table: change.table, key: change.key, current, record };
     })
     .filter(({ current, record }) => record !== current);
 };
@@ -64,15 +64,15 @@ const listEdits = (data, changes) => {
 const listFallbackEdits = (data, restorations) => {
   const recordIndex = indexRecords(data);
   return restorations
-    .filter(({ collection, key }) => collection in FALLBACKS && !recordIndex[collection].has(key))
-    .map(edit => ({ ...edit, record: FALLBACKS[edit.collection](edit, recordIndex) }));
+    .filter(({ table, key }) => table in FALLBACKS && !recordIndex[table].has(key))
+    .map(edit => ({ ...edit, record: FALLBACKS[edit.table](edit, recordIndex) }));
 };
 
 const applyEdits = (data, edits) => {
   const recordIndex = indexRecords(data);
-  edits.forEach(({ collection, key, record }) => recordIndex[collection].set(key, record));
+  edits.forEach(({ table, key, record }) => recordIndex[table].set(key, record));
   return {
-    competition: data.competition,
+    competition: recordIndex.competitions.get(data.competition.id),
     ...mapCollections(collection => Array.from(recordIndex[collection].values()).filter(Boolean)),
   };
 };
@@ -91,6 +91,25 @@ const applyAllowedEdits = (data, edits) => {
   return applyAllowedEdits(halfEditedData, edits.slice(middleIndex));
 };
 
+/** Applies as many of `edits` as the rules allow: the removals, then each table's restorations. */
+const applyEditsByTable = (data, edits) => {
+  const removals = edits
+    .filter(edit => edit.record === null || isAssignment(edit))
+    .map(edit => ({ ...edit, record: null }))
+    .reverse();
+  const restorationsByTable = groupBy(
+    edits.filter(edit => edit.record !== null),
+    edit => edit.table,
+  );
+
+  let nextData = applyAllowedEdits(data, removals);
+  for (const restorations of Object.values(restorationsByTable)) {
+    nextData = applyAllowedEdits(nextData, restorations);
+    nextData = applyAllowedEdits(nextData, listFallbackEdits(nextData, restorations));
+  }
+  return nextData;
+};
+
 /** Moves each record whose restored sortOrder another record has taken to the end of its list. */
 const resolveSortOrders = (records, currentRecords, keyField) => {
   const currentByKey = indexBy(currentRecords, keyField);
@@ -107,32 +126,24 @@ const resolveSortOrders = (records, currentRecords, keyField) => {
 };
 
 /**
- * Returns the `collections` of competition `data` without the `changes` (see listChanges) of one
+ * Returns `nextData`, which is competition `data` without the `changes` (see listChanges) of one
  * earlier write. Later writes take precedence: a change stays when one has overwritten it, or when
  * reverting it would break a rule, such as a later record's link. `isComplete` is then false.
  */
 export const planUndo = (data, changes) => {
   const edits = listEdits(data, changes);
-  const removals = edits
-    .filter(edit => edit.record === null || isAssignment(edit))
-    .map(edit => ({ ...edit, record: null }))
-    .reverse();
-  const restorationsByCollection = groupBy(
-    edits.filter(edit => edit.record !== null),
-    edit => edit.collection,
-  );
+  const fullyEditedData = applyEdits(data, edits);
+  const editedData =
+    findRuleViolation(fullyEditedData) === null ? fullyEditedData : applyEditsByTable(data, edits);
 
-  let nextData = applyAllowedEdits(data, removals);
-  for (const restorations of Object.values(restorationsByCollection)) {
-    nextData = applyAllowedEdits(nextData, restorations);
-    nextData = applyAllowedEdits(nextData, listFallbackEdits(nextData, restorations));
-  }
-
-  const recordIndex = indexRecords(nextData);
+  const recordIndex = indexRecords(editedData);
   return {
-    collections: mapCollections(collection =>
-      resolveSortOrders(nextData[collection], data[collection], COLLECTION_KEYS[collection]),
-    ),
+    nextData: {
+      competition: editedData.competition,
+      ...mapCollections(collection =>
+        resolveSortOrders(editedData[collection], data[collection], COLLECTION_KEYS[collection]),
+      ),
+    },
     isComplete: changes.every(change => isReverted(findRecord(recordIndex, change), change)),
   };
 };

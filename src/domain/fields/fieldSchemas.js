@@ -4,14 +4,8 @@
 import { boolean, number, string } from 'yup';
 import { isDateString, isTimeString } from '../../utils/dateTime';
 import { countCodePoints, toHalfWidth } from '../../utils/text';
-import { MAX_HANDICAP, MAX_TEXT_LENGTH, MAX_YEN, MIN_HANDICAP } from '../rules/limits';
-import {
-  HANDICAP_RANGE,
-  isEmailAddress,
-  parseHandicap,
-  parseInteger,
-  parseYen,
-} from './fieldValues';
+import { MAX_HANDICAP, MAX_RECORD_COUNT, MAX_TEXT_LENGTH, MIN_HANDICAP } from '../rules/limits';
+import { HANDICAP_RANGE, isEmailAddress, parseHandicap, parseInteger } from './fieldValues';
 
 export const REQUIRED = { code: 'required' };
 const INVALID = { code: 'invalid' };
@@ -60,12 +54,10 @@ export const createDateField = () =>
 export const createTimeField = () =>
   createStringField().test('time', INVALID, allowBlank(isTimeString));
 
-export const createIntegerField = (min, max, parseText = parseInteger) => {
+export const createIntegerField = (min, max) => {
   const message = { code: 'integer', parameters: { min, max } };
-  return createNumberField({ parseText, min, max, message }).integer(message);
+  return createNumberField({ parseText: parseInteger, min, max, message }).integer(message);
 };
-
-export const createYenField = (min = 0) => createIntegerField(min, MAX_YEN, parseYen);
 
 export const createHandicapField = () =>
   createNumberField({
@@ -79,3 +71,20 @@ export const createHandicapField = () =>
 export const createEnumField = values => string().oneOf(values, INVALID).default(values[0]);
 
 export const createBooleanField = () => boolean().typeError(INVALID).default(false);
+
+// Fields that a repository sets, and no form.
+
+const MAX_SORT_ORDER = 2 ** 31;
+
+export const idField = createTextField().required();
+
+export const recordNumberField = createIntegerField(1, MAX_RECORD_COUNT);
+
+export const sortOrderField = createIntegerField(0, MAX_SORT_ORDER).required();
+
+export const timestampField = createTextField()
+  .datetime()
+  .test(
+    'timestamp',
+    allowBlank(text => !Number.isNaN(Date.parse(text))),
+  );

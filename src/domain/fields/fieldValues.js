@@ -6,16 +6,12 @@ import { MAX_HANDICAP, MIN_HANDICAP } from '../rules/limits';
 const INTEGER_PATTERN = /^-?(\d+|\d{1,3}([,、 ]\d{3})+)$/;
 const HANDICAP_PATTERN = /^([+-]?)\s*(\d+(?:[.,]\d{1,2})?)$/;
 const EMAIL_PATTERN = /^[\w.!#$%&'*+/=?^`{|}~-]+@[a-z\d-]+(\.[a-z\d-]+)+$/i;
-const YEN_UNITS = /^(¥|jpy)|(円|日元|yen|jpy)$/gi;
 
 /** Reads "5000", "5,000" and "５０００". */
 export const parseInteger = text => {
   const digits = toHalfWidth(text);
   return INTEGER_PATTERN.test(digits) ? Number(digits.replace(/[,、 ]/g, '')) : NaN;
 };
-
-/** Reads an integer with an optional currency unit: "5000円", "¥5,000". */
-export const parseYen = text => parseInteger(toHalfWidth(text).replace(YEN_UNITS, ''));
 
 /** Golfers write a handicap better than zero as "+2.1"; its numeric value is -2.1. */
 export const parseHandicap = text => {

@@ -7,7 +7,7 @@ import { planEvenOut } from '../pairing/planEvenOut';
 import { planGroups } from '../pairing/planGroups';
 import { summarizeGroups } from '../pairing/summarizeGroups';
 import { isAttending } from '../participants/attendance';
-import { getRulePair } from '../recordLinks';
+import { getRulePair } from '../records/pairRule';
 import { buildGroupViews } from './groupViews';
 import { planNewGroups } from './startTimes';
 

@@ -1,5 +1,5 @@
 import { toMinuteOfDay } from '../../utils/dateTime';
-import { SIDES } from '../schemas/groupSchema';
+import { SIDES } from '../records/group';
 
 const END_OF_DAY = '24:00';
 

@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit/object';
 import { buildCarViews, indexCarsByParticipantId, listOccupants } from '../cars/carViews';
 import { buildGroupViews, listUngroupedPlayers } from '../groups/groupViews';
-import { SENT_CAR_FIELDS, SENT_DETAIL_FIELDS } from '../schemas/sentSnapshotSchema';
+import { SENT_CAR_FIELDS, SENT_DETAIL_FIELDS } from '../records/sentSnapshot';
 
 /** Returns what Final details say about competition `data`, as sentSnapshotContentSchema defines. */
 export const buildSnapshot = data => {
@@ -15,7 +15,7 @@ export const buildSnapshot = data => {
   };
 
   return {
-    details: pick(data.competition, SENT_DETAIL_FIELDS),
+    details: pick(data.competition, [...SENT_DETAIL_FIELDS, 'currency']),
     players: [
       ...groups.flatMap(({ members, number }) =>
         members.map(member => toSnapshotPlayer(member, number)),

@@ -3,7 +3,7 @@
 import { groupBy } from 'es-toolkit/array';
 import { indexBy } from '../../utils/collections';
 import { toSearchKey } from '../../utils/text';
-import { SENT_DETAIL_FIELDS } from '../schemas/sentSnapshotSchema';
+import { SENT_DETAIL_FIELDS } from '../records/sentSnapshot';
 
 /** People are compared as a set, so their order is no change. */
 const toPeopleKey = people =>
@@ -14,6 +14,12 @@ const toPeopleKey = people =>
 
 /** The group on hole 7 still starts first when a second group turns its label into "7A". */
 const toTeeKey = ({ holeLabel, side }) => holeLabel?.replace('A', '') ?? side;
+
+/** A new currency is a change only when there is a fee. */
+const getComparedDetails = ({ feeAmount, currency, ...details }) => ({
+  ...details,
+  feeAmount: feeAmount && `${feeAmount} ${currency}`,
+});
 
 const getComparedGroupValues = group => ({
   number: group.number,
@@ -106,7 +112,11 @@ export const compareSnapshots = (sent, current) => {
     ),
   };
 
-  const changedFields = listChangedFields(sent.details, current.details, SENT_DETAIL_FIELDS);
+  const changedFields = listChangedFields(
+    getComparedDetails(sent.details),
+    getComparedDetails(current.details),
+    SENT_DETAIL_FIELDS,
+  );
   const groups = listRecordChanges(
     expandGroups(previous),
     expandGroups(current),

@@ -1,11 +1,11 @@
 import { sumBy } from 'es-toolkit/math';
 import { indexBy } from '../../utils/collections';
-import { PRIZE_STATUSES } from '../schemas/prizeSchema';
+import { PRIZE_STATUSES } from '../records/prize';
 
 export const isPrizeReady = ({ status }) => status === 'ready' || status === 'handed_out';
 
 /** A null cost is unknown, and adds nothing. */
-export const sumPrizeCosts = prizes => sumBy(prizes, prize => prize.costYen ?? 0);
+export const sumPrizeCosts = prizes => sumBy(prizes, prize => prize.costAmount ?? 0);
 
 /** Returns null for the last status. */
 export const getNextPrizeStatus = status =>

@@ -1,5 +1,7 @@
+import { pick } from 'es-toolkit/object';
 import { groupByText } from '../../utils/collections';
 import { toSearchKey } from '../../utils/text';
+import { PERSON_FIELDS } from '../records/participant';
 import { compareEmails, comparePhones } from './identity';
 
 /**
@@ -45,12 +47,14 @@ export const findEarlierPeople = (valuesList, earlierPeopleIndex) => {
   return people;
 };
 
+const isBlank = value => [undefined, null, false].includes(value);
+
 /** Returns `values` with the id of `person`, whose details fill the blanks. */
 export const linkToPerson = (values, person) => ({
   ...values,
   personId: person.personId,
-  reading: values.reading ?? person.reading,
-  phone: values.phone ?? person.phone,
-  email: values.email ?? person.email,
-  handicap: values.handicap ?? person.handicap,
+  ...pick(
+    person,
+    PERSON_FIELDS.filter(field => isBlank(values[field])),
+  ),
 });

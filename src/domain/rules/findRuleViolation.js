@@ -2,10 +2,10 @@
 // constraints enforce the same rules one write at a time.
 import { groupBy } from 'es-toolkit/array';
 import { buildCarViews } from '../cars/carViews';
-import { COLLECTION_KEYS, COLLECTIONS } from '../competition/competitionData';
 import { MAX_SHOTGUN_GROUP_COUNT } from '../groups/startTimes';
 import { isAttending } from '../participants/attendance';
-import { getRulePair, listLinks } from '../recordLinks';
+import { getRulePair } from '../records/pairRule';
+import { COLLECTIONS, listLinks, TABLES } from '../records/tables';
 import { GROUP_CAPACITY, MAX_RECORD_COUNT } from './limits';
 
 const listValues = (records, field) =>
@@ -53,20 +53,24 @@ const hasTooManyShotgunGroups = ({ competition, groups }) =>
   competition.startFormat === 'shotgun' &&
   groups.some(group => group.number > MAX_SHOTGUN_GROUP_COUNT);
 
-const hasDuplicateRecord = data => {
-  const pairs = data.pairRules.map(getRulePair);
-  const uniqueValueLists = [
-    ...COLLECTIONS.map(collection => listValues(data[collection], COLLECTION_KEYS[collection])),
-    listValues(data.participants, 'personId'),
-    listValues(data.groups, 'number'),
-    listValues(data.cars, 'number'),
-    listValues(data.payments, 'participantId'),
-    data.groupMembers.map(({ groupId, slot }) => `${groupId} ${slot}`),
-    data.messageTemplates.map(({ messageType, language }) => `${messageType} ${language}`),
-    pairs.map(pair => [...pair].sort().join(' ')),
-    ...pairs,
-  ];
-  return uniqueValueLists.some(hasDuplicates);
+/** As in SQL, a record with a null among `fields` equals no other. */
+const hasDuplicateValues = (records, fields) =>
+  hasDuplicates(
+    records
+      .map(record => fields.map(field => record[field]))
+      .filter(values => !values.includes(null))
+      .map(values => values.join(' ')),
+  );
+
+const hasDuplicateKey = data =>
+  COLLECTIONS.some(collection => {
+    const { key, uniqueKeys = [] } = TABLES[collection];
+    return [[key], ...uniqueKeys].some(fields => hasDuplicateValues(data[collection], fields));
+  });
+
+const hasDuplicatePair = ({ pairRules }) => {
+  const pairs = pairRules.map(getRulePair);
+  return pairs.some(hasDuplicates) || hasDuplicates(pairs.map(pair => pair.sort().join(' ')));
 };
 
 const VIOLATION_CHECKS = {
@@ -78,7 +82,7 @@ const VIOLATION_CHECKS = {
   groupOverCapacity: hasOverfullGroup,
   carOverCapacity: data => buildCarViews(data).some(car => car.freeSeatCount < 0),
   tooManyShotgunGroups: hasTooManyShotgunGroups,
-  duplicateRecord: hasDuplicateRecord,
+  duplicateRecord: data => hasDuplicateKey(data) || hasDuplicatePair(data),
 };
 
 /** Returns the first key of VIOLATION_CHECKS that applies to `competitionData`, or null. */

@@ -9,7 +9,8 @@ export const MAX_RECORD_COUNT = 500;
 
 export const MIN_HANDICAP = -10;
 export const MAX_HANDICAP = 54;
-export const MAX_YEN = 99999999;
+/** In minor units. */
+export const MAX_AMOUNT = 99999999;
 
 // Lengths are counted in code points.
 export const MAX_PERSON_NAME_LENGTH = 40;

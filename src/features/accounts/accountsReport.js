@@ -3,7 +3,7 @@ import { calculateAccounts } from '../../domain/accounts/accounts';
 import { formatHeading, joinLines, joinParagraphs } from '../../utils/plainText';
 import { listBalanceNotes, listExpenseLines, listIncomeLines } from './ledgerLines';
 
-const isReported = line => line.isEntry || line.amountYen !== 0;
+const isReported = line => line.isEntry || line.amount !== 0;
 
 const buildReport = (data, locale, today) => {
   const { t, formatDate } = locale;
@@ -14,17 +14,18 @@ const buildReport = (data, locale, today) => {
       {
         heading: t('accounts.income'),
         lines: listIncomeLines(accounts, locale).filter(isReported),
-        total: { label: t('accounts.totalIncome'), amountYen: accounts.incomeYen },
+        total: { label: t('accounts.totalIncome'), amount: accounts.incomeAmount },
       },
       {
         heading: t('accounts.expenses'),
         lines: listExpenseLines(accounts, locale).filter(isReported),
-        total: { label: t('accounts.totalExpenses'), amountYen: accounts.expenseYen },
+        total: { label: t('accounts.totalExpenses'), amount: accounts.expenseAmount },
       },
     ],
     balance: {
-      label: accounts.balanceYen < 0 ? t('accounts.closingDeficit') : t('accounts.closingBalance'),
-      amountYen: accounts.balanceYen,
+      label:
+        accounts.balanceAmount < 0 ? t('accounts.closingDeficit') : t('accounts.closingBalance'),
+      amount: accounts.balanceAmount,
     },
     notes: listBalanceNotes(accounts, locale),
     signature: [
@@ -36,14 +37,14 @@ const buildReport = (data, locale, today) => {
 
 /** Returns text without space-aligned columns, which a chat app's font would misalign. */
 export const composeReportText = (data, locale, today) => {
-  const { t, formatDate, formatYen } = locale;
+  const { t, formatDate, formatAmount } = locale;
   const { name, date, courseName } = data.competition;
   const { sections, balance, notes, signature } = buildReport(data, locale, today);
-  const formatLine = ({ label, detail, amountYen }) =>
+  const formatLine = ({ label, detail, amount }) =>
     t(detail ? 'accounts.text.detailedLine' : 'accounts.text.line', {
       label,
       detail,
-      amount: formatYen(amountYen),
+      amount: formatAmount(amount),
     });
 
   return joinParagraphs([
@@ -57,13 +58,13 @@ export const composeReportText = (data, locale, today) => {
 };
 
 export const buildReportSheet = (data, locale, today) => {
-  const { t, formatYen } = locale;
+  const { t, formatAmount } = locale;
   const { sections, balance, notes, signature } = buildReport(data, locale, today);
-  const toCells = ({ label, detail, amountYen }, heading) => [
+  const toCells = ({ label, detail, amount }, heading) => [
     heading,
     label,
     detail,
-    formatYen(amountYen),
+    formatAmount(amount),
   ];
   const toTotalRow = line => ({ cells: toCells(line), isTotal: true });
 

@@ -14,7 +14,7 @@ export const selectAccounts = createSelector([selectCompetitionData], data =>
 export const selectFeeStatuses = createSelector([selectCompetitionData], listFeeStatuses);
 
 export const selectOverpaidStatuses = createListSelector([selectFeeStatuses], statuses =>
-  statuses.filter(status => status.refundYen > 0),
+  statuses.filter(status => status.refundAmount > 0),
 );
 
 export const selectAbsenteePayments = createListSelector(

@@ -3,11 +3,13 @@ import { selectAbsenteePayments } from './accountsSelectors';
 
 export const settleFee = createWriteThunk('settleFee', {
   isUndoable: true,
-  getMessage: ({ t, formatYen, result: { name, owedYen, refundYen } }) => {
-    if (refundYen > 0) {
-      return t('accounts.refundRecorded', { name, amount: formatYen(refundYen) });
+  getMessage: ({ t, formatAmount, result: { name, owedAmount, refundAmount } }) => {
+    if (refundAmount > 0) {
+      return t('accounts.refundRecorded', { name, amount: formatAmount(refundAmount) });
     }
-    return owedYen > 0 ? t('accounts.paymentRecorded', { name, amount: formatYen(owedYen) }) : null;
+    return owedAmount > 0
+      ? t('accounts.paymentRecorded', { name, amount: formatAmount(owedAmount) })
+      : null;
   },
 });
 
@@ -18,19 +20,19 @@ export const saveFeeAndPayment = createWriteThunk('saveFeeAndPayment', {
 
 export const deletePayment = createWriteThunk('deletePayment', {
   isUndoable: true,
-  getMessage: ({ t, formatYen, result: payment }) =>
-    t('accounts.paymentDeleted', { amount: formatYen(payment.amountYen) }),
+  getMessage: ({ t, formatAmount, result: payment }) =>
+    t('accounts.paymentDeleted', { amount: formatAmount(payment.amount) }),
 });
 
 export const settleAbsenteePayment = createWriteThunk('settleAbsenteePayment', {
   isUndoable: true,
-  getMessage: ({ t, formatYen, parameters: { id, values }, previousState }) => {
-    const { payerName: name, amountYen } = selectAbsenteePayments(previousState).find(
+  getMessage: ({ t, formatAmount, parameters: { id, values }, previousState }) => {
+    const { payerName: name, amount } = selectAbsenteePayments(previousState).find(
       payment => payment.id === id,
     );
-    return values.refundYen > 0
-      ? t('accounts.refundRecorded', { name, amount: formatYen(values.refundYen) })
-      : t('accounts.paymentKept', { name, amount: formatYen(amountYen) });
+    return values.refundAmount > 0
+      ? t('accounts.refundRecorded', { name, amount: formatAmount(values.refundAmount) })
+      : t('accounts.paymentKept', { name, amount: formatAmount(amount) });
   },
 });
 

@@ -1,11 +1,11 @@
 // The lines of the accounts, for both the screen and the report. A line is
-// `{ id, label, detail?, amountYen }`. A derived line also has the `routeName` where it is changed.
-import { calculateEntryYen } from '../../domain/accounts/accounts';
+// `{ id, label, detail?, amount }`. A derived line also has the `routeName` where it is changed.
+import { calculateEntryAmount } from '../../domain/accounts/accounts';
 
-const describeBreakdown = ({ breakdown }, { t, formatYen, formatList }) =>
+const describeBreakdown = ({ breakdown }, { t, formatAmount, formatList }) =>
   formatList(
-    breakdown.map(({ unitYen, quantity }) =>
-      t('accounts.amountByPeople', { amount: formatYen(unitYen), count: quantity }),
+    breakdown.map(({ unitAmount, quantity }) =>
+      t('accounts.amountByPeople', { amount: formatAmount(unitAmount), count: quantity }),
     ),
   );
 
@@ -14,15 +14,15 @@ export const buildFeeLine = (id, accounts, locale) => ({
   id,
   label: locale.t(`accounts.lines.${id}`),
   detail: describeBreakdown(accounts[id], locale),
-  amountYen: accounts[id].amountYen,
+  amount: accounts[id].amount,
 });
 
-const buildEntryLine = (entry, { formatYen }) => ({
+const buildEntryLine = (entry, { formatAmount }) => ({
   id: entry.id,
   isEntry: true,
   label: entry.label,
-  detail: entry.quantity > 1 ? `${formatYen(entry.unitYen)} × ${entry.quantity}` : '',
-  amountYen: calculateEntryYen(entry),
+  detail: entry.quantity > 1 ? `${formatAmount(entry.unitAmount)} × ${entry.quantity}` : '',
+  amount: calculateEntryAmount(entry),
 });
 
 export const listIncomeLines = (accounts, locale) =>
@@ -31,10 +31,10 @@ export const listIncomeLines = (accounts, locale) =>
       id: 'broughtForward',
       routeName: 'BroughtForwardForm',
       label: locale.t('accounts.lines.broughtForward'),
-      amountYen: accounts.broughtForwardYen,
+      amount: accounts.broughtForwardAmount,
     },
     { ...buildFeeLine('fees', accounts, locale), routeName: 'Reception' },
-    accounts.keptFees.amountYen > 0 && buildFeeLine('keptFees', accounts, locale),
+    accounts.keptFees.amount > 0 && buildFeeLine('keptFees', accounts, locale),
     ...accounts.incomeEntries.map(entry => buildEntryLine(entry, locale)),
   ].filter(Boolean);
 
@@ -43,20 +43,20 @@ export const listExpenseLines = (accounts, locale) => [
     id: 'prizes',
     routeName: 'Prizes',
     label: locale.t('accounts.lines.prizes'),
-    amountYen: accounts.prizeYen,
+    amount: accounts.prizeAmount,
   },
   ...accounts.expenseEntries.map(entry => buildEntryLine(entry, locale)),
 ];
 
 /** `key` is "uncollectedFees" or "refunds". */
-export const describeExcludedAmount = (key, accounts, { t, formatYen }) =>
+export const describeExcludedAmount = (key, accounts, { t, formatAmount }) =>
   t(`accounts.balanceNotes.${key}`, {
-    amount: formatYen(accounts[key].amountYen),
+    amount: formatAmount(accounts[key].amount),
     count: accounts[key].personCount,
   });
 
 /** Describes, without names, the money that the balance excludes. */
 export const listBalanceNotes = (accounts, locale) =>
   ['uncollectedFees', 'refunds']
-    .filter(key => accounts[key].amountYen > 0)
+    .filter(key => accounts[key].amount > 0)
     .map(key => describeExcludedAmount(key, accounts, locale));

@@ -11,24 +11,24 @@ import {
 
 /** A recorded payment is changed through these menus, so that no single tap can erase it. */
 export const usePaymentMenus = () => {
-  const { t, formatYen } = useLocale();
+  const { t, formatAmount } = useLocale();
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const { showMenu } = useOverlay();
 
   /** Takes an item of listFeeStatuses that has a payment. */
-  const showAttendeeMenu = ({ id, name, paymentId, paidYen, owedYen, refundYen }) =>
+  const showAttendeeMenu = ({ id, name, paymentId, paidAmount, owedAmount, refundAmount }) =>
     showMenu({
       title: name,
       items: [
-        owedYen > 0 && {
+        owedAmount > 0 && {
           icon: 'cash-plus',
-          label: t('accounts.collectRemainder', { amount: formatYen(owedYen) }),
+          label: t('accounts.collectRemainder', { amount: formatAmount(owedAmount) }),
           onPress: () => dispatch(settleFee({ participantId: id })),
         },
-        refundYen > 0 && {
+        refundAmount > 0 && {
           icon: 'cash-refund',
-          label: t('accounts.recordRefund', { amount: formatYen(refundYen) }),
+          label: t('accounts.recordRefund', { amount: formatAmount(refundAmount) }),
           onPress: () => dispatch(settleFee({ participantId: id })),
         },
         {
@@ -39,7 +39,7 @@ export const usePaymentMenus = () => {
         {
           icon: 'cash-remove',
           label: t('accounts.markUnpaid'),
-          detail: t('accounts.markUnpaidHint', { amount: formatYen(paidYen) }),
+          detail: t('accounts.markUnpaidHint', { amount: formatAmount(paidAmount) }),
           isDestructive: true,
           onPress: () => dispatch(deletePayment({ id: paymentId })),
         },
@@ -47,14 +47,14 @@ export const usePaymentMenus = () => {
     });
 
   /** Takes an item of listAbsenteePayments. */
-  const showAbsenteeMenu = ({ id, payerName, amountYen, isKept }) =>
+  const showAbsenteeMenu = ({ id, payerName, amount, isKept }) =>
     showMenu({
       title: payerName,
       items: [
         {
           icon: 'cash-refund',
-          label: t('accounts.recordRefund', { amount: formatYen(amountYen) }),
-          onPress: () => dispatch(settleAbsenteePayment({ id, values: { refundYen: amountYen } })),
+          label: t('accounts.recordRefund', { amount: formatAmount(amount) }),
+          onPress: () => dispatch(settleAbsenteePayment({ id, values: { refundAmount: amount } })),
         },
         {
           icon: 'call-split',
@@ -64,7 +64,7 @@ export const usePaymentMenus = () => {
         !isKept && {
           icon: 'cash-check',
           label: t('accounts.keep'),
-          onPress: () => dispatch(settleAbsenteePayment({ id, values: { refundYen: 0 } })),
+          onPress: () => dispatch(settleAbsenteePayment({ id, values: { refundAmount: 0 } })),
         },
         isKept && {
           icon: 'undo',

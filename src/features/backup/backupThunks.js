@@ -27,7 +27,7 @@ export const shareBackup =
       }
       await services.sharing.shareFile({ ...BACKUP_FILE, base64: fromUint8Array(bytes) });
     } catch (error) {
-      dispatch(showErrorToast(error, 'backup.couldNotShare'));
+      dispatch(showErrorToast('shareBackup', error, 'backup.couldNotShare'));
     }
     return { isTooLarge: false };
   };

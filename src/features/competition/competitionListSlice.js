@@ -1,6 +1,9 @@
 import { createSlice, original } from '@reduxjs/toolkit';
+import { sortBy } from 'es-toolkit/array';
 import { reuseUnchangedItems } from '../../utils/collections';
+import { DEFAULT_CURRENCY } from '../../utils/currencies';
 import { recordWrite } from '../core/createWriteThunk';
+import { logUnexpectedError } from '../core/errors';
 
 const competitionListSlice = createSlice({
   name: 'competitionList',
@@ -25,15 +28,19 @@ const { setCompetitions, setLoadFailed } = competitionListSlice.actions;
 
 export const loadCompetitionList =
   () =>
-  (dispatch, _getState, { repository }) => {
+  (dispatch, _getState, { repository, services }) => {
     try {
       dispatch(setCompetitions(repository.listCompetitions()));
-    } catch {
+    } catch (error) {
+      logUnexpectedError(services, 'listCompetitions', error);
       dispatch(setLoadFailed());
     }
   };
 
 export const selectCompetitions = state => state.competitionList.competitions;
+/** The currency of the competition that was created last. */
+export const selectLatestCurrency = state =>
+  sortBy(selectCompetitions(state), ['createdAt']).at(-1)?.currency ?? DEFAULT_CURRENCY;
 export const selectListStatus = state => state.competitionList.status;
 export const selectWriteCount = state => state.competitionList.writeCount;
 

@@ -1,6 +1,7 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import isEqual from 'fast-deep-equal';
-import { COLLECTION_KEYS, mapCollections } from '../../domain/competition/competitionData';
+import { mapCollections } from '../../domain/competition/competitionData';
+import { COLLECTION_KEYS } from '../../domain/records/tables';
 import { reuseUnchangedItems } from '../../utils/collections';
 import { showErrorToast } from './toastSlice';
 
@@ -11,7 +12,8 @@ const competitionDataSlice = createSlice({
   name: 'competitionData',
   initialState: NO_COMPETITION,
   reducers: {
-    setCompetitionData: (draft, { payload: data }) => {
+    setCompetitionData: (draft, { payload }) => {
+      const data = payload ?? NO_COMPETITION;
       const previous = original(draft);
       return {
         competition: isEqual(previous.competition, data.competition)
@@ -25,7 +27,7 @@ const competitionDataSlice = createSlice({
   },
 });
 
-const { setCompetitionData } = competitionDataSlice.actions;
+export const { setCompetitionData } = competitionDataSlice.actions;
 
 /** Makes `competitionId` the open competition. Returns whether it could be read. */
 export const loadCompetition =
@@ -35,10 +37,10 @@ export const loadCompetition =
     try {
       data = repository.getCompetitionData({ competitionId });
     } catch (error) {
-      dispatch(showErrorToast(error, 'common.couldNotLoad'));
+      dispatch(showErrorToast('loadCompetition', error, 'common.couldNotLoad'));
       return false;
     }
-    dispatch(setCompetitionData(data ?? NO_COMPETITION));
+    dispatch(setCompetitionData(data));
     return data !== null;
   };
 

@@ -1,8 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
-import { listChanges } from '../../domain/competition/competitionData';
 import { getLocale } from '../../i18n/locale';
-import { loadCompetition } from './competitionDataSlice';
-import { selectCompetition, selectCompetitionData } from './selectors';
+import { setCompetitionData } from './competitionDataSlice';
+import { selectCompetition, selectCurrency } from './selectors';
 import { showErrorToast, showToast } from './toastSlice';
 
 /** Dispatched after each committed write. */
@@ -14,8 +13,8 @@ export const recordWrite = createAction('database/recordWrite');
  * competition and returns `{ isSaved, result }`. On failure it shows the refusal or "Could not
  * save".
  *
- * `getMessage({ ...locale, parameters, result, previousState })` returns the text of the success
- * toast, or null for none. With `isUndoable`, that toast offers Undo.
+ * `getMessage({ ...locale, parameters, result, previousState, state })` returns the text of the
+ * success toast, or null for none. With `isUndoable`, that toast offers Undo.
  */
 export const createWriteThunk =
   (writeName, { getMessage, isUndoable = false } = {}) =>
@@ -24,24 +23,26 @@ export const createWriteThunk =
     const previousState = getState();
     const competitionId = selectCompetition(previousState)?.id;
 
-    let result;
+    let outcome;
     try {
-      result = repository[writeName]({ competitionId, ...parameters });
+      outcome = repository.applyWrite(
+        writeName,
+        { competitionId, ...parameters },
+        { competitionId, isUndoable },
+      );
     } catch (error) {
-      dispatch(showErrorToast(error, 'common.couldNotSave'));
+      dispatch(showErrorToast(writeName, error, 'common.couldNotSave'));
       return { isSaved: false };
     }
 
+    const { result, data, undo } = outcome;
     dispatch(recordWrite());
-    if (competitionId !== undefined) {
-      dispatch(loadCompetition(competitionId));
-    }
-    const message = getMessage?.({ ...getLocale(i18n), parameters, result, previousState });
+    dispatch(setCompetitionData(data));
+    const state = getState();
+    const locale = getLocale(i18n, selectCurrency(state));
+    const message = getMessage?.({ ...locale, parameters, result, previousState, state });
     if (message) {
-      const changes = isUndoable
-        ? listChanges(selectCompetitionData(previousState), selectCompetitionData(getState()))
-        : [];
-      dispatch(showToast(message, changes.length > 0 ? { competitionId, changes } : null));
+      dispatch(showToast(message, undo));
     }
     return { isSaved: true, result };
   };

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { buildMailtoUrl, buildTelUrl } from '../../utils/contactUrls';
 import { showErrorToast, showToast } from './toastSlice';
 
@@ -21,6 +22,27 @@ export const copyText =
     dispatch(showToast(i18n.t('common.copied')));
   };
 
+/** Resolves to the clipboard's text, or to null after a toast that says why there is none. */
+export const readClipboard =
+  () =>
+  async (dispatch, _getState, { services, i18n }) => {
+    let text;
+    try {
+      text = await services.clipboard.readText();
+    } catch (error) {
+      dispatch(showErrorToast('readClipboard', error, 'common.couldNotReadClipboard'));
+      return null;
+    }
+    if (text.trim() === '') {
+      // After "Don't Allow Paste", iOS reports an empty clipboard.
+      const messageKey =
+        Platform.OS === 'ios' ? 'common.clipboardEmptyOrDenied' : 'common.clipboardEmpty';
+      dispatch(showToast(i18n.t(messageKey)));
+      return null;
+    }
+    return text;
+  };
+
 /** Resolves to whether the share dialog opened. */
 export const shareText =
   ({ subject, text }) =>
@@ -29,7 +51,7 @@ export const shareText =
       await services.sharing.shareText({ subject, text });
       return true;
     } catch (error) {
-      dispatch(showErrorToast(error, 'common.couldNotShare'));
+      dispatch(showErrorToast('shareText', error, 'common.couldNotShare'));
       return false;
     }
   };

@@ -7,7 +7,7 @@ export const runQuery =
     try {
       return repository[queryName](parameters);
     } catch (error) {
-      dispatch(showErrorToast(error, 'common.couldNotLoad'));
+      dispatch(showErrorToast(queryName, error, 'common.couldNotLoad'));
       return null;
     }
   };

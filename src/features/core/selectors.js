@@ -11,11 +11,13 @@ import {
 } from '../../domain/groups/groupViews';
 import { isAttending } from '../../domain/participants/attendance';
 import { indexBy } from '../../utils/collections';
+import { DEFAULT_CURRENCY } from '../../utils/currencies';
 import { createListSelector } from './createListSelector';
 
 export const selectCompetitionData = state => state.competitionData;
 /** Null when no competition is open. */
 export const selectCompetition = state => state.competitionData.competition;
+export const selectCurrency = state => selectCompetition(state)?.currency ?? DEFAULT_CURRENCY;
 export const selectParticipants = state => state.competitionData.participants;
 export const selectGroups = state => state.competitionData.groups;
 export const selectPrizes = state => state.competitionData.prizes;

@@ -1,5 +1,5 @@
 import { createSlice, nanoid } from '@reduxjs/toolkit';
-import { describeError } from './describeError';
+import { describeError, logUnexpectedError } from './errors';
 
 const toastSlice = createSlice({
   name: 'toasts',
@@ -18,9 +18,11 @@ const toastSlice = createSlice({
 
 export const { showToast, dismissToast, clearToasts } = toastSlice.actions;
 
+/** Shows a refusal's translation. Any other `error` is logged, and shown as `fallbackKey`. */
 export const showErrorToast =
-  (error, fallbackKey) =>
-  (dispatch, _getState, { i18n }) => {
+  (operationName, error, fallbackKey) =>
+  (dispatch, _getState, { services, i18n }) => {
+    logUnexpectedError(services, operationName, error);
     dispatch(showToast(describeError(i18n.t, error, fallbackKey)));
   };
 

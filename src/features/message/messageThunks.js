@@ -1,7 +1,7 @@
 import { getLocale } from '../../i18n/locale';
 import { createWriteThunk } from '../core/createWriteThunk';
 import { shareText } from '../core/deviceActions';
-import { selectCarView, selectCompetition } from '../core/selectors';
+import { selectCarView, selectCompetition, selectCurrency } from '../core/selectors';
 import { composeCarMessage } from './compose/composeCarMessage';
 
 export const saveMessageTemplate = createWriteThunk('saveMessageTemplate');
@@ -31,6 +31,12 @@ export const shareCarMessage =
   (dispatch, getState, { i18n }) => {
     const car = selectCarView(getState(), carId);
     return dispatch(
-      shareText(composeCarMessage(getLocale(i18n), selectCompetition(getState()), car)),
+      shareText(
+        composeCarMessage(
+          getLocale(i18n, selectCurrency(getState())),
+          selectCompetition(getState()),
+          car,
+        ),
+      ),
     );
   };

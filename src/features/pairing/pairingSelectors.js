@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { planCompetitionEvenOut } from '../../domain/groups/groupArrangement';
-import { getRulePair } from '../../domain/recordLinks';
+import { getRulePair } from '../../domain/records/pairRule';
 import { createListSelector } from '../core/createListSelector';
 import { selectCompetitionData, selectParticipantsById } from '../core/selectors';
 

@@ -68,7 +68,7 @@ export const proposeArrangement =
         rejectedArrangements: rejectedArrangements.map(listOccupiedGroups),
       });
     } catch (error) {
-      dispatch(showErrorToast(error, 'common.couldNotLoad'));
+      dispatch(showErrorToast('proposeArrangement', error, 'common.couldNotLoad'));
       return null;
     }
 

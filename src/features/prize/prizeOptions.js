@@ -1,5 +1,5 @@
 import { isAttending } from '../../domain/participants/attendance';
-import { PRIZE_STATUSES } from '../../domain/schemas/prizeSchema';
+import { PRIZE_STATUSES } from '../../domain/records/prize';
 import { getAttendanceLabel, joinDetails } from '../core/labels';
 
 const STATUS_TONES = {

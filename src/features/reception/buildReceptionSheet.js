@@ -11,7 +11,7 @@ const toCells = ({ player, group, feeStatus }, locale) => [
   { text: player.name, isStrong: true },
   group?.number,
   group && joinDetails(group.startTime, getTeeName(locale.t, group)),
-  feeStatus.feeYen === null ? null : locale.formatYen(feeStatus.owedYen),
+  feeStatus.feeAmount === null ? null : locale.formatAmount(feeStatus.owedAmount),
   player.hasArrived ? CHECK_MARK : null,
   isFullyPaid(feeStatus) ? CHECK_MARK : null,
   {
@@ -23,14 +23,14 @@ const toCells = ({ player, group, feeStatus }, locale) => [
 
 /** Returns the reception list for `rows`, from selectReceptionRows. */
 export const buildReceptionSheet = (rows, locale) => {
-  const { t, formatYen } = locale;
-  const owedYen = sumBy(rows, row => row.feeStatus.owedYen);
+  const { t, formatAmount } = locale;
+  const owedAmount = sumBy(rows, row => row.feeStatus.owedAmount);
   return {
     title: t('reception.sheet.title'),
     isSinglePage: rows.length <= MAX_SINGLE_PAGE_ROW_COUNT,
     facts: [
       t('sheet.playerCount', { count: rows.length }),
-      t('reception.sheet.totalDue', { amount: formatYen(owedYen) }),
+      t('reception.sheet.totalDue', { amount: formatAmount(owedAmount) }),
     ],
     tables: [
       {

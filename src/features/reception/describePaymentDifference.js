@@ -1,9 +1,12 @@
 /** Describes a payment that differs from the fee, or returns null. */
-export const describePaymentDifference = ({ paidYen, owedYen, refundYen }, { t, formatYen }) => {
-  if (refundYen > 0) {
-    return t('reception.toRefund', { amount: formatYen(refundYen) });
+export const describePaymentDifference = (
+  { paidAmount, owedAmount, refundAmount },
+  { t, formatAmount },
+) => {
+  if (refundAmount > 0) {
+    return t('reception.toRefund', { amount: formatAmount(refundAmount) });
   }
-  return paidYen > 0 && owedYen > 0
-    ? t('reception.stillOwed', { amount: formatYen(owedYen) })
+  return paidAmount > 0 && owedAmount > 0
+    ? t('reception.stillOwed', { amount: formatAmount(owedAmount) })
     : null;
 };

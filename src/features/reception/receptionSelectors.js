@@ -39,14 +39,14 @@ export const selectReceptionRows = createListSelector(
   },
 );
 
-/** `paidYen` is the cash held, so it includes what is not yet refunded to those who declined. */
+/** `paidAmount` is the cash held, so it includes what is not yet refunded to those who declined. */
 export const selectReceptionTotals = createSelector(
   [selectAttendingPlayers, selectFeeStatuses, selectCompetitionData],
   (players, feeStatuses, { payments }) => ({
     playerCount: players.length,
     arrivedCount: players.filter(player => player.hasArrived).length,
-    unpaidCount: feeStatuses.filter(status => status.owedYen > 0).length,
-    paidYen: sumBy(payments, payment => payment.amountYen),
-    owedYen: sumBy(feeStatuses, status => status.owedYen),
+    unpaidCount: feeStatuses.filter(status => status.owedAmount > 0).length,
+    paidAmount: sumBy(payments, payment => payment.amount),
+    owedAmount: sumBy(feeStatuses, status => status.owedAmount),
   }),
 );

@@ -7,6 +7,6 @@ export const setArrival = createWriteThunk('setArrival');
  * payment's menu reverses it instead.
  */
 export const collectFee = createWriteThunk('settleFee', {
-  getMessage: ({ t, formatYen, result: { name, feeYen } }) =>
-    t('reception.feeCollected', { name, amount: formatYen(feeYen) }),
+  getMessage: ({ t, formatAmount, result: { name, feeAmount } }) =>
+    t('reception.feeCollected', { name, amount: formatAmount(feeAmount) }),
 });

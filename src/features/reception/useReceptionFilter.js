@@ -6,7 +6,7 @@ import { selectSortedPlayerNames } from './receptionSelectors';
 export const FILTER_PREDICATES = {
   all: () => true,
   notArrived: row => !row.player.hasArrived,
-  unpaid: row => row.feeStatus.owedYen > 0,
+  unpaid: row => row.feeStatus.owedAmount > 0,
 };
 
 const toIdSet = items => new Set(items.map(item => item.id));

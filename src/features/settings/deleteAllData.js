@@ -17,7 +17,7 @@ export const deleteAllData =
       repository.compactDatabase();
       dispatch(showToast(i18n.t('settings.allDeleted')));
     } catch (error) {
-      dispatch(showErrorToast(error, 'settings.couldNotCompact'));
+      dispatch(showErrorToast('compactDatabase', error, 'settings.couldNotCompact'));
     }
     return true;
   };

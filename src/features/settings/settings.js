@@ -1,5 +1,6 @@
 import { ICON_VARIANTS } from '../../utils/iconVariants';
 import { LANGUAGES, toAppLanguage } from '../../utils/languages';
+import { logUnexpectedError } from '../core/errors';
 
 export const LANGUAGE_SETTINGS = ['system', ...LANGUAGES];
 
@@ -9,10 +10,11 @@ const toValidValue = (values, value) => (values.includes(value) ? value : values
  * Unreadable settings, and each unknown value, give the defaults. The icon that the system reports
  * takes precedence over the stored one, which is saved before the system is asked.
  */
-export const readSettings = async ({ appIcon, settingsStorage }) => {
+export const readSettings = async services => {
+  const handleError = error => logUnexpectedError(services, 'readSettings', error);
   const [stored, systemIconVariant] = await Promise.all([
-    settingsStorage.readSettings().catch(() => null),
-    appIcon.getVariant().catch(() => null),
+    services.settingsStorage.readSettings().catch(handleError),
+    services.appIcon.getVariant().catch(handleError),
   ]);
   return {
     language: toValidValue(LANGUAGE_SETTINGS, stored?.language),

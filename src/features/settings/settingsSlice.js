@@ -23,7 +23,7 @@ const saveSettings =
     try {
       await services.settingsStorage.writeSettings(settings);
     } catch (error) {
-      dispatch(showErrorToast(error, 'common.couldNotSave'));
+      dispatch(showErrorToast('saveSettings', error, 'common.couldNotSave'));
       return false;
     }
     dispatch(setSettings(settings));
@@ -58,7 +58,7 @@ export const changeIcon =
       await services.appIcon.setVariant(iconVariant);
     } catch (error) {
       await dispatch(saveSettings({ iconVariant: previousVariant }));
-      dispatch(showErrorToast(error, 'settings.couldNotChangeIcon'));
+      dispatch(showErrorToast('changeIcon', error, 'settings.couldNotChangeIcon'));
     }
   };
 

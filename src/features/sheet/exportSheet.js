@@ -1,6 +1,6 @@
 import { getLocale } from '../../i18n/locale';
 import { toFileBaseName } from '../../utils/fileName';
-import { selectCompetitionData } from '../core/selectors';
+import { selectCompetitionData, selectCurrency } from '../core/selectors';
 import { showErrorToast } from '../core/toastSlice';
 import { renderSheet } from './renderSheet';
 
@@ -15,7 +15,7 @@ const convertToPdf =
     try {
       return await services.createPdf(html);
     } catch (error) {
-      dispatch(showErrorToast(error, 'common.couldNotExport'));
+      dispatch(showErrorToast('createPdf', error, 'common.couldNotExport'));
       return null;
     } finally {
       isConverting = false;
@@ -33,7 +33,7 @@ export const exportSheet =
       return;
     }
     const data = selectCompetitionData(getState());
-    const locale = getLocale(i18n);
+    const locale = getLocale(i18n, selectCurrency(getState()));
     const sheet = buildSheet(data, locale);
     const base64 = await dispatch(convertToPdf(renderSheet(sheet, data.competition, locale)));
     if (base64 === null) {
@@ -47,6 +47,6 @@ export const exportSheet =
         base64,
       });
     } catch (error) {
-      dispatch(showErrorToast(error, 'common.couldNotShare'));
+      dispatch(showErrorToast('shareFile', error, 'common.couldNotShare'));
     }
   };

@@ -8,7 +8,7 @@ const index = fc.nat(59);
  * Half of the references are to the first or the last record, so that operations conflict. One in
  * ten is to a record of another competition.
  */
-const referTo = collection =>
+const createReference = collection =>
   fc.record({
     collection: fc.constant(collection),
     index: fc.oneof(fc.constantFrom(0, -1), index),
@@ -19,18 +19,18 @@ const allowNull = arbitrary => fc.option(arbitrary);
 const allowUndefined = arbitrary => fc.option(arbitrary, { nil: undefined, freq: 2 });
 const createList = arbitrary => fc.array(arbitrary, { maxLength: 4 });
 const selectRecord = (collection, parameters) =>
-  fc.record({ id: referTo(collection), ...parameters });
+  fc.record({ id: createReference(collection), ...parameters });
 const selectOrAddRecord = (collection, values) =>
-  fc.record({ id: allowUndefined(referTo(collection)), values });
+  fc.record({ id: allowUndefined(createReference(collection)), values });
 
 const noParameters = fc.constant({});
 const flag = fc.boolean();
 const text = fc.constantFrom('Ann', "O'Brien", '<b>&', '=1+1', '{{count}}', '100%', '𠮷田', '🏌️‍♀️');
 const time = fc.constantFrom('07:00', '08:00', '12:30', '23:30');
 const date = fc.constantFrom('2026-12-31', '2027-05-15', '2028-02-29');
-const yen = fc.constantFrom(0, 1000, 3000, 5000, 99999999);
+const amount = fc.constantFrom(0, 1000, 3000, 5000, 99999999);
 const attendance = fc.constantFrom('attending', 'attending', 'undecided', 'declined');
-const participantId = referTo('participants');
+const participantId = createReference('participants');
 const templateKey = {
   messageType: fc.constantFrom('thanks', 'invitation'),
   language: fc.constantFrom('en', 'ja'),
@@ -42,7 +42,8 @@ const details = fc.record({
   firstTeeTime: allowNull(time),
   teeIntervalMin: fc.constantFrom(1, 8, 30),
   startFormat: fc.constantFrom('one_tee', 'out_in', 'shotgun'),
-  feeYen: allowNull(yen),
+  currency: fc.constantFrom('JPY', 'JPY', 'JPY', 'GBP'),
+  feeAmount: allowNull(amount),
 });
 const participant = fc.record({
   name: text,
@@ -63,12 +64,16 @@ const pairRule = fc.record({
 });
 const prize = fc.record({
   rankLabel: text,
-  costYen: allowNull(yen),
+  costAmount: allowNull(amount),
   winnerParticipantId: allowNull(participantId),
 });
 const runSheetItem = fc.record({ time, title: text });
 const task = fc.record({ title: text, dueDate: allowNull(date) });
-const entry = fc.record({ kind: fc.constantFrom('income', 'expense'), label: text, unitYen: yen });
+const entry = fc.record({
+  kind: fc.constantFrom('income', 'expense'),
+  label: text,
+  unitAmount: amount,
+});
 
 export const PARAMETER_ARBITRARIES = {
   createCompetition: fc.record({ values: details }),
@@ -100,7 +105,7 @@ export const PARAMETER_ARBITRARIES = {
   }),
   deleteGroup: selectRecord('groups'),
   renumberGroups: noParameters,
-  moveToGroup: fc.record({ participantId, groupId: allowNull(referTo('groups')) }),
+  moveToGroup: fc.record({ participantId, groupId: allowNull(createReference('groups')) }),
   swapGroupMembers: fc.record({ participantIds: fc.tuple(participantId, participantId) }),
   autoFillGroups: noParameters,
   evenOutGroups: noParameters,
@@ -113,7 +118,7 @@ export const PARAMETER_ARBITRARIES = {
   updateCar: selectRecord('cars', { values: car }),
   deleteCar: selectRecord('cars'),
   setDriver: selectRecord('cars', { participantId: allowNull(participantId) }),
-  moveToCar: fc.record({ participantId, carId: allowNull(referTo('cars')) }),
+  moveToCar: fc.record({ participantId, carId: allowNull(createReference('cars')) }),
   releasePassengers: selectRecord('cars'),
   reseatPassengers: selectRecord('cars'),
   arrangeCars: noParameters,
@@ -141,12 +146,12 @@ export const PARAMETER_ARBITRARIES = {
   settleFee: fc.record({ participantId }),
   saveFeeAndPayment: fc.record({
     participantId,
-    values: fc.record({ feeYen: allowNull(yen), paidYen: allowNull(yen) }),
+    values: fc.record({ feeAmount: allowNull(amount), paidAmount: allowNull(amount) }),
   }),
   deletePayment: selectRecord('payments'),
-  settleAbsenteePayment: selectRecord('payments', { values: fc.record({ refundYen: yen }) }),
+  settleAbsenteePayment: selectRecord('payments', { values: fc.record({ refundAmount: amount }) }),
   markPaymentForRefund: selectRecord('payments'),
-  setBroughtForward: fc.record({ values: fc.record({ broughtForwardYen: yen }) }),
+  setBroughtForward: fc.record({ values: fc.record({ broughtForwardAmount: amount }) }),
   saveAccountEntry: selectOrAddRecord('accountEntries', entry),
   deleteAccountEntry: selectRecord('accountEntries'),
 };

@@ -1,11 +1,11 @@
 // Runs seeded random sequences of writes. A "step" is one attempted write:
-// `{ writeName, competitionId, previousData, nextData, changes, result }`. An Undo also has its
+// `{ writeName, competitionId, previousData, nextData, undo, result }`. An Undo also has its
 // `undoneStep`, and a write with ids of another competition has that one's earlier `foreignData`.
 import fc from 'fast-check';
 import { v4 as createId } from 'uuid';
 import { ValidationError } from 'yup';
+import { buildUndo } from '../../../src/database/applyWrite';
 import { copyWithNewIds } from '../../../src/domain/backup/competitionCopies';
-import { listChanges } from '../../../src/domain/competition/competitionData';
 import { planArrangement } from '../../../src/domain/groups/groupArrangement';
 import RefusalError from '../../../src/domain/rules/RefusalError';
 import { operationArbitrary } from './operationArbitraries';
@@ -18,17 +18,17 @@ const SHRINK_TIMEOUT_MS = 45000;
 /** Undo covers the records of one competition, so it cannot apply to these writes. */
 const WRITES_WITHOUT_UNDO = [
   'createCompetition',
-  'updateCompetition',
+
   'duplicateCompetition',
   'deleteCompetition',
   'deleteAllCompetitions',
   'importCompetitions',
-  'setBroughtForward',
+
   'revertChanges',
 ];
 
 export const isUndoable = step =>
-  step.changes.length > 0 && !WRITES_WITHOUT_UNDO.includes(step.writeName);
+  step.undo !== null && !WRITES_WITHOUT_UNDO.includes(step.writeName);
 
 export const listCompetitionIds = ({ connection }) =>
   connection.executeSql('SELECT id FROM competitions ORDER BY rowid').map(row => row.id);
@@ -61,7 +61,7 @@ const PARAMETER_BUILDERS = {
         step.competitionId === data.competition.id && isUndoable(step) && !undoneSteps.has(step),
     );
     const undoneStep = pickItem(pendingSteps.reverse(), age);
-    return { changes: undoneStep?.changes ?? [], undoneStep };
+    return { changes: [], ...undoneStep?.undo, undoneStep };
   },
 };
 
@@ -99,8 +99,9 @@ const runOperation = (database, { writeName, competitionIndex, parameters }, ste
   });
 
   const nextData = readData(competitionIndex);
-  const changes = nextData === null ? [] : listChanges(previousData, nextData);
-  return { writeName, competitionId, previousData, nextData, changes, foreignData, ...outcome };
+  const isSameCompetition = nextData?.competition.id === competitionId;
+  const undo = isSameCompetition ? buildUndo(previousData, nextData) : null;
+  return { writeName, competitionId, previousData, nextData, undo, foreignData, ...outcome };
 };
 
 /**

@@ -10,7 +10,7 @@ import { createPlayerNames, seedCompetition } from '../../support/seedCompetitio
  */
 export const seedPreparedCompetition = async playerCount => {
   const database = await seedCompetition({
-    details: { feeYen: 5000 },
+    details: { feeAmount: 5000 },
     players: createPlayerNames(playerCount),
   });
   const { write, getData } = database;
@@ -18,7 +18,7 @@ export const seedPreparedCompetition = async playerCount => {
 
   write('settleFee', { participantId: ids.at(-1) });
   write('setAttendance', { ids: [ids.at(-1)], attendance: 'declined' });
-  write('settleAbsenteePayment', { id: getData().payments[0].id, values: { refundYen: 0 } });
+  write('settleAbsenteePayment', { id: getData().payments[0].id, values: { refundAmount: 0 } });
 
   const firstGroupId = write('addGroup');
   for (const pairIndex of range(playerCount / 6)) {
@@ -39,7 +39,7 @@ export const seedPreparedCompetition = async playerCount => {
 
   write('saveRunSheetItem', { values: { time: '07:00', title: 'Check-in' } });
   write('saveTask', { values: { title: 'Book the course', dueDate: '2027-04-15' } });
-  write('saveAccountEntry', { values: { label: 'Lunch', unitYen: 1500 } });
+  write('saveAccountEntry', { values: { label: 'Lunch', unitAmount: 1500 } });
   write('saveMessageTemplate', { values: { messageType: 'thanks', language: 'en' } });
   return database;
 };

@@ -41,7 +41,7 @@ export const WRITE_CASES = {
     competitions: [{ ...data, competition: { ...data.competition, ...DETAILS } }],
     resolutions: { [data.competition.id]: 'replace' },
   }),
-  revertChanges: data => ({ changes: listMixedChanges(data) }),
+  revertChanges: data => ({ changes: listMixedChanges(data), currency: 'JPY' }),
 
   addParticipants: ({ participants }) => ({ valuesList: listGuests(participants) }),
   updateParticipant: ({ participants }) => ({
@@ -119,13 +119,13 @@ export const WRITE_CASES = {
   settleFee: ({ participants }) => ({ participantId: participants[1].id }),
   saveFeeAndPayment: ({ participants }) => ({
     participantId: participants[0].id,
-    values: { feeYen: 3000, paidYen: 2000 },
+    values: { feeAmount: 3000, paidAmount: 2000 },
   }),
   deletePayment: ({ payments }) => ({ id: payments[1].id }),
-  settleAbsenteePayment: ({ payments }) => ({ id: payments[0].id, values: { refundYen: 1000 } }),
+  settleAbsenteePayment: ({ payments }) => ({ id: payments[0].id, values: { refundAmount: 1000 } }),
   markPaymentForRefund: ({ payments }) => ({ id: payments[0].id }),
-  setBroughtForward: () => ({ values: { broughtForwardYen: 800 } }),
-  saveAccountEntry: () => ({ values: { kind: 'income', label: 'Sponsor', unitYen: 10000 } }),
+  setBroughtForward: () => ({ values: { broughtForwardAmount: 800 } }),
+  saveAccountEntry: () => ({ values: { kind: 'income', label: 'Sponsor', unitAmount: 10000 } }),
   deleteAccountEntry: ({ accountEntries }) => ({ id: accountEntries[0].id }),
 };
 

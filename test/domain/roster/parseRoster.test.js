@@ -1,6 +1,6 @@
 import fc from 'fast-check';
+import { participantSchema } from '../../../src/domain/records/participant';
 import { parseRoster } from '../../../src/domain/roster/parseRoster';
-import { participantSchema } from '../../../src/domain/schemas/participantSchema';
 
 const TABLE = 'Spring outing\n\nName,Age,Notes\nTom,34,"late\nby taxi"\nAnn,28,\nTotal,2,';
 

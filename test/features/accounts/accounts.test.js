@@ -56,19 +56,19 @@ describe('entries', () => {
   test('an entry above the limit is refused inline', async () => {
     await renderAccounts();
     await addExpense('50,000,000', '2');
-    expect(screen.getByText('Amount × quantity can be at most ¥99,999,999')).toBeOnTheScreen();
+    expect(screen.getByText('Amount × quantity can be at most 99,999,999')).toBeOnTheScreen();
   });
 
   test('editing an entry replaces it', async () => {
-    const app = await renderAccounts({ entries: [{ label: 'Party', unitYen: 2200 }] });
+    const app = await renderAccounts({ entries: [{ label: 'Party', unitAmount: 2200 }] });
     await pressControls('Party');
     await fillField('Amount (yen)', '2500');
     await pressControls('Save');
-    expect(app.getData().accountEntries).toMatchObject([{ unitYen: 2500 }]);
+    expect(app.getData().accountEntries).toMatchObject([{ unitAmount: 2500 }]);
   });
 
   test('Undo restores a deleted entry', async () => {
-    await renderAccounts({ entries: [{ label: 'Party', unitYen: 2200 }] });
+    await renderAccounts({ entries: [{ label: 'Party', unitAmount: 2200 }] });
     await swipeRow('Party');
     await pressControls('Undo');
     expect(screen.getByLabelText('Expenses: ¥2,200')).toBeOnTheScreen();
@@ -125,9 +125,9 @@ describe('the report', () => {
     players: ['Ann', 'Ben', 'Cho', 'Dan', 'Eve'],
     payments: { Ann: 5000, Ben: 5000, Cho: 3000, Dan: 5000 },
     declinedNames: ['Dan'],
-    broughtForwardYen: 8400,
+    broughtForwardAmount: 8400,
     prizeCosts: [6000],
-    entries: [{ label: 'Party', unitYen: 2200, quantity: 4 }],
+    entries: [{ label: 'Party', unitAmount: 2200, quantity: 4 }],
   };
 
   test('the text itemises income, expenses and what the balance excludes', async () => {

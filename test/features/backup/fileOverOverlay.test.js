@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { expectLoggedErrors } from '../../support/loggedErrors';
 import { fillField, openFile, pressControls, renderHub } from '../../support/renderApp';
 
 const FILE_URL = 'file:///backup.fairday.json';
@@ -10,6 +11,7 @@ test('an opened file closes the menu of the screen that it replaces', async () =
   await openFile(FILE_URL);
 
   expect(screen.queryByText('Hand over')).not.toBeOnTheScreen();
+  expectLoggedErrors('readBackup');
 });
 
 test('a form can still be saved after an opened file interrupts its question', async () => {
@@ -22,4 +24,5 @@ test('a form can still be saved after an opened file interrupts its question', a
   await pressControls('Keep editing', 'Save', 'Keep times');
 
   expect(getData().competition.teeIntervalMin).toBe(10);
+  expectLoggedErrors('readBackup');
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createBackupText, seedFullCompetition } from '../../support/backupFixtures';
+import { expectLoggedErrors } from '../../support/loggedErrors';
 import {
   doubleTapControl,
   fillField,
@@ -158,7 +159,7 @@ describe('a file opened over a changed form', () => {
 test.each([
   ['truncated', text => text.slice(0, -40), /cut short or damaged/],
   ['foreign', () => '{"name":"other"}', /not a Fairday backup/],
-  ['newer', text => text.replace('"version":1', '"version":2'), /newer version of Fairday/],
+  ['newer', text => text.replace('"version":2', '"version":3'), /newer version of Fairday/],
   ['over 20 MB', text => text.padEnd(20000001), /over 20 MB/],
   [
     'invalid',
@@ -181,4 +182,5 @@ test('a file that cannot be read gets a message', async () => {
   await renderApp({ initialUrl: FILE_URL });
 
   expect(screen.getByText(/^The file could not be read/)).toBeOnTheScreen();
+  expectLoggedErrors('readBackup');
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { parseBackup } from '../../../src/domain/backup/backupFile';
+import { expectLoggedErrors } from '../../support/loggedErrors';
 import { pressControls, renderApp } from '../../support/renderApp';
 import { createPlayerNames, seedCompetition } from '../../support/seedCompetition';
 import { renderSettings } from '../../support/settingsActions';
@@ -66,6 +67,7 @@ describe('Back up all data', () => {
     await pressControls('Back up all data', 'Share file');
 
     expect(screen.getByText('Could not share the file')).toBeOnTheScreen();
+    expectLoggedErrors('shareBackup');
   });
 });
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { expectLoggedErrors } from '../../support/loggedErrors';
 import {
   doubleTapControl,
   fillField,
@@ -47,6 +48,7 @@ test('after "Could not save" the form keeps its input and can be saved again', a
   connection.executeSql('PRAGMA query_only = OFF');
   await pressControls('Save');
   expect(repository.listCompetitions()).toMatchObject([{ name: 'May Medal' }]);
+  expectLoggedErrors('createCompetition');
 });
 
 describe('Cancel', () => {

@@ -19,7 +19,7 @@ const ACCOUNT_ENTRY = `H${SPECIAL_TEXT}`;
 /** ABSENTEE paid, was told a group and a car, and then declined. */
 const renderSpecialNames = async () => {
   const database = await seedCompetition({
-    details: { name: COMPETITION, feeYen: 5000 },
+    details: { name: COMPETITION, feeAmount: 5000 },
     players: [{ name: PLAYER, email: 'player@example.com' }, ABSENTEE],
     groups: [[PLAYER, ABSENTEE]],
     cars: [{ label: CAR, driver: PLAYER, passengers: [ABSENTEE] }],
@@ -28,7 +28,7 @@ const renderSpecialNames = async () => {
   write('savePrize', { values: { rankLabel: PRIZE, winnerParticipantId: getId(PLAYER) } });
   write('saveRunSheetItem', { values: { time: '07:00', title: RUN_SHEET_ITEM } });
   write('saveTask', { values: { title: TASK } });
-  write('saveAccountEntry', { values: { label: ACCOUNT_ENTRY, unitYen: 1000 } });
+  write('saveAccountEntry', { values: { label: ACCOUNT_ENTRY, unitAmount: 1000 } });
   write('settleFee', { participantId: getId(ABSENTEE) });
   write('saveSentSnapshot');
   write('setAttendance', { ids: [getId(ABSENTEE)], attendance: 'declined' });

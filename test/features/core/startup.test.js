@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../support/createFakeServices';
+import { expectLoggedErrors } from '../../support/loggedErrors';
 import { mountApp, pressControls, renderApp } from '../../support/renderApp';
 import { seedCompetition } from '../../support/seedCompetition';
 
@@ -13,12 +14,14 @@ const startWithOpenError = async () => {
 test('a database that cannot be opened shows an error', async () => {
   await startWithOpenError();
   expect(screen.getByText('Could not open your data')).toBeOnTheScreen();
+  expectLoggedErrors('startApp');
 });
 
 test('Retry opens the database after an error', async () => {
   await startWithOpenError();
   await pressControls('Retry');
   expect(screen.getByText('Spring Cup')).toBeOnTheScreen();
+  expectLoggedErrors('startApp');
 });
 
 test('a database from a newer version asks for an update and is left intact', async () => {
@@ -39,4 +42,5 @@ test('a list that cannot be read shows an error, not an empty list', async () =>
 
   expect(screen.getByText('Could not open your data')).toBeOnTheScreen();
   expect(screen.queryByText('No competitions yet')).not.toBeOnTheScreen();
+  expectLoggedErrors('listCompetitions');
 });

@@ -211,7 +211,7 @@ test.each([
 });
 
 test('a fee of 0 differs from no fee', () => {
-  database.updateDetails({ feeYen: 0 });
+  database.updateDetails({ feeAmount: 0 });
   expect(hasUnsentChanges()).toBe(true);
 });
 

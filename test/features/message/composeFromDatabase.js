@@ -12,7 +12,7 @@ const i18n = createI18n();
 export const composeFromDatabase = async (database, messageType, language = 'en') => {
   await i18n.changeLanguage(language);
   const source = selectMessageSource({ competitionData: database.getData() });
-  const message = composeMessage(getLocale(i18n), source, messageType);
+  const message = composeMessage(getLocale(i18n, source.competition.currency), source, messageType);
   return {
     ...message,
     body: message.paragraphs.slice(1, -1),

@@ -27,7 +27,7 @@ describe('Final details', () => {
         courseName: 'Lakeside',
         courseAddress: '1 Lake Road',
         meetTime: '07:30',
-        feeYen: 5000,
+        feeAmount: 5000,
         notes: 'Bring a jacket.',
       },
       players: ['Ann', 'Ben'],
@@ -61,7 +61,11 @@ describe('Final details', () => {
     ['ja', '■ 会費\nお一人 0円'],
     ['zh', '■ 报名费\n每人0日元'],
   ])('state a fee of 0 in %s', async (language, expectedParagraph) => {
-    const { body } = await composeFromSeed({ details: { feeYen: 0 } }, 'final_details', language);
+    const { body } = await composeFromSeed(
+      { details: { feeAmount: 0 } },
+      'final_details',
+      language,
+    );
     expect(body).toContain(expectedParagraph);
   });
 
@@ -173,7 +177,7 @@ test.each(['invitation', 'reminder'])(
 test('thanks list the prizes that have a winner, in presentation order', async () => {
   const database = await seedCompetition({ players: ['Ann', 'Ben'] });
   [
-    { rankLabel: 'Winner', winnerParticipantId: database.getId('Ben'), costYen: 3000 },
+    { rankLabel: 'Winner', winnerParticipantId: database.getId('Ben'), costAmount: 3000 },
     { rankLabel: 'Runner-up' },
     { rankLabel: 'Longest drive', winnerParticipantId: database.getId('Ann') },
   ].forEach(values => database.write('savePrize', { values }));

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { expectLoggedErrors } from '../../support/loggedErrors';
 import { pressControls, renderTileScreen } from '../../support/renderApp';
 
 const ANN = { name: 'Ann', email: 'ann@example.com' };
@@ -12,7 +13,7 @@ const getMailFields = services =>
   Object.fromEntries(new URL(services.openUrl.mock.lastCall[0]).searchParams);
 
 test('a section that is switched off is left out of the copied text', async () => {
-  const { services } = await renderSummary({ details: { feeYen: 5000 } });
+  const { services } = await renderSummary({ details: { feeAmount: 5000 } });
   await pressControls('Groups', 'Copy');
   expect((await services.clipboard.readText()).match(/■.*/g)).toEqual(['■ Spring Cup', '■ Fee']);
 });
@@ -97,6 +98,7 @@ test('a share dialog that fails to open takes no snapshot', async () => {
   services.sharing.shareText.mockRejectedValue(new Error('No activity'));
   await pressControls('Share');
   expect(getData().sentSnapshots).toEqual([]);
+  expectLoggedErrors('shareText');
 });
 
 test('copying an invitation takes no snapshot', async () => {

@@ -17,7 +17,7 @@ describe('adding', () => {
     const app = await renderPrizes([], { seed });
     await pressControls('Add Booby');
     expect(app.getData().prizes).toMatchObject([
-      { status: 'not_started', costYen: null, winnerParticipantId: null },
+      { status: 'not_started', costAmount: null, winnerParticipantId: null },
     ]);
   });
 
@@ -44,7 +44,7 @@ describe('adding', () => {
       {
         rankLabel: 'Cup',
         itemName: 'Wine',
-        costYen: 5000,
+        costAmount: 5000,
         status: 'ready',
         winnerParticipantId: app.getId('Ben'),
       },
@@ -62,12 +62,12 @@ describe('adding', () => {
 
 describe('cost', () => {
   test('a cost of 0 shows as free', async () => {
-    await renderPrizes([{ ...CUP, itemName: 'Wine', costYen: 0 }]);
+    await renderPrizes([{ ...CUP, itemName: 'Wine', costAmount: 0 }]);
     expect(screen.getByText('Wine · Free')).toBeOnTheScreen();
   });
 
   test('the total counts blank costs as unknown, but not free ones', async () => {
-    await renderPrizes([{ ...CUP, costYen: 0 }, { rankLabel: 'Plate' }]);
+    await renderPrizes([{ ...CUP, costAmount: 0 }, { rankLabel: 'Plate' }]);
     expect(screen.getByText('Total · 1 not priced')).toBeOnTheScreen();
   });
 });
@@ -84,9 +84,9 @@ describe('status', () => {
   });
 
   test('the menu allows any change, and keeps the other fields', async () => {
-    const app = await renderPrizes([{ ...CUP, costYen: 0, status: 'handed_out' }]);
+    const app = await renderPrizes([{ ...CUP, costAmount: 0, status: 'handed_out' }]);
     await pressControls('Menu for Cup', 'Change status…', 'Not started');
-    expect(app.getData().prizes).toMatchObject([{ costYen: 0, status: 'not_started' }]);
+    expect(app.getData().prizes).toMatchObject([{ costAmount: 0, status: 'not_started' }]);
   });
 });
 

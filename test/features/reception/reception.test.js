@@ -112,7 +112,7 @@ test('a guest with a fee of 0 is not listed as unpaid', async () => {
 });
 
 test('Paid asks for the amount when no fee is set', async () => {
-  await renderReception({ details: { feeYen: null } });
+  await renderReception({ details: { feeAmount: null } });
   await pressControls('Ann: Paid');
   expect(screen.getByLabelText('Amount received (yen)')).toBeOnTheScreen();
 });
@@ -163,7 +163,7 @@ describe('the reception list', () => {
   });
 
   test('says why nothing is due from someone with a fee of 0', async () => {
-    expect(await exportHtml({ details: { feeYen: 0 } })).toContain('No fee');
+    expect(await exportHtml({ details: { feeAmount: 0 } })).toContain('No fee');
   });
 
   test('asks only for what is still owed', async () => {

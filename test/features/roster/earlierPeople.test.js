@@ -4,7 +4,15 @@ import { seedCompetition } from '../../support/seedCompetition';
 import { renderParticipants } from '../participant/renderParticipants';
 import { pasteRoster } from './pasteRoster';
 
-const ANN = { personId: 'ann', name: 'Ann', email: 'ann@example.com', handicap: 12 };
+const ANN = {
+  personId: 'ann',
+  name: 'Ann',
+  email: 'ann@example.com',
+  handicap: 12,
+  needsPickup: true,
+  pickupArea: 'North',
+  note: 'Nut allergy',
+};
 const UNLINKED_ANN = { personId: expect.not.stringMatching(/^ann$/), name: 'Ann', email: null };
 const LINK_LABEL = 'Same person as in Autumn Cup';
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { expectLoggedErrors } from '../../support/loggedErrors';
 import {
   doubleTapControl,
   fillField,
@@ -70,10 +71,11 @@ test('a failed import keeps the preview', async () => {
   await pressControls('Import 1 person');
   expect(screen.getByText('Could not save')).toBeOnTheScreen();
   expect(getControl('Import 1 person')).toBeEnabled();
+  expectLoggedErrors('importRoster');
 });
 
 test.each([
-  ['an empty clipboard', ' \n', 'There is no text to paste. Copy your list first.'],
+  ['an empty clipboard', ' \n', 'The clipboard has no text, or pasting was not allowed'],
   ['text without a name', '12345', 'No names found'],
   ['500,001 characters', 'a'.repeat(500001), 'Paste at most 500,000 characters.'],
   [

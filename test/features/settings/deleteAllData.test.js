@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { dumpTables, seedFullCompetition } from '../../support/backupFixtures';
+import { expectLoggedErrors } from '../../support/loggedErrors';
 import { fillField, getControl, pressControls, renderHub, swipeRow } from '../../support/renderApp';
 import { createPlayerNames, seedCompetition } from '../../support/seedCompetition';
 import { renderSettings } from '../../support/settingsActions';
@@ -112,6 +113,7 @@ test('a failed deletion keeps the data and says so', async () => {
 
   expect(screen.getByText('Could not save')).toBeOnTheScreen();
   expect(database.getData().participants).toMatchObject([{ name: 'Ann' }]);
+  expectLoggedErrors('deleteAllCompetitions');
 });
 
 test('a failed rewrite of the file is reported', async () => {
@@ -121,4 +123,5 @@ test('a failed rewrite of the file is reported', async () => {
   await deleteAllData();
 
   expect(screen.getByText(/^Deleted, but traces may remain/)).toBeOnTheScreen();
+  expectLoggedErrors('compactDatabase');
 });

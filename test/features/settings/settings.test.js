@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { version } from '../../../package.json';
 import { readSettings } from '../../../src/features/settings/settings';
 import { createFakeServices } from '../../support/createFakeServices';
+import { expectLoggedErrors } from '../../support/loggedErrors';
 import { getControl, pressControls, restartApp, returnToApp } from '../../support/renderApp';
 import { pickIcon, renderSettings } from '../../support/settingsActions';
 
@@ -36,6 +37,7 @@ describe('language', () => {
 
     expect(screen.getByText('Could not save')).toBeOnTheScreen();
     expect(getControl('System')).toBeChecked();
+    expectLoggedErrors('saveSettings');
   });
 });
 
@@ -89,6 +91,7 @@ describe('at start-up', () => {
     services.appIcon.getVariant.mockRejectedValueOnce(new Error('ANDROID:ACTIVITY_NOT_FOUND'));
 
     expect(await readSettings(services)).toEqual({ language: 'ja', iconVariant: 'dark' });
+    expectLoggedErrors('readSettings');
   });
 
   test('unreadable settings give the defaults', async () => {
@@ -96,6 +99,7 @@ describe('at start-up', () => {
     services.settingsStorage.readSettings.mockRejectedValueOnce(new SyntaxError('Not JSON'));
 
     expect(await readSettings(services)).toEqual({ language: 'system', iconVariant: 'default' });
+    expectLoggedErrors('readSettings');
   });
 
   test('an unknown language gives System', async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { expectLoggedErrors } from '../../support/loggedErrors';
 import { doubleTapControl, pressControls } from '../../support/renderApp';
 import { renderRunSheet } from '../../support/renderLists';
 
@@ -33,6 +34,7 @@ test('a failed conversion shows a toast', async () => {
   services.createPdf.mockRejectedValueOnce(new Error('PDF_WRITE_FAILED'));
   await pressControls(EXPORT_LABEL);
   expect(screen.getByText('Could not create the PDF')).toBeOnTheScreen();
+  expectLoggedErrors('createPdf');
 });
 
 test('a failed share dialog shows a toast', async () => {
@@ -40,6 +42,7 @@ test('a failed share dialog shows a toast', async () => {
   services.sharing.shareFile.mockRejectedValueOnce(new Error('No activity'));
   await pressControls(EXPORT_LABEL);
   expect(screen.getByText('Could not open the share sheet')).toBeOnTheScreen();
+  expectLoggedErrors('shareFile');
 });
 
 test('an export can be retried after a failure', async () => {
@@ -47,6 +50,7 @@ test('an export can be retried after a failure', async () => {
   services.createPdf.mockRejectedValueOnce(new Error('PDF_WRITE_FAILED'));
   await pressControls(EXPORT_LABEL, EXPORT_LABEL);
   expect(services.sharing.shareFile).toHaveBeenCalledTimes(1);
+  expectLoggedErrors('createPdf');
 });
 
 test('a double tap starts one conversion', async () => {

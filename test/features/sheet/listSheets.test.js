@@ -18,7 +18,7 @@ test('the prize list has the prizes and winners in presentation order', async ()
 
 test('the prize list has no cost or status', async () => {
   const { write, getData } = await seedCompetition();
-  write('savePrize', { values: { rankLabel: 'Cup', costYen: 987, status: 'ordered' } });
+  write('savePrize', { values: { rankLabel: 'Cup', costAmount: 987, status: 'ordered' } });
   expect(JSON.stringify(buildPrizeList(getData(), createSheetLocale()))).not.toMatch(
     /987|ordered/i,
   );

@@ -4,13 +4,13 @@ import { usePaymentMenus } from '../usePaymentMenus';
 import AmountCard from './AmountCard';
 
 const AbsenteePaymentRow = ({ payment }) => {
-  const { t, formatYen } = useLocale();
+  const { t, formatAmount } = useLocale();
   const { showAbsenteeMenu } = usePaymentMenus();
   return (
     <AmountCard
       label={payment.payerName}
       detail={t(`accounts.payerStatuses.${payment.payerStatus}`)}
-      amount={formatYen(payment.amountYen)}
+      amount={formatAmount(payment.amount)}
       amountColor={payment.isKept ? 'secondaryText' : 'warning'}
       onPress={() => showAbsenteeMenu(payment)}
     />

@@ -8,51 +8,51 @@ import { useStyles } from '../../../theme/theme';
 import { radius, spacing } from '../../../theme/tokens';
 import { describeExcludedAmount } from '../ledgerLines';
 
-const describeForecast = (accounts, { t, formatYen }) => ({
+const describeForecast = (accounts, { t, formatAmount }) => ({
   title: t('accounts.expectedBalance'),
-  balanceYen: accounts.expectedBalanceYen,
+  balanceAmount: accounts.expectedBalanceAmount,
   hint:
-    accounts.expectedBalanceYen < 0
+    accounts.expectedBalanceAmount < 0
       ? t('accounts.overBudgetHint')
       : t('accounts.leftForPrizesHint'),
   statistics: [
-    { label: t('accounts.expectedIncome'), value: formatYen(accounts.expectedIncomeYen) },
-    { label: t('accounts.expenses'), value: formatYen(accounts.expenseYen) },
-    { label: t('accounts.prizeBudget'), value: formatYen(accounts.prizeBudgetYen) },
+    { label: t('accounts.expectedIncome'), value: formatAmount(accounts.expectedIncomeAmount) },
+    { label: t('accounts.expenses'), value: formatAmount(accounts.expenseAmount) },
+    { label: t('accounts.prizeBudget'), value: formatAmount(accounts.prizeBudgetAmount) },
   ],
 });
 
-const describeActuals = (accounts, { t, formatYen }) => ({
+const describeActuals = (accounts, { t, formatAmount }) => ({
   title: t('accounts.balance'),
-  balanceYen: accounts.balanceYen,
-  hint: accounts.balanceYen < 0 ? t('accounts.deficitHint') : null,
+  balanceAmount: accounts.balanceAmount,
+  hint: accounts.balanceAmount < 0 ? t('accounts.deficitHint') : null,
   statistics: [
-    { label: t('accounts.income'), value: formatYen(accounts.incomeYen) },
-    { label: t('accounts.expenses'), value: formatYen(accounts.expenseYen) },
+    { label: t('accounts.income'), value: formatAmount(accounts.incomeAmount) },
+    { label: t('accounts.expenses'), value: formatAmount(accounts.expenseAmount) },
     {
       label: t('accounts.uncollected'),
-      value: formatYen(accounts.uncollectedFees.amountYen),
-      color: accounts.uncollectedFees.amountYen > 0 ? 'warning' : 'text',
+      value: formatAmount(accounts.uncollectedFees.amount),
+      color: accounts.uncollectedFees.amount > 0 ? 'warning' : 'text',
     },
   ],
 });
 
 const BalanceCard = ({ accounts, isForecast }) => {
   const locale = useLocale();
-  const { formatYen } = locale;
+  const { formatAmount } = locale;
   const styles = useStyles(buildStyles);
   const describeAccounts = isForecast ? describeForecast : describeActuals;
-  const { title, balanceYen, hint, statistics } = describeAccounts(accounts, locale);
+  const { title, balanceAmount, hint, statistics } = describeAccounts(accounts, locale);
   const { refunds } = accounts;
 
   return (
     <Card style={styles.card}>
-      <View accessible role="group" aria-label={`${title}: ${formatYen(balanceYen)}`}>
+      <View accessible role="group" aria-label={`${title}: ${formatAmount(balanceAmount)}`}>
         <AppText variant="label" color="secondaryText">
           {title}
         </AppText>
-        <AppText variant="display" color={balanceYen < 0 ? 'error' : 'text'}>
-          {formatYen(balanceYen)}
+        <AppText variant="display" color={balanceAmount < 0 ? 'error' : 'text'}>
+          {formatAmount(balanceAmount)}
         </AppText>
       </View>
       {hint && (
@@ -60,7 +60,7 @@ const BalanceCard = ({ accounts, isForecast }) => {
           {hint}
         </AppText>
       )}
-      {refunds.amountYen > 0 && (
+      {refunds.amount > 0 && (
         <IconText
           icon="cash-refund"
           color="warning"

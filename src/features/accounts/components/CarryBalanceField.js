@@ -7,15 +7,15 @@ import { listBalanceNotes } from '../ledgerLines';
 /** Offers to carry the open competition's balance forward, and says what that balance excludes. */
 const CarryBalanceField = ({ name }) => {
   const locale = useLocale();
-  const { t, formatYen } = locale;
+  const { t, formatAmount } = locale;
   const accounts = useSelector(selectAccounts);
-  if (accounts.balanceYen === 0) {
+  if (accounts.balanceAmount === 0) {
     return null;
   }
   return (
     <CheckboxField
       name={name}
-      label={t('accounts.carryBalance', { amount: formatYen(accounts.balanceYen) })}
+      label={t('accounts.carryBalance', { amount: formatAmount(accounts.balanceAmount) })}
       hint={listBalanceNotes(accounts, locale).join('\n')}
     />
   );

@@ -9,24 +9,24 @@ import { deleteAccountEntry } from '../accountsThunks';
 import AmountCard from './AmountCard';
 
 /** The props are one line from ledgerLines.js. */
-const LedgerRow = ({ id, label, detail, amountYen, isEntry, routeName }) => {
-  const { formatYen } = useLocale();
+const LedgerRow = ({ id, label, detail, amount, isEntry, routeName }) => {
+  const { formatAmount } = useLocale();
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const amount = formatYen(amountYen);
+  const amountText = formatAmount(amount);
 
   if (!isEntry) {
     const handlePress = routeName && (() => navigation.navigate(routeName));
-    return <AmountCard label={label} detail={detail} amount={amount} onPress={handlePress} />;
+    return <AmountCard label={label} detail={detail} amount={amountText} onPress={handlePress} />;
   }
   return (
     <RecordCard
       name={label}
-      hint={joinDetails(amount, detail)}
+      hint={joinDetails(amountText, detail)}
       onEdit={() => navigation.navigate('AccountEntryForm', { id })}
       onDelete={() => dispatch(deleteAccountEntry({ id }))}
     >
-      <AmountLine label={label} detail={detail} amount={amount} />
+      <AmountLine label={label} detail={detail} amount={amountText} />
     </RecordCard>
   );
 };

@@ -4,14 +4,17 @@ import { usePaymentMenus } from '../usePaymentMenus';
 import AmountCard from './AmountCard';
 
 const OverpaymentRow = ({ feeStatus }) => {
-  const { t, formatYen } = useLocale();
+  const { t, formatAmount } = useLocale();
   const { showAttendeeMenu } = usePaymentMenus();
-  const { name, feeYen, paidYen, refundYen } = feeStatus;
+  const { name, feeAmount, paidAmount, refundAmount } = feeStatus;
   return (
     <AmountCard
       label={name}
-      detail={t('accounts.overpaid', { paid: formatYen(paidYen), fee: formatYen(feeYen) })}
-      amount={formatYen(refundYen)}
+      detail={t('accounts.overpaid', {
+        paid: formatAmount(paidAmount),
+        fee: formatAmount(feeAmount),
+      })}
+      amount={formatAmount(refundAmount)}
       amountColor="warning"
       onPress={() => showAttendeeMenu(feeStatus)}
     />

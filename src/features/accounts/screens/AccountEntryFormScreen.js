@@ -1,13 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
+import AmountField from '../../../components/form/AmountField';
 import FormScreen from '../../../components/form/FormScreen';
 import SegmentedField from '../../../components/form/SegmentedField';
 import TextField from '../../../components/form/TextField';
 import { useRecordForm } from '../../../components/form/useRecordForm';
-import {
-  ACCOUNT_ENTRY_KINDS,
-  accountEntrySchema,
-} from '../../../domain/schemas/accountEntrySchema';
+import { ACCOUNT_ENTRY_KINDS, accountEntrySchema } from '../../../domain/records/accountEntry';
 import { useLocale } from '../../../i18n/locale';
 import { useEditedRecord } from '../../core/useEditedRecord';
 import { selectAccountEntries } from '../accountsSelectors';
@@ -37,7 +35,7 @@ const AccountEntryFormScreen = () => {
         placeholder={t(`accounts.itemPlaceholders.${kind}`)}
         isRequired
       />
-      <TextField name="unitYen" label={t('accounts.unitAmount')} type="integer" isRequired />
+      <AmountField name="unitAmount" label={t('accounts.unitAmount')} isRequired />
       <TextField
         name="quantity"
         label={t('accounts.quantity')}

@@ -46,7 +46,7 @@ const AccountsScreen = ({ navigation }) => {
   const isForecast = useIsForecast();
 
   const expectedLines =
-    isForecast && accounts.uncollectedFees.amountYen > 0
+    isForecast && accounts.uncollectedFees.amount > 0
       ? [{ ...buildFeeLine('uncollectedFees', accounts, locale), routeName: 'Reception' }]
       : [];
   const items = [

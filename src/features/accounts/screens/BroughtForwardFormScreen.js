@@ -1,8 +1,8 @@
 import { useDispatch, useSelector } from 'react-redux';
+import AmountField from '../../../components/form/AmountField';
 import FormScreen from '../../../components/form/FormScreen';
-import TextField from '../../../components/form/TextField';
 import { useRecordForm } from '../../../components/form/useRecordForm';
-import { broughtForwardSchema } from '../../../domain/schemas/paymentSchema';
+import { broughtForwardSchema } from '../../../domain/records/competition';
 import { useLocale } from '../../../i18n/locale';
 import { selectCompetition } from '../../core/selectors';
 import { setBroughtForward } from '../accountsThunks';
@@ -17,8 +17,8 @@ const BroughtForwardFormScreen = () => {
       form={form}
       onSave={values => dispatch(setBroughtForward({ values }))}
     >
-      <TextField
-        name="broughtForwardYen"
+      <AmountField
+        name="broughtForwardAmount"
         label={t('accounts.unitAmount')}
         hint={t('accounts.broughtForwardHint')}
         type="signedNumber"

@@ -1,8 +1,8 @@
 import { useDispatch, useSelector } from 'react-redux';
+import AmountField from '../../../components/form/AmountField';
 import FormScreen from '../../../components/form/FormScreen';
-import TextField from '../../../components/form/TextField';
 import { useRecordForm } from '../../../components/form/useRecordForm';
-import { feeAndPaymentSchema } from '../../../domain/schemas/paymentSchema';
+import { feeAndPaymentSchema } from '../../../domain/records/payment';
 import { useLocale } from '../../../i18n/locale';
 import { selectCompetition, selectParticipants } from '../../core/selectors';
 import { useEditedRecord } from '../../core/useEditedRecord';
@@ -11,19 +11,19 @@ import { saveFeeAndPayment } from '../accountsThunks';
 
 /** Edits the fee and the payment of the attending participant `route.params.id`. */
 const PaymentFormScreen = () => {
-  const { t, formatYen } = useLocale();
+  const { t, formatAmount } = useLocale();
   const dispatch = useDispatch();
   const competition = useSelector(selectCompetition);
-  const { id, name, feeYen } = useEditedRecord(selectParticipants);
-  const { paidYen } = useEditedRecord(selectFeeStatuses);
+  const { id, name, feeAmount } = useEditedRecord(selectParticipants);
+  const { paidAmount } = useEditedRecord(selectFeeStatuses);
   const form = useRecordForm(feeAndPaymentSchema, {
-    feeYen,
-    paidYen: paidYen === 0 ? null : paidYen,
+    feeAmount,
+    paidAmount: paidAmount === 0 ? null : paidAmount,
   });
   const feeHint =
-    competition.feeYen === null
+    competition.feeAmount === null
       ? t('accounts.noCompetitionFeeHint')
-      : t('accounts.ownFeeHint', { amount: formatYen(competition.feeYen) });
+      : t('accounts.ownFeeHint', { amount: formatAmount(competition.feeAmount) });
 
   return (
     <FormScreen
@@ -31,12 +31,11 @@ const PaymentFormScreen = () => {
       form={form}
       onSave={values => dispatch(saveFeeAndPayment({ participantId: id, values }))}
     >
-      <TextField name="feeYen" label={t('accounts.ownFee')} hint={feeHint} type="integer" />
-      <TextField
-        name="paidYen"
+      <AmountField name="feeAmount" label={t('accounts.ownFee')} hint={feeHint} />
+      <AmountField
+        name="paidAmount"
         label={t('accounts.paidAmount')}
         hint={t('accounts.paidAmountHint')}
-        type="integer"
         isLast
       />
     </FormScreen>

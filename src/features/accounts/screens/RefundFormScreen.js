@@ -1,8 +1,8 @@
 import { useDispatch } from 'react-redux';
+import AmountField from '../../../components/form/AmountField';
 import FormScreen from '../../../components/form/FormScreen';
-import TextField from '../../../components/form/TextField';
 import { useRecordForm } from '../../../components/form/useRecordForm';
-import { createRefundSchema } from '../../../domain/schemas/paymentSchema';
+import { createRefundSchema } from '../../../domain/records/payment';
 import { useLocale } from '../../../i18n/locale';
 import { useEditedRecord } from '../../core/useEditedRecord';
 import { selectAbsenteePayments } from '../accountsSelectors';
@@ -10,7 +10,7 @@ import { settleAbsenteePayment } from '../accountsThunks';
 
 /** Records a partial refund of the absentee's payment `route.params.id`. */
 const RefundFormScreen = () => {
-  const { t, formatYen } = useLocale();
+  const { t, formatAmount } = useLocale();
   const dispatch = useDispatch();
   const payment = useEditedRecord(selectAbsenteePayments);
   const form = useRecordForm(createRefundSchema(payment));
@@ -20,11 +20,10 @@ const RefundFormScreen = () => {
       form={form}
       onSave={values => dispatch(settleAbsenteePayment({ id: payment.id, values }))}
     >
-      <TextField
-        name="refundYen"
+      <AmountField
+        name="refundAmount"
         label={t('accounts.refundAmount')}
-        hint={t('accounts.refundAmountHint', { amount: formatYen(payment.amountYen) })}
-        type="integer"
+        hint={t('accounts.refundAmountHint', { amount: formatAmount(payment.amount) })}
         isRequired
         isLast
         autoFocus

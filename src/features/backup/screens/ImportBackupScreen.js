@@ -8,7 +8,8 @@ import ScrollArea from '../../../components/layout/ScrollArea';
 import { useLocale } from '../../../i18n/locale';
 import { useAppTheme } from '../../../theme/theme';
 import { joinLines } from '../../../utils/plainText';
-import { describeError } from '../../core/describeError';
+import { describeError, logUnexpectedError } from '../../core/errors';
+import { useServices } from '../../core/services';
 import { readBackup } from '../backupThunks';
 import ImportPreview from '../components/ImportPreview';
 
@@ -25,15 +26,19 @@ const ImportBackupScreen = ({ navigation, route }) => {
   const { t } = useLocale();
   const { colors } = useAppTheme();
   const dispatch = useDispatch();
+  const services = useServices();
   const { source } = route.params;
   const [outcome, setOutcome] = useState(null);
 
   useEffect(() => {
     dispatch(readBackup(source)).then(
       backup => setOutcome({ backup }),
-      error => setOutcome({ error }),
+      error => {
+        logUnexpectedError(services, 'readBackup', error);
+        setOutcome({ error });
+      },
     );
-  }, [dispatch, source]);
+  }, [dispatch, services, source]);
 
   return (
     <Screen title={t('backup.importTitle')} variant="form">

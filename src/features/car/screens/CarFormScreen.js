@@ -3,7 +3,7 @@ import FormScreen from '../../../components/form/FormScreen';
 import SelectField from '../../../components/form/SelectField';
 import TextField from '../../../components/form/TextField';
 import { useRecordForm } from '../../../components/form/useRecordForm';
-import { createOccupiedCarSchema } from '../../../domain/schemas/carSchema';
+import { createOccupiedCarSchema } from '../../../domain/records/car';
 import { useLocale } from '../../../i18n/locale';
 import { findNextNumber } from '../../../utils/collections';
 import { addMinutesToTime } from '../../../utils/dateTime';

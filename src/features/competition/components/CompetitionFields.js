@@ -2,11 +2,12 @@ import { useWatch } from 'react-hook-form';
 import MoreDetails from '../../../components/form/MoreDetails';
 import SegmentedField from '../../../components/form/SegmentedField';
 import TextField from '../../../components/form/TextField';
-import { START_FORMATS } from '../../../domain/schemas/competitionSchema';
+import { START_FORMATS } from '../../../domain/records/competition';
 import { useLocale } from '../../../i18n/locale';
 import DateTimeField from '../../core/components/DateTimeField';
+import FeeField from './FeeField';
 
-const CompetitionFields = ({ showsMoreDetails }) => {
+const CompetitionFields = ({ showsMoreDetails, storedCurrency }) => {
   const { t } = useLocale();
   const [meetTime, firstTeeTime, startFormat] = useWatch({
     name: ['meetTime', 'firstTeeTime', 'startFormat'],
@@ -36,7 +37,7 @@ const CompetitionFields = ({ showsMoreDetails }) => {
         suggestedValue={meetTime}
       />
       <TextField name="teeIntervalMin" label={t('competition.teeInterval')} type="integer" />
-      <TextField name="feeYen" label={t('competition.fee')} type="integer" />
+      <FeeField storedCurrency={storedCurrency} />
       <TextField
         name="notes"
         label={t('competition.notes')}

@@ -1,13 +1,13 @@
 import { useDispatch, useSelector } from 'react-redux';
 import FormScreen from '../../../components/form/FormScreen';
-import { useRecordForm } from '../../../components/form/useRecordForm';
 import { useOverlay } from '../../../components/overlay/overlayContext';
 import { hasOutdatedStartTimes } from '../../../domain/groups/startTimes';
-import { competitionSchema } from '../../../domain/schemas/competitionSchema';
+import { competitionSchema } from '../../../domain/records/competition';
 import { useLocale } from '../../../i18n/locale';
 import { selectCompetition, selectGroups } from '../../core/selectors';
 import { updateCompetition } from '../competitionThunks';
 import CompetitionFields from '../components/CompetitionFields';
+import { useCompetitionForm } from '../useCompetitionForm';
 
 /** The route parameter `showsMoreDetails` opens the form with its optional fields expanded. */
 const EditCompetitionScreen = ({ route }) => {
@@ -16,7 +16,7 @@ const EditCompetitionScreen = ({ route }) => {
   const { showDialog } = useOverlay();
   const competition = useSelector(selectCompetition);
   const groups = useSelector(selectGroups);
-  const form = useRecordForm(competitionSchema, competition);
+  const form = useCompetitionForm(competitionSchema, competition);
 
   const askToRecalculate = () =>
     showDialog({
@@ -39,7 +39,10 @@ const EditCompetitionScreen = ({ route }) => {
 
   return (
     <FormScreen title={t('competition.editTitle')} form={form} onSave={handleSave}>
-      <CompetitionFields showsMoreDetails={route.params?.showsMoreDetails} />
+      <CompetitionFields
+        storedCurrency={competition.currency}
+        showsMoreDetails={route.params?.showsMoreDetails}
+      />
     </FormScreen>
   );
 };

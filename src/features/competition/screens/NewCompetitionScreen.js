@@ -1,8 +1,9 @@
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import FormScreen from '../../../components/form/FormScreen';
 import { useRecordForm } from '../../../components/form/useRecordForm';
-import { competitionSchema } from '../../../domain/schemas/competitionSchema';
+import { competitionSchema } from '../../../domain/records/competition';
 import { useLocale } from '../../../i18n/locale';
+import { selectLatestCurrency } from '../competitionListSlice';
 import { createCompetition } from '../competitionThunks';
 import CompetitionFields from '../components/CompetitionFields';
 import { useCompetitionActions } from '../useCompetitionActions';
@@ -11,7 +12,7 @@ const NewCompetitionScreen = () => {
   const { t } = useLocale();
   const dispatch = useDispatch();
   const { openNewCompetition } = useCompetitionActions();
-  const form = useRecordForm(competitionSchema);
+  const form = useRecordForm(competitionSchema, { currency: useSelector(selectLatestCurrency) });
   return (
     <FormScreen
       title={t('competition.newTitle')}

@@ -1,6 +1,6 @@
 import ErrorState from '../../../components/feedback/ErrorState';
 import { useLocale } from '../../../i18n/locale';
-import { describeError } from '../describeError';
+import { describeError } from '../errors';
 
 const DatabaseErrorScreen = ({ error, onRetry }) => {
   const { t } = useLocale();

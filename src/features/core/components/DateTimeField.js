@@ -44,7 +44,7 @@ const DateTimeField = ({ name, mode, suggestedValue, ...pickerProps }) => {
         field.onChange(toFieldValue(pickedValue));
       }
     } catch (error) {
-      dispatch(showErrorToast(error, 'common.pickerUnavailable'));
+      dispatch(showErrorToast('openDateTimePicker', error, 'common.pickerUnavailable'));
     }
   };
 

@@ -2,7 +2,7 @@ import { useDispatch } from 'react-redux';
 import FormScreen from '../../../components/form/FormScreen';
 import SegmentedField from '../../../components/form/SegmentedField';
 import { useRecordForm } from '../../../components/form/useRecordForm';
-import { groupSchema, SIDES } from '../../../domain/schemas/groupSchema';
+import { groupSchema, SIDES } from '../../../domain/records/group';
 import { useLocale } from '../../../i18n/locale';
 import DateTimeField from '../../core/components/DateTimeField';
 import { getGroupName } from '../../core/labels';

@@ -1,7 +1,7 @@
 import { buildGroupViews } from '../../../domain/groups/groupViews';
 import { listStartingGroups } from '../../../domain/groups/startingOrder';
 import { isAttending } from '../../../domain/participants/attendance';
-import { SIDES } from '../../../domain/schemas/groupSchema';
+import { SIDES } from '../../../domain/records/group';
 
 const isShotgunStart = competition => competition.startFormat === 'shotgun';
 

@@ -8,7 +8,7 @@ import { joinDetails } from '../../core/labels';
 import { selectReceptionTotals } from '../../reception/receptionSelectors';
 
 const MoneyRows = () => {
-  const { t, formatYen } = useLocale();
+  const { t, formatAmount } = useLocale();
   const navigation = useNavigation();
   const totals = useSelector(selectReceptionTotals);
   const accounts = useSelector(selectAccounts);
@@ -18,7 +18,7 @@ const MoneyRows = () => {
     return null;
   }
 
-  const { balanceYen, expectedBalanceYen, refunds } = accounts;
+  const { balanceAmount, expectedBalanceAmount, refunds } = accounts;
   return (
     <>
       <ListRow
@@ -35,10 +35,9 @@ const MoneyRows = () => {
         label={t('accounts.title')}
         detail={joinDetails(
           isForecast
-            ? t('accounts.expectedBalanceSummary', { amount: formatYen(expectedBalanceYen) })
-            : t('accounts.balanceSummary', { amount: formatYen(balanceYen) }),
-          refunds.amountYen > 0 &&
-            t('reception.toRefund', { amount: formatYen(refunds.amountYen) }),
+            ? t('accounts.expectedBalanceSummary', { amount: formatAmount(expectedBalanceAmount) })
+            : t('accounts.balanceSummary', { amount: formatAmount(balanceAmount) }),
+          refunds.amount > 0 && t('reception.toRefund', { amount: formatAmount(refunds.amount) }),
         )}
         onPress={() => navigation.navigate('Accounts')}
       />

@@ -11,7 +11,7 @@ import UnsentChangesRow from '../components/UnsentChangesRow';
 import WarningCard from '../components/WarningCard';
 
 const HubScreen = () => {
-  const { t, formatYen } = useLocale();
+  const { t, formatAmount } = useLocale();
   const { getMenuItems } = useCompetitionActions();
   const competition = useSelector(selectCompetition);
 
@@ -20,11 +20,11 @@ const HubScreen = () => {
     return null;
   }
 
-  const { meetTime, firstTeeTime, feeYen } = competition;
+  const { meetTime, firstTeeTime, feeAmount } = competition;
   const facts = [
     meetTime && { icon: 'clock-outline', text: t('hub.meetTime', { time: meetTime }) },
     firstTeeTime && { icon: 'golf-tee', text: t('hub.firstTeeTime', { time: firstTeeTime }) },
-    feeYen !== null && { icon: 'wallet-outline', text: formatYen(feeYen) },
+    feeAmount !== null && { icon: 'wallet-outline', text: formatAmount(feeAmount) },
   ].filter(Boolean);
 
   return (

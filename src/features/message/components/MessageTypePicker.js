@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import ListRow from '../../../components/list/ListRow';
 import { useOverlay } from '../../../components/overlay/overlayContext';
-import { MESSAGE_TYPES } from '../../../domain/schemas/messageTemplateSchema';
+import { MESSAGE_TYPES } from '../../../domain/records/messageTemplate';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
 import { selectMessageSource } from '../messageSelectors';

@@ -8,8 +8,9 @@ import { formatFields } from './textLayout';
 export const VENUE_FIELDS = ['date', 'courseName', 'courseAddress', 'meetTime'];
 
 /** Returns null when the `field` of `details` is empty. */
-export const formatDetail = ({ formatDate, formatYen }, details, field) => {
-  const formatValue = { date: formatDate, feeYen: formatYen }[field] ?? String;
+export const formatDetail = ({ formatDate, formatAmount }, details, field) => {
+  const formatFee = amount => formatAmount(amount, details.currency);
+  const formatValue = { date: formatDate, feeAmount: formatFee }[field] ?? String;
   return details[field] === null ? null : formatValue(details[field]);
 };
 

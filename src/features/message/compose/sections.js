@@ -52,7 +52,7 @@ const composeCars = (locale, { cars, waitingPlayers }) => {
 
 const composeFee = (locale, { competition }) => {
   const { t } = locale;
-  const amount = formatDetail(locale, competition, 'feeYen');
+  const amount = formatDetail(locale, competition, 'feeAmount');
   return buildSection(t('message.sections.fee'), [amount && t('message.text.fee', { amount })]);
 };
 

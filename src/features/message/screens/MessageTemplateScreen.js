@@ -6,7 +6,7 @@ import FormScreen from '../../../components/form/FormScreen';
 import TextField from '../../../components/form/TextField';
 import { useRecordForm } from '../../../components/form/useRecordForm';
 import AppText from '../../../components/text/AppText';
-import { messageTemplateSchema } from '../../../domain/schemas/messageTemplateSchema';
+import { messageTemplateSchema } from '../../../domain/records/messageTemplate';
 import { useLocale } from '../../../i18n/locale';
 import { getDefaultTemplate, getTemplate } from '../compose/composeMessage';
 import { selectMessageTemplates } from '../messageSelectors';

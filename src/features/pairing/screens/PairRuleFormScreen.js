@@ -3,7 +3,7 @@ import FormScreen from '../../../components/form/FormScreen';
 import SegmentedField from '../../../components/form/SegmentedField';
 import SelectField from '../../../components/form/SelectField';
 import { useRecordForm } from '../../../components/form/useRecordForm';
-import { PAIR_RULE_KINDS, pairRuleSchema } from '../../../domain/schemas/pairRuleSchema';
+import { PAIR_RULE_KINDS, pairRuleSchema } from '../../../domain/records/pairRule';
 import { useLocale } from '../../../i18n/locale';
 import { toParticipantOptionWithAttendance } from '../../core/labels';
 import { selectParticipants } from '../../core/selectors';

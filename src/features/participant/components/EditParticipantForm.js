@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
 import FormScreen from '../../../components/form/FormScreen';
 import { useRecordForm } from '../../../components/form/useRecordForm';
-import { participantSchema } from '../../../domain/schemas/participantSchema';
+import { participantSchema } from '../../../domain/records/participant';
 import { useLocale } from '../../../i18n/locale';
 import { updateParticipant } from '../participantThunks';
 import ParticipantFields from './ParticipantFields';

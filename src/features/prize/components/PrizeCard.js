@@ -17,15 +17,15 @@ import { deletePrize } from '../prizeThunks';
 import { usePrizeMenus } from '../usePrizeMenus';
 
 const PrizeCard = ({ prize }) => {
-  const { t, formatYen } = useLocale();
+  const { t, formatAmount } = useLocale();
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const styles = useStyles(buildStyles);
   const { updateField, showWinnerMenu, getMenuItems } = usePrizeMenus(prize);
-  const { id, rankLabel, itemName, costYen, status, winnerName } = prize;
+  const { id, rankLabel, itemName, costAmount, status, winnerName } = prize;
   const badge = getStatusBadge(t, status);
   const nextStatus = getNextPrizeStatus(status);
-  const cost = costYen === 0 ? t('prize.free') : costYen && formatYen(costYen);
+  const cost = costAmount === 0 ? t('prize.free') : costAmount && formatAmount(costAmount);
   const details = joinDetails(itemName, cost);
 
   const shortcuts = [

@@ -5,8 +5,8 @@ import { useLocale } from '../../../i18n/locale';
 import { joinDetails } from '../../core/labels';
 
 const PrizeTotal = ({ prizes }) => {
-  const { t, formatYen } = useLocale();
-  const unknownCostCount = prizes.filter(prize => prize.costYen === null).length;
+  const { t, formatAmount } = useLocale();
+  const unknownCostCount = prizes.filter(prize => prize.costAmount === null).length;
   return (
     <View accessible style={styles.total}>
       <AppText variant="detail" color="secondaryText">
@@ -15,7 +15,7 @@ const PrizeTotal = ({ prizes }) => {
           unknownCostCount > 0 && t('prize.unknownCostCount', { count: unknownCostCount }),
         )}
       </AppText>
-      <AppText variant="headline">{formatYen(sumPrizeCosts(prizes))}</AppText>
+      <AppText variant="headline">{formatAmount(sumPrizeCosts(prizes))}</AppText>
     </View>
   );
 };

@@ -1,10 +1,11 @@
 import { useDispatch, useSelector } from 'react-redux';
+import AmountField from '../../../components/form/AmountField';
 import FormScreen from '../../../components/form/FormScreen';
 import SegmentedField from '../../../components/form/SegmentedField';
 import SelectField from '../../../components/form/SelectField';
 import TextField from '../../../components/form/TextField';
 import { useRecordForm } from '../../../components/form/useRecordForm';
-import { prizeSchema } from '../../../domain/schemas/prizeSchema';
+import { prizeSchema } from '../../../domain/records/prize';
 import { useLocale } from '../../../i18n/locale';
 import { selectParticipants, selectPrizes } from '../../core/selectors';
 import { useEditedRecord } from '../../core/useEditedRecord';
@@ -31,13 +32,7 @@ const PrizeFormScreen = () => {
         autoFocus={!prize}
       />
       <TextField name="itemName" label={t('prize.itemName')} />
-      <TextField
-        name="costYen"
-        label={t('prize.cost')}
-        hint={t('prize.costHint')}
-        type="integer"
-        isLast
-      />
+      <AmountField name="costAmount" label={t('prize.cost')} hint={t('prize.costHint')} isLast />
       <SegmentedField name="status" label={t('prize.status')} options={getStatusOptions(t)} />
       <SelectField
         name="winnerParticipantId"

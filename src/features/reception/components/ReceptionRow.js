@@ -19,25 +19,25 @@ import CheckButton from './CheckButton';
 
 const ReceptionRow = ({ row: { id, player, group, feeStatus }, showsCallButton }) => {
   const locale = useLocale();
-  const { t, formatYen } = locale;
+  const { t, formatAmount } = locale;
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const { showAttendeeMenu } = usePaymentMenus();
   const { name, phone, hasArrived } = player;
-  const { feeYen, paidYen, owedYen } = feeStatus;
+  const { feeAmount, paidAmount, owedAmount } = feeStatus;
 
   const start = group
     ? joinDetails(getGroupName(t, group), describeGroupStart(t, group))
     : t('reception.noGroup');
-  const fee = feeYen === null && paidYen === 0 ? '' : formatYen(feeYen ?? paidYen);
+  const fee = feeAmount === null && paidAmount === 0 ? '' : formatAmount(feeAmount ?? paidAmount);
   const difference = describePaymentDifference(feeStatus, locale);
 
   const handleEdit = () => navigation.navigate('PaymentForm', { id });
 
   const handlePaid = () => {
-    if (paidYen > 0) {
+    if (paidAmount > 0) {
       showAttendeeMenu(feeStatus);
-    } else if (owedYen > 0) {
+    } else if (owedAmount > 0) {
       dispatch(collectFee({ participantId: id }));
     } else {
       handleEdit();

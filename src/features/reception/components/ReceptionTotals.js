@@ -9,7 +9,7 @@ import { selectReceptionTotals } from '../receptionSelectors';
 
 /** Unlike a Footer it stays behind the keyboard, which leaves room for the search results. */
 const ReceptionTotals = () => {
-  const { t, formatYen } = useLocale();
+  const { t, formatAmount } = useLocale();
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const totals = useSelector(selectReceptionTotals);
@@ -18,8 +18,8 @@ const ReceptionTotals = () => {
       <StatisticRow
         statistics={[
           { label: t('reception.arrived'), value: t('reception.arrivedRatio', totals) },
-          { label: t('reception.collected'), value: formatYen(totals.paidYen) },
-          { label: t('reception.toCollect'), value: formatYen(totals.owedYen) },
+          { label: t('reception.collected'), value: formatAmount(totals.paidAmount) },
+          { label: t('reception.toCollect'), value: formatAmount(totals.owedAmount) },
         ]}
       />
     </View>

@@ -1,5 +1,6 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/controls/Button';
+import VirtualList from '../../../components/list/VirtualList';
 import BottomPanel from '../../../components/overlay/BottomPanel';
 import AppText from '../../../components/text/AppText';
 import { canBeNameLine } from '../../../domain/roster/parseRoster';
@@ -40,7 +41,7 @@ const IgnoredLinesPanel = ({ roster, onAddName, onDismiss }) => {
 
   return (
     <BottomPanel title={t('roster.ignoredLines')} onDismiss={onDismiss}>
-      <FlatList data={roster.ignoredLines} renderItem={renderLine} />
+      <VirtualList data={roster.ignoredLines} renderItem={renderLine} />
     </BottomPanel>
   );
 };

@@ -12,13 +12,11 @@ import AppText from '../../../components/text/AppText';
 import { MAX_ROSTER_LENGTH } from '../../../domain/roster/parseRoster';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
-import { useServices } from '../../core/services';
-import { showToast } from '../../core/toastSlice';
+import { readClipboard } from '../../core/deviceActions';
 
 const PasteRosterScreen = ({ navigation }) => {
   const { t } = useLocale();
   const dispatch = useDispatch();
-  const { clipboard } = useServices();
   const confirmDiscard = useConfirmDiscard();
   const isFocused = useIsFocused();
   const [text, setText] = useState('');
@@ -50,9 +48,8 @@ const PasteRosterScreen = ({ navigation }) => {
   };
 
   const handlePaste = async () => {
-    const clipboardText = await clipboard.readText().catch(() => '');
-    if (clipboardText.trim() === '') {
-      dispatch(showToast(t('roster.clipboardEmpty')));
+    const clipboardText = await dispatch(readClipboard());
+    if (clipboardText === null) {
       return;
     }
     // The preview refuses a longer text at once, whereas the input would first lay all of it out.

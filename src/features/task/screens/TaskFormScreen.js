@@ -2,7 +2,7 @@ import { useDispatch } from 'react-redux';
 import FormScreen from '../../../components/form/FormScreen';
 import TextField from '../../../components/form/TextField';
 import { useRecordForm } from '../../../components/form/useRecordForm';
-import { taskSchema } from '../../../domain/schemas/taskSchema';
+import { taskSchema } from '../../../domain/records/task';
 import { useLocale } from '../../../i18n/locale';
 import DateTimeField from '../../core/components/DateTimeField';
 import { selectTasks } from '../../core/selectors';

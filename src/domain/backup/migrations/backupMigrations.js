@@ -1,0 +1,15 @@
+import { addCurrency } from './addCurrency';
+
+/**
+ * Entry N, at index N - 1, lists the steps from format N to N + 1. A step takes one competition of
+ * a parsed file, `{ competition, participants, ... }`, and returns it changed.
+ */
+export const BACKUP_MIGRATIONS = [[addCurrency]];
+
+export const FORMAT_VERSION = BACKUP_MIGRATIONS.length + 1;
+
+/** Returns `data`, one competition of a file in format `version`, in the current format. */
+export const upgradeCompetition = (data, version) =>
+  BACKUP_MIGRATIONS.slice(version - 1)
+    .flat()
+    .reduce((upgradedData, runStep) => runStep(upgradedData), data);

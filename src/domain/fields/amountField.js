@@ -1,0 +1,88 @@
+import { mixed } from 'yup';
+import { DECIMAL_COUNTS, DEFAULT_CURRENCY, formatDecimal } from '../../utils/currencies';
+import { toHalfWidth } from '../../utils/text';
+import { MAX_AMOUNT } from '../rules/limits';
+
+/** What people write before or after an amount, besides the currency's code. In lower case. */
+const CURRENCY_SIGNS = {
+  JPY: ['¥', 'jp¥', '円', '日元', 'yen'],
+  CNY: ['¥', 'cn¥', '元', '块', '人民币', '人民元', 'rmb', 'yuan'],
+  USD: ['$', 'us$', 'ドル', '米ドル', '美元'],
+  GBP: ['£', 'ポンド', '英镑'],
+  EUR: ['€', 'ユーロ', '欧元'],
+  AUD: ['$', 'a$', 'au$', '豪ドル', '澳元'],
+  CAD: ['$', 'c$', 'ca$', 'カナダドル', '加元'],
+  NZD: ['$', 'nz$', 'nzドル', '新西兰元'],
+  HKD: ['$', 'hk$', '元', '香港ドル', '港元', '港币'],
+  SGD: ['$', 's$', 'シンガポールドル', '新加坡元'],
+  TWD: ['$', 'nt$', '元', '台湾ドル', '新台币'],
+  KRW: ['₩', '원', 'ウォン', '韩元', 'won'],
+  THB: ['฿', 'バーツ', '泰铢', 'baht'],
+};
+
+/** Captures a minus, a currency sign, another minus, the number and another currency sign. */
+const AMOUNT_PATTERN = /^(-?)([^\d.-]*)(-?)([\d.,、 ]*\d)(\D*)$/;
+
+/** Each captures the whole part and the decimals: "1,250.50", then "1.250,50", then "62,50". */
+const NUMBER_PATTERNS = [
+  /^(\d*|[1-9]\d{0,2}(?:[,、 ]\d{3})+)(?:\.(\d\d?))?$/,
+  /^([1-9]\d{0,2}(?:[. ]\d{3})+),(\d\d?)$/,
+  /^(\d+),(\d\d?)$/,
+];
+
+const isSignOf = (currency, text) =>
+  ['', currency.toLowerCase(), ...CURRENCY_SIGNS[currency].map(toHalfWidth)].includes(
+    text.trim().toLowerCase(),
+  );
+
+/**
+ * Returns the minor units of `currency` that `text` states, or NaN for another currency's sign, too
+ * many decimals or an ambiguous "1.250". It joins digits, so there is no floating-point error.
+ */
+export const parseAmount = (text, currency) => {
+  const [, outerMinus, prefix, innerMinus, number, suffix] =
+    AMOUNT_PATTERN.exec(toHalfWidth(text)) ?? [];
+  if (!number || !isSignOf(currency, prefix) || !isSignOf(currency, suffix)) {
+    return NaN;
+  }
+  const [, whole, decimals = ''] =
+    NUMBER_PATTERNS.map(pattern => pattern.exec(number)).find(Boolean) ?? [];
+  const decimalCount = DECIMAL_COUNTS[currency];
+  if (whole === undefined || decimals.length > decimalCount) {
+    return NaN;
+  }
+  const digits = whole.replace(/\D/g, '') + decimals.padEnd(decimalCount, '0');
+  return Number(outerMinus + innerMinus + digits);
+};
+
+const describeRange = (min, max, currency) => ({
+  code: DECIMAL_COUNTS[currency] === 0 ? 'integer' : 'decimalAmount',
+  parameters: { min: formatDecimal(min, currency), max: formatDecimal(max, currency) },
+});
+
+/**
+ * The schema of an amount. A number is in minor units. Typed text is read in the `currency` of the
+ * validation context, which a form provides.
+ */
+export const createAmountField = (min = 0, max = MAX_AMOUNT) =>
+  mixed()
+    .meta({ isAmount: true })
+    .transform((value, _input, _schema, { context }) => {
+      if (typeof value !== 'string' || !context) {
+        return value;
+      }
+      return value.trim() === '' ? null : parseAmount(value, context.currency);
+    })
+    .test(
+      'amount',
+      (amount, { options, createError }) =>
+        amount === null ||
+        (Number.isInteger(amount) && amount >= min && amount <= max) ||
+        createError({
+          message: describeRange(min, max, options.context?.currency ?? DEFAULT_CURRENCY),
+        }),
+    )
+    .nullable()
+    .default(null);
+
+export const isAmountField = fieldSchema => fieldSchema.meta()?.isAmount === true;

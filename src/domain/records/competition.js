@@ -1,0 +1,55 @@
+import { object } from 'yup';
+import { CURRENCIES } from '../../utils/currencies';
+import { createAmountField } from '../fields/amountField';
+import {
+  createDateField,
+  createEnumField,
+  createIntegerField,
+  createTextField,
+  createTimeField,
+  idField,
+  REQUIRED,
+  timestampField,
+} from '../fields/fieldSchemas';
+import {
+  MAX_AMOUNT,
+  MAX_NOTE_LENGTH,
+  MAX_TEE_INTERVAL_MIN,
+  MAX_TITLE_LENGTH,
+} from '../rules/limits';
+
+export const START_FORMATS = ['one_tee', 'out_in', 'shotgun'];
+
+export const competitionSchema = object({
+  name: createTextField(MAX_TITLE_LENGTH).required(REQUIRED),
+  date: createDateField().required(REQUIRED),
+  courseName: createTextField(),
+  courseAddress: createTextField(),
+  meetTime: createTimeField(),
+  firstTeeTime: createTimeField(),
+  teeIntervalMin: createIntegerField(1, MAX_TEE_INTERVAL_MIN).required(REQUIRED).default(8),
+  startFormat: createEnumField(START_FORMATS),
+  currency: createEnumField(CURRENCIES),
+  feeAmount: createAmountField(),
+  notes: createTextField(MAX_NOTE_LENGTH),
+  replyDeadline: createDateField(),
+  organizerName: createTextField(),
+  organizerContact: createTextField(),
+});
+
+/** The field that Accounts writes. A negative value is a deficit. */
+export const broughtForwardSchema = object({
+  broughtForwardAmount: createAmountField(-MAX_AMOUNT).required(REQUIRED).default(0),
+});
+
+export const competitionTable = {
+  name: 'competitions',
+  key: 'id',
+  order: ['date', 'createdAt'],
+  schema: competitionSchema.concat(broughtForwardSchema).shape({
+    id: idField,
+    originId: idField,
+    createdAt: timestampField.required(),
+    updatedAt: timestampField.required(),
+  }),
+};

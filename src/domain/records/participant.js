@@ -1,0 +1,59 @@
+import { object } from 'yup';
+import { createAmountField } from '../fields/amountField';
+import {
+  createBooleanField,
+  createEmailField,
+  createEnumField,
+  createHandicapField,
+  createTextField,
+  idField,
+  recordNumberField,
+  REQUIRED,
+  sortOrderField,
+} from '../fields/fieldSchemas';
+import { MAX_NOTE_LENGTH, MAX_PERSON_NAME_LENGTH } from '../rules/limits';
+
+const ATTENDANCE_STATUSES = ['undecided', 'attending', 'declined'];
+
+const personSchema = object({
+  name: createTextField(MAX_PERSON_NAME_LENGTH).required(REQUIRED),
+  reading: createTextField(),
+  phone: createTextField(),
+  email: createEmailField(),
+  handicap: createHandicapField(),
+  needsPickup: createBooleanField(),
+  pickupArea: createTextField(),
+  travelsIndependently: createBooleanField(),
+  note: createTextField(MAX_NOTE_LENGTH),
+});
+
+/** The fields that follow a person from one competition to the next. */
+export const PERSON_FIELDS = Object.keys(personSchema.fields);
+
+export const participantSchema = personSchema.shape({
+  attendance: createEnumField(ATTENDANCE_STATUSES),
+});
+
+export const participantTable = {
+  name: 'participants',
+  key: 'id',
+  order: ['sortOrder'],
+  schema: participantSchema.shape({
+    id: idField,
+    personId: idField,
+    // Null means the competition's fee.
+    feeAmount: createAmountField(),
+    hasArrived: createBooleanField(),
+    vacatedGroupNumber: recordNumberField,
+    vacatedCarNumber: recordNumberField,
+    sortOrder: sortOrderField,
+  }),
+  uniqueKeys: [['personId']],
+  duplicateRecord: participant => ({
+    ...participant,
+    attendance: 'undecided',
+    hasArrived: false,
+    vacatedGroupNumber: null,
+    vacatedCarNumber: null,
+  }),
+};
