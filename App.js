@@ -12,6 +12,7 @@ import { prepareDatabase } from './src/database/prepareDatabase';
 import CrashScreen from './src/features/core/components/CrashScreen';
 import CurrencyProvider from './src/features/core/components/CurrencyProvider';
 import DatabaseErrorScreen from './src/features/core/components/DatabaseErrorScreen';
+import ProgressHost from './src/features/core/components/ProgressHost';
 import ToastHost from './src/features/core/components/ToastHost';
 import { logUnexpectedError } from './src/features/core/errors';
 import { ServicesContext } from './src/features/core/services';
@@ -67,6 +68,7 @@ const App = ({ services }) => {
                         <CurrencyProvider>
                           <OverlayProvider TopLayer={ToastHost}>
                             <AppNavigator />
+                            <ProgressHost />
                           </OverlayProvider>
                         </CurrencyProvider>
                       </StoreProvider>

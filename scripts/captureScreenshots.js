@@ -18,6 +18,8 @@ const captureScreenshot = async (browser, baseUrl, { name, sample, colorScheme, 
   await page.goto(`${baseUrl}?sample=${sample}`);
   for (const button of buttons) {
     await page.getByRole('button', { name: button, exact: true }).tap();
+    // The app ignores a second tap that comes sooner.
+    await page.waitForTimeout(400);
   }
   await page.waitForLoadState('networkidle');
   await page.evaluate('document.fonts.ready');

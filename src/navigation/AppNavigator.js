@@ -6,7 +6,9 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { useDispatch } from 'react-redux';
 import { useOpenedFiles } from '../features/backup/useOpenedFiles';
+import { dismissScreenToasts } from '../features/core/toastSlice';
 import { useSystemLanguage } from '../features/settings/useSystemLanguage';
 import { useAppTheme } from '../theme/theme';
 import { ROUTES } from './routes';
@@ -27,12 +29,19 @@ const AppNavigator = () => {
   }, [isDark, colors]);
   const navigationRef = useNavigationContainerRef();
 
+  const dispatch = useDispatch();
+  const screenListeners = { focus: () => dispatch(dismissScreenToasts()) };
+
   useOpenedFiles(navigationRef);
   useSystemLanguage();
 
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
-      <Stack.Navigator initialRouteName="CompetitionList" screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator
+        initialRouteName="CompetitionList"
+        screenOptions={SCREEN_OPTIONS}
+        screenListeners={screenListeners}
+      >
         {Object.entries(ROUTES).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

@@ -3,25 +3,10 @@ import Share from 'react-native-share';
 
 const ANDROID_10_API_LEVEL = 29;
 
-// The second tap of a double tap joins the pending share instead of opening another dialog. That
-// ends after a timeout, because the library never settles when iOS declines to present the dialog.
-const DOUBLE_TAP_TIMEOUT_MS = 1500;
-let pendingShare = null;
-
 // Cancelling is not an error, and the result is dropped: Android reports completed shares as
 // cancelled.
 const openShareDialog = async options => {
-  if (pendingShare === null || Date.now() - pendingShare.startTime > DOUBLE_TAP_TIMEOUT_MS) {
-    pendingShare = {
-      startTime: Date.now(),
-      promise: Share.open({ ...options, failOnCancel: false }),
-    };
-  }
-  try {
-    await pendingShare.promise;
-  } finally {
-    pendingShare = null;
-  }
+  await Share.open({ ...options, failOnCancel: false });
 };
 
 // On Android, more apps accept `url` than `urls`, but with it the library appends the extension that

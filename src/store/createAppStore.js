@@ -1,13 +1,14 @@
 import { configureStore } from '@reduxjs/toolkit';
 import competitionList from '../features/competition/competitionListSlice';
 import competitionData from '../features/core/competitionDataSlice';
+import progress from '../features/core/progressSlice';
 import toasts from '../features/core/toastSlice';
 import settings from '../features/settings/settingsSlice';
 
 /** Thunks receive `dependencies`, `{ repository, services, i18n }`, as their third argument. */
 export const createAppStore = (dependencies, preloadedState) =>
   configureStore({
-    reducer: { competitionData, competitionList, settings, toasts },
+    reducer: { competitionData, competitionList, progress, settings, toasts },
     preloadedState,
     middleware: getDefaultMiddleware =>
       // The two development checks walk every record on each action.

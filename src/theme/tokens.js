@@ -13,10 +13,9 @@ export const size = {
   button: 52,
   header: 56,
   floatingButton: 56,
-  /** Bottom padding that keeps content clear of the floating button or a footer. */
+  /** Bottom padding that keeps content clear of the floating button or a toast. */
   bottomClearance: 88,
-  /** The minimum distance from the bottom safe area to a toast, which clears a tray. */
-  toastOffset: 112,
+  row: 52,
 };
 
 // Outfit has no CJK glyphs. Selecting the weight by fontWeight, not by font file, keeps the

@@ -37,3 +37,7 @@ export const addMinutesToTime = (time, minuteCount) => {
     .map(part => String(part).padStart(2, '0'))
     .join(':');
 };
+
+/** False when either time is null. */
+export const isLaterTime = (time, otherTime) =>
+  time !== null && otherTime !== null && time > otherTime;

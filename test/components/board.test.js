@@ -33,6 +33,7 @@ test('a drop reaches the card that has scrolled under the finger before measure 
   const { getPassengerNames } = await renderBoard();
   const drag = await liftPlayer('Dan');
 
+  await drag.moveOver('card:Car 1');
   await scrollBoard(250);
   await drag.dropOn('card:Car 1');
 

@@ -1,5 +1,14 @@
-import { screen, fireEvent } from '@testing-library/react-native';
-import { advanceTime, pressControls, renderHub, runAction, swipeRow } from '../support/renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { expectLoggedErrors } from '../support/loggedErrors';
+import {
+  advanceTime,
+  fillField,
+  pressControls,
+  renderHub,
+  renderTileScreen,
+  runAction,
+  swipeRow,
+} from '../support/renderApp';
 
 const listToastMessages = () => screen.queryAllByRole('alert').map(toast => toast.props.children);
 
@@ -51,12 +60,44 @@ describe('with a footer 200 dp high', () => {
   });
 
   test('toasts stay above the footer', () => {
-    expect(screen.getByTestId('toasts')).toHaveStyle({ bottom: 208 });
+    expect(screen.getByTestId('toasts')).toHaveStyle({ bottom: 204 });
   });
 
-  test('toasts return to their offset on leaving the screen', async () => {
+  test('toasts return to the bottom edge on leaving the screen', async () => {
     await pressControls('Back');
 
-    expect(screen.getByTestId('toasts')).toHaveStyle({ bottom: 112 });
+    expect(screen.getByTestId('toasts')).toHaveStyle({ bottom: 4 });
   });
+});
+
+test('a toast without Undo ends when its screen is left', async () => {
+  await renderTileScreen('Groups');
+  await pressControls('Auto-fill');
+  expect(listToastMessages()).toHaveLength(1);
+
+  await pressControls('Back');
+
+  expect(listToastMessages()).toEqual([]);
+});
+
+test('a saved record is named on the screen that the form returns to', async () => {
+  await renderTileScreen('To-do');
+  await pressControls('Add task');
+  await fillField('Title', 'Buy balls');
+
+  await pressControls('Save');
+
+  expect(listToastMessages()).toEqual(['Saved Buy balls']);
+});
+
+test('an error ends when the retry succeeds', async () => {
+  const { connection } = await renderTileScreen('Participants', { players: ['Ann'] });
+  connection.executeSql('PRAGMA query_only = ON');
+  await pressControls('Ann: Declined');
+  expectLoggedErrors('setAttendance');
+  connection.executeSql('PRAGMA query_only = OFF');
+
+  await pressControls('Ann: Declined');
+
+  expect(listToastMessages()).toEqual([]);
 });

@@ -6,6 +6,7 @@ import {
   pickDateTime,
   readClipboard,
   tapButtons,
+  tapControl,
 } from './support/actions';
 import { test } from './support/test';
 
@@ -53,7 +54,7 @@ const addPlayers = async page => {
   for (const name of PLAYER_NAMES) {
     await expect(getControl(page, '氏名', 'textbox')).toBeEmpty();
     await fillField(page, '氏名', name);
-    await getControl(page, '参加', 'radio').tap();
+    await tapControl(getControl(page, '参加', 'radio'));
     await tapButtons(page, '保存して続けて追加');
   }
   await tapButtons(page, 'キャンセル', '戻る');
@@ -70,8 +71,8 @@ const collectFees = async page => {
   await tapButtons(page, '受付');
   for (const name of PLAYER_NAMES) {
     await fillField(page, '検索', name);
-    await getControl(page, `${name}: 到着`, 'checkbox').tap();
-    await getControl(page, `${name}: 集金`, 'checkbox').tap();
+    await tapControl(getControl(page, `${name}: 到着`, 'checkbox'));
+    await tapControl(getControl(page, `${name}: 集金`, 'checkbox'));
   }
   await tapButtons(page, '戻る');
 };
@@ -82,7 +83,7 @@ const enterAccounts = async page => {
   await tapButtons(page, '保存');
   for (const { kind, label, amount, quantity } of ENTRIES) {
     await tapButtons(page, '収支を追加');
-    await getControl(page, kind, 'radio').tap();
+    await tapControl(getControl(page, kind, 'radio'));
     await fillField(page, '項目', label);
     await fillField(page, '金額（円）', amount);
     await fillField(page, '数量・人数', quantity);

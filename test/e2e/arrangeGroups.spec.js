@@ -15,7 +15,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('Apply stores the previewed groups, which repeat no earlier pair', async ({ page }) => {
-  await tapButtons(page, 'Arrange', 'Preview', 'Try another');
+  await tapButtons(page, 'Arrange', 'Try another');
   await expect(getText(page, 'No repeated pairs')).toBeVisible();
   const previewLines = (await page.getByTestId('preview:Group 1').innerText()).split('\n');
 
@@ -30,7 +30,7 @@ test('a locked player and their keep-together partner stay in their group', asyn
   await tapButtons(page, lockedName, 'Lock', 'Arrange', 'Keep together or apart', 'Add rule');
   await tapButtons(page, 'First player', lockedName, 'Second player', partnerName, 'Save');
 
-  await tapButtons(page, 'Back', 'Preview', 'Apply');
+  await tapButtons(page, 'Back', 'Apply');
 
   await expect(getText(page, 'Arranged 24 players')).toBeVisible();
   expect((await readFirstGroup(page)).slice(0, 2)).toEqual([lockedName, partnerName]);
@@ -38,7 +38,7 @@ test('a locked player and their keep-together partner stay in their group', asyn
 
 test('Undo restores the groups', async ({ page }) => {
   const previousNames = await readFirstGroup(page);
-  await tapButtons(page, 'Arrange', 'Preview', 'Apply', 'Undo');
+  await tapButtons(page, 'Arrange', 'Apply', 'Undo');
   await expect(getText(page, 'Undone')).toBeVisible();
   expect(await readFirstGroup(page)).toEqual(previousNames);
 });

@@ -1,6 +1,13 @@
 import { expect } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
-import { fillField, getControl, getText, readClipboard, tapButtons } from './support/actions';
+import {
+  fillField,
+  getControl,
+  getText,
+  readClipboard,
+  tapButtons,
+  tapControl,
+} from './support/actions';
 import { test } from './support/test';
 
 const MESSAGE_TYPE_NAMES = ['Invitation', 'Reminder', 'Thanks', 'Final details'];
@@ -29,7 +36,7 @@ const copyMessagesAndAccounts = async page => {
 const downloadBackup = async page => {
   await tapButtons(page, 'Back up all data', 'Share file');
   const downloadPromise = page.waitForEvent('download');
-  await getControl(page, 'Download', 'link').tap();
+  await tapControl(getControl(page, 'Download', 'link'));
   const download = await downloadPromise;
   await tapButtons(page, 'Close stand-in');
   return {

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { fillField, getControl, readClipboard, tapButtons } from './support/actions';
+import { fillField, getControl, readClipboard, tapButtons, tapControl } from './support/actions';
 import { openSeededApp } from './support/openSeededApp';
 import { test } from './support/test';
 
@@ -12,9 +12,9 @@ test('a fee of £62.50 reaches the invitation, check-in and the accounts report'
   await tapButtons(page, 'Save', 'E-mail summary', 'Message type', 'Invitation', 'Copy');
   await expect.poll(() => readClipboard(page)).toContain('£62.50 per person');
 
-  await tapButtons(page, 'Back', 'Reception');
+  await tapButtons(page, 'Back', 'Check-in');
   for (const name of ['Ann', 'Ben', 'Cat']) {
-    await getControl(page, `${name}: Paid`, 'checkbox').tap();
+    await tapControl(getControl(page, `${name}: Paid`, 'checkbox'));
   }
   await expect(getControl(page, 'Collected: £187.50', 'group')).toBeVisible();
 

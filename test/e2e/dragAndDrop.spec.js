@@ -63,7 +63,6 @@ test('a drag from the tray scrolls to group 30 and drops there', async ({ page }
 
 test('a drag continues after the list has unmounted its row', async ({ page }) => {
   const touch = await openBoard(page, 'Groups', 118);
-  const trayBox = await getTray(page).boundingBox();
   // The list never unmounts its first four cards.
   await getCard(page, 'Group 4').scrollIntoViewIfNeeded();
   const player = getCard(page, 'Group 5').getByRole('button').nth(1);
@@ -71,6 +70,7 @@ test('a drag continues after the list has unmounted its row', async ({ page }) =
 
   await touch.liftPlayer(player);
   await touch.moveTo(await getCenter(page.getByTestId('board')));
+  const trayBox = await getTray(page).boundingBox();
   await touch.moveTo({ x: 200, y: trayBox.y - 5 });
   await expect(getCard(page, 'Group 5')).toHaveCount(0, SCROLL_TIMEOUT);
   await touch.moveTo(await getCenter(getTray(page)));
@@ -81,7 +81,7 @@ test('a drag continues after the list has unmounted its row', async ({ page }) =
 
 test('a drag to the top edge scrolls the list back', async ({ page }) => {
   const touch = await openBoard(page, 'Groups', 24);
-  await touch.liftPlayer(getCard(page, 'Group 4').getByRole('button').last());
+  await touch.liftPlayer(getCard(page, 'Group 6').getByRole('button').last());
   await expect(getCard(page, 'Group 1')).not.toBeInViewport();
 
   const boardBox = await page.getByTestId('board').boundingBox();

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { range } from 'es-toolkit/math';
-import { getControl, readClipboard, tapButtons } from './support/actions';
+import { getControl, readClipboard, tapButtons, tapControl } from './support/actions';
 import { openSeededApp } from './support/openSeededApp';
 import { test } from './support/test';
 
@@ -53,20 +53,20 @@ Passengers now: Player 14, Player 20`;
 test('two late cancellations are repaired, and exactly the people affected are told', async ({
   page,
 }) => {
-  const warnings = page.getByTestId('warnings');
+  const notices = page.getByTestId('notices');
   await openSeededApp(page, SEED);
 
   await test.step('the final details are sent', async () => {
     await tapButtons(page, 'Spring Cup', 'E-mail summary', 'Copy', 'Back');
-    await expect(warnings).toBeHidden();
+    await expect(notices.getByRole('button')).toHaveText([/Add starter tasks/]);
   });
 
   await test.step('a driver and a passenger of another car decline', async () => {
     await tapButtons(page, 'Participants');
-    await getControl(page, 'Player 1: Declined', 'radio').tap();
-    await getControl(page, 'Player 2: Declined', 'radio').tap();
-    await tapButtons(page, 'Back');
-    await expect(warnings.getByRole('button')).toContainText([
+    await tapControl(getControl(page, 'Player 1: Declined', 'radio'));
+    await tapControl(getControl(page, 'Player 2: Declined', 'radio'));
+    await tapButtons(page, 'Back', '2 more');
+    await expect(notices.getByRole('button')).toContainText([
       'Group 1 has only 2 players',
       'Car 1 has no driver',
       'The cars are 2 seats short',
@@ -76,7 +76,7 @@ test('two late cancellations are repaired, and exactly the people affected are t
   await test.step('the repairs leave no warning', async () => {
     await tapButtons(page, 'Group 1 has only 2 players');
     await tapButtons(page, 'Car 1 has no driver', 'Choose a driver', 'Player 7');
-    await expect(warnings).toBeHidden();
+    await expect(notices.getByRole('button')).toHaveText([/Add starter tasks/, /Unsent changes/]);
   });
 
   await test.step('the change notice names exactly the changes', async () => {

@@ -1,16 +1,15 @@
 import { expect } from '@playwright/test';
-import { fromUint8Array } from 'js-base64';
+import { cartesianProduct } from 'es-toolkit/array';
 import { getMaxFontScale, typography } from '../../src/theme/tokens';
-import {
-  listTraversalSteps,
-  seedTraversalDatabase,
-  TRAVERSAL_TIME,
-} from '../support/screenTraversal';
-import { tapButtons } from './support/actions';
+import { LANGUAGES } from '../../src/utils/languages';
+import { seedTraversalDatabase, TRAVERSAL_TIME } from '../support/traversals/traversalData';
+import { listTraversalSteps, TRAVERSALS } from '../support/traversals/traversals';
+import { getControl, tapControl } from './support/actions';
 import { listLayoutFaults } from './support/listLayoutFaults';
+import { openDatabaseInApp } from './support/openSeededApp';
 import { test } from './support/test';
 
-test.use({ viewport: { width: 320, height: 568 }, actionTimeout: 15000 });
+test.use({ viewport: { width: 320, height: 568 } });
 
 /** Icons and the initial in an avatar do not scale on a phone. */
 const SCALED_TEXT = '[dir="auto"]:not([style*="MaterialDesignIcons"], [aria-hidden="true"] > *)';
@@ -31,15 +30,10 @@ const buildFontScaleCss = fontScale =>
   ].join('\n');
 
 /** A browser has no system font scale, so this sets the text sizes and what Dimensions reports. */
-const openApp = async (page, { connection }, fontScale) => {
-  await page.clock.setSystemTime(TRAVERSAL_TIME);
-  await page.addInitScript(
-    file => localStorage.setItem('fairday:database', file),
-    fromUint8Array(connection.exportFile()),
-  );
+const openApp = async (page, database, fontScale) => {
   const [reactNativeRequest] = await Promise.all([
     page.waitForRequest(/\/react-native\.js/, { timeout: 0 }),
-    page.goto('/'),
+    openDatabaseInApp(page, database, TRAVERSAL_TIME),
   ]);
   await page.addStyleTag({ content: buildFontScaleCss(fontScale) });
   await page.addScriptTag({
@@ -50,21 +44,35 @@ const openApp = async (page, { connection }, fontScale) => {
   await expect(page.getByText(/2027/)).toHaveCSS('font-size', `${14 * fontScale}px`);
 };
 
-for (const fontScale of [1, 2]) {
-  test(`every screen shows its text whole at font scale ${fontScale}`, async ({ page }) => {
-    test.slow();
-    const database = await seedTraversalDatabase();
-    const steps = listTraversalSteps(database, 'en');
+const runAction = (page, action) =>
+  action.clipboardText
+    ? page.evaluate(text => navigator.clipboard.writeText(text), action.clipboardText)
+    : tapControl(
+        getControl(page, action)
+          .or(getControl(page, action, 'radio'))
+          .or(getControl(page, action, 'checkbox')),
+      );
 
-    await openApp(page, database, fontScale);
+const CASES = cartesianProduct(Object.keys(TRAVERSALS), LANGUAGES, [1, 2]);
 
-    for (const { viewName, controlNames, clipboardText } of steps) {
-      if (clipboardText) {
-        await page.evaluate(text => navigator.clipboard.writeText(text), clipboardText);
+for (const [area, language, fontScale] of CASES) {
+  test.describe(() => {
+    test.use({ locale: language });
+
+    test(`${area} screens show their ${language} text whole at font scale ${fontScale}`, async ({
+      page,
+    }) => {
+      const database = await seedTraversalDatabase(TRAVERSALS[area]);
+      const steps = listTraversalSteps(TRAVERSALS[area], database, language);
+      await openApp(page, database, fontScale);
+
+      for (const [viewName, ...actions] of steps) {
+        for (const action of actions) {
+          await runAction(page, action);
+        }
+        await page.getByRole('heading').first().waitFor();
+        expect.soft(await page.evaluate(listLayoutFaults), viewName).toEqual([]);
       }
-      await tapButtons(page, ...controlNames);
-      await page.getByRole('heading').first().waitFor();
-      expect.soft(await page.evaluate(listLayoutFaults), viewName).toEqual([]);
-    }
+    });
   });
 }

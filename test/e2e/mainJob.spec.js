@@ -6,6 +6,7 @@ import {
   pickDateTime,
   readClipboard,
   tapButtons,
+  tapControl,
 } from './support/actions';
 import { test } from './support/test';
 
@@ -39,7 +40,7 @@ const addParticipants = async page => {
   for (const [name, attendance] of Object.entries(ATTENDANCE_BY_NAME)) {
     await tapButtons(page, 'Add participant');
     await fillField(page, 'Name', name);
-    await getControl(page, attendance, 'radio').tap();
+    await tapControl(getControl(page, attendance, 'radio'));
     await tapButtons(page, 'Save');
   }
   await tapButtons(page, 'Back');

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { range } from 'es-toolkit/math';
-import { buildMemberList } from '../../src/features/group/sheets/buildMemberList';
 import { buildPairingSheet } from '../../src/features/group/sheets/buildPairingSheet';
+import { buildPlayerList } from '../../src/features/group/sheets/buildPlayerList';
 import { renderSheet } from '../../src/features/sheet/renderSheet';
 import { seedCompetition } from '../support/seedCompetition';
 import { createSheetLocale } from '../support/sheetContent';
@@ -10,7 +10,9 @@ import { test } from './support/test';
 /** Loads a sheet for `groupCount` groups into `page`, and returns the players' names. */
 const loadSheet = async (page, buildSheet, { startFormat, groupCount, groupSize, namePrefix }) => {
   const groups = range(groupCount).map(groupIndex =>
-    range(groupSize, groupIndex * groupSize + 1).map(number => `${namePrefix} ${number}`),
+    range(groupIndex * groupSize + 1, (groupIndex + 1) * groupSize + 1).map(
+      number => `${namePrefix} ${number}`,
+    ),
   );
   const names = groups.flat();
   const { getData } = await seedCompetition({
@@ -45,17 +47,17 @@ for (const startFormat of ['one_tee', 'out_in', 'shotgun']) {
   }
 }
 
-test.describe('a member list of 144 players', () => {
+test.describe('a player list of 144 players', () => {
   const FIELD = { startFormat: 'one_tee', groupCount: 36, groupSize: 4, namePrefix: 'Player' };
 
   test('has a header row for each page', async ({ page }) => {
-    await loadSheet(page, buildMemberList, FIELD);
+    await loadSheet(page, buildPlayerList, FIELD);
     expect(await countPdfPages(page)).toBe(5);
     await expect(page.locator('thead')).toHaveCount(5);
   });
 
   test('names the competition and the page number on each later page', async ({ page }) => {
-    await loadSheet(page, buildMemberList, FIELD);
+    await loadSheet(page, buildPlayerList, FIELD);
     await expect(page.locator('.page-header')).toHaveText([
       'Spring Cup メンバー表 (2)',
       'Spring Cup メンバー表 (3)',
@@ -65,7 +67,7 @@ test.describe('a member list of 144 players', () => {
   });
 
   test('keeps every row, in order, when it is split into pages', async ({ page }) => {
-    const names = await loadSheet(page, buildMemberList, FIELD);
+    const names = await loadSheet(page, buildPlayerList, FIELD);
     await expect(page.locator('td:nth-child(3)')).toHaveText(names);
   });
 });

@@ -1,13 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { difference } from 'es-toolkit/array';
 import { ROUTES } from '../../src/navigation/routes';
 import { pressControls, renderApp } from '../support/renderApp';
-import {
-  listTraversalSteps,
-  seedTraversalDatabase,
-  TRAVERSAL_TIME,
-} from '../support/screenTraversal';
+import { seedTraversalDatabase, TRAVERSAL_TIME } from '../support/traversals/traversalData';
+import { listTraversalSteps, TRAVERSALS } from '../support/traversals/traversals';
 
-const TRAVERSAL_TIMEOUT_MS = 300000;
 const CONTROL_ROLES = ['button', 'radio', 'checkbox'];
 
 // Pressable gives its host view an onClick handler.
@@ -21,28 +18,29 @@ const isAccessible = ({ type, props }) => {
   return hasLabel && (type === 'TextInput' || (CONTROL_ROLES.includes(role) && hasState));
 };
 
-test('the screen traversal has a step for every route', async () => {
-  const viewNames = listTraversalSteps(await seedTraversalDatabase(), 'en').map(
-    step => step.viewName,
-  );
+test('the traversals have a step for every route', async () => {
+  const database = await seedTraversalDatabase({});
+  const viewNames = Object.values(TRAVERSALS)
+    .flatMap(traversal => listTraversalSteps(traversal, database, 'en'))
+    .map(([viewName]) => viewName);
 
   // PartialBackup needs over 20 MB of data, and shows the same components as Handover.
-  expect(Object.keys(ROUTES).filter(name => !viewNames.includes(name))).toEqual(['PartialBackup']);
+  expect(difference(Object.keys(ROUTES), viewNames)).toEqual(['PartialBackup']);
 });
 
-test(
-  'every control of every screen has a role, a label and its checked state',
-  async () => {
-    const database = await seedTraversalDatabase();
+test.each(Object.entries(TRAVERSALS))(
+  'every control of the %s screens has a role, a label and its checked state',
+  async (_name, traversal) => {
+    const database = await seedTraversalDatabase(traversal);
     const { services } = await renderApp({ database, now: TRAVERSAL_TIME });
     const faults = [];
 
-    for (const { viewName, controlNames, clipboardText = '' } of listTraversalSteps(
-      database,
-      'en',
-    )) {
-      services.clipboard.writeText(clipboardText);
-      await pressControls(...controlNames);
+    for (const [viewName, ...actions] of listTraversalSteps(traversal, database, 'en')) {
+      for (const action of actions) {
+        await (action.clipboardText
+          ? services.clipboard.writeText(action.clipboardText)
+          : pressControls(action));
+      }
       const controls = screen.root.findAll(isControl);
       expect(controls.length).toBeGreaterThan(0);
       for (const { props } of controls.filter(control => !isAccessible(control))) {
@@ -52,5 +50,4 @@ test(
 
     expect(faults).toEqual([]);
   },
-  TRAVERSAL_TIMEOUT_MS,
 );

@@ -18,10 +18,10 @@ import {
 
 afterEach(() => useColorScheme.mockReturnValue('light'));
 
-test('a double tap on Back closes one screen', async () => {
+test('a double tap on Cancel closes one screen', async () => {
   await renderHub();
-  await pressControls('Participants');
-  await doubleTapControl('Back');
+  await pressControls('Edit details');
+  await doubleTapControl('Cancel');
 
   expect(screen.getByRole('heading', { name: 'Competition' })).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 // Renders the real <App> over in-memory SQLite and fake services, and drives it as an organiser
 // would. Time is faked: it starts at NOW and moves only through advanceTime.
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, Platform } from 'react-native';
+import { AppState, Dimensions, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import App from '../../App';
@@ -14,6 +14,7 @@ const NOW = new Date(2027, 3, 1, 10, 0);
 const SETTLE_MS = 50;
 
 let currentServices;
+let lastTapTime = 0;
 
 export const advanceTime = milliseconds => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
@@ -27,6 +28,8 @@ export const runAction = async action => {
 export const mountApp = async (services, now = NOW) => {
   jest.useFakeTimers({ now, doNotFake: ['nextTick', 'performance', 'hrtime'] });
   currentServices = services;
+  // React Native's Jest preset reports a font scale of 2.
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
   render(<App services={services} />);
   await runAction(() => {});
 };
@@ -112,12 +115,14 @@ export const returnToApp = () =>
       .forEach(([, listener]) => listener('active')),
   );
 
-/** Presses the control `name` twice before the screen renders again. */
+/** Presses the control `name` twice, at one point and 120 ms apart, before the screen renders again. */
 export const doubleTapControl = name => {
   const control = getControl(name);
+  const nativeEvent = { pageX: 100, pageY: 100 };
+  lastTapTime += 1000;
   return runAction(() => {
-    fireEvent.press(control);
-    fireEvent.press(control);
+    fireEvent.press(control, { nativeEvent, timeStamp: lastTapTime - 120 });
+    fireEvent.press(control, { nativeEvent, timeStamp: lastTapTime });
   });
 };
 

@@ -8,8 +8,8 @@ import Icon from '../display/Icon';
 import AppText from '../text/AppText';
 import DropTarget from './DropTarget';
 
-/** A group or a car: a header strip that opens its menu, over its players and empty slots. */
-const BoardCard = ({ targetId, isFull, title, detail, onPressMenu, children }) => {
+/** A group or a car: a header strip that opens its menu, over `notes` and a grid of BoardCells. */
+const BoardCard = ({ targetId, isFull, title, detail, notes, onPressMenu, children }) => {
   const { t } = useLocale();
   const styles = useStyles(buildStyles);
   return (
@@ -36,7 +36,8 @@ const BoardCard = ({ targetId, isFull, title, detail, onPressMenu, children }) =
           </View>
           <Icon name="dots-vertical" size={size.iconLarge} color="onInverse" />
         </Touchable>
-        <View style={styles.body}>{children}</View>
+        {notes}
+        <View style={styles.grid}>{children}</View>
       </Card>
     </DropTarget>
   );
@@ -47,8 +48,8 @@ const buildStyles = colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    minHeight: size.input,
-    paddingLeft: spacing.md,
+    minHeight: size.touchTarget,
+    paddingLeft: spacing.sm,
     paddingRight: spacing.xs,
     paddingVertical: spacing.xxs,
     borderBottomWidth: 2,
@@ -62,7 +63,7 @@ const buildStyles = colors => ({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  body: { gap: spacing.xxs, padding: spacing.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xxs, margin: spacing.xxs },
 });
 
 export default BoardCard;

@@ -1,44 +1,43 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { size, spacing } from '../../theme/tokens';
 import Touchable from '../controls/Touchable';
-import Avatar from '../display/Avatar';
+import Icon from '../display/Icon';
 import AppText from '../text/AppText';
+import BoardCell from './BoardCell';
 import DraggablePlayer from './DraggablePlayer';
 
 /**
- * A player on a BoardCard. `children` follow the name, and `hint` says them to a screen reader.
+ * A player on a BoardCard, with `detail` under the name and an optional `icon` before that.
  * `onMove(player)` is the accessibility action that replaces dragging.
  */
-const BoardPlayer = ({ player, hint, isDraggable = true, onPress, onMove, children }) => {
-  const Row = isDraggable ? DraggablePlayer : Touchable;
+const BoardPlayer = ({ player, detail, icon, isDraggable = true, onPress, onMove }) => {
+  const Control = isDraggable ? DraggablePlayer : Touchable;
   return (
-    <Row
-      label={player.name}
-      accessibilityHint={hint}
-      onPress={() => onPress(player)}
-      style={styles.row}
-      {...(isDraggable && { player, onMove })}
-    >
-      <Avatar name={player.name} isSmall />
-      <AppText variant="bodyStrong" style={styles.name}>
-        {player.name}
-      </AppText>
-      {children}
-    </Row>
+    <BoardCell>
+      <Control
+        label={player.name}
+        accessibilityHint={detail}
+        onPress={() => onPress(player)}
+        style={styles.player}
+        {...(isDraggable && { player, onMove })}
+      >
+        <AppText variant="bodyStrong">{player.name}</AppText>
+        {Boolean(detail) && (
+          <View style={styles.detail}>
+            {icon && <Icon name={icon} size={size.iconSmall} color="accentText" />}
+            <AppText variant="detail" color={icon ? 'accentText' : 'secondaryText'}>
+              {detail}
+            </AppText>
+          </View>
+        )}
+      </Control>
+    </BoardCell>
   );
 };
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: spacing.xs,
-    minHeight: size.touchTarget,
-    paddingHorizontal: spacing.xs,
-  },
-  name: { flex: 1, minWidth: '45%' },
+  player: { justifyContent: 'center', minHeight: size.touchTarget, paddingHorizontal: spacing.xs },
+  detail: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
 });
 
 export default BoardPlayer;

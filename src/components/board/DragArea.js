@@ -8,8 +8,8 @@ import DragOverlay from './DragOverlay';
 
 const LONG_PRESS_MS = 300;
 const RETURN_ANIMATION = { duration: 180 };
-/** A player who is lifted near an edge must move this far before the list scrolls. */
-const SCROLL_ACTIVATION_DISTANCE = 12;
+/** A lifted player must move this far to scroll the list, or to drop on a tray that grew under them. */
+const MIN_MOVE_DISTANCE = 12;
 
 /**
  * Owns the drag gesture and the overlay, because the list can unmount the dragged row. A drag
@@ -27,15 +27,13 @@ const DragArea = ({ autoScroll, dropTargets, onDrop, children }) => {
   const point = useSharedValue({ x: 0, y: 0 });
   // "idle", "pending" during the long press, then "active".
   const gestureStatus = useSharedValue('idle');
-  const canScroll = useSharedValue(false);
+  const hasMoved = useSharedValue(false);
 
   const frameCallback = useFrameCallback(({ timeSincePreviousFrame }) => {
-    if (gestureStatus.get() !== 'active') {
+    if (gestureStatus.get() !== 'active' || !hasMoved.get()) {
       return;
     }
-    if (canScroll.get()) {
-      scrollNearEdge(point.get().y, timeSincePreviousFrame ?? 0);
-    }
+    scrollNearEdge(point.get().y, timeSincePreviousFrame ?? 0);
     hoveredTargetId.set(findTargetId(point.get().y));
   }, false);
 
@@ -97,20 +95,20 @@ const DragArea = ({ autoScroll, dropTargets, onDrop, children }) => {
     onActivate: ({ x, y }) => {
       startPoint.set({ x, y });
       point.set({ x, y });
-      canScroll.set(false);
+      hasMoved.set(false);
       prepareScroll();
       gestureStatus.set('active');
       scheduleOnRN(startDrag);
     },
     onUpdate: ({ x, y }) => {
       point.set({ x, y });
-      if (Math.abs(y - startPoint.get().y) > SCROLL_ACTIVATION_DISTANCE) {
-        canScroll.set(true);
+      if (Math.abs(y - startPoint.get().y) > MIN_MOVE_DISTANCE) {
+        hasMoved.set(true);
       }
     },
     onDeactivate: ({ y, canceled }) => {
       hoveredTargetId.set(null);
-      scheduleOnRN(finishDrag, canceled ? null : findTargetId(y));
+      scheduleOnRN(finishDrag, canceled || !hasMoved.get() ? null : findTargetId(y));
     },
     onFinalize: () => {
       gestureStatus.set('idle');

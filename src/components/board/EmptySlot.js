@@ -2,21 +2,24 @@ import { useStyles } from '../../theme/theme';
 import { radius, size, spacing } from '../../theme/tokens';
 import Touchable from '../controls/Touchable';
 import IconText from '../text/IconText';
+import BoardCell from './BoardCell';
 
-const EmptySlot = ({ text, label, onPress }) => {
+const EmptySlot = ({ icon = 'plus', color, text, label, onPress }) => {
   const styles = useStyles(buildStyles);
   return (
-    <Touchable label={label} onPress={onPress} style={styles.slot}>
-      <IconText icon="plus" text={text} />
-    </Touchable>
+    <BoardCell>
+      <Touchable label={label} onPress={onPress} style={styles.target}>
+        <IconText icon={icon} color={color} text={text} style={styles.outline} />
+      </Touchable>
+    </BoardCell>
   );
 };
 
 const buildStyles = colors => ({
-  slot: {
-    justifyContent: 'center',
-    minHeight: size.touchTarget,
-    paddingHorizontal: spacing.sm,
+  target: { minHeight: size.touchTarget, padding: spacing.xxs / 2 },
+  outline: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.xs,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.inputBorder,

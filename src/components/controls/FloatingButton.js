@@ -2,18 +2,21 @@ import { FAB } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme, useStyles } from '../../theme/theme';
 import { radius, size, spacing } from '../../theme/tokens';
+import { useToastMargin } from '../overlay/useToastMargin';
+import { ignoreRepeatedPress } from './ignoreRepeatedPress';
 
 const FloatingButton = ({ label, onPress }) => {
   const { colors } = useAppTheme();
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
+  useToastMargin('right', size.floatingButton + spacing.md);
   return (
     <FAB
       icon="plus"
       accessibilityLabel={label}
       color={colors.onAccent}
       customSize={size.floatingButton}
-      onPress={onPress}
+      onPress={ignoreRepeatedPress(onPress)}
       style={[styles.button, { bottom: insets.bottom + spacing.md }]}
     />
   );

@@ -5,15 +5,15 @@ import AppText from '../text/AppText';
 import Touchable from './Touchable';
 
 /** A filter (`role="radio"`), a toggle (`role="checkbox"`) or, by default, a small button. */
-const Pill = ({ label, count, icon, isSelected, ...touchableProps }) => {
+const Pill = ({ label, count, icon, isSelected, isPrimary = isSelected, ...touchableProps }) => {
   const styles = useStyles(buildStyles);
-  const color = isSelected ? 'onAccent' : 'text';
+  const color = isPrimary ? 'onAccent' : 'text';
   const text = count === undefined ? label : `${label} ${count}`;
   return (
     <Touchable
       label={text}
       aria-checked={isSelected}
-      style={[styles.pill, isSelected && styles.selected]}
+      style={[styles.pill, isPrimary && styles.primary]}
       {...touchableProps}
     >
       {icon && <Icon name={icon} size={size.iconSmall} color={color} />}
@@ -29,14 +29,17 @@ const buildStyles = colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xxs,
+    maxWidth: '100%',
     minHeight: size.touchTarget,
-    paddingHorizontal: spacing.sm,
+    minWidth: size.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.full,
     backgroundColor: colors.surface,
   },
-  selected: { borderColor: colors.accent, backgroundColor: colors.accent },
+  primary: { borderColor: colors.accent, backgroundColor: colors.accent },
 });
 
 export default Pill;

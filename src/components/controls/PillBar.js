@@ -1,25 +1,16 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 
-/** One horizontally scrolling row of pills across the screen. */
-const PillBar = ({ children }) => (
-  <ScrollView
-    horizontal
-    showsHorizontalScrollIndicator={false}
-    keyboardShouldPersistTaps="handled"
-    style={styles.bar}
-    contentContainerStyle={styles.content}
-  >
-    {children}
-  </ScrollView>
-);
+/** Pills across the screen. They wrap, so none is beyond the edge. */
+const PillBar = ({ children }) => <View style={styles.bar}>{children}</View>;
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0 },
-  content: {
-    gap: spacing.xs,
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xxs,
     paddingHorizontal: spacing.md,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.xxs,
   },
 });

@@ -7,9 +7,9 @@ import Touchable from './Touchable';
 
 /**
  * A choice of one of `options`, each `{ value, label, tone?, accessibilityLabel? }`. The tone
- * colors the option while it is selected.
+ * colors the option while it is selected. With `isCompact`, each label is one character in a square.
  */
-const SegmentedControl = ({ options, value, onChange }) => {
+const SegmentedControl = ({ options, value, isCompact = false, onChange }) => {
   const { colors } = useAppTheme();
   const styles = useStyles(buildStyles);
   return (
@@ -17,6 +17,7 @@ const SegmentedControl = ({ options, value, onChange }) => {
       {options.map(option => {
         const isSelected = option.value === value;
         const { foreground, background } = TONES[option.tone ?? 'solid'];
+        const labelVariant = isSelected ? 'labelStrong' : 'label';
         const selectedStyle = {
           backgroundColor: colors[background],
           borderColor: colors[option.tone ? foreground : background],
@@ -28,10 +29,14 @@ const SegmentedControl = ({ options, value, onChange }) => {
             label={option.accessibilityLabel ?? option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && selectedStyle]}
+            style={[
+              styles.segment,
+              isCompact ? styles.square : styles.flexible,
+              isSelected && selectedStyle,
+            ]}
           >
             <AppText
-              variant={isSelected ? 'labelStrong' : 'label'}
+              variant={isCompact ? 'bodyStrong' : labelVariant}
               color={isSelected ? foreground : 'secondaryText'}
               align="center"
             >
@@ -51,11 +56,10 @@ const buildStyles = colors => ({
     borderRadius: radius.lg,
     backgroundColor: colors.raisedSurface,
   },
+  flexible: { flexGrow: 1, minWidth: '20%', maxWidth: '100%' },
+  square: { minWidth: size.touchTarget },
   segment: {
-    flexGrow: 1,
     justifyContent: 'center',
-    minWidth: '25%',
-    maxWidth: '100%',
     minHeight: size.touchTarget,
     paddingHorizontal: spacing.xxs,
     borderWidth: 1,

@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { ignoreRepeatedPress } from './ignoreRepeatedPress';
 
 /**
  * The base of every control. `label` is its accessibility label. `actions`, an array of
@@ -9,6 +10,8 @@ const Touchable = ({
   role = 'button',
   actions,
   isDisabled = false,
+  isRepeatable,
+  onPress,
   style,
   ...pressableProps
 }) => (
@@ -16,6 +19,7 @@ const Touchable = ({
     role={role}
     aria-label={label}
     disabled={isDisabled}
+    onPress={ignoreRepeatedPress(onPress, isRepeatable)}
     accessibilityActions={actions?.map(action => ({ name: action.label, label: action.label }))}
     onAccessibilityAction={({ nativeEvent }) =>
       actions?.find(action => action.label === nativeEvent.actionName)?.onPress()

@@ -4,12 +4,13 @@ import { spacing } from '../../theme/tokens';
 import Footer from '../layout/Footer';
 
 /** Scrolls `children` so that the focused input stays above both the keyboard and `footer`. */
-const FormLayout = ({ footer, contentContainerStyle, children }) => {
+const FormLayout = ({ scrollRef, footer, contentContainerStyle, children }) => {
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentContainerStyle}

@@ -1,7 +1,7 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useRef } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../i18n/locale';
 import { spacing } from '../../theme/tokens';
 import Button from '../controls/Button';
@@ -9,19 +9,30 @@ import ButtonRow from '../controls/ButtonRow';
 import Screen from '../layout/Screen';
 import FormLayout from './FormLayout';
 import { useConfirmDiscard } from './useConfirmDiscard';
+import { FormLayoutContext, useFieldScroll } from './useFieldScroll';
+
+/** Lists the names in react-hook-form's nested `errors`, such as "date" and "stops.0.time". */
+const listInvalidNames = (errors, prefix = '') =>
+  Object.entries(errors).flatMap(([key, error]) =>
+    error.message ? [prefix + key] : listInvalidNames(error, `${prefix}${key}.`),
+  );
 
 /**
  * A screen for `form` (from useRecordForm), with Save and a question before changes are discarded.
  * `onSave(values)` returns, or resolves to, a write's `{ isSaved, result }`. After a successful
  * save it calls `onSaved(result)`, which defaults to going back. `secondarySave`,
- * `{ label, onSaved }`, adds a second button that saves and continues differently.
+ * `{ label, onSaved }`, adds a second button that saves and continues differently. The route
+ * parameter `field` opens the form at that field.
  */
 const FormScreen = ({ title, form, onSave, onSaved, secondarySave, children }) => {
   const { t } = useLocale();
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const { isDirty } = useFormState({ control: form.control });
-  // A ref, not state: the second tap of a double tap can arrive before the next render.
+  const { scrollRef, contentRef, layout, scrollToFields } = useFieldScroll(
+    useRoute().params?.field,
+  );
+  // A ref, not state: saving is asynchronous, and the screen closes before the next render.
   const statusRef = useRef('editing');
 
   usePreventRemove(isDirty, async ({ data }) => {
@@ -36,9 +47,12 @@ const FormScreen = ({ title, form, onSave, onSaved, secondarySave, children }) =
     }
     statusRef.current = 'saving';
     let outcome = { isSaved: false };
-    await form.handleSubmit(async values => {
-      outcome = await onSave(values);
-    })();
+    await form.handleSubmit(
+      async values => {
+        outcome = await onSave(values);
+      },
+      errors => scrollToFields(listInvalidNames(errors)),
+    )();
     statusRef.current = outcome.isSaved ? 'saved' : 'editing';
     if (outcome.isSaved) {
       continueAfterSave(outcome.result);
@@ -60,8 +74,12 @@ const FormScreen = ({ title, form, onSave, onSaved, secondarySave, children }) =
 
   return (
     <Screen title={title} variant="form">
-      <FormLayout footer={footer} contentContainerStyle={styles.fields}>
-        <FormProvider {...form}>{children}</FormProvider>
+      <FormLayout scrollRef={scrollRef} footer={footer}>
+        <View ref={contentRef} collapsable={false} style={styles.fields}>
+          <FormLayoutContext value={layout}>
+            <FormProvider {...form}>{children}</FormProvider>
+          </FormLayoutContext>
+        </View>
       </FormLayout>
     </Screen>
   );

@@ -1,12 +1,13 @@
-import { useState } from 'react';
+import { useContext } from 'react';
 import { useLocale } from '../../i18n/locale';
 import Button from '../controls/Button';
+import { FormLayoutContext } from './useFieldScroll';
 
-/** Optional fields, hidden until requested. They then stay, so no validation message is hidden. */
-const MoreDetails = ({ isInitiallyExpanded = false, children }) => {
+/** Optional fields, hidden until they are requested, linked to or invalid. They then stay. */
+const MoreDetails = ({ children }) => {
   const { t } = useLocale();
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
-  if (isExpanded) {
+  const { showsMoreDetails, showMoreDetails } = useContext(FormLayoutContext);
+  if (showsMoreDetails) {
     return children;
   }
   return (
@@ -14,7 +15,7 @@ const MoreDetails = ({ isInitiallyExpanded = false, children }) => {
       label={t('common.moreDetails')}
       icon="chevron-down"
       variant="text"
-      onPress={() => setIsExpanded(true)}
+      onPress={showMoreDetails}
     />
   );
 };

@@ -5,7 +5,7 @@ import FieldFrame from './FieldFrame';
 const SegmentedField = ({ name, options, ...frameProps }) => {
   const { field } = useController({ name });
   return (
-    <FieldFrame {...frameProps}>
+    <FieldFrame name={name} {...frameProps}>
       <SegmentedControl options={options} value={field.value} onChange={field.onChange} />
     </FieldFrame>
   );

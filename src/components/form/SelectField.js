@@ -20,6 +20,7 @@ const SelectField = ({ name, options, emptyText, ...pickerProps }) => {
 
   return (
     <PickerField
+      name={name}
       valueText={options.find(option => option.value === field.value)?.label}
       error={fieldState.error}
       onPress={handlePress}

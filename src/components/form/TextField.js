@@ -43,7 +43,7 @@ const TextField = ({
   const { field, fieldState } = useController({ name });
   const returnKeyProps = isLast ? DONE_KEY_PROPS : NEXT_KEY_PROPS;
   return (
-    <FieldFrame error={fieldState.error} {...frameProps}>
+    <FieldFrame name={name} error={fieldState.error} {...frameProps}>
       <Input
         ref={field.ref}
         label={frameProps.label}

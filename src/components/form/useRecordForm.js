@@ -12,6 +12,8 @@ export const useRecordForm = (schema, record) => {
   return useForm({
     resolver: (values, _context, options) =>
       yupResolver(schema)(values, { currency: values.currency ?? currency }, options),
+    // FormScreen scrolls to the first invalid field, which may not be a text input.
+    shouldFocusError: false,
     defaultValues: pick({ ...schema.getDefault(), ...record }, Object.keys(schema.fields)),
   });
 };

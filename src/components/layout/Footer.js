@@ -1,31 +1,19 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
-import { useOverlay } from '../overlay/overlayContext';
+import { useToastDock } from '../overlay/useToastMargin';
 
 /** A bar at the bottom of a screen that stays above the home indicator and the keyboard. */
 const Footer = ({ children, onHeightChange }) => {
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
-  const { setFooterHeight } = useOverlay();
-  const [height, setHeight] = useState(0);
+  const dockToasts = useToastDock();
 
-  // Toasts stay above the footer of the focused screen.
-  useEffect(() => {
-    if (isFocused) {
-      setFooterHeight(height);
-      return () => setFooterHeight(0);
-    }
-  }, [isFocused, height, setFooterHeight]);
-
-  const handleLayout = ({ nativeEvent }) => {
-    setHeight(nativeEvent.layout.height);
-    onHeightChange?.(nativeEvent.layout.height);
+  const handleLayout = event => {
+    dockToasts(event);
+    onHeightChange?.(event.nativeEvent.layout.height);
   };
 
   return (

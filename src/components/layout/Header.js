@@ -19,20 +19,14 @@ const Header = ({ title, variant = 'default', action, menuItems }) => {
   const isHome = variant === 'home';
   const isForm = variant === 'form';
 
-  const handleBack = () => {
-    // goBack closes the top screen, which after the first tap of a double tap is another one.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  };
-
   return (
     <View style={[styles.header, isHome && styles.homeHeader]}>
       {!isHome && (
         <IconButton
           icon={isForm ? 'close' : 'arrow-left'}
           label={isForm ? t('common.cancel') : t('common.back')}
-          onPress={handleBack}
+          isRepeatable={!isForm}
+          onPress={() => navigation.goBack()}
         />
       )}
       <BarTitle variant={isHome ? 'headline' : 'heading'} align={isHome ? 'left' : 'center'}>

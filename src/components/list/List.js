@@ -6,15 +6,13 @@ import VirtualList from './VirtualList';
 const INITIAL_ROW_COUNT = 10;
 /** The rendered area, in viewport heights. */
 const WINDOW_SIZE = 3;
-/** Bottom padding that lets the last row scroll above a toast of two lines. */
-const TOAST_CLEARANCE = size.toastOffset + 72;
 
 const Separator = () => <View style={styles.separator} />;
 
 /** The virtualised list of a screen. Each item of `data` has an `id`. */
 const List = listProps => {
   const insets = useSafeAreaInsets();
-  const bottomPadding = listProps.data.length > 0 ? TOAST_CLEARANCE : size.bottomClearance;
+
   return (
     <VirtualList
       initialNumToRender={INITIAL_ROW_COUNT}
@@ -23,7 +21,10 @@ const List = listProps => {
       ItemSeparatorComponent={Separator}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponentStyle={styles.footer}
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + bottomPadding }]}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: insets.bottom + size.bottomClearance },
+      ]}
       {...listProps}
     />
   );

@@ -3,13 +3,13 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStyles } from '../../theme/theme';
-import { radius, size, spacing } from '../../theme/tokens';
+import { size, spacing } from '../../theme/tokens';
 import Icon from '../display/Icon';
 
 const ACTIVATION_DISTANCE = 16;
 const DELETE_DISTANCE = 112;
 
-/** Wraps a card, and calls `onDelete` after a swipe to the left. `name` identifies it in tests. */
+/** Wraps a row, and calls `onDelete` after a swipe to the left. `name` identifies it in tests. */
 const SwipeToDelete = ({ name, onDelete, children }) => {
   const styles = useStyles(buildStyles);
   const offsetX = useSharedValue(0);
@@ -31,7 +31,7 @@ const SwipeToDelete = ({ name, onDelete, children }) => {
       offsetX.set(withTiming(0));
     },
   });
-  const cardStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
+  const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
   return (
     <View>
@@ -39,7 +39,7 @@ const SwipeToDelete = ({ name, onDelete, children }) => {
         <Icon name="trash-can-outline" size={size.iconLarge} color="onDanger" />
       </View>
       <GestureDetector gesture={gesture}>
-        <Animated.View style={cardStyle}>{children}</Animated.View>
+        <Animated.View style={rowStyle}>{children}</Animated.View>
       </GestureDetector>
     </View>
   );
@@ -52,7 +52,6 @@ const buildStyles = colors => ({
     justifyContent: 'center',
     margin: 1,
     paddingRight: spacing.xl,
-    borderRadius: radius.card,
     backgroundColor: colors.danger,
   },
 });

@@ -5,6 +5,7 @@ import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../../i18n/locale';
 import { spacing } from '../../theme/tokens';
+import { ignoreRepeatedPress } from '../controls/ignoreRepeatedPress';
 import { useOverlay } from './overlayContext';
 
 /**
@@ -32,7 +33,7 @@ const Overlay = ({ position, onDismiss, style, children }) => {
     <Portal>
       <Modal
         visible={isVisible}
-        onDismiss={onDismiss}
+        onDismiss={ignoreRepeatedPress(onDismiss)}
         overlayAccessibilityLabel={t('common.dismiss')}
         style={[styles[position], { marginBottom: keyboardHeight }]}
       >

@@ -10,14 +10,14 @@ import { OverlayContext } from './overlayContext';
 
 /**
  * Hosts every panel and dialog, and hides the screen under them from screen readers. The component
- * `TopLayer` renders above them, with the props `hasOpenOverlay` and `footerHeight`.
+ * `TopLayer` renders above them, with the props `hasOpenOverlay` and `toastMargins`.
  */
 const OverlayProvider = ({ TopLayer, children }) => {
   const { t } = useLocale();
   const [menu, setMenu] = useState(null);
   const [dialog, setDialog] = useState(null);
   const [openOverlayCount, setOpenOverlayCount] = useState(0);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [toastMargins, setToastMargins] = useState({ bottom: 0, right: 0 });
   const hasOpenOverlay = openOverlayCount > 0;
 
   const registerOverlay = useCallback(() => {
@@ -49,7 +49,8 @@ const OverlayProvider = ({ TopLayer, children }) => {
       confirmAction,
       dismissOverlays,
       registerOverlay,
-      setFooterHeight,
+      setToastMargin: (edge, distance) =>
+        setToastMargins(margins => ({ ...margins, [edge]: distance })),
     };
   }, [t, registerOverlay]);
 
@@ -84,7 +85,7 @@ const OverlayProvider = ({ TopLayer, children }) => {
           </Dialog>
         )}
       </Portal.Host>
-      <TopLayer hasOpenOverlay={hasOpenOverlay} footerHeight={footerHeight} />
+      <TopLayer hasOpenOverlay={hasOpenOverlay} toastMargins={toastMargins} />
     </OverlayContext>
   );
 };

@@ -9,7 +9,7 @@ const SectionHeading = ({ title }) => (
 );
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: spacing.sm },
+  heading: { paddingTop: spacing.sm, paddingBottom: spacing.xxs },
 });
 
 export default SectionHeading;

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit/array';
 import { addDaysToDate } from '../../utils/dateTime';
 
 /** The due date of each starter task, in days from the competition's date. */
@@ -25,11 +26,10 @@ export const listStarterTasks = (competitionDate, today) =>
     return { key, dueDate: dueDate < today ? today : dueDate };
   });
 
-const compareByDueDate = (first, second) =>
-  (first.dueDate ?? NO_DUE_DATE_KEY).localeCompare(second.dueDate ?? NO_DUE_DATE_KEY);
+/** Tasks without a due date come last. */
+export const sortByDueDate = tasks => sortBy(tasks, [task => task.dueDate ?? NO_DUE_DATE_KEY]);
 
-/** Lists the open tasks by due date; those without one come last. */
-export const listOpenTasks = tasks => tasks.filter(task => !task.done).sort(compareByDueDate);
+export const listOpenTasks = tasks => sortByDueDate(tasks.filter(task => !task.done));
 
 /** Lists the done tasks, the most recently completed first. */
 export const listDoneTasks = tasks =>

@@ -1,5 +1,6 @@
 // The accounts report is shared with everyone, so it holds totals and never a payer's name.
 import { calculateAccounts } from '../../domain/accounts/accounts';
+import { toDateString } from '../../utils/dateTime';
 import { formatHeading, joinLines, joinParagraphs } from '../../utils/plainText';
 import { listBalanceNotes, listExpenseLines, listIncomeLines } from './ledgerLines';
 
@@ -89,4 +90,10 @@ export const buildReportSheet = (data, locale, today) => {
     ],
     notes: [...notes, ...signature],
   };
+};
+
+export const ACCOUNTS_REPORT = {
+  labelKey: 'accounts.exportReport',
+  buildSheet: (data, locale) => buildReportSheet(data, locale, toDateString(new Date())),
+  hasContent: () => true,
 };

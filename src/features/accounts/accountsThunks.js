@@ -1,4 +1,4 @@
-import { createDeleteThunk, createWriteThunk } from '../core/createWriteThunk';
+import { createDeleteThunk, createSaveThunk, createWriteThunk } from '../core/createWriteThunk';
 import { selectAbsenteePayments } from './accountsSelectors';
 
 export const settleFee = createWriteThunk('settleFee', {
@@ -40,6 +40,9 @@ export const markPaymentForRefund = createWriteThunk('markPaymentForRefund');
 
 export const setBroughtForward = createWriteThunk('setBroughtForward');
 
-export const saveAccountEntry = createWriteThunk('saveAccountEntry');
+export const saveAccountEntry = createSaveThunk(
+  'saveAccountEntry',
+  ({ parameters }) => parameters.values.label,
+);
 
 export const deleteAccountEntry = createDeleteThunk('deleteAccountEntry', entry => entry.label);

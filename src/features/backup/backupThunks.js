@@ -63,11 +63,10 @@ export const importBackup =
   ({ competitions, resolutions }) =>
   (dispatch, _getState, { i18n }) => {
     const { isSaved, result: count } = dispatch(importCompetitions({ competitions, resolutions }));
-    // The second tap of a double tap finds nothing left to import.
-    if (isSaved && count > 0) {
+    if (isSaved) {
       // A pending Undo would put records of a replaced competition into its replacement.
       dispatch(clearToasts());
-      dispatch(showToast(i18n.t('backup.imported', { count })));
+      dispatch(showToast(i18n.t('backup.imported', { count }), { isForNextScreen: true }));
     }
     return isSaved;
   };

@@ -63,3 +63,9 @@ export const buildCarSheet = (data, { t, language, formatList }) => {
     ],
   };
 };
+
+export const CAR_LIST = {
+  labelKey: 'car.exportSheet',
+  buildSheet: buildCarSheet,
+  hasContent: data => data.cars.length > 0,
+};

@@ -1,5 +1,6 @@
 // The people that the car menus and the car form offer, as menu items with their id in `value`.
-import { getCarName, toParticipantOption } from '../core/labels';
+import { getCarName } from '../core/labels';
+import { toParticipantOption } from '../core/participantOptions';
 import { selectAttendingPlayers, selectCarsByParticipantId } from '../core/selectors';
 
 /** Returns null for a player who needs no pickup. */
@@ -13,8 +14,9 @@ const describeRide = (t, player, car) => {
   return player.travelsIndependently ? t('participant.travelsIndependently') : t('car.noRide');
 };
 
-const toOption = (t, { player, car }) =>
+const toOption = (t, state, { player, car }) =>
   toParticipantOption(
+    state,
     player,
     describeRide(t, player, car),
     player.pickupArea,
@@ -39,9 +41,9 @@ export const listDriverOptions = (t, state, carId) =>
   listRides(state)
     .filter(ride => isInCar(ride, carId) || !isDriver(ride))
     .sort((first, second) => isInCar(second, carId) - isInCar(first, carId))
-    .map(ride => toOption(t, ride));
+    .map(ride => toOption(t, state, ride));
 
 export const listPassengerOptions = (t, state, carId) =>
   listRides(state)
     .filter(ride => !isInCar(ride, carId) && !isDriver(ride))
-    .map(ride => toOption(t, ride));
+    .map(ride => toOption(t, state, ride));

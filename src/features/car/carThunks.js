@@ -1,4 +1,4 @@
-import { createDeleteThunk, createWriteThunk } from '../core/createWriteThunk';
+import { createDeleteThunk, createSaveThunk, createWriteThunk } from '../core/createWriteThunk';
 import { getCarName, joinDetails } from '../core/labels';
 import { selectCarView, selectParticipantsById } from '../core/selectors';
 
@@ -8,8 +8,12 @@ const describeSeating = ({ t, result: { seatedCount, missingSeatCount } }) =>
     missingSeatCount > 0 && t('car.seatsMissing', { count: missingSeatCount }),
   ) || t('car.nobodyToSeat');
 
-export const addCar = createWriteThunk('addCar');
-export const updateCar = createWriteThunk('updateCar');
+export const addCar = createSaveThunk('addCar', ({ t, result: id, state }) =>
+  getCarName(t, selectCarView(state, id)),
+);
+export const updateCar = createSaveThunk('updateCar', ({ t, parameters, state }) =>
+  getCarName(t, selectCarView(state, parameters.id)),
+);
 export const moveToCar = createWriteThunk('moveToCar');
 
 export const setDriver = createWriteThunk('setDriver', {

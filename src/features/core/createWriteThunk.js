@@ -2,7 +2,7 @@ import { createAction } from '@reduxjs/toolkit';
 import { getLocale } from '../../i18n/locale';
 import { setCompetitionData } from './competitionDataSlice';
 import { selectCompetition, selectCurrency } from './selectors';
-import { showErrorToast, showToast } from './toastSlice';
+import { dismissErrorToast, showErrorToast, showToast } from './toastSlice';
 
 /** Dispatched after each committed write. */
 export const recordWrite = createAction('database/recordWrite');
@@ -17,7 +17,7 @@ export const recordWrite = createAction('database/recordWrite');
  * success toast, or null for none. With `isUndoable`, that toast offers Undo.
  */
 export const createWriteThunk =
-  (writeName, { getMessage, isUndoable = false } = {}) =>
+  (writeName, { getMessage, isUndoable = false, isForNextScreen = false } = {}) =>
   (parameters = {}) =>
   (dispatch, getState, { repository, i18n }) => {
     const previousState = getState();
@@ -37,15 +37,26 @@ export const createWriteThunk =
 
     const { result, data, undo } = outcome;
     dispatch(recordWrite());
+    dispatch(dismissErrorToast(writeName));
     dispatch(setCompetitionData(data));
     const state = getState();
     const locale = getLocale(i18n, selectCurrency(state));
     const message = getMessage?.({ ...locale, parameters, result, previousState, state });
     if (message) {
-      dispatch(showToast(message, undo));
+      dispatch(showToast(message, { undo, isForNextScreen }));
     }
     return { isSaved: true, result };
   };
+
+/**
+ * For the write of a form. The saved record can be outside the visible part of its list, so a toast
+ * shows `getName(context)`, where `context` is that of getMessage.
+ */
+export const createSaveThunk = (writeName, getName) =>
+  createWriteThunk(writeName, {
+    isForNextScreen: true,
+    getMessage: context => context.t('common.saved', { name: getName(context) }),
+  });
 
 /** For a write that returns the record it deleted. The Undo toast shows `getName(record, t)`. */
 export const createDeleteThunk = (writeName, getName) =>

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { buildMailtoUrl, buildTelUrl } from '../../utils/contactUrls';
-import { showErrorToast, showToast } from './toastSlice';
+import { callService } from './callService';
+import { showToast } from './toastSlice';
 
 const openUrlOrReport =
   (url, unavailableKey) =>
@@ -25,12 +26,13 @@ export const copyText =
 /** Resolves to the clipboard's text, or to null after a toast that says why there is none. */
 export const readClipboard =
   () =>
-  async (dispatch, _getState, { services, i18n }) => {
-    let text;
-    try {
-      text = await services.clipboard.readText();
-    } catch (error) {
-      dispatch(showErrorToast('readClipboard', error, 'common.couldNotReadClipboard'));
+  async (dispatch, _getState, { i18n }) => {
+    const { isDone, result: text } = await dispatch(
+      callService('readClipboard', 'common.couldNotReadClipboard', ({ clipboard }) =>
+        clipboard.readText(),
+      ),
+    );
+    if (!isDone) {
       return null;
     }
     if (text.trim() === '') {
@@ -46,12 +48,11 @@ export const readClipboard =
 /** Resolves to whether the share dialog opened. */
 export const shareText =
   ({ subject, text }) =>
-  async (dispatch, _getState, { services }) => {
-    try {
-      await services.sharing.shareText({ subject, text });
-      return true;
-    } catch (error) {
-      dispatch(showErrorToast('shareText', error, 'common.couldNotShare'));
-      return false;
-    }
+  async dispatch => {
+    const { isDone } = await dispatch(
+      callService('shareText', 'common.couldNotShare', ({ sharing }) =>
+        sharing.shareText({ subject, text }),
+      ),
+    );
+    return isDone;
   };

@@ -21,19 +21,3 @@ export const describeHandicap = (t, { handicap }) =>
 
 export const getAttendanceLabel = (t, attendance) =>
   t(`participant.attendanceStatuses.${attendance}`);
-
-/** Returns the menu item or SelectField option for `participant`, with `details` under the name. */
-export const toParticipantOption = (participant, ...details) => ({
-  value: participant.id,
-  label: participant.name,
-  detail: joinDetails(...details),
-  keywords: participant.reading,
-});
-
-/** toParticipantOption for a list that also has participants who do not attend. */
-export const toParticipantOptionWithAttendance = (t, participant) =>
-  toParticipantOption(
-    participant,
-    getAttendanceLabel(t, participant.attendance),
-    describeHandicap(t, participant),
-  );

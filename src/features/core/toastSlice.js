@@ -6,24 +6,36 @@ const toastSlice = createSlice({
   initialState: [],
   reducers: {
     showToast: {
-      /** `undo`, if given, is the parameters of the repository's revertChanges. */
-      prepare: (message, undo = null) => ({ payload: { id: nanoid(), message, undo } }),
+      /**
+       * The `options` are `undo`, the parameters of the repository's revertChanges;
+       * `isForNextScreen`, for an action that closes its own screen; and `failedOperationName`.
+       */
+      prepare: (message, options) => ({ payload: { id: nanoid(), message, ...options } }),
       // A new toast replaces the earlier ones, except those that offer Undo.
-      reducer: (toasts, { payload }) => [...toasts.filter(toast => toast.undo !== null), payload],
+      reducer: (toasts, { payload }) => [...toasts.filter(toast => toast.undo), payload],
     },
     dismissToast: (toasts, { payload: id }) => toasts.filter(toast => toast.id !== id),
+    dismissErrorToast: (toasts, { payload: operationName }) =>
+      toasts.filter(toast => toast.failedOperationName !== operationName),
+    dismissScreenToasts: toasts =>
+      toasts
+        .filter(toast => toast.undo || toast.isForNextScreen)
+        .map(toast => ({ ...toast, isForNextScreen: false })),
     clearToasts: () => [],
   },
 });
 
-export const { showToast, dismissToast, clearToasts } = toastSlice.actions;
+export const { showToast, dismissToast, dismissErrorToast, dismissScreenToasts, clearToasts } =
+  toastSlice.actions;
 
 /** Shows a refusal's translation. Any other `error` is logged, and shown as `fallbackKey`. */
 export const showErrorToast =
   (operationName, error, fallbackKey) =>
   (dispatch, _getState, { services, i18n }) => {
     logUnexpectedError(services, operationName, error);
-    dispatch(showToast(describeError(i18n.t, error, fallbackKey)));
+    dispatch(
+      showToast(describeError(i18n.t, error, fallbackKey), { failedOperationName: operationName }),
+    );
   };
 
 export const selectToasts = state => state.toasts;

@@ -1,12 +1,7 @@
 import { getVacancyBadge } from '../../components/board/getVacancyBadge';
 import { GROUP_CAPACITY } from '../../domain/rules/limits';
-import {
-  describeGroupStart,
-  describeHandicap,
-  getGroupName,
-  joinDetails,
-  toParticipantOption,
-} from '../core/labels';
+import { describeGroupStart, describeHandicap, getGroupName, joinDetails } from '../core/labels';
+import { toParticipantOption } from '../core/participantOptions';
 import {
   selectAttendingPlayers,
   selectGroupsByParticipantId,
@@ -27,7 +22,10 @@ const createGroupMenus = ({ store, locale: { t, formatList }, navigation, showMe
   const toPlayerItem = (player, onPress) => {
     const group = findGroup(player);
     const groupName = group ? getGroupName(t, group) : t('group.unassigned');
-    return { ...toParticipantOption(player, groupName, describeHandicap(t, player)), onPress };
+    return {
+      ...toParticipantOption(getState(), player, groupName, describeHandicap(t, player)),
+      onPress,
+    };
   };
 
   const showMoveMenu = player =>

@@ -2,8 +2,6 @@ import { createSelector } from '@reduxjs/toolkit';
 import { countDriverlessPassengers } from '../../domain/cars/carSeats';
 import { isPrizeReady } from '../../domain/prizes/prizes';
 import { isTaskOverdue } from '../../domain/schedule/tasks';
-import { listWarnings } from '../../domain/warnings/warnings';
-import { createListSelector } from '../core/createListSelector';
 import {
   selectAttendingPlayers,
   selectCarViews,
@@ -38,8 +36,4 @@ export const selectHubCounts = createSelector(
     openTaskCount: data.tasks.filter(task => !task.done).length,
     overdueTaskCount: data.tasks.filter(task => isTaskOverdue(task, today)).length,
   }),
-);
-
-export const selectWarnings = createListSelector([selectCompetitionData], data =>
-  data.competition === null ? [] : listWarnings(data),
 );

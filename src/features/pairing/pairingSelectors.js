@@ -1,5 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { planCompetitionEvenOut } from '../../domain/groups/groupArrangement';
 import { getRulePair } from '../../domain/records/pairRule';
 import { createListSelector } from '../core/createListSelector';
 import { selectCompetitionData, selectParticipantsById } from '../core/selectors';
@@ -14,9 +12,4 @@ export const selectPairRuleViews = createListSelector(
       ...rule,
       players: getRulePair(rule).map(id => participantsById.get(id)),
     })),
-);
-
-export const selectCanEvenOut = createSelector(
-  [selectCompetitionData],
-  data => planCompetitionEvenOut(data).length > 0,
 );

@@ -1,15 +1,23 @@
 import { sumBy } from 'es-toolkit/math';
 import { planArrangement } from '../../domain/groups/groupArrangement';
-import { createWriteThunk } from '../core/createWriteThunk';
+import { getRulePair } from '../../domain/records/pairRule';
+import { createSaveThunk, createWriteThunk } from '../core/createWriteThunk';
+import { describeError, logUnexpectedError } from '../core/errors';
 import { getGroupName } from '../core/labels';
 import { selectCompetitionData, selectParticipantsById } from '../core/selectors';
-import { showErrorToast, showToast } from '../core/toastSlice';
+import { showToast } from '../core/toastSlice';
+import { getPairName } from './pairingLabels';
 
 /** More moves than this do not fit in a toast, which then counts the rest. */
 const MAX_LISTED_MOVE_COUNT = 4;
 
 export const setMemberLock = createWriteThunk('setMemberLock');
-export const savePairRule = createWriteThunk('savePairRule');
+export const savePairRule = createSaveThunk('savePairRule', ({ t, parameters, state }) =>
+  getPairName(
+    t,
+    getRulePair(parameters.values).map(id => selectParticipantsById(state).get(id)),
+  ),
+);
 
 export const deletePairRule = createWriteThunk('deletePairRule', {
   isUndoable: true,
@@ -51,12 +59,12 @@ const getPartnersKey = arrangement => listOccupiedGroups(arrangement).map(String
 
 /**
  * Plans an arrangement of the open competition that is not one of `rejectedArrangements`, and
- * writes nothing. Returns the result of planArrangement, or null after a toast that says why there
- * is none. The result also has `pastGroups`; passing those to the next call saves reading them again.
+ * writes nothing. Returns the result of planArrangement, an `errorMessage`, or null after a toast
+ * when there is no other. The result also has `pastGroups`, which saves the next call reading them.
  */
 export const proposeArrangement =
   ({ objective, rejectedArrangements = [], pastGroups }) =>
-  (dispatch, getState, { repository, i18n }) => {
+  (dispatch, getState, { repository, services, i18n }) => {
     const data = selectCompetitionData(getState());
     let proposal;
     try {
@@ -68,8 +76,8 @@ export const proposeArrangement =
         rejectedArrangements: rejectedArrangements.map(listOccupiedGroups),
       });
     } catch (error) {
-      dispatch(showErrorToast('proposeArrangement', error, 'common.couldNotLoad'));
-      return null;
+      logUnexpectedError(services, 'proposeArrangement', error);
+      return { errorMessage: describeError(i18n.t, error, 'common.couldNotLoad') };
     }
 
     const rejectedKeys = rejectedArrangements.map(getPartnersKey);

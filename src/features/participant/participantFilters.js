@@ -1,8 +1,14 @@
 import { filterByQuery } from '../../utils/search';
 
-/** `filter` is an attendance status or "all". */
+export const ATTENDANCE_FILTERS = {
+  all: () => true,
+  attending: ({ attendance }) => attendance === 'attending',
+  undecided: ({ attendance }) => attendance === 'undecided',
+  declined: ({ attendance }) => attendance === 'declined',
+};
+
 export const filterByAttendance = (participants, filter) =>
-  filter === 'all' ? participants : participants.filter(({ attendance }) => attendance === filter);
+  participants.filter(ATTENDANCE_FILTERS[filter]);
 
 export const filterByName = (people, query) =>
   filterByQuery(people, query, ({ name, reading }) => [name, reading]);

@@ -1,5 +1,5 @@
 import { joinLines } from '../../utils/plainText';
-import { createDeleteThunk, createWriteThunk } from '../core/createWriteThunk';
+import { createDeleteThunk, createSaveThunk, createWriteThunk } from '../core/createWriteThunk';
 import { getAttendanceLabel } from '../core/labels';
 import { describeRemovals } from './assignmentLabels';
 
@@ -8,13 +8,17 @@ const describeAttendanceRemovals = context => {
   return attendance === 'attending' ? null : describeRemovals(context, ids);
 };
 
-export const addParticipants = createWriteThunk('addParticipants');
+export const addParticipants = createSaveThunk('addParticipants', ({ formatList, parameters }) =>
+  formatList(parameters.valuesList.map(({ name }) => name)),
+);
 
 export const updateParticipant = createWriteThunk('updateParticipant', {
   isUndoable: true,
+  isForNextScreen: true,
   getMessage: context => {
     const { id, values } = context.parameters;
-    return values.attendance === 'attending' ? null : describeRemovals(context, [id]);
+    const removal = values.attendance === 'attending' ? null : describeRemovals(context, [id]);
+    return removal ?? context.t('common.saved', { name: values.name });
   },
 });
 

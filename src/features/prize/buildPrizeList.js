@@ -24,3 +24,9 @@ export const buildPrizeList = (data, { t, language }) => ({
   ],
   notes: [getHonorificsNote(language)],
 });
+
+export const PRIZE_LIST = {
+  labelKey: 'prize.exportList',
+  buildSheet: buildPrizeList,
+  hasContent: data => data.prizes.length > 0,
+};

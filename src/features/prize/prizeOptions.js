@@ -1,6 +1,8 @@
 import { isAttending } from '../../domain/participants/attendance';
 import { PRIZE_STATUSES } from '../../domain/records/prize';
-import { getAttendanceLabel, joinDetails } from '../core/labels';
+import { getAttendanceLabel } from '../core/labels';
+import { toParticipantOption } from '../core/participantOptions';
+import { selectParticipants } from '../core/selectors';
 
 const STATUS_TONES = {
   not_started: 'neutral',
@@ -17,15 +19,15 @@ export const getStatusBadge = (t, status) => ({
 export const getStatusOptions = t =>
   PRIZE_STATUSES.map(status => ({ value: status, ...getStatusBadge(t, status) }));
 
-/** Returns a menu option for each of `participants`; those attending come first. */
-export const getWinnerOptions = (t, participants) =>
-  [...participants]
+/** Returns a menu option for each participant; those attending come first. */
+export const getWinnerOptions = (t, state) =>
+  [...selectParticipants(state)]
     .sort((first, second) => isAttending(second) - isAttending(first))
-    .map(participant => ({
-      value: participant.id,
-      label: participant.name,
-      detail: joinDetails(
+    .map(participant =>
+      toParticipantOption(
+        state,
+        participant,
         participant.reading,
         !isAttending(participant) && getAttendanceLabel(t, participant.attendance),
       ),
-    }));
+    );

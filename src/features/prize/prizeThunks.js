@@ -1,6 +1,10 @@
-import { createDeleteThunk, createWriteThunk } from '../core/createWriteThunk';
+import { createDeleteThunk, createSaveThunk, createWriteThunk } from '../core/createWriteThunk';
 
-export const savePrize = createWriteThunk('savePrize');
+export const savePrize = createSaveThunk(
+  'savePrize',
+  ({ parameters }) => parameters.values.rankLabel,
+);
+export const updatePrize = createWriteThunk('savePrize');
 export const movePrize = createWriteThunk('movePrize');
 export const reversePrizes = createWriteThunk('reversePrizes');
 

@@ -1,9 +1,9 @@
 import { useStore } from 'react-redux';
 import { useOverlay } from '../../components/overlay/overlayContext';
 import { useLocale } from '../../i18n/locale';
-import { selectParticipants, selectPrizes } from '../core/selectors';
+import { selectPrizes } from '../core/selectors';
 import { getStatusOptions, getWinnerOptions } from './prizeOptions';
-import { movePrize, savePrize } from './prizeThunks';
+import { movePrize, updatePrize } from './prizeThunks';
 
 /** A menu reads the state when it opens, so the card of `prize` subscribes to nothing. */
 export const usePrizeMenus = prize => {
@@ -13,7 +13,7 @@ export const usePrizeMenus = prize => {
   const { id, rankLabel: name } = prize;
 
   const updateField = (field, value) =>
-    dispatch(savePrize({ id, values: { ...prize, [field]: value } }));
+    dispatch(updatePrize({ id, values: { ...prize, [field]: value } }));
 
   const showFieldMenu = (field, options, menu) =>
     showMenu({
@@ -29,7 +29,7 @@ export const usePrizeMenus = prize => {
     showFieldMenu('status', getStatusOptions(t), { title: t('prize.statusTitle', { name }) });
 
   const showWinnerMenu = () => {
-    const options = getWinnerOptions(t, selectParticipants(getState()));
+    const options = getWinnerOptions(t, getState());
     const clearOption = { value: null, icon: 'close', label: t('prize.clearWinner') };
     showFieldMenu(
       'winnerParticipantId',

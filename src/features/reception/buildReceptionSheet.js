@@ -1,7 +1,9 @@
 import { sumBy } from 'es-toolkit/math';
 import { isExempt, isFullyPaid } from '../../domain/accounts/fees';
+import { isAttending } from '../../domain/participants/attendance';
 import { getTeeName, joinDetails } from '../core/labels';
 import { describePaymentDifference } from './describePaymentDifference';
+import { selectReceptionRows } from './receptionSelectors';
 
 const CHECK_MARK = '✓';
 /** More rows than this are too small on one page to tick by hand. */
@@ -48,4 +50,11 @@ export const buildReceptionSheet = (rows, locale) => {
     ],
     notes: [t('reception.sheet.note')],
   };
+};
+
+export const RECEPTION_LIST = {
+  labelKey: 'reception.exportSheet',
+  buildSheet: (competitionData, locale) =>
+    buildReceptionSheet(selectReceptionRows({ competitionData }), locale),
+  hasContent: data => data.participants.some(isAttending),
 };

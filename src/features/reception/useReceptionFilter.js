@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { useRetainedFilter } from '../../components/list/useRetainedFilter';
 import { filterByName } from '../participant/participantFilters';
 import { selectSortedPlayerNames } from './receptionSelectors';
 
@@ -9,27 +10,16 @@ export const FILTER_PREDICATES = {
   unpaid: row => row.feeStatus.owedAmount > 0,
 };
 
-const toIdSet = items => new Set(items.map(item => item.id));
-
-/**
- * Filters and searches `rows`. A row that stops matching the filter stays until a filter is
- * selected again: otherwise the next person's row would move under the second tap.
- */
+/** Filters and searches `rows`. */
 export const useReceptionFilter = rows => {
   const names = useSelector(selectSortedPlayerNames);
   const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState('all');
-  const [retainedIds, setRetainedIds] = useState(() => new Set());
-
-  const matchingIds = useMemo(() => toIdSet(filterByName(names, query)), [names, query]);
-
-  const selectFilter = nextFilter => {
-    setFilter(nextFilter);
-    setRetainedIds(toIdSet(rows.filter(FILTER_PREDICATES[nextFilter])));
-  };
-
-  const visibleRows = rows.filter(
-    row => matchingIds.has(row.id) && (retainedIds.has(row.id) || FILTER_PREDICATES[filter](row)),
+  const { filteredItems, filter, selectFilter } = useRetainedFilter(rows, FILTER_PREDICATES);
+  const matchingIds = useMemo(
+    () => new Set(filterByName(names, query).map(({ id }) => id)),
+    [names, query],
   );
+
+  const visibleRows = filteredItems.filter(row => matchingIds.has(row.id));
   return { visibleRows, filter, selectFilter, query, setQuery };
 };

@@ -1,5 +1,5 @@
 import { findVacancy, listSubstitutes } from '../../domain/participants/replacement';
-import { toParticipantOptionWithAttendance } from '../core/labels';
+import { toParticipantOptionWithAttendance } from '../core/participantOptions';
 import { selectCompetitionData } from '../core/selectors';
 import { replaceParticipant } from './replacementThunks';
 
@@ -21,7 +21,7 @@ export const getReplacementMenuItem = ({ id, name }, { store, t, navigation, sho
           onPress: () => navigation.navigate('ParticipantForm', { replacedId: id }),
         },
         ...listSubstitutes(data, id).map(substitute => ({
-          ...toParticipantOptionWithAttendance(t, substitute),
+          ...toParticipantOptionWithAttendance(t, store.getState(), substitute),
           onPress: () => store.dispatch(replaceParticipant({ id, substituteId: substitute.id })),
         })),
       ],

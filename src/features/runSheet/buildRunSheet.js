@@ -25,3 +25,9 @@ export const buildRunSheet = ({ competition, runSheetItems }, { t }) => ({
   ],
   notes: [describeOrganizer(t, competition)],
 });
+
+export const RUN_SHEET = {
+  labelKey: 'runSheet.exportSheet',
+  buildSheet: buildRunSheet,
+  hasContent: data => data.runSheetItems.length > 0,
+};

@@ -1,13 +1,14 @@
 import { loadCompetitionList } from '../competition/competitionListSlice';
 import { createWriteThunk } from '../core/createWriteThunk';
-import { clearToasts, showErrorToast, showToast } from '../core/toastSlice';
+import { logUnexpectedError } from '../core/errors';
+import { clearToasts, showToast } from '../core/toastSlice';
 
 const deleteAllCompetitions = createWriteThunk('deleteAllCompetitions');
 
 /** Deletes every record and pending Undo, and keeps the settings. Returns whether it did. */
 export const deleteAllData =
   () =>
-  (dispatch, _getState, { repository, i18n }) => {
+  (dispatch, _getState, { repository, services, i18n }) => {
     if (!dispatch(deleteAllCompetitions()).isSaved) {
       return false;
     }
@@ -15,9 +16,10 @@ export const deleteAllData =
     dispatch(loadCompetitionList());
     try {
       repository.compactDatabase();
-      dispatch(showToast(i18n.t('settings.allDeleted')));
+      dispatch(showToast(i18n.t('settings.allDeleted'), { isForNextScreen: true }));
     } catch (error) {
-      dispatch(showErrorToast('compactDatabase', error, 'settings.couldNotCompact'));
+      logUnexpectedError(services, 'compactDatabase', error);
+      dispatch(showToast(i18n.t('settings.couldNotCompact'), { isForNextScreen: true }));
     }
     return true;
   };

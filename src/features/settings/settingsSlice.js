@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { showErrorToast } from '../core/toastSlice';
+import { callService } from '../core/callService';
 import { resolveLanguage } from './settings';
 
 /** `{ language, iconVariant }`, preloaded from storage at start-up. */
@@ -16,19 +16,18 @@ const { setSettings } = settingsSlice.actions;
 export const selectSettings = state => state.settings;
 
 /** Resolves to whether `changes` were stored. */
-const saveSettings =
-  changes =>
-  async (dispatch, getState, { services }) => {
-    const settings = { ...selectSettings(getState()), ...changes };
-    try {
-      await services.settingsStorage.writeSettings(settings);
-    } catch (error) {
-      dispatch(showErrorToast('saveSettings', error, 'common.couldNotSave'));
-      return false;
-    }
+const saveSettings = changes => async (dispatch, getState) => {
+  const settings = { ...selectSettings(getState()), ...changes };
+  const { isDone } = await dispatch(
+    callService('saveSettings', 'common.couldNotSave', ({ settingsStorage }) =>
+      settingsStorage.writeSettings(settings),
+    ),
+  );
+  if (isDone) {
     dispatch(setSettings(settings));
-    return true;
-  };
+  }
+  return isDone;
+};
 
 /** Switches the interface to the language that the setting and the phone now select. */
 export const applyLanguage =
@@ -47,19 +46,19 @@ export const changeLanguage = language => async dispatch => {
 };
 
 /** The setting is saved first, because Android closes the app as soon as the icon changes. */
-export const changeIcon =
-  iconVariant =>
-  async (dispatch, getState, { services }) => {
-    const previousVariant = selectSettings(getState()).iconVariant;
-    if (!(await dispatch(saveSettings({ iconVariant })))) {
-      return;
-    }
-    try {
-      await services.appIcon.setVariant(iconVariant);
-    } catch (error) {
-      await dispatch(saveSettings({ iconVariant: previousVariant }));
-      dispatch(showErrorToast('changeIcon', error, 'settings.couldNotChangeIcon'));
-    }
-  };
+export const changeIcon = iconVariant => async (dispatch, getState) => {
+  const previousVariant = selectSettings(getState()).iconVariant;
+  if (!(await dispatch(saveSettings({ iconVariant })))) {
+    return;
+  }
+  const { isDone } = await dispatch(
+    callService('changeIcon', 'settings.couldNotChangeIcon', ({ appIcon }) =>
+      appIcon.setVariant(iconVariant),
+    ),
+  );
+  if (!isDone) {
+    await dispatch(saveSettings({ iconVariant: previousVariant }));
+  }
+};
 
 export default settingsSlice.reducer;

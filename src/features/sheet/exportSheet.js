@@ -1,26 +1,9 @@
 import { getLocale } from '../../i18n/locale';
 import { toFileBaseName } from '../../utils/fileName';
-import { selectCompetitionData, selectCurrency } from '../core/selectors';
-import { showErrorToast } from '../core/toastSlice';
+import { callService } from '../core/callService';
+import { runWithProgress } from '../core/progressSlice';
+import { selectCompetitionData } from '../core/selectors';
 import { renderSheet } from './renderSheet';
-
-// The PDF library fails, or never settles, when two conversions overlap, as after a double tap.
-let isConverting = false;
-
-/** Resolves to the PDF in base64, or to null after a toast when the conversion fails. */
-const convertToPdf =
-  html =>
-  async (dispatch, _getState, { services }) => {
-    isConverting = true;
-    try {
-      return await services.createPdf(html);
-    } catch (error) {
-      dispatch(showErrorToast('createPdf', error, 'common.couldNotExport'));
-      return null;
-    } finally {
-      isConverting = false;
-    }
-  };
 
 /**
  * Shares a sheet of the open competition as a PDF; the share dialog also offers printing.
@@ -28,25 +11,35 @@ const convertToPdf =
  */
 export const exportSheet =
   buildSheet =>
-  async (dispatch, getState, { services, i18n }) => {
-    if (isConverting) {
-      return;
-    }
+  async (dispatch, getState, { i18n }) => {
     const data = selectCompetitionData(getState());
-    const locale = getLocale(i18n, selectCurrency(getState()));
+    const locale = getLocale(i18n, data.competition.currency);
     const sheet = buildSheet(data, locale);
-    const base64 = await dispatch(convertToPdf(renderSheet(sheet, data.competition, locale)));
-    if (base64 === null) {
+    const convertToPdf = callService('createPdf', 'common.couldNotExport', services =>
+      services.createPdf(renderSheet(sheet, data.competition, locale)),
+    );
+    // The PDF library fails when two conversions overlap, which the progress dialog prevents.
+    const { isDone, result: base64 } = await dispatch(
+      runWithProgress(locale.t('sheet.creatingPdf'), convertToPdf),
+    );
+    if (!isDone) {
       return;
     }
-    try {
-      await services.sharing.shareFile({
-        baseName: toFileBaseName(`${sheet.title} ${data.competition.name}`),
-        extension: 'pdf',
-        mimeType: 'application/pdf',
-        base64,
-      });
-    } catch (error) {
-      dispatch(showErrorToast('shareFile', error, 'common.couldNotShare'));
-    }
+    const baseName = toFileBaseName(`${sheet.title} ${data.competition.name}`);
+    await dispatch(
+      callService('shareFile', 'common.couldNotShare', ({ sharing }) =>
+        sharing.shareFile({ baseName, extension: 'pdf', mimeType: 'application/pdf', base64 }),
+      ),
+    );
   };
+
+/**
+ * Returns the menu item that exports one type of sheet. `sheetType` is `{ labelKey, buildSheet,
+ * hasContent(competitionData) }`.
+ */
+export const getSheetMenuItem = (sheetType, t, { dispatch, getState }) => ({
+  icon: 'printer-outline',
+  label: t(sheetType.labelKey),
+  isDisabled: !sheetType.hasContent(selectCompetitionData(getState())),
+  onPress: () => dispatch(exportSheet(sheetType.buildSheet)),
+});

@@ -7,10 +7,23 @@ export const getControl = (page, name, role = 'button') =>
 export const getText = (page, text) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
 
+export const REPEAT_INTERVAL_MS = 320;
+
+const lastTapTimes = new WeakMap();
+
+/** Taps `control` late enough that the app cannot take it for the second tap of a double tap. */
+export const tapControl = async control => {
+  const page = control.page();
+  const elapsedMs = Date.now() - (lastTapTimes.get(page) ?? 0);
+  await page.waitForTimeout(Math.max(0, REPEAT_INTERVAL_MS - elapsedMs));
+  await control.tap();
+  lastTapTimes.set(page, Date.now());
+};
+
 /** Taps the buttons `names` one after another. */
 export const tapButtons = async (page, ...names) => {
   for (const name of names) {
-    await getControl(page, name).tap();
+    await tapControl(getControl(page, name));
   }
 };
 
@@ -20,7 +33,7 @@ export const fillField = (page, label, text) => getControl(page, label, 'textbox
 export const pickDateTime = async (page, label, value) => {
   await tapButtons(page, label);
   await page.getByTestId('spinner').fill(value);
-  await page.getByRole('dialog').getByRole('button').last().tap();
+  await tapControl(page.getByRole('dialog').getByRole('button').last());
 };
 
 export const readClipboard = page => page.evaluate(() => navigator.clipboard.readText());

@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
+import { REPEAT_INTERVAL_MS } from './actions';
 
 const MOVE_STEP_COUNT = 6;
+const DOUBLE_TAP_INTERVAL_MS = 120;
 
 export const getCenter = async locator => {
   const { x, y, width, height } = await locator.boundingBox();
@@ -58,5 +60,28 @@ export const createTouch = async page => {
     await releaseTouch();
   };
 
-  return { moveTo, releaseTouch, cancelTouch, liftPlayer, dragPlayer, swipeFrom };
+  /** Taps the centre of `locator` twice, whatever is there by the second tap. */
+  const doubleTap = async locator => {
+    await locator.tap({ trial: true });
+    await page.waitForTimeout(REPEAT_INTERVAL_MS);
+    const point = await getCenter(locator);
+    const startTime = Date.now();
+    for (const offsetMs of [0, DOUBLE_TAP_INTERVAL_MS]) {
+      // The events carry their own time, so that a slow machine does not turn them into two taps.
+      const timestamp = (startTime + offsetMs) / 1000;
+      await client.send('Input.dispatchTouchEvent', {
+        type: 'touchStart',
+        touchPoints: [point],
+        timestamp,
+      });
+      await client.send('Input.dispatchTouchEvent', {
+        type: 'touchEnd',
+        touchPoints: [],
+        timestamp,
+      });
+      await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+    }
+  };
+
+  return { doubleTap, moveTo, releaseTouch, cancelTouch, liftPlayer, dragPlayer, swipeFrom };
 };

@@ -21,7 +21,7 @@ test('a new car shows its driver, capacity, departure and pickup note', async ()
   await pressControls('Save');
 
   expect(screen.getByTestId('card:Car 1')).toHaveTextContent(
-    /1 of 5 seats.*06:15 · North station.*East exit.*AnnDriver/,
+    /1 of 5 seats.*06:15 · North station.*East exit.*Ann.*Driver/,
   );
 });
 

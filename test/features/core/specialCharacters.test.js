@@ -54,13 +54,13 @@ test.each([
   [[], [COMPETITION]],
   [['Participants'], [PLAYER, ABSENTEE]],
   [['Groups'], [PLAYER]],
-  [['Groups', 'Arrange', 'Preview'], [PLAYER]],
+  [['Groups', 'Arrange'], [PLAYER]],
   [['Cars'], [CAR, PLAYER]],
   [['Prizes'], [PRIZE, PLAYER]],
   [['Run sheet'], [RUN_SHEET_ITEM]],
   [['E-mail summary'], [COMPETITION, PLAYER, CAR]],
   [['To-do'], [TASK]],
-  [['Reception'], [PLAYER]],
+  [['Check-in'], [PLAYER]],
   [['Accounts'], [ABSENTEE, ACCOUNT_ENTRY]],
 ])('the screen at %j from the hub shows names as typed', async (controls, names) => {
   await renderSpecialNames();
@@ -100,7 +100,7 @@ test.each([
 
 test.each([
   [['Groups', 'Menu', 'Pairing sheet (PDF)'], [PLAYER]],
-  [['Groups', 'Menu', 'Member list for the course (PDF)'], [PLAYER]],
+  [['Groups', 'Menu', 'Player list for the course (PDF)'], [PLAYER]],
   [
     ['Cars', 'Menu', 'Car list (PDF)'],
     [CAR, PLAYER],
@@ -110,7 +110,7 @@ test.each([
     [PRIZE, PLAYER],
   ],
   [['Run sheet', 'Share or print PDF'], [RUN_SHEET_ITEM]],
-  [['Reception', 'Menu', 'Reception list (PDF)'], [PLAYER]],
+  [['Check-in', 'Menu', 'Check-in list (PDF)'], [PLAYER]],
   [['Accounts', 'Accounts report', 'PDF'], [ACCOUNT_ENTRY]],
 ])('the PDF at %j has names as text, not as markup', async (controls, names) => {
   const { services } = await renderSpecialNames();

@@ -123,7 +123,7 @@ test('"Replace with…" gives the slot to a substitute', async () => {
 
 test.each([
   ['Pairing sheet (PDF)', /^Pairing.sheet/],
-  ['Member list for the course (PDF)', /^Member.list/],
+  ['Player list for the course (PDF)', /^Player.list/],
 ])('"%s" shares that sheet', async (menuLabel, expectedName) => {
   const { services } = await renderGroups({ players: ['Ann'], groups: [['Ann']] });
   await pressControls('Menu', menuLabel);

@@ -24,9 +24,11 @@ test('the passengers of a driverless car count as having no ride', async () => {
   expect(screen.getByText('1 car · 2 without a ride')).toBeOnTheScreen();
 });
 
-test('the warning card is absent when there is nothing to fix', async () => {
+test('the card holds only the next step when there is nothing to fix', async () => {
   await renderHub({ players: NAMES, groups: [NAMES.slice(0, 3), NAMES.slice(3)] });
-  expect(screen.queryByTestId('warnings')).toBeNull();
+  expect(within(screen.getByTestId('notices')).getByRole('button')).toHaveAccessibleName(
+    'Send the final details',
+  );
 });
 
 test('the warning about a small group evens the groups out', async () => {

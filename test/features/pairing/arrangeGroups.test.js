@@ -40,7 +40,7 @@ describe('Arrange', () => {
 
   test('Apply puts nine players into three threes', async () => {
     const seed = await renderGroups({ players: createPlayerNames(9) });
-    await pressControls('Arrange', 'Preview', 'Apply');
+    await pressControls('Arrange', 'Apply');
     expect(listGroupSizes(seed)).toEqual([3, 3, 3]);
     expect(screen.getByText('Unassigned attending (0)')).toBeOnTheScreen();
   });
@@ -52,7 +52,7 @@ describe('Arrange', () => {
       ['Ben', 'Dan', 'Eve'],
     ]);
     await openGroups(seed);
-    await pressControls('Arrange', 'Balanced handicaps', 'Preview', 'Apply');
+    await pressControls('Arrange', 'Balanced handicaps', 'Apply');
     expect(listPartners(seed, 'Ann')).toEqual(['Cat', 'Fay']);
   });
 
@@ -62,7 +62,7 @@ describe('Arrange', () => {
       await seedOtherRound(seed, [['Ann', partner]]);
     }
     await openGroups(seed);
-    await pressControls('Arrange', 'New partners', 'Preview', 'Apply');
+    await pressControls('Arrange', 'New partners', 'Apply');
     expect(listPartners(seed, 'Ann')).toEqual(['Ben', 'Dan']);
   });
 
@@ -70,7 +70,7 @@ describe('Arrange', () => {
     const seed = await seedCompetition({ players: PLAYERS.slice(0, 3) });
     await seedOtherRound(seed, [['Ann', 'Cat']]);
     await openGroups(seed);
-    await pressControls('Arrange', 'Preview');
+    await pressControls('Arrange');
     expect(screen.getByTestId('preview:Group 1')).toHaveTextContent(
       /08:00 · OUT.*Ann.*Ben.*Cat.*Average HCP 4\.7.*Ann and Cat have played together once$/,
     );
@@ -78,31 +78,31 @@ describe('Arrange', () => {
 
   test('the preview of 144 players mounts only its first cards', async () => {
     await renderGroups({ players: createPlayerNames(144) });
-    await pressControls('Arrange', 'Preview');
+    await pressControls('Arrange');
     expect(screen.getAllByTestId(/^preview:/)).toHaveLength(4);
   });
 
   test('cancelling the preview changes nothing', async () => {
     const seed = await renderGroups({ players: PLAYERS, groups: FOUR_AND_TWO });
-    await pressControls('Arrange', 'Preview', 'Cancel');
+    await pressControls('Arrange', 'Cancel');
     expect(seed.getGroupNames()).toEqual(FOUR_AND_TWO);
   });
 
   test('Undo restores the earlier groups and removes the new one', async () => {
     const seed = await renderGroups({ players: PLAYERS, groups: [['Ann', 'Ben']] });
-    await pressControls('Arrange', 'Preview', 'Apply', 'Undo');
+    await pressControls('Arrange', 'Apply', 'Undo');
     expect(seed.getGroupNames()).toEqual([['Ann', 'Ben']]);
   });
 
   test('"Try another" proposes the next best arrangement', async () => {
     const seed = await renderGroups({ players: PLAYERS });
-    await pressControls('Arrange', 'Preview', 'Try another', 'Apply');
+    await pressControls('Arrange', 'Try another', 'Apply');
     expect(listPartners(seed, 'Ann')).toEqual(['Dan', 'Eve']);
   });
 
   test('"Try another" does not read the history again', async () => {
     const { connection } = await renderGroups({ players: PLAYERS });
-    await pressControls('Arrange', 'Preview');
+    await pressControls('Arrange');
     const executeSql = jest.spyOn(connection, 'executeSql');
 
     await pressControls('Try another');
@@ -112,13 +112,13 @@ describe('Arrange', () => {
 
   test('"Try another" says when there is no other arrangement', async () => {
     await renderGroups({ players: createPlayerNames(4) });
-    await pressControls('Arrange', 'Preview', 'Try another');
+    await pressControls('Arrange', 'Try another');
     expect(screen.getByText('No other arrangement was found')).toBeOnTheScreen();
   });
 
   test('a start after 23:59 is refused before the preview', async () => {
     await renderGroups({ details: { firstTeeTime: '23:55' }, players: PLAYERS });
-    await pressControls('Arrange', 'Preview');
+    await pressControls('Arrange');
     expect(screen.getByText(/^Group 2 would start after 23:59/)).toBeOnTheScreen();
     expect(screen.queryByText('Apply')).toBeNull();
   });
@@ -129,7 +129,7 @@ describe('Arrange', () => {
     addPairRule(seed, 'apart', 'Ben', 'Cat');
     lockPlayers(seed, 'Ann', 'Eve');
     await openGroups(seed);
-    await pressControls('Arrange', 'Preview');
+    await pressControls('Arrange');
     expect(
       screen.getByText(
         /them\. Keep together: Ann and Eve Locked in Group 1: Ann Locked in Group 2: Eve$/,
@@ -141,7 +141,7 @@ describe('Arrange', () => {
     const seed = await seedCompetition({ players: PLAYERS });
     ['Ben', 'Cat', 'Dan', 'Eve'].forEach(name => addPairRule(seed, 'together', 'Ann', name));
     await openGroups(seed);
-    await pressControls('Arrange', 'Preview', 'Edit rules');
+    await pressControls('Arrange', 'Edit rules');
     expect(getControl('Ann and Eve')).toBeOnTheScreen();
   });
 });

@@ -56,7 +56,7 @@ test('a rule with an absent player says when it applies', async () => {
   expect(screen.getByText('Keep together · Applies when both attend')).toBeOnTheScreen();
 });
 
-test('Back returns to the panel, which has kept its choice', async () => {
+test('Back returns to the proposal, which has kept its choice', async () => {
   await renderRules();
   await pressControls('Back');
   expect(getControl('New partners')).toBeChecked();

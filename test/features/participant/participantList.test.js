@@ -80,3 +80,19 @@ describe('setting attendance for several', () => {
     expect(app.getData()).toEqual(previousData);
   });
 });
+
+describe('a row whose status no longer matches the filter', () => {
+  beforeEach(async () => {
+    await renderParticipants({ players: ['Ann', 'Ben'] });
+    await pressControls('Attending 2', 'Ann: Declined');
+  });
+
+  test('stays in the list', () => {
+    expect(screen.getByText('Ann')).toBeOnTheScreen();
+  });
+
+  test('leaves when the filter is selected again', async () => {
+    await pressControls('Attending 1');
+    expect(screen.queryByText('Ann')).toBeNull();
+  });
+});

@@ -93,13 +93,27 @@ describe('status', () => {
 describe('winner', () => {
   test('one person can win several prizes', async () => {
     await renderPrizes(THREE_PRIZES, { seed });
-    await pressControls('Cup: Choose winner', 'Ann', 'Plate: Choose winner', 'Ann');
+    await pressControls(
+      'Menu for Cup',
+      'Choose winner',
+      'Ann',
+      'Menu for Plate',
+      'Choose winner',
+      'Ann',
+    );
     expect(screen.getAllByText('Ann')).toHaveLength(2);
   });
 
   test('the menu clears a winner', async () => {
     await renderPrizes([CUP], { seed });
-    await pressControls('Cup: Choose winner', 'Ann', 'Menu for Cup', 'Choose winner', 'Nobody yet');
+    await pressControls(
+      'Menu for Cup',
+      'Choose winner',
+      'Ann',
+      'Menu for Cup',
+      'Choose winner',
+      'Nobody yet',
+    );
     expect(screen.queryByText('Ann')).not.toBeOnTheScreen();
   });
 });
@@ -127,7 +141,7 @@ describe('deleting', () => {
 
   test('Undo restores the prize with its position and winner', async () => {
     const app = await renderPrizes(THREE_PRIZES, { seed });
-    await pressControls('Plate: Choose winner', 'Ann');
+    await pressControls('Menu for Plate', 'Choose winner', 'Ann');
     const { prizes: expectedPrizes } = app.getData();
     await swipeRow('Plate');
     await pressControls('Undo');

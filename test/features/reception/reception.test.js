@@ -5,7 +5,7 @@ import { seedAccounts } from '../../support/seedAccounts';
 
 const renderReception = async seed => {
   const app = await renderApp({ database: await seedAccounts(seed) });
-  await pressControls('Spring Cup', 'Reception');
+  await pressControls('Spring Cup', 'Check-in');
   return app;
 };
 
@@ -27,7 +27,7 @@ test('lists attending players in reading order', async () => {
 
 test('a row shows the group and tee time', async () => {
   await renderReception({ groups: [['Ann']] });
-  expect(screen.getByText('Group 1 · 08:00 · OUT')).toBeOnTheScreen();
+  expect(screen.getByText('Group 1 · 08:00')).toBeOnTheScreen();
 });
 
 test('search matches the reading', async () => {
@@ -154,7 +154,7 @@ test('a check-in changes the props of that row only', async () => {
 describe('the reception list', () => {
   const exportHtml = async seed => {
     const app = await renderReception(seed);
-    await pressControls('Menu', 'Reception list (PDF)');
+    await pressControls('Menu', 'Check-in list (PDF)');
     return app.services.createPdf.mock.calls[0][0];
   };
 

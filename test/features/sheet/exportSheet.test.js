@@ -58,3 +58,10 @@ test('a double tap starts one conversion', async () => {
   await doubleTapControl(EXPORT_LABEL);
   expect(services.createPdf).toHaveBeenCalledTimes(1);
 });
+
+test('a progress dialog covers the screen during the conversion', async () => {
+  const { services } = await renderExportableSheet();
+  services.createPdf.mockReturnValueOnce(new Promise(() => {}));
+  await pressControls(EXPORT_LABEL);
+  expect(screen.getByRole('heading')).toHaveTextContent('Creating the PDF…');
+});

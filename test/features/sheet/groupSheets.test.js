@@ -1,5 +1,5 @@
-import { buildMemberList } from '../../../src/features/group/sheets/buildMemberList';
 import { buildPairingSheet } from '../../../src/features/group/sheets/buildPairingSheet';
+import { buildPlayerList } from '../../../src/features/group/sheets/buildPlayerList';
 import { createPlayerNames, seedCompetition } from '../../support/seedCompetition';
 import { createSheetLocale, listCellTexts } from '../../support/sheetContent';
 
@@ -76,9 +76,9 @@ describe('pairing sheet', () => {
   });
 });
 
-describe('member list', () => {
+describe('player list', () => {
   test('has a row per player, with reading and handicap', async () => {
-    const sheet = await buildSeededSheet(buildMemberList, {
+    const sheet = await buildSeededSheet(buildPlayerList, {
       players: [
         { name: 'Ann', reading: 'アン', handicap: -2.1 },
         { name: 'Ben', handicap: 0 },
@@ -94,7 +94,7 @@ describe('member list', () => {
   });
 
   test('lists attending players without a group, and nobody who declined', async () => {
-    const sheet = await buildSeededSheet(buildMemberList, {
+    const sheet = await buildSeededSheet(buildPlayerList, {
       players: ['Ann', { name: 'Ben', attendance: 'declined' }],
     });
     expect(listBlocks(sheet)).toEqual([['Unassigned', ['Ann', null, null]]]);
@@ -103,7 +103,7 @@ describe('member list', () => {
 
 test.each([
   ['pairing sheet', buildPairingSheet],
-  ['member list', buildMemberList],
+  ['player list', buildPlayerList],
 ])('the %s has no contact details or private notes', async (_name, buildSheet) => {
   const sheet = await buildSeededSheet(buildSheet, {
     players: [{ name: 'Ann', phone: '090-1234', email: 'ann@example.com', note: 'Slow' }],

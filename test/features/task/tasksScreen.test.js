@@ -23,7 +23,7 @@ describe('adding', () => {
       'Confirm who is playing',
       'Order the prizes',
       'Arrange groups and cars',
-      'Send the member list to the course',
+      'Send the player list to the course',
       'Send the final details',
       'Settle up and send the accounts',
     ]);
@@ -59,9 +59,16 @@ describe('adding', () => {
 });
 
 describe('ticking', () => {
-  test('moves a task from Open to Done', async () => {
+  test('leaves a task where it is', async () => {
     await renderTasks(TASKS);
     await pressControls('Book: done');
+    const texts = screen.getAllByText(/^(Open|Done|Book|Invite)$/).map(text => text.props.children);
+    expect(texts).toEqual(['Open', 'Book', 'Invite']);
+  });
+
+  test('moves a task to Done once the screen is opened again', async () => {
+    await renderTasks([{ title: 'Book' }, { title: 'Invite' }]);
+    await pressControls('Book: done', 'Back', 'To-do');
     const texts = screen.getAllByText(/^(Open|Done|Book|Invite)$/).map(text => text.props.children);
     expect(texts).toEqual(['Open', 'Invite', 'Done', 'Book']);
   });

@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { useLocale } from '../../../i18n/locale';
 import { usePaymentMenus } from '../usePaymentMenus';
-import AmountCard from './AmountCard';
+import AmountRow from './AmountRow';
 
 const AbsenteePaymentRow = ({ payment }) => {
   const { t, formatAmount } = useLocale();
   const { showAbsenteeMenu } = usePaymentMenus();
   return (
-    <AmountCard
+    <AmountRow
       label={payment.payerName}
       detail={t(`accounts.payerStatuses.${payment.payerStatus}`)}
       amount={formatAmount(payment.amount)}

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useDispatch } from 'react-redux';
-import RecordCard from '../../../components/list/RecordCard';
+import RecordRow from '../../../components/list/RecordRow';
 import AmountLine from '../../../components/text/AmountLine';
 import { useLocale } from '../../../i18n/locale';
 import { joinDetails } from '../../core/labels';
 import { deleteAccountEntry } from '../accountsThunks';
-import AmountCard from './AmountCard';
+import AmountRow from './AmountRow';
 
 /** The props are one line from ledgerLines.js. */
 const LedgerRow = ({ id, label, detail, amount, isEntry, routeName }) => {
@@ -17,17 +17,17 @@ const LedgerRow = ({ id, label, detail, amount, isEntry, routeName }) => {
 
   if (!isEntry) {
     const handlePress = routeName && (() => navigation.navigate(routeName));
-    return <AmountCard label={label} detail={detail} amount={amountText} onPress={handlePress} />;
+    return <AmountRow label={label} detail={detail} amount={amountText} onPress={handlePress} />;
   }
   return (
-    <RecordCard
+    <RecordRow
       name={label}
       hint={joinDetails(amountText, detail)}
       onEdit={() => navigation.navigate('AccountEntryForm', { id })}
       onDelete={() => dispatch(deleteAccountEntry({ id }))}
     >
       <AmountLine label={label} detail={detail} amount={amountText} />
-    </RecordCard>
+    </RecordRow>
   );
 };
 

@@ -1,14 +1,14 @@
 import { memo } from 'react';
 import { useLocale } from '../../../i18n/locale';
 import { usePaymentMenus } from '../usePaymentMenus';
-import AmountCard from './AmountCard';
+import AmountRow from './AmountRow';
 
 const OverpaymentRow = ({ feeStatus }) => {
   const { t, formatAmount } = useLocale();
   const { showAttendeeMenu } = usePaymentMenus();
   const { name, feeAmount, paidAmount, refundAmount } = feeStatus;
   return (
-    <AmountCard
+    <AmountRow
       label={name}
       detail={t('accounts.overpaid', {
         paid: formatAmount(paidAmount),

@@ -12,7 +12,7 @@ import { copyText, shareText } from '../../core/deviceActions';
 import { selectCompetitionData } from '../../core/selectors';
 import { useToday } from '../../core/useClock';
 import { exportSheet } from '../../sheet/exportSheet';
-import { buildReportSheet, composeReportText } from '../accountsReport';
+import { ACCOUNTS_REPORT, composeReportText } from '../accountsReport';
 
 const AccountsReportScreen = () => {
   const locale = useLocale();
@@ -24,7 +24,7 @@ const AccountsReportScreen = () => {
   const text = composeReportText(data, locale, today);
   const subject = t('accounts.text.subject', { name: data.competition.name });
 
-  const handleExport = () => dispatch(exportSheet(() => buildReportSheet(data, locale, today)));
+  const handleExport = () => dispatch(exportSheet(ACCOUNTS_REPORT.buildSheet));
 
   return (
     <Screen title={t('accounts.report')}>

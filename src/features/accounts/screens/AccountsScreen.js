@@ -3,9 +3,10 @@ import Button from '../../../components/controls/Button';
 import ButtonRow from '../../../components/controls/ButtonRow';
 import Footer from '../../../components/layout/Footer';
 import Screen from '../../../components/layout/Screen';
-import List from '../../../components/list/List';
-import { buildListSection, createSectionRenderer } from '../../../components/list/listSections';
+import DividedList from '../../../components/list/DividedList';
+import { buildListSection } from '../../../components/list/listSections';
 import { useLocale } from '../../../i18n/locale';
+import { useCompetitionPhase } from '../../core/useCompetitionPhase';
 import {
   selectAbsenteePayments,
   selectAccounts,
@@ -16,12 +17,9 @@ import BalanceCard from '../components/BalanceCard';
 import LedgerRow from '../components/LedgerRow';
 import OverpaymentRow from '../components/OverpaymentRow';
 import { buildFeeLine, listExpenseLines, listIncomeLines } from '../ledgerLines';
-import { useIsForecast } from '../useIsForecast';
 
 // The list mixes three kinds of row, so each item names its component.
-const renderItem = createSectionRenderer(({ item: { Component, props } }) => (
-  <Component {...props} />
-));
+const renderItem = ({ item: { Component, props } }) => <Component {...props} />;
 
 const toLineItem = line => ({ id: line.id, Component: LedgerRow, props: line });
 
@@ -43,7 +41,7 @@ const AccountsScreen = ({ navigation }) => {
   const accounts = useSelector(selectAccounts);
   const absenteePayments = useSelector(selectAbsenteePayments);
   const overpaidStatuses = useSelector(selectOverpaidStatuses);
-  const isForecast = useIsForecast();
+  const isForecast = useCompetitionPhase() === 'before';
 
   const expectedLines =
     isForecast && accounts.uncollectedFees.amount > 0
@@ -67,7 +65,7 @@ const AccountsScreen = ({ navigation }) => {
 
   return (
     <Screen title={t('accounts.title')}>
-      <List
+      <DividedList
         data={items}
         renderItem={renderItem}
         ListHeaderComponent={<BalanceCard accounts={accounts} isForecast={isForecast} />}

@@ -1,48 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDispatch } from 'react-redux';
-import ListRow from '../../../components/list/ListRow';
-import { useOverlay } from '../../../components/overlay/overlayContext';
+import LinkCard from '../../../components/list/LinkCard';
 import { useLocale } from '../../../i18n/locale';
-import { runQuery } from '../../core/runQuery';
-import { showToast } from '../../core/toastSlice';
-import { shareBackup } from '../backupThunks';
+import { useFullBackup } from '../useFullBackup';
 
 /** The "Back up all data" and "Restore" rows of Settings. */
 const BackupRows = () => {
   const { t } = useLocale();
+  const handleBackUp = useFullBackup();
   const navigation = useNavigation();
-  const dispatch = useDispatch();
-  const { confirmAction } = useOverlay();
-
-  const backUpCompetitions = async competitionIds => {
-    const isConfirmed = await confirmAction({
-      title: t('backup.backUpAll'),
-      message: t('backup.privacyNotice'),
-      confirmLabel: t('backup.shareFile'),
-    });
-    if (isConfirmed && (await dispatch(shareBackup(competitionIds))).isTooLarge) {
-      navigation.navigate('PartialBackup');
-    }
-  };
-
-  const handleBackUp = () => {
-    const competitions = dispatch(runQuery('listCompetitions'));
-    if (competitions?.length === 0) {
-      dispatch(showToast(t('backup.nothingToBackUp')));
-    } else if (competitions) {
-      backUpCompetitions(competitions.map(({ id }) => id));
-    }
-  };
 
   return (
     <>
-      <ListRow
+      <LinkCard
         icon="tray-arrow-up"
         label={t('backup.backUpAll')}
         detail={t('backup.backUpAllHint')}
         onPress={handleBackUp}
       />
-      <ListRow
+      <LinkCard
         icon="tray-arrow-down"
         label={t('backup.restore')}
         detail={t('backup.restoreHint')}

@@ -7,9 +7,10 @@ import PillBar from '../../../components/controls/PillBar';
 import EmptyState from '../../../components/feedback/EmptyState';
 import Screen from '../../../components/layout/Screen';
 import { useLocale } from '../../../i18n/locale';
+import { selectNamesakeDetails } from '../../core/participantOptions';
 import { selectCarViews, selectUnseatedPlayers } from '../../core/selectors';
-import { exportSheet } from '../../sheet/exportSheet';
-import { buildCarSheet } from '../buildCarSheet';
+import { getSheetMenuItem } from '../../sheet/exportSheet';
+import { CAR_LIST } from '../buildCarSheet';
 import { getPickupBadge } from '../carOptions';
 import { arrangeCars, moveToCar } from '../carThunks';
 import CarCard from '../components/CarCard';
@@ -26,24 +27,17 @@ const CarsScreen = ({ navigation }) => {
   const cars = useSelector(selectCarViews);
   const unseatedPlayers = useSelector(selectUnseatedPlayers);
 
+  const namesakeDetails = useSelector(selectNamesakeDetails);
   const handleAdd = () => navigation.navigate('CarForm');
 
   return (
     <Screen
       title={t('hub.cars')}
-      menuItems={[
-        getIndependentTravelItem(t, store),
-        {
-          icon: 'file-pdf-box',
-          label: t('car.exportSheet'),
-          isDisabled: cars.length === 0,
-          onPress: () => dispatch(exportSheet(buildCarSheet)),
-        },
-      ]}
+      menuItems={[getIndependentTravelItem(t, store), getSheetMenuItem(CAR_LIST, t, store)]}
     >
       {cars.length > 0 && (
         <PillBar>
-          <Pill icon="auto-fix" label={t('car.arrange')} onPress={() => dispatch(arrangeCars())} />
+          <Pill isPrimary label={t('car.arrange')} onPress={() => dispatch(arrangeCars())} />
           <Pill icon="plus" label={t('car.add')} onPress={handleAdd} />
         </PillBar>
       )}
@@ -64,6 +58,7 @@ const CarsScreen = ({ navigation }) => {
           <Tray
             title={t('car.trayTitle', { count: unseatedPlayers.length })}
             players={unseatedPlayers}
+            getDetail={player => namesakeDetails.get(player.id)}
             getBadge={player => getPickupBadge(t, player)}
             onPressPlayer={showMoveMenu}
             onMove={showMoveMenu}

@@ -7,7 +7,7 @@ import { useLocale } from '../../../i18n/locale';
 import DateTimeField from '../../core/components/DateTimeField';
 import FeeField from './FeeField';
 
-const CompetitionFields = ({ showsMoreDetails, storedCurrency }) => {
+const CompetitionFields = ({ storedCurrency }) => {
   const { t } = useLocale();
   const [meetTime, firstTeeTime, startFormat] = useWatch({
     name: ['meetTime', 'firstTeeTime', 'startFormat'],
@@ -44,7 +44,7 @@ const CompetitionFields = ({ showsMoreDetails, storedCurrency }) => {
         hint={t('competition.notesHint')}
         type="multiline"
       />
-      <MoreDetails isInitiallyExpanded={showsMoreDetails}>
+      <MoreDetails>
         <SegmentedField
           name="startFormat"
           label={t('competition.startFormat')}

@@ -43,6 +43,7 @@ const SummaryCard = ({ competition, facts, factsStyle, ...cardProps }) => {
 const buildStyles = colors => ({
   card: {
     gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
     borderWidth: 1.5,
     borderColor: colors.accent,
     borderRadius: radius.xl,
@@ -58,7 +59,7 @@ const buildStyles = colors => ({
   },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   titles: { flexGrow: 1, flexBasis: '60%' },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xxs },
   fact: {
     gap: spacing.xxs,
     paddingHorizontal: spacing.xs,

@@ -9,8 +9,7 @@ import { updateCompetition } from '../competitionThunks';
 import CompetitionFields from '../components/CompetitionFields';
 import { useCompetitionForm } from '../useCompetitionForm';
 
-/** The route parameter `showsMoreDetails` opens the form with its optional fields expanded. */
-const EditCompetitionScreen = ({ route }) => {
+const EditCompetitionScreen = () => {
   const { t } = useLocale();
   const dispatch = useDispatch();
   const { showDialog } = useOverlay();
@@ -39,10 +38,7 @@ const EditCompetitionScreen = ({ route }) => {
 
   return (
     <FormScreen title={t('competition.editTitle')} form={form} onSave={handleSave}>
-      <CompetitionFields
-        storedCurrency={competition.currency}
-        showsMoreDetails={route.params?.showsMoreDetails}
-      />
+      <CompetitionFields storedCurrency={competition.currency} />
     </FormScreen>
   );
 };

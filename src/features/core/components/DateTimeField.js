@@ -7,8 +7,8 @@ import PickerField from '../../../components/form/PickerField';
 import BottomPanel from '../../../components/overlay/BottomPanel';
 import { useLocale } from '../../../i18n/locale';
 import { toDateObject, toDateString, toTimeString } from '../../../utils/dateTime';
+import { callService } from '../callService';
 import { useServices } from '../services';
-import { showErrorToast } from '../toastSlice';
 
 /** A time picker needs a date. No time zone changes its clocks on this one. */
 const TIME_PICKER_DATE = '2001-01-10';
@@ -38,13 +38,13 @@ const DateTimeField = ({ name, mode, suggestedValue, ...pickerProps }) => {
 
   const openAndroidDialog = async value => {
     Keyboard.dismiss();
-    try {
-      const pickedValue = await dateTimePicker.openDialog({ mode, value });
-      if (pickedValue !== null) {
-        field.onChange(toFieldValue(pickedValue));
-      }
-    } catch (error) {
-      dispatch(showErrorToast('openDateTimePicker', error, 'common.pickerUnavailable'));
+    const { result: pickedValue } = await dispatch(
+      callService('openDateTimePicker', 'common.pickerUnavailable', () =>
+        dateTimePicker.openDialog({ mode, value }),
+      ),
+    );
+    if (pickedValue) {
+      field.onChange(toFieldValue(pickedValue));
     }
   };
 
@@ -61,6 +61,7 @@ const DateTimeField = ({ name, mode, suggestedValue, ...pickerProps }) => {
   return (
     <>
       <PickerField
+        name={name}
         icon={icon}
         valueText={field.value && mode === 'date' ? formatDate(field.value) : field.value}
         error={fieldState.error}

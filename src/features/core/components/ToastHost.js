@@ -4,7 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import Toast from '../../../components/feedback/Toast';
-import { size, spacing } from '../../../theme/tokens';
+import { spacing } from '../../../theme/tokens';
 import { undoWrite } from '../createWriteThunk';
 import { dismissToast, selectToasts } from '../toastSlice';
 
@@ -40,15 +40,18 @@ const TimedToast = ({ id, message, undo, newerToastCount }) => {
 };
 
 /**
- * Stacks the toasts above the keyboard and a screen's footer, tray or floating button. With
+ * Docks the toasts at the bottom edge, or on the keyboard or a screen's footer or tray. With
  * `hasOpenOverlay` they move to the top, clear of the panel's or dialog's buttons.
  */
-const ToastHost = ({ hasOpenOverlay, footerHeight }) => {
+const ToastHost = ({ hasOpenOverlay, toastMargins }) => {
   const toasts = useSelector(selectToasts);
   const insets = useSafeAreaInsets();
   const position = hasOpenOverlay
     ? { top: insets.top + spacing.xs }
-    : { bottom: Math.max(insets.bottom + size.toastOffset, footerHeight + spacing.xs) };
+    : {
+        bottom: Math.max(insets.bottom, toastMargins.bottom) + spacing.xxs,
+        right: toastMargins.right + spacing.xs,
+      };
   return (
     <KeyboardStickyView
       testID="toasts"
@@ -65,7 +68,7 @@ const ToastHost = ({ hasOpenOverlay, footerHeight }) => {
 };
 
 const styles = StyleSheet.create({
-  host: { position: 'absolute', left: spacing.md, right: spacing.md, gap: spacing.xs },
+  host: { position: 'absolute', left: spacing.xs, right: spacing.xs, gap: spacing.xxs },
 });
 
 export default ToastHost;

@@ -1,14 +1,18 @@
 import { range } from 'es-toolkit/math';
 import { memo } from 'react';
+import { useDispatch } from 'react-redux';
 import BoardCard from '../../../components/board/BoardCard';
 import EmptySlot from '../../../components/board/EmptySlot';
 import { GROUP_CAPACITY } from '../../../domain/rules/limits';
 import { useLocale } from '../../../i18n/locale';
 import { describeGroupStart, getGroupName } from '../../core/labels';
+import { evenOutGroups } from '../../pairing/pairingThunks';
 import { useGroupMenus } from '../useGroupMenus';
 import GroupMember from './GroupMember';
 
-const GroupCard = ({ group }) => {
+/** With `offersEvenOut`, that action takes the last empty slot, where it moves no other control. */
+const GroupCard = ({ group, offersEvenOut }) => {
+  const dispatch = useDispatch();
   const { t } = useLocale();
   const { showGroupMenu, showPlayerMenu, showMoveMenu, showAddPlayerMenu } = useGroupMenus();
   const groupName = getGroupName(t, group);
@@ -29,7 +33,7 @@ const GroupCard = ({ group }) => {
           onMove={showMoveMenu}
         />
       ))}
-      {range(GROUP_CAPACITY - group.members.length).map(index => (
+      {range(GROUP_CAPACITY - group.members.length - (offersEvenOut ? 1 : 0)).map(index => (
         <EmptySlot
           key={index}
           text={t('group.addPlayer')}
@@ -37,6 +41,15 @@ const GroupCard = ({ group }) => {
           onPress={() => showAddPlayerMenu(group)}
         />
       ))}
+      {offersEvenOut && (
+        <EmptySlot
+          icon="scale-balance"
+          color="warning"
+          text={t('pairing.evenOut')}
+          label={t('pairing.evenOut')}
+          onPress={() => dispatch(evenOutGroups())}
+        />
+      )}
     </BoardCard>
   );
 };

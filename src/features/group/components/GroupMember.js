@@ -1,19 +1,23 @@
 import BoardPlayer from '../../../components/board/BoardPlayer';
 import { useLocale } from '../../../i18n/locale';
 import { describeHandicap, joinDetails } from '../../core/labels';
-import MemberDetails from '../../pairing/components/MemberDetails';
+import { useNamesakeDetail } from '../../core/participantOptions';
 
 const GroupMember = ({ player, isLocked, onPress, onMove }) => {
   const { t } = useLocale();
+  const namesakeDetail = useNamesakeDetail(player.id);
   return (
     <BoardPlayer
       player={player}
-      hint={joinDetails(describeHandicap(t, player), isLocked && t('group.locked'))}
+      icon={isLocked && 'lock'}
+      detail={joinDetails(
+        isLocked && t('group.locked'),
+        namesakeDetail,
+        describeHandicap(t, player),
+      )}
       onPress={onPress}
       onMove={onMove}
-    >
-      <MemberDetails player={player} isLocked={isLocked} />
-    </BoardPlayer>
+    />
   );
 };
 

@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import Board from '../../../components/board/Board';
 import Tray from '../../../components/board/Tray';
 import Button from '../../../components/controls/Button';
@@ -9,35 +8,33 @@ import EmptyState from '../../../components/feedback/EmptyState';
 import Screen from '../../../components/layout/Screen';
 import { useOverlay } from '../../../components/overlay/overlayContext';
 import { useLocale } from '../../../i18n/locale';
+import { selectNamesakeDetails } from '../../core/participantOptions';
 import {
   selectGroupViews,
   selectHasAttendingPlayers,
   selectUngroupedPlayers,
 } from '../../core/selectors';
-import ArrangePanel from '../../pairing/components/ArrangePanel';
-import { selectCanEvenOut } from '../../pairing/pairingSelectors';
-import { evenOutGroups } from '../../pairing/pairingThunks';
-import { exportSheet } from '../../sheet/exportSheet';
+import { useCompetitionPhase } from '../../core/useCompetitionPhase';
+import { getSheetMenuItem } from '../../sheet/exportSheet';
 import GroupCard from '../components/GroupCard';
+import { selectFirstSmallGroupId } from '../groupSelectors';
 import { addGroup, autoFillGroups, moveToGroup, renumberGroups } from '../groupThunks';
-import { buildMemberList } from '../sheets/buildMemberList';
-import { buildPairingSheet } from '../sheets/buildPairingSheet';
+import { PAIRING_SHEET } from '../sheets/buildPairingSheet';
+import { PLAYER_LIST } from '../sheets/buildPlayerList';
 import { useGroupMenus } from '../useGroupMenus';
-
-const renderGroup = ({ item }) => <GroupCard group={item} />;
 
 const GroupsScreen = ({ navigation }) => {
   const { t } = useLocale();
   const dispatch = useDispatch();
+  const store = useStore();
   const { confirmAction } = useOverlay();
   const { showFindPlayerMenu, showPlayerMenu, showMoveMenu } = useGroupMenus();
   const groups = useSelector(selectGroupViews);
   const ungroupedPlayers = useSelector(selectUngroupedPlayers);
+  const namesakeDetails = useSelector(selectNamesakeDetails);
   const hasPlayers = useSelector(selectHasAttendingPlayers);
-  const canEvenOut = useSelector(selectCanEvenOut);
-  const [isArrangePanelOpen, setIsArrangePanelOpen] = useState(false);
-
-  const handleArrange = () => setIsArrangePanelOpen(true);
+  const smallGroupId = useSelector(selectFirstSmallGroupId);
+  const isFinished = useCompetitionPhase() === 'after';
 
   const handleRenumber = async () => {
     const isConfirmed = await confirmAction({
@@ -50,10 +47,12 @@ const GroupsScreen = ({ navigation }) => {
     }
   };
 
+  const renderGroup = ({ item }) => (
+    <GroupCard group={item} offersEvenOut={item.id === smallGroupId && !isFinished} />
+  );
+
   const emptyState = hasPlayers ? (
-    <EmptyState icon="golf" title={t('group.emptyTitle')} message={t('group.emptyMessage')}>
-      <Button icon="auto-fix" label={t('pairing.arrange')} onPress={handleArrange} />
-    </EmptyState>
+    <EmptyState icon="golf" title={t('group.emptyTitle')} message={t('group.emptyMessage')} />
   ) : (
     <EmptyState icon="golf" title={t('group.emptyTitle')} message={t('group.noAttendingMessage')}>
       <Button
@@ -73,18 +72,8 @@ const GroupsScreen = ({ navigation }) => {
           isDisabled: !hasPlayers,
           onPress: showFindPlayerMenu,
         },
-        {
-          icon: 'file-pdf-box',
-          label: t('sheet.exportPairingSheet'),
-          isDisabled: groups.every(group => group.members.length === 0),
-          onPress: () => dispatch(exportSheet(buildPairingSheet)),
-        },
-        {
-          icon: 'file-pdf-box',
-          label: t('sheet.exportMemberList'),
-          isDisabled: !hasPlayers,
-          onPress: () => dispatch(exportSheet(buildMemberList)),
-        },
+        getSheetMenuItem(PAIRING_SHEET, t, store),
+        getSheetMenuItem(PLAYER_LIST, t, store),
         {
           icon: 'sort-numeric-ascending',
           label: t('group.renumber'),
@@ -94,22 +83,14 @@ const GroupsScreen = ({ navigation }) => {
       ]}
     >
       <PillBar>
-        {hasPlayers && groups.length > 0 && (
-          <Pill icon="auto-fix" label={t('pairing.arrange')} onPress={handleArrange} />
-        )}
-        {canEvenOut && (
-          <Pill
-            icon="scale-balance"
-            label={t('pairing.evenOut')}
-            onPress={() => dispatch(evenOutGroups())}
-          />
-        )}
-        <Pill icon="plus" label={t('group.add')} onPress={() => dispatch(addGroup())} />
         <Pill
-          icon="format-list-numbered"
-          label={t('group.autoFill')}
-          onPress={() => dispatch(autoFillGroups())}
+          label={t('pairing.arrange')}
+          isPrimary
+          isDisabled={!hasPlayers}
+          onPress={() => navigation.navigate('ArrangementPreview')}
         />
+        <Pill label={t('group.autoFill')} onPress={() => dispatch(autoFillGroups())} />
+        <Pill icon="plus" label={t('group.add')} onPress={() => dispatch(addGroup())} />
       </PillBar>
       <Board
         data={groups}
@@ -120,12 +101,12 @@ const GroupsScreen = ({ navigation }) => {
           <Tray
             title={t('group.trayTitle', { count: ungroupedPlayers.length })}
             players={ungroupedPlayers}
+            getDetail={player => namesakeDetails.get(player.id)}
             onPressPlayer={showPlayerMenu}
             onMove={showMoveMenu}
           />
         }
       />
-      {isArrangePanelOpen && <ArrangePanel onDismiss={() => setIsArrangePanelOpen(false)} />}
     </Screen>
   );
 };

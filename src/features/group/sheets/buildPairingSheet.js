@@ -40,3 +40,9 @@ export const buildPairingSheet = (data, { t, language, formatList }) => {
     ],
   };
 };
+
+export const PAIRING_SHEET = {
+  labelKey: 'sheet.exportPairingSheet',
+  buildSheet: buildPairingSheet,
+  hasContent: data => data.groupMembers.length > 0,
+};

@@ -1,24 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Card from '../../../components/display/Card';
 import IconTile from '../../../components/display/IconTile';
 import AppText from '../../../components/text/AppText';
 import { spacing } from '../../../theme/tokens';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
 
-/** Above this font scale a label no longer fits half of a small phone's width. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 const MIN_LABEL_WIDTH = 92;
 
 const Tile = ({ routeName, icon, label, summary, needsAttention = false }) => {
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   return (
     <Card
       label={label}
       accessibilityHint={summary}
       onPress={() => navigation.navigate(routeName)}
-      style={[styles.tile, fontScale > MAX_TWO_COLUMN_FONT_SCALE && styles.fullWidth]}
+      style={[styles.tile, isLargeText && styles.fullWidth]}
     >
       <View style={styles.heading}>
         <IconTile icon={icon} />

@@ -5,10 +5,9 @@ import { useLocale } from '../../../i18n/locale';
 import SummaryCard from '../../competition/components/SummaryCard';
 import { useCompetitionActions } from '../../competition/useCompetitionActions';
 import { selectCompetition } from '../../core/selectors';
+import HubLinks from '../components/HubLinks';
 import HubTiles from '../components/HubTiles';
-import MoneyRows from '../components/MoneyRows';
-import UnsentChangesRow from '../components/UnsentChangesRow';
-import WarningCard from '../components/WarningCard';
+import NoticeCard from '../components/NoticeCard';
 
 const HubScreen = () => {
   const { t, formatAmount } = useLocale();
@@ -31,10 +30,9 @@ const HubScreen = () => {
     <Screen title={t('hub.title')} menuItems={getMenuItems(competition)}>
       <ScrollArea>
         <SummaryCard competition={competition} facts={facts} />
-        <WarningCard />
-        <UnsentChangesRow />
+        <NoticeCard />
         <HubTiles />
-        <MoneyRows />
+        <HubLinks />
       </ScrollArea>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import ListRow from '../../../components/list/ListRow';
+import LinkCard from '../../../components/list/LinkCard';
 import { useLocale } from '../../../i18n/locale';
 import { selectCompetition, selectHasAttendingPlayers } from '../../core/selectors';
 import { formatPoliteNames } from '../compose/textLayout';
@@ -18,7 +18,7 @@ const MessageSuggestion = ({ messageType }) => {
   const asksForReply = MESSAGE_DEFINITIONS[messageType].fixedSections.includes('replyDeadline');
 
   const renderMessageLink = (targetType, label, detail) => (
-    <ListRow
+    <LinkCard
       icon={MESSAGE_DEFINITIONS[targetType].icon}
       label={label}
       detail={detail}
@@ -28,10 +28,14 @@ const MessageSuggestion = ({ messageType }) => {
 
   if (asksForReply && (replyDeadline === null || organizerName === null)) {
     return (
-      <ListRow
+      <LinkCard
         icon="calendar-edit"
         label={t('message.addReplyDetails')}
-        onPress={() => navigation.navigate('EditCompetition', { showsMoreDetails: true })}
+        onPress={() =>
+          navigation.navigate('EditCompetition', {
+            field: replyDeadline === null ? 'replyDeadline' : 'organizerName',
+          })
+        }
       />
     );
   }

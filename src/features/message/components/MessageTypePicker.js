@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import ListRow from '../../../components/list/ListRow';
+import LinkCard from '../../../components/list/LinkCard';
 import { useOverlay } from '../../../components/overlay/overlayContext';
 import { MESSAGE_TYPES } from '../../../domain/records/messageTemplate';
 import { useLocale } from '../../../i18n/locale';
@@ -33,7 +33,7 @@ const MessageTypePicker = ({ messageType, onChange }) => {
   const currentType = describeType(messageType);
   return (
     <View style={styles.picker}>
-      <ListRow
+      <LinkCard
         {...currentType}
         trailingIcon="chevron-down"
         aria-label={t('message.type')}

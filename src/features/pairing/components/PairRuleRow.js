@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useDispatch } from 'react-redux';
 import IconTile from '../../../components/display/IconTile';
-import RecordCard from '../../../components/list/RecordCard';
+import RecordRow from '../../../components/list/RecordRow';
 import LabelWithDetail from '../../../components/text/LabelWithDetail';
 import { isAttending } from '../../../domain/participants/attendance';
 import { useLocale } from '../../../i18n/locale';
@@ -22,7 +22,7 @@ const PairRuleRow = ({ rule: { id, kind, players } }) => {
     !players.every(isAttending) && t('pairing.ruleInactive'),
   );
   return (
-    <RecordCard
+    <RecordRow
       name={pairName}
       hint={detail}
       onEdit={() => navigation.navigate('PairRuleForm', { id })}
@@ -30,7 +30,7 @@ const PairRuleRow = ({ rule: { id, kind, players } }) => {
     >
       <IconTile icon={KIND_ICONS[kind]} />
       <LabelWithDetail label={pairName} detail={detail} />
-    </RecordCard>
+    </RecordRow>
   );
 };
 

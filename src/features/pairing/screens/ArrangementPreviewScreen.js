@@ -1,63 +1,81 @@
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'react-redux';
 import Button from '../../../components/controls/Button';
 import ButtonRow from '../../../components/controls/ButtonRow';
+import EmptyState from '../../../components/feedback/EmptyState';
 import Footer from '../../../components/layout/Footer';
 import Screen from '../../../components/layout/Screen';
 import List from '../../../components/list/List';
+import { DEFAULT_OBJECTIVE } from '../../../domain/pairing/planGroups';
 import { useLocale } from '../../../i18n/locale';
+import { spacing } from '../../../theme/tokens';
+import ArrangementOptions from '../components/ArrangementOptions';
 import ArrangementSummary from '../components/ArrangementSummary';
 import PreviewGroupCard from '../components/PreviewGroupCard';
+import { describeConflict } from '../pairingLabels';
 import { applyArrangement } from '../pairingThunks';
-import { useArrangementRequest } from '../useArrangementRequest';
+import { useArrangementProposal } from '../useArrangementProposal';
 
 const INITIAL_CARD_COUNT = 4;
 
 const renderGroup = ({ item }) => <PreviewGroupCard group={item} />;
 
-/** The route parameters are `objective`, `pastGroups` and the first `arrangement`. */
-const ArrangementPreviewScreen = ({ navigation, route: { params } }) => {
+const ArrangementPreviewScreen = ({ navigation }) => {
   const { t } = useLocale();
-  const dispatch = useDispatch();
-  const requestArrangement = useArrangementRequest();
-  const [shownArrangements, setShownArrangements] = useState([params.arrangement]);
-  const arrangement = shownArrangements.at(-1);
-
-  const handleTryAnother = () => {
-    const { objective, pastGroups } = params;
-    const proposal = requestArrangement({
-      objective,
-      pastGroups,
-      rejectedArrangements: shownArrangements,
-    });
-    if (proposal) {
-      setShownArrangements([...shownArrangements, proposal.arrangement]);
-    }
-  };
+  const store = useStore();
+  const [objective, setObjective] = useState(DEFAULT_OBJECTIVE);
+  const { proposal, proposeAnother } = useArrangementProposal(objective);
+  const { arrangement, conflict, errorMessage } = proposal ?? {};
 
   const handleApply = () => {
-    if (dispatch(applyArrangement({ arrangement })).isSaved) {
-      // Unlike goBack, popTo ends on the same screen after a double tap.
-      navigation.popTo('Groups');
+    if (store.dispatch(applyArrangement({ arrangement })).isSaved) {
+      navigation.goBack();
     }
   };
+
+  const header = (
+    <View style={styles.header}>
+      <ArrangementOptions objective={objective} onChangeObjective={setObjective} />
+      {arrangement && <ArrangementSummary arrangement={arrangement} />}
+      {errorMessage && <EmptyState icon="alert-circle-outline" title={errorMessage} />}
+      {conflict && (
+        <EmptyState
+          icon="alert-circle-outline"
+          title={t('pairing.conflictTitle')}
+          message={describeConflict(t, store.getState(), conflict)}
+        >
+          <Button label={t('pairing.editRules')} onPress={() => navigation.navigate('PairRules')} />
+        </EmptyState>
+      )}
+    </View>
+  );
 
   return (
     <Screen title={t('pairing.previewTitle')} variant="form">
       <List
-        data={arrangement}
+        data={arrangement ?? []}
         renderItem={renderGroup}
         initialNumToRender={INITIAL_CARD_COUNT}
-        ListHeaderComponent={<ArrangementSummary arrangement={arrangement} />}
+        ListHeaderComponent={header}
       />
       <Footer>
         <ButtonRow>
-          <Button variant="secondary" label={t('pairing.tryAnother')} onPress={handleTryAnother} />
-          <Button label={t('pairing.apply')} onPress={handleApply} />
+          <Button
+            variant="secondary"
+            label={t('pairing.tryAnother')}
+            isDisabled={!arrangement}
+            onPress={proposeAnother}
+          />
+          <Button label={t('pairing.apply')} isDisabled={!arrangement} onPress={handleApply} />
         </ButtonRow>
       </Footer>
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xs },
+});
 
 export default ArrangementPreviewScreen;

@@ -3,7 +3,7 @@ import Button from '../../../components/controls/Button';
 import FloatingButton from '../../../components/controls/FloatingButton';
 import EmptyState from '../../../components/feedback/EmptyState';
 import Screen from '../../../components/layout/Screen';
-import List from '../../../components/list/List';
+import DividedList from '../../../components/list/DividedList';
 import { useLocale } from '../../../i18n/locale';
 import PairRuleRow from '../components/PairRuleRow';
 import { selectPairRuleViews } from '../pairingSelectors';
@@ -18,7 +18,7 @@ const PairRulesScreen = ({ navigation }) => {
 
   return (
     <Screen title={t('pairing.rules')}>
-      <List
+      <DividedList
         data={rules}
         renderItem={renderRule}
         ListEmptyComponent={

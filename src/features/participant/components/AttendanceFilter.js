@@ -53,7 +53,7 @@ const buildStyles = colors => ({
     flexGrow: 1,
     alignItems: 'center',
     minWidth: size.touchTarget,
-    padding: spacing.xxs,
+    paddingHorizontal: spacing.xxs,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.lg,

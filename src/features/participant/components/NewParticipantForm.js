@@ -8,7 +8,6 @@ import { useRecordForm } from '../../../components/form/useRecordForm';
 import { participantSchema } from '../../../domain/records/participant';
 import { findEarlierPerson, linkToPerson } from '../../../domain/roster/findEarlierPerson';
 import { useLocale } from '../../../i18n/locale';
-import { showToast } from '../../core/toastSlice';
 import { replaceParticipant } from '../../replacement/replacementThunks';
 import { addParticipants } from '../participantThunks';
 import { describeLink, describePerson } from '../personLabels';
@@ -44,11 +43,6 @@ const NewParticipantForm = ({ replacedId, onAddAnother }) => {
     navigation.goBack();
   };
 
-  const handleAddAnother = () => {
-    dispatch(showToast(t('participant.added', { name: name.trim() })));
-    onAddAnother();
-  };
-
   const details = earlierPerson && describePerson(t, earlierPerson);
   const linkOffer = earlierPerson && (
     <ChoiceCard
@@ -67,7 +61,7 @@ const NewParticipantForm = ({ replacedId, onAddAnother }) => {
       onSave={handleSave}
       onSaved={handleSaved}
       secondarySave={
-        !isSubstitute && { label: t('participant.saveAndAddAnother'), onSaved: handleAddAnother }
+        !isSubstitute && { label: t('participant.saveAndAddAnother'), onSaved: onAddAnother }
       }
     >
       <ParticipantFields autoFocus hasAttendance={!isSubstitute} linkOffer={linkOffer} />

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useDispatch, useStore } from 'react-redux';
-import SegmentedControl from '../../../components/controls/SegmentedControl';
-import Avatar from '../../../components/display/Avatar';
-import RecordCard from '../../../components/list/RecordCard';
+import RecordRow from '../../../components/list/RecordRow';
 import { useOverlay } from '../../../components/overlay/overlayContext';
-import LabelWithDetail from '../../../components/text/LabelWithDetail';
+import LabelWithStatus from '../../../components/text/LabelWithStatus';
 import { useLocale } from '../../../i18n/locale';
 import { callPhone, writeMailTo } from '../../core/deviceActions';
 import { describeHandicap, joinDetails } from '../../core/labels';
+import { useNamesakeDetail } from '../../core/participantOptions';
 import { getReplacementMenuItem } from '../../replacement/getReplacementMenuItem';
 import { getAttendanceOptions } from '../attendanceOptions';
 import { deleteParticipant, setAttendance } from '../participantThunks';
+import AttendanceChips from './AttendanceChips';
 
 const ParticipantRow = ({ participant }) => {
   const { t } = useLocale();
@@ -19,17 +19,9 @@ const ParticipantRow = ({ participant }) => {
   const dispatch = useDispatch();
   const store = useStore();
   const { showMenu } = useOverlay();
-  const { id, name, reading, phone, email, attendance, needsPickup } = participant;
-
-  const details = joinDetails(
-    reading,
-    describeHandicap(t, participant),
-    needsPickup && t('participant.needsPickup'),
-  );
-  const attendanceOptions = getAttendanceOptions(t).map(option => ({
-    ...option,
-    accessibilityLabel: `${name}: ${option.label}`,
-  }));
+  const { id, name, phone, email, attendance, needsPickup } = participant;
+  const status = getAttendanceOptions(t).find(option => option.value === attendance);
+  const details = joinDetails(useNamesakeDetail(id), describeHandicap(t, participant));
   const getMenuItems = () => [
     phone && {
       icon: 'phone-outline',
@@ -47,23 +39,27 @@ const ParticipantRow = ({ participant }) => {
   ];
 
   return (
-    <RecordCard
+    <RecordRow
       name={name}
-      hint={details}
+      hint={joinDetails(status.label, details, needsPickup && t('participant.needsPickup'))}
       onEdit={() => navigation.navigate('ParticipantForm', { id })}
       onDelete={() => dispatch(deleteParticipant({ id }))}
       getMenuItems={getMenuItems}
-      footer={
-        <SegmentedControl
-          options={attendanceOptions}
-          value={attendance}
+      trailing={
+        <AttendanceChips
+          name={name}
+          attendance={attendance}
           onChange={value => dispatch(setAttendance({ ids: [id], attendance: value }))}
         />
       }
     >
-      <Avatar name={name} />
-      <LabelWithDetail label={name} detail={details} />
-    </RecordCard>
+      <LabelWithStatus
+        label={name}
+        icons={[needsPickup && 'car-outline']}
+        status={status}
+        detail={details}
+      />
+    </RecordRow>
   );
 };
 

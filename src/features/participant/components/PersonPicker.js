@@ -1,10 +1,10 @@
 import { memo, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/controls/Button';
-import ChoiceCard from '../../../components/controls/ChoiceCard';
+import ChoiceRow from '../../../components/controls/ChoiceRow';
 import EmptyState from '../../../components/feedback/EmptyState';
 import SearchInput from '../../../components/form/SearchInput';
-import List from '../../../components/list/List';
+import DividedList from '../../../components/list/DividedList';
 import ListControls from '../../../components/list/ListControls';
 import AppText from '../../../components/text/AppText';
 import { useLocale } from '../../../i18n/locale';
@@ -12,7 +12,7 @@ import { spacing } from '../../../theme/tokens';
 import { filterByName } from '../participantFilters';
 
 const PersonOption = memo(({ personId, onSelect, ...cardProps }) => (
-  <ChoiceCard
+  <ChoiceRow
     role="checkbox"
     onPress={() => onSelect([personId], !cardProps.isSelected)}
     {...cardProps}
@@ -78,7 +78,7 @@ const PersonPicker = ({ people, getDetail, selectedPersonIds, setSelectedPersonI
   );
 
   return (
-    <List
+    <DividedList
       data={matches}
       keyExtractor={getPersonId}
       renderItem={renderPerson}

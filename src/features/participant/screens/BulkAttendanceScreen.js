@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import Button from '../../../components/controls/Button';
 import ButtonRow from '../../../components/controls/ButtonRow';
 import Footer from '../../../components/layout/Footer';
@@ -7,7 +7,7 @@ import Screen from '../../../components/layout/Screen';
 import AppText from '../../../components/text/AppText';
 import { PARTICIPANT_ORDERS } from '../../../domain/participants/participantOrder';
 import { useLocale } from '../../../i18n/locale';
-import { getAttendanceLabel, joinDetails } from '../../core/labels';
+import { toParticipantOptionWithAttendance } from '../../core/participantOptions';
 import { selectParticipants } from '../../core/selectors';
 import { getAttendanceOptions } from '../attendanceOptions';
 import AttendanceFilter from '../components/AttendanceFilter';
@@ -19,6 +19,7 @@ import { useSaveAndReturn } from '../useSaveAndReturn';
 /** The route parameters are the `filter` and `order` that the participant list had. */
 const BulkAttendanceScreen = ({ route: { params } }) => {
   const { t } = useLocale();
+  const store = useStore();
   const saveAndReturn = useSaveAndReturn();
   const participants = useSelector(selectParticipants);
   const [filter, setFilter] = useState(params.filter);
@@ -36,9 +37,7 @@ const BulkAttendanceScreen = ({ route: { params } }) => {
     <Screen title={t('participant.bulkAttendance')} variant="form">
       <PersonPicker
         people={people}
-        getDetail={({ attendance, reading }) =>
-          joinDetails(getAttendanceLabel(t, attendance), reading)
-        }
+        getDetail={person => toParticipantOptionWithAttendance(t, store.getState(), person).detail}
         selectedPersonIds={selectedPersonIds}
         setSelectedPersonIds={setSelectedPersonIds}
       >

@@ -5,14 +5,15 @@ import EmptyState from '../../../components/feedback/EmptyState';
 import SearchInput from '../../../components/form/SearchInput';
 import Screen from '../../../components/layout/Screen';
 import ScrollArea from '../../../components/layout/ScrollArea';
-import List from '../../../components/list/List';
+import DividedList from '../../../components/list/DividedList';
+import { useRetainedFilter } from '../../../components/list/useRetainedFilter';
 import { PARTICIPANT_ORDERS } from '../../../domain/participants/participantOrder';
 import { useLocale } from '../../../i18n/locale';
 import { selectParticipants } from '../../core/selectors';
 import AttendanceFilter from '../components/AttendanceFilter';
 import NoParticipants from '../components/NoParticipants';
 import ParticipantRow from '../components/ParticipantRow';
-import { filterByAttendance, filterByName } from '../participantFilters';
+import { ATTENDANCE_FILTERS, filterByName } from '../participantFilters';
 import { useParticipantsMenu } from '../useParticipantsMenu';
 
 const MAX_COUNT_WITHOUT_SEARCH = 5;
@@ -22,7 +23,6 @@ const renderParticipant = ({ item }) => <ParticipantRow participant={item} />;
 const ParticipantsScreen = ({ navigation }) => {
   const { t } = useLocale();
   const participants = useSelector(selectParticipants);
-  const [filter, setFilter] = useState('all');
   const [order, setOrder] = useState('entry');
   const [query, setQuery] = useState('');
 
@@ -30,7 +30,11 @@ const ParticipantsScreen = ({ navigation }) => {
     () => PARTICIPANT_ORDERS[order](participants),
     [order, participants],
   );
-  const visibleParticipants = filterByName(filterByAttendance(sortedParticipants, filter), query);
+  const { filteredItems, filter, selectFilter } = useRetainedFilter(
+    sortedParticipants,
+    ATTENDANCE_FILTERS,
+  );
+  const visibleParticipants = filterByName(filteredItems, query);
   const menuItems = useParticipantsMenu({
     visibleParticipants,
     filter,
@@ -51,8 +55,8 @@ const ParticipantsScreen = ({ navigation }) => {
   const hasSearch = participants.length > MAX_COUNT_WITHOUT_SEARCH || query !== '';
   return (
     <Screen title={t('hub.participants')} menuItems={menuItems}>
-      <AttendanceFilter participants={participants} filter={filter} onChange={setFilter} />
-      <List
+      <AttendanceFilter participants={participants} filter={filter} onChange={selectFilter} />
+      <DividedList
         data={visibleParticipants}
         renderItem={renderParticipant}
         ListHeaderComponent={

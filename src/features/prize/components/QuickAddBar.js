@@ -46,8 +46,7 @@ const QuickAddBar = () => {
         return (
           <Pill
             key={key}
-            icon="plus"
-            label={name}
+            label={`+ ${name}`}
             aria-label={t('prize.quickAdd', { name })}
             onPress={() => addPrize(key)}
           />

@@ -1,4 +1,4 @@
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 import AmountField from '../../../components/form/AmountField';
 import FormScreen from '../../../components/form/FormScreen';
 import SegmentedField from '../../../components/form/SegmentedField';
@@ -7,7 +7,7 @@ import TextField from '../../../components/form/TextField';
 import { useRecordForm } from '../../../components/form/useRecordForm';
 import { prizeSchema } from '../../../domain/records/prize';
 import { useLocale } from '../../../i18n/locale';
-import { selectParticipants, selectPrizes } from '../../core/selectors';
+import { selectPrizes } from '../../core/selectors';
 import { useEditedRecord } from '../../core/useEditedRecord';
 import { getStatusOptions, getWinnerOptions } from '../prizeOptions';
 import { savePrize } from '../prizeThunks';
@@ -15,7 +15,7 @@ import { savePrize } from '../prizeThunks';
 const PrizeFormScreen = () => {
   const { t } = useLocale();
   const dispatch = useDispatch();
-  const participants = useSelector(selectParticipants);
+  const store = useStore();
   const prize = useEditedRecord(selectPrizes);
   const form = useRecordForm(prizeSchema, prize);
   return (
@@ -38,7 +38,7 @@ const PrizeFormScreen = () => {
         name="winnerParticipantId"
         icon="trophy-outline"
         label={t('prize.winner')}
-        options={getWinnerOptions(t, participants)}
+        options={getWinnerOptions(t, store.getState())}
         emptyText={t('participant.emptyTitle')}
       />
     </FormScreen>

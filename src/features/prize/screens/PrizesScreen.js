@@ -1,35 +1,30 @@
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import Button from '../../../components/controls/Button';
 import EmptyState from '../../../components/feedback/EmptyState';
 import Footer from '../../../components/layout/Footer';
 import Screen from '../../../components/layout/Screen';
-import List from '../../../components/list/List';
+import DividedList from '../../../components/list/DividedList';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
-import { exportSheet } from '../../sheet/exportSheet';
-import { buildPrizeList } from '../buildPrizeList';
-import PrizeCard from '../components/PrizeCard';
+import { getSheetMenuItem } from '../../sheet/exportSheet';
+import { PRIZE_LIST } from '../buildPrizeList';
+import PrizeRow from '../components/PrizeRow';
 import PrizeTotal from '../components/PrizeTotal';
 import QuickAddBar from '../components/QuickAddBar';
 import { selectPrizeViews } from '../prizeSelectors';
 import { reversePrizes } from '../prizeThunks';
 
-const renderPrize = ({ item }) => <PrizeCard prize={item} />;
+const renderPrize = ({ item }) => <PrizeRow prize={item} />;
 
 const PrizesScreen = ({ navigation }) => {
   const { t } = useLocale();
   const dispatch = useDispatch();
+  const store = useStore();
   const prizes = useSelector(selectPrizeViews);
 
   const menuItems = [
-    {
-      icon: 'printer-outline',
-      label: t('prize.exportList'),
-      detail: t('prize.exportListHint'),
-      isDisabled: prizes.length === 0,
-      onPress: () => dispatch(exportSheet(buildPrizeList)),
-    },
+    { ...getSheetMenuItem(PRIZE_LIST, t, store), detail: t('prize.exportListHint') },
     {
       icon: 'swap-vertical',
       label: t('prize.reverse'),
@@ -41,7 +36,7 @@ const PrizesScreen = ({ navigation }) => {
   return (
     <Screen title={t('hub.prizes')} menuItems={menuItems}>
       <QuickAddBar />
-      <List
+      <DividedList
         data={prizes}
         renderItem={renderPrize}
         ListEmptyComponent={

@@ -1,45 +1,46 @@
+import { StyleSheet } from 'react-native';
 import SelectionIcon from '../../../components/controls/SelectionIcon';
 import Touchable from '../../../components/controls/Touchable';
 import AppText from '../../../components/text/AppText';
-import { useStyles } from '../../../theme/theme';
-import { radius, size, spacing } from '../../../theme/tokens';
+import { size, spacing } from '../../../theme/tokens';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
 
-/** A check box that fills half a row. Screen readers announce `name` before `label`. */
+export const CHECK_COLUMN_WIDTH = 52;
+
+/**
+ * A check box under a column heading. With large text there are no columns, and it shows `label`
+ * itself. Screen readers announce `name` before `label`.
+ */
 const CheckButton = ({ name, label, isChecked, ...touchableProps }) => {
-  const styles = useStyles(buildStyles);
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       role="checkbox"
       label={`${name}: ${label}`}
       aria-checked={isChecked}
-      style={[styles.button, isChecked && styles.checked]}
+      style={styles.button}
       {...touchableProps}
     >
       <SelectionIcon type="checkbox" isSelected={isChecked} selectedColor="success" />
-      <AppText variant="bodyStrong" color={isChecked ? 'success' : 'text'}>
-        {label}
-      </AppText>
+      {isLargeText && (
+        <AppText variant="labelStrong" color={isChecked ? 'success' : 'text'}>
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 };
 
-const buildStyles = colors => ({
+const styles = StyleSheet.create({
   button: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
-    // Yoga takes this percentage of the card, padding included. Two buttons must fit one row.
-    minWidth: '44%',
-    maxWidth: '100%',
-    minHeight: size.input,
-    paddingHorizontal: spacing.sm,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.lg,
-    backgroundColor: colors.raisedSurface,
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    minWidth: CHECK_COLUMN_WIDTH,
+    minHeight: size.row,
+    paddingHorizontal: spacing.xs,
   },
-  checked: { borderColor: colors.success, backgroundColor: colors.successTint },
 });
 
 export default CheckButton;

@@ -3,16 +3,16 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import Touchable from '../../../components/controls/Touchable';
-import Badge from '../../../components/display/Badge';
-import Card from '../../../components/display/Card';
-import Icon from '../../../components/display/Icon';
 import AmountLine from '../../../components/text/AmountLine';
+import AppText from '../../../components/text/AppText';
 import { isExempt, isFullyPaid } from '../../../domain/accounts/fees';
 import { useLocale } from '../../../i18n/locale';
 import { size, spacing } from '../../../theme/tokens';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
 import { usePaymentMenus } from '../../accounts/usePaymentMenus';
 import CallButton from '../../core/components/CallButton';
-import { describeGroupStart, getGroupName, joinDetails } from '../../core/labels';
+import { getGroupName, joinDetails } from '../../core/labels';
+import { useNamesakeDetail } from '../../core/participantOptions';
 import { describePaymentDifference } from '../describePaymentDifference';
 import { collectFee, setArrival } from '../receptionThunks';
 import CheckButton from './CheckButton';
@@ -23,11 +23,13 @@ const ReceptionRow = ({ row: { id, player, group, feeStatus }, showsCallButton }
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const { showAttendeeMenu } = usePaymentMenus();
+  const isLargeText = useIsLargeText();
+  const namesakeDetail = useNamesakeDetail(id);
   const { name, phone, hasArrived } = player;
   const { feeAmount, paidAmount, owedAmount } = feeStatus;
 
   const start = group
-    ? joinDetails(getGroupName(t, group), describeGroupStart(t, group))
+    ? joinDetails(getGroupName(t, group), group.startTime)
     : t('reception.noGroup');
   const fee = feeAmount === null && paidAmount === 0 ? '' : formatAmount(feeAmount ?? paidAmount);
   const difference = describePaymentDifference(feeStatus, locale);
@@ -45,20 +47,34 @@ const ReceptionRow = ({ row: { id, player, group, feeStatus }, showsCallButton }
   };
 
   return (
-    <Card isPadded={false}>
-      <View style={styles.heading}>
-        <Touchable
-          label={name}
-          accessibilityHint={joinDetails(start, fee, t('accounts.editPayment'))}
-          onPress={handleEdit}
-          style={styles.details}
-        >
-          <AmountLine label={name} detail={start} amount={fee} />
-          <Icon name="pencil-outline" size={size.iconSmall} color="secondaryText" />
-        </Touchable>
-        {showsCallButton && phone && <CallButton name={name} phone={phone} />}
-      </View>
-      <View style={styles.controls}>
+    <View style={!isLargeText && styles.row}>
+      <Touchable
+        label={name}
+        accessibilityHint={joinDetails(
+          namesakeDetail,
+          start,
+          fee,
+          difference,
+          t('accounts.editPayment'),
+        )}
+        onPress={handleEdit}
+        style={[styles.details, !isLargeText && styles.fill]}
+      >
+        <View style={styles.row}>
+          <AmountLine
+            label={name}
+            detail={joinDetails(namesakeDetail, start)}
+            amount={showsCallButton ? null : fee}
+          />
+        </View>
+        {difference && (
+          <AppText variant="labelStrong" color="warning">
+            {difference}
+          </AppText>
+        )}
+      </Touchable>
+      <View style={[styles.row, isLargeText && styles.wrappedControls]}>
+        {showsCallButton && <CallButton name={name} phone={phone} />}
         <CheckButton
           name={name}
           label={t('reception.arrived')}
@@ -72,30 +88,21 @@ const ReceptionRow = ({ row: { id, player, group, feeStatus }, showsCallButton }
           isDisabled={isExempt(feeStatus)}
           onPress={handlePaid}
         />
-        {difference && <Badge label={difference} tone="warning" />}
       </View>
-    </Card>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center' },
   details: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xxs,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
+    justifyContent: 'center',
+    minHeight: size.row,
+    paddingLeft: spacing.sm,
+    padding: spacing.xxs,
   },
-  controls: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
-    paddingBottom: spacing.xs,
-  },
+  fill: { flex: 1 },
+  wrappedControls: { flexWrap: 'wrap', justifyContent: 'flex-end' },
 });
 
 export default memo(ReceptionRow);

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import StatisticRow from '../../../components/display/StatisticRow';
+import { useToastDock } from '../../../components/overlay/useToastMargin';
 import { useLocale } from '../../../i18n/locale';
 import { useStyles } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
@@ -13,8 +14,9 @@ const ReceptionTotals = () => {
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const totals = useSelector(selectReceptionTotals);
+  const dockToasts = useToastDock();
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom + spacing.xs }]}>
+    <View onLayout={dockToasts} style={[styles.bar, { paddingBottom: insets.bottom + spacing.xs }]}>
       <StatisticRow
         statistics={[
           { label: t('reception.arrived'), value: t('reception.arrivedRatio', totals) },

@@ -1,16 +1,17 @@
 import { StyleSheet } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import Button from '../../../components/controls/Button';
 import Pill from '../../../components/controls/Pill';
 import PillBar from '../../../components/controls/PillBar';
 import EmptyState from '../../../components/feedback/EmptyState';
 import SearchInput from '../../../components/form/SearchInput';
 import Screen from '../../../components/layout/Screen';
-import List from '../../../components/list/List';
+import DividedList from '../../../components/list/DividedList';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
-import { exportSheet } from '../../sheet/exportSheet';
-import { buildReceptionSheet } from '../buildReceptionSheet';
+import { getSheetMenuItem } from '../../sheet/exportSheet';
+import { RECEPTION_LIST } from '../buildReceptionSheet';
+import ColumnHeadings from '../components/ColumnHeadings';
 import ReceptionRow from '../components/ReceptionRow';
 import ReceptionTotals from '../components/ReceptionTotals';
 import { selectReceptionRows } from '../receptionSelectors';
@@ -21,9 +22,8 @@ const renderRow = ({ item }) => <ReceptionRow row={item} />;
 const renderRowWithCallButton = ({ item }) => <ReceptionRow row={item} showsCallButton />;
 
 const ReceptionScreen = ({ navigation }) => {
-  const locale = useLocale();
-  const { t } = locale;
-  const dispatch = useDispatch();
+  const { t } = useLocale();
+  const store = useStore();
   const rows = useSelector(selectReceptionRows);
   const { visibleRows, filter, selectFilter, query, setQuery } = useReceptionFilter(rows);
 
@@ -44,14 +44,8 @@ const ReceptionScreen = ({ navigation }) => {
     );
   }
 
-  const exportItem = {
-    icon: 'file-pdf-box',
-    label: t('reception.exportSheet'),
-    onPress: () => dispatch(exportSheet(() => buildReceptionSheet(rows, locale))),
-  };
-
   return (
-    <Screen title={t('reception.title')} menuItems={[exportItem]}>
+    <Screen title={t('reception.title')} menuItems={[getSheetMenuItem(RECEPTION_LIST, t, store)]}>
       <SearchInput
         label={t('common.search')}
         query={query}
@@ -70,7 +64,8 @@ const ReceptionScreen = ({ navigation }) => {
           />
         ))}
       </PillBar>
-      <List
+      <ColumnHeadings />
+      <DividedList
         data={visibleRows}
         renderItem={filter === 'notArrived' ? renderRowWithCallButton : renderRow}
         ListEmptyComponent={

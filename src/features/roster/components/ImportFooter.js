@@ -12,7 +12,8 @@ import { importRoster } from '../rosterThunks';
 /** The button that imports the selected `items`, with the reason while it is disabled. */
 const ImportFooter = ({ items, needsPollDate, needsNameFormat }) => {
   const { t } = useLocale();
-  const saveAndReturn = useSaveAndReturn();
+  // Closes the preview and the paste screen under it.
+  const saveAndReturn = useSaveAndReturn(2);
   const participantCount = useSelector(selectParticipants).length;
 
   const { additions, updates } = toImportParameters(items);

@@ -60,7 +60,15 @@ const PasteRosterScreen = ({ navigation }) => {
   };
 
   const footer = isEmpty ? (
-    <Button label={t('roster.pasteClipboard')} icon="content-paste" onPress={handlePaste} />
+    <>
+      <Button label={t('roster.pasteClipboard')} icon="content-paste" onPress={handlePaste} />
+      <Button
+        label={t('roster.addOneByOne')}
+        variant="text"
+        isCompact
+        onPress={() => navigation.replace('ParticipantForm')}
+      />
+    </>
   ) : (
     <ButtonRow>
       <Button label={t('roster.clear')} variant="secondary" onPress={() => replaceText('')} />

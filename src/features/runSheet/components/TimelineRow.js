@@ -3,7 +3,8 @@ import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import Badge from '../../../components/display/Badge';
-import RecordCard from '../../../components/list/RecordCard';
+import Card from '../../../components/display/Card';
+import RecordRow from '../../../components/list/RecordRow';
 import AppText from '../../../components/text/AppText';
 import IconText from '../../../components/text/IconText';
 import { useLocale } from '../../../i18n/locale';
@@ -43,8 +44,11 @@ const TimelineRow = ({ item, isNext, isPast }) => {
           <View style={[styles.marker, isPast && styles.pastMarker, isNext && styles.nextMarker]} />
         </View>
       )}
-      <View style={hasTimeColumn && styles.cardColumn}>
-        <RecordCard
+      <Card
+        isPadded={false}
+        style={[hasTimeColumn && styles.cardColumn, isNext && styles.nextCard]}
+      >
+        <RecordRow
           name={title}
           hint={joinDetails(isNext && t('runSheet.next'), time, place, ownerName, note)}
           onEdit={() => navigation.navigate('RunSheetItemForm', { id })}
@@ -64,8 +68,8 @@ const TimelineRow = ({ item, isNext, isPast }) => {
               </AppText>
             )}
           </View>
-        </RecordCard>
-      </View>
+        </RecordRow>
+      </Card>
     </View>
   );
 };
@@ -95,7 +99,7 @@ const buildStyles = colors => ({
   nextMarker: { borderColor: colors.accentText, backgroundColor: colors.accent },
   cardColumn: { flex: 1 },
   nextCard: { borderColor: colors.accent, backgroundColor: colors.accentTint },
-  text: { flex: 1, alignItems: 'flex-start', gap: spacing.xxs },
+  text: { flex: 1, alignItems: 'flex-start', gap: spacing.xxs, paddingVertical: spacing.xxs },
   paragraph: { alignSelf: 'stretch' },
 });
 

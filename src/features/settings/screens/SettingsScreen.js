@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import { version } from '../../../../package.json';
 import Screen from '../../../components/layout/Screen';
 import ScrollArea from '../../../components/layout/ScrollArea';
-import ListRow from '../../../components/list/ListRow';
+import LinkCard from '../../../components/list/LinkCard';
 import AppText from '../../../components/text/AppText';
 import SectionHeading from '../../../components/text/SectionHeading';
 import { useLocale } from '../../../i18n/locale';
@@ -34,7 +34,7 @@ const SettingsScreen = ({ navigation }) => {
         <IconPicker />
         <SectionHeading title={t('settings.data')} />
         <BackupRows />
-        <ListRow
+        <LinkCard
           icon="trash-can-outline"
           label={t('settings.deleteAll')}
           isDestructive

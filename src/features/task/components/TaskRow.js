@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import IconButton from '../../../components/controls/IconButton';
-import RecordCard from '../../../components/list/RecordCard';
+import RecordRow from '../../../components/list/RecordRow';
 import AppText from '../../../components/text/AppText';
 import IconText from '../../../components/text/IconText';
 import { isTaskOverdue } from '../../../domain/schedule/tasks';
 import { useLocale } from '../../../i18n/locale';
-import { useStyles } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
 import { joinDetails } from '../../core/labels';
 import { deleteTask, setTaskDone } from '../taskThunks';
@@ -23,7 +22,7 @@ const TaskRow = ({ task, today }) => {
   const { t } = locale;
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const styles = useStyles(buildStyles);
+
   const { id, title, dueDate, done } = task;
   const isOverdue = isTaskOverdue(task, today);
   const dueText = joinDetails(
@@ -33,12 +32,12 @@ const TaskRow = ({ task, today }) => {
   const detailColor = isOverdue ? 'error' : 'secondaryText';
 
   return (
-    <RecordCard
+    <RecordRow
       name={title}
       hint={dueText}
       onEdit={() => navigation.navigate('TaskForm', { id })}
       onDelete={() => dispatch(deleteTask({ id }))}
-      style={isOverdue && styles.overdueCard}
+
       leading={
         <IconButton
           role="checkbox"
@@ -66,14 +65,13 @@ const TaskRow = ({ task, today }) => {
           />
         )}
       </View>
-    </RecordCard>
+    </RecordRow>
   );
 };
 
-const buildStyles = colors => ({
+const styles = StyleSheet.create({
   text: { flex: 1, gap: spacing.xxs, marginLeft: -spacing.xs },
   doneTitle: { textDecorationLine: 'line-through' },
-  overdueCard: { borderColor: colors.error },
 });
 
 export default memo(TaskRow);

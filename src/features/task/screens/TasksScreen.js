@@ -1,11 +1,13 @@
+import { partition, sortBy } from 'es-toolkit/array';
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../../components/controls/Button';
 import FloatingButton from '../../../components/controls/FloatingButton';
 import EmptyState from '../../../components/feedback/EmptyState';
 import Screen from '../../../components/layout/Screen';
-import List from '../../../components/list/List';
-import { buildListSection, createSectionRenderer } from '../../../components/list/listSections';
-import { listDoneTasks, listOpenTasks } from '../../../domain/schedule/tasks';
+import DividedList from '../../../components/list/DividedList';
+import { buildListSection } from '../../../components/list/listSections';
+import { listDoneTasks, sortByDueDate } from '../../../domain/schedule/tasks';
 import { useLocale } from '../../../i18n/locale';
 import { selectTasks } from '../../core/selectors';
 import { useToday } from '../../core/useClock';
@@ -18,12 +20,14 @@ const TasksScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const tasks = useSelector(selectTasks);
   const today = useToday();
-  const doneTasks = listDoneTasks(tasks);
+  // A ticked or reopened task stays in its section until the screen is left.
+  const [doneSectionIds] = useState(() => listDoneTasks(tasks).map(task => task.id));
+  const [doneSection, openSection] = partition(tasks, task => doneSectionIds.includes(task.id));
   const hasTasks = tasks.length > 0;
 
   const handleAdd = () => navigation.navigate('TaskForm');
 
-  const renderItem = createSectionRenderer(({ item }) => <TaskRow task={item} today={today} />);
+  const renderItem = ({ item }) => <TaskRow task={item} today={today} />;
 
   const emptyState = (
     <EmptyState
@@ -38,11 +42,16 @@ const TasksScreen = ({ navigation }) => {
 
   return (
     <Screen title={t('hub.tasks')}>
-      {hasTasks && <TaskProgress doneCount={doneTasks.length} taskCount={tasks.length} />}
-      <List
+      {hasTasks && (
+        <TaskProgress doneCount={tasks.filter(task => task.done).length} taskCount={tasks.length} />
+      )}
+      <DividedList
         data={[
-          ...buildListSection(t('task.open'), listOpenTasks(tasks)),
-          ...buildListSection(t('task.done'), doneTasks),
+          ...buildListSection(t('task.open'), sortByDueDate(openSection)),
+          ...buildListSection(
+            t('task.done'),
+            sortBy(doneSection, [task => doneSectionIds.indexOf(task.id)]),
+          ),
         ]}
         renderItem={renderItem}
         ListEmptyComponent={emptyState}

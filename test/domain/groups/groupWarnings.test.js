@@ -1,10 +1,9 @@
-import { listWarnings } from '../../../src/domain/warnings/warnings';
+import { listGroupWarnings } from '../../../src/domain/groups/groupWarnings';
 import { createPlayerNames, seedCompetition } from '../../support/seedCompetition';
 
 const NAMES = createPlayerNames(6);
-const PICKUP = { name: 'Ben', needsPickup: true };
 
-const listTypes = seed => listWarnings(seed.getData()).map(warning => warning.type);
+const listTypes = seed => listGroupWarnings(seed.getData()).map(warning => warning.type);
 
 test.each([
   [
@@ -23,30 +22,8 @@ test.each([
     { players: ['Ann'], groups: [[]] },
     ['ungroupedPlayers'],
   ],
-  [
-    'a car with a passenger and no driver',
-    { players: ['Ann'], cars: [{ passengers: ['Ann'] }] },
-    ['driverlessCar', 'missingSeats'],
-  ],
-  ['an empty car', { cars: [{}] }, []],
-  ['a pickup before any car exists', { players: [PICKUP] }, []],
-  [
-    'an unseated pickup and a free seat',
-    { players: ['Ann', PICKUP], cars: [{ driver: 'Ann' }] },
-    ['unseatedPickups'],
-  ],
-  [
-    'an unseated player and no free seat',
-    { players: ['Ann', 'Ben'], cars: [{ driver: 'Ann', capacity: 1 }] },
-    ['missingSeats'],
-  ],
   ['a meeting after the first tee time', { details: { meetTime: '08:01' } }, ['lateMeeting']],
   ['a meeting at the first tee time', { details: { meetTime: '08:00' } }, []],
-  [
-    'a departure after the meeting time',
-    { details: { meetTime: '07:30' }, cars: [{ departTime: '07:31' }] },
-    ['lateDeparture'],
-  ],
   [
     'OUT and IN groups at the same time',
     { details: { startFormat: 'out_in' }, groups: [[], []] },
@@ -65,7 +42,7 @@ test.each([
 test('of two groups on one tee at one time, the one with the manual time is reported', async () => {
   const seed = await seedCompetition({ groups: [[], []] });
   seed.write('updateGroup', { id: seed.groupIds[0], values: { startTime: '08:08', side: 'OUT' } });
-  expect(listWarnings(seed.getData())).toMatchObject([
+  expect(listGroupWarnings(seed.getData())).toMatchObject([
     { type: 'teeClash', record: { number: 1, otherNumber: 2 } },
   ]);
 });

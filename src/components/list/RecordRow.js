@@ -1,30 +1,33 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useLocale } from '../../i18n/locale';
-import { spacing } from '../../theme/tokens';
+import { useStyles } from '../../theme/theme';
+import { size, spacing } from '../../theme/tokens';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import IconButton from '../controls/IconButton';
 import Touchable from '../controls/Touchable';
-import Card from '../display/Card';
 import { useOverlay } from '../overlay/overlayContext';
 import SwipeToDelete from './SwipeToDelete';
 
 /**
  * One editable record in a list: a tap edits it and a swipe deletes it. Its menu offers both,
  * around the items from `getMenuItems()`. `hint` is what a screen reader says after `name`.
- * `leading` and `footer` hold controls of their own.
+ * `leading` and `trailing` hold controls of their own; with large text, `trailing` moves below.
  */
-const RecordCard = ({
+const RecordRow = ({
   name,
   hint,
   onEdit,
   onDelete,
   getMenuItems = () => [],
   leading,
-  footer,
+  trailing,
   style,
   children,
 }) => {
   const { t } = useLocale();
   const { showMenu } = useOverlay();
+  const styles = useStyles(buildStyles);
+  const isLargeText = useIsLargeText();
   const deleteItem = {
     icon: 'trash-can-outline',
     label: t('common.delete'),
@@ -44,7 +47,7 @@ const RecordCard = ({
 
   return (
     <SwipeToDelete name={name} onDelete={onDelete}>
-      <Card isPadded={false} style={style}>
+      <View style={[styles.surface, style]}>
         <View style={styles.row}>
           {leading}
           <Touchable
@@ -56,6 +59,7 @@ const RecordCard = ({
           >
             {children}
           </Touchable>
+          {!isLargeText && trailing}
           <IconButton
             icon="dots-vertical"
             color="secondaryText"
@@ -63,23 +67,25 @@ const RecordCard = ({
             onPress={handleMenu}
           />
         </View>
-        {footer && <View style={styles.footer}>{footer}</View>}
-      </Card>
+        {isLargeText && trailing && <View style={styles.footer}>{trailing}</View>}
+      </View>
     </SwipeToDelete>
   );
 };
 
-const styles = StyleSheet.create({
+const buildStyles = colors => ({
+  surface: { backgroundColor: colors.surface },
   row: { flexDirection: 'row', alignItems: 'center' },
   content: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    minHeight: size.row,
     paddingLeft: spacing.sm,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xxs,
   },
-  footer: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
+  footer: { alignItems: 'flex-end', paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
 });
 
-export default RecordCard;
+export default RecordRow;

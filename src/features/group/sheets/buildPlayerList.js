@@ -1,5 +1,6 @@
 import { formatHandicap } from '../../../domain/fields/fieldValues';
 import { listUngroupedPlayers } from '../../../domain/groups/groupViews';
+import { isAttending } from '../../../domain/participants/attendance';
 import { describeOrganizer } from '../../sheet/sheetTexts';
 import { listCountFacts, listStartCells, listStartColumns, listTeeBlocks } from './teeBlocks';
 
@@ -17,7 +18,7 @@ const listMemberRows = group =>
   }));
 
 /** The course's copy: a row per attending player, without contact details or private notes. */
-export const buildMemberList = (data, { t }) => {
+export const buildPlayerList = (data, { t }) => {
   const playerColumns = [
     { label: t('participant.name') },
     { label: t('participant.reading') },
@@ -35,8 +36,14 @@ export const buildMemberList = (data, { t }) => {
   };
 
   return {
-    title: t('sheet.memberList'),
+    title: t('sheet.playerList'),
     facts: [...listCountFacts(t, data), describeOrganizer(t, data.competition)],
     tables: [...teeTables, ungroupedTable].filter(table => table.rows.length > 0),
   };
+};
+
+export const PLAYER_LIST = {
+  labelKey: 'sheet.exportPlayerList',
+  buildSheet: buildPlayerList,
+  hasContent: data => data.participants.some(isAttending),
 };

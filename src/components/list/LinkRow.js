@@ -1,28 +1,35 @@
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../theme/tokens';
-import Card from '../display/Card';
+import { size, spacing } from '../../theme/tokens';
+import Touchable from '../controls/Touchable';
 import Icon from '../display/Icon';
 import IconTile from '../display/IconTile';
 import LabelWithDetail from '../text/LabelWithDetail';
 
-/** A card that opens a screen or starts an action. */
-const ListRow = ({
+/** A row that opens a screen or starts an action. */
+const LinkRow = ({
   icon,
   label,
   detail,
   isDestructive = false,
   trailingIcon = 'chevron-right',
-  ...cardProps
+  ...touchableProps
 }) => (
-  <Card label={label} accessibilityHint={detail} isPadded={false} style={styles.row} {...cardProps}>
+  <Touchable label={label} accessibilityHint={detail} style={styles.row} {...touchableProps}>
     <IconTile icon={icon} isDestructive={isDestructive} />
     <LabelWithDetail label={label} detail={detail} isDestructive={isDestructive} />
     <Icon name={trailingIcon} color="secondaryText" />
-  </Card>
+  </Touchable>
 );
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: size.row,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
 });
 
-export default ListRow;
+export default LinkRow;

@@ -1,18 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import ListRow from '../../../components/list/ListRow';
+import DividedCard from '../../../components/list/DividedCard';
+import LinkRow from '../../../components/list/LinkRow';
 import { useLocale } from '../../../i18n/locale';
 import { selectAccounts } from '../../accounts/accountsSelectors';
-import { useIsForecast } from '../../accounts/useIsForecast';
 import { joinDetails } from '../../core/labels';
+import { useCompetitionPhase } from '../../core/useCompetitionPhase';
 import { selectReceptionTotals } from '../../reception/receptionSelectors';
+import { usePrintMenu } from '../usePrintMenu';
 
-const MoneyRows = () => {
+const HubLinks = () => {
   const { t, formatAmount } = useLocale();
   const navigation = useNavigation();
   const totals = useSelector(selectReceptionTotals);
   const accounts = useSelector(selectAccounts);
-  const isForecast = useIsForecast();
+  const isForecast = useCompetitionPhase() === 'before';
+  const showPrintMenu = usePrintMenu();
 
   if (accounts === null) {
     return null;
@@ -20,8 +23,8 @@ const MoneyRows = () => {
 
   const { balanceAmount, expectedBalanceAmount, refunds } = accounts;
   return (
-    <>
-      <ListRow
+    <DividedCard>
+      <LinkRow
         icon="clipboard-check-outline"
         label={t('reception.title')}
         detail={joinDetails(
@@ -30,7 +33,7 @@ const MoneyRows = () => {
         )}
         onPress={() => navigation.navigate('Reception')}
       />
-      <ListRow
+      <LinkRow
         icon="cash-multiple"
         label={t('accounts.title')}
         detail={joinDetails(
@@ -41,8 +44,14 @@ const MoneyRows = () => {
         )}
         onPress={() => navigation.navigate('Accounts')}
       />
-    </>
+      <LinkRow
+        icon="printer-outline"
+        label={t('hub.print')}
+        detail={t('hub.printHint')}
+        onPress={showPrintMenu}
+      />
+    </DividedCard>
   );
 };
 
-export default MoneyRows;
+export default HubLinks;

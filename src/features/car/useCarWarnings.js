@@ -1,15 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector, useStore } from 'react-redux';
 import { useOverlay } from '../../components/overlay/overlayContext';
+import { listCarWarnings } from '../../domain/cars/carWarnings';
 import { useLocale } from '../../i18n/locale';
-import { getIndependentTravelItem } from '../car/getIndependentTravelItem';
-import { useCarMenus } from '../car/useCarMenus';
-import { getCarName, getGroupName } from '../core/labels';
-import { evenOutGroups } from '../pairing/pairingThunks';
-import { selectWarnings } from './hubSelectors';
+import { createListSelector } from '../core/createListSelector';
+import { getCarName } from '../core/labels';
+import { selectCompetitionData } from '../core/selectors';
+import { getIndependentTravelItem } from './getIndependentTravelItem';
+import { useCarMenus } from './useCarMenus';
+
+const selectCarWarnings = createListSelector([selectCompetitionData], listCarWarnings);
 
 /** Returns `{ id, text, actionLabel, onPress }` for each warning; `onPress` leads to its repair. */
-export const useWarningRows = () => {
+export const useCarWarnings = () => {
   const { t } = useLocale();
   const { navigate } = useNavigation();
   const store = useStore();
@@ -27,26 +30,6 @@ export const useWarningRows = () => {
     });
 
   const rowBuilders = {
-    smallGroup: ({ record: group }) => ({
-      text: t('warning.smallGroup', { group: getGroupName(t, group), count: group.members.length }),
-      actionLabel: t('pairing.evenOut'),
-      onPress: () => store.dispatch(evenOutGroups()),
-    }),
-    ungroupedPlayers: ({ count }) => ({
-      text: t('warning.ungroupedPlayers', { count }),
-      actionLabel: t('warning.assign'),
-      onPress: () => navigate('Groups'),
-    }),
-    teeClash: ({ record: group }) => ({
-      text: t('warning.teeClash', {
-        group: getGroupName(t, group),
-        otherGroup: getGroupName(t, { number: group.otherNumber }),
-        side: group.side,
-        time: group.startTime,
-      }),
-      actionLabel: t('warning.change'),
-      onPress: () => navigate('GroupForm', { id: group.id }),
-    }),
     driverlessCar: ({ record: car }) => ({
       text: t('car.driverless', { car: getCarName(t, car) }),
       actionLabel: t('warning.fix'),
@@ -65,21 +48,11 @@ export const useWarningRows = () => {
     lateDeparture: ({ record: car }) => ({
       text: t('warning.lateDeparture', { car: getCarName(t, car) }),
       actionLabel: t('warning.change'),
-      onPress: () => navigate('CarForm', { id: car.id }),
-    }),
-    earlyStart: ({ record: group }) => ({
-      text: t('warning.earlyStart', { group: getGroupName(t, group) }),
-      actionLabel: t('warning.change'),
-      onPress: () => navigate('GroupForm', { id: group.id }),
-    }),
-    lateMeeting: () => ({
-      text: t('warning.lateMeeting'),
-      actionLabel: t('warning.change'),
-      onPress: () => navigate('EditCompetition'),
+      onPress: () => navigate('CarForm', { id: car.id, field: 'departTime' }),
     }),
   };
 
-  return useSelector(selectWarnings).map(warning => ({
+  return useSelector(selectCarWarnings).map(warning => ({
     id: warning.id,
     ...rowBuilders[warning.type](warning),
   }));

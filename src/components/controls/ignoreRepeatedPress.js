@@ -1,0 +1,29 @@
+const REPEAT_INTERVAL_MS = 300;
+const REPEAT_DISTANCE = 24;
+
+// One for the whole app: the second tap of a double tap often lands on another control.
+let previousPress = null;
+
+const isRepeatOf = (previous, press) =>
+  Math.abs(press.time - previous.time) <= REPEAT_INTERVAL_MS &&
+  Math.hypot(press.x - previous.x, press.y - previous.y) <= REPEAT_DISTANCE &&
+  !(press.isRepeatable && previous.isRepeatable);
+
+/**
+ * Wraps a press handler, so that it ignores a press that closely follows any other at about the
+ * same point. With `isRepeatable`, it may follow a press that is also repeatable.
+ */
+export const ignoreRepeatedPress =
+  (onPress, isRepeatable = false) =>
+  event => {
+    const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+    // A screen reader, a keyboard and Android's Back button send no point.
+    if (x === undefined) {
+      return onPress();
+    }
+    // The time of the touch itself, because the first press can keep this thread busy for longer.
+    const press = { x, y, time: event.timeStamp, isRepeatable };
+    const isRepeat = previousPress !== null && isRepeatOf(previousPress, press);
+    previousPress = press;
+    return isRepeat ? undefined : onPress();
+  };

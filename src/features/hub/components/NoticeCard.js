@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import Button from '../../../components/controls/Button';
+import DividedCard from '../../../components/list/DividedCard';
+import LinkRow from '../../../components/list/LinkRow';
+import { useLocale } from '../../../i18n/locale';
+import { useStyles } from '../../../theme/theme';
+import { useCarWarnings } from '../../car/useCarWarnings';
+import { useCompetitionPhase } from '../../core/useCompetitionPhase';
+import { useGroupWarnings } from '../../group/useGroupWarnings';
+import { useMessageNotices } from '../../message/useMessageNotices';
+import { useNextStepNotices } from '../useNextStepNotices';
+import WarningRow from './WarningRow';
+
+const COLLAPSED_ROW_COUNT = 3;
+
+const renderLink = ({ id, ...rowProps }) => <LinkRow key={id} {...rowProps} />;
+
+const renderWarning = ({ id, ...rowProps }) => <WarningRow key={id} {...rowProps} />;
+
+/** The next step, the unsent changes and the warnings. After the day, only the steps remain. */
+const NoticeCard = () => {
+  const { t } = useLocale();
+  const styles = useStyles(buildStyles);
+  const isFinished = useCompetitionPhase() === 'after';
+  const stepRows = useNextStepNotices().map(renderLink);
+  const messageRows = useMessageNotices().map(renderLink);
+  const warningRows = [...useGroupWarnings(), ...useCarWarnings()].map(renderWarning);
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  const rows = isFinished ? stepRows : [...stepRows, ...messageRows, ...warningRows];
+  if (rows.length === 0) {
+    return null;
+  }
+  const visibleRows = isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT);
+  const hiddenRowCount = rows.length - visibleRows.length;
+
+  return (
+    <DividedCard testID="notices" style={styles.card}>
+      {visibleRows}
+      {hiddenRowCount > 0 && (
+        <Button
+          label={t('hub.moreNotices', { count: hiddenRowCount })}
+          variant="text"
+          isCompact
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </DividedCard>
+  );
+};
+
+const buildStyles = colors => ({
+  card: { borderColor: colors.accent },
+});
+
+export default NoticeCard;

@@ -1,0 +1,34 @@
+import { useLayoutEffect, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectPairRules } from './pairingSelectors';
+import { proposeArrangement } from './pairingThunks';
+
+/**
+ * Plans groups for `objective`, and again when it or a pair rule changes. `proposal` is the result
+ * of proposeArrangement; `proposeAnother()` replaces it with one that has not been shown.
+ */
+export const useArrangementProposal = objective => {
+  const dispatch = useDispatch();
+  const pairRules = useSelector(selectPairRules);
+  const [proposals, setProposals] = useState([]);
+
+  // A layout effect runs before the first paint, so the screen opens with its proposal.
+  useLayoutEffect(() => {
+    setProposals([dispatch(proposeArrangement({ objective }))]);
+  }, [dispatch, objective, pairRules]);
+
+  const proposeAnother = () => {
+    const nextProposal = dispatch(
+      proposeArrangement({
+        objective,
+        pastGroups: proposals[0].pastGroups,
+        rejectedArrangements: proposals.map(({ arrangement }) => arrangement),
+      }),
+    );
+    if (nextProposal) {
+      setProposals([...proposals, nextProposal]);
+    }
+  };
+
+  return { proposal: proposals.at(-1), proposeAnother };
+};

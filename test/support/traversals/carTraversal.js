@@ -1,0 +1,9 @@
+import { LONG_TEXT } from './traversalData';
+
+export const carTraversal = {
+  listSteps: t => [
+    ['Cars', t('hub.cars')],
+    ['CarForm', t('common.menuFor', { name: LONG_TEXT }), t('car.edit')],
+    ['driver menu', t('car.driver')],
+  ],
+};

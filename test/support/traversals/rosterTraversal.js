@@ -1,0 +1,10 @@
+import { DRIVER } from './traversalData';
+
+const clipboardText = `Name,Attendance\n${DRIVER},Declined\n${'山'.repeat(40)},Attending`;
+
+export const rosterTraversal = {
+  listSteps: t => [
+    ['PasteRoster', t('hub.participants'), t('common.menu'), t('roster.paste')],
+    ['RosterPreview', { clipboardText }, t('roster.pasteClipboard')],
+  ],
+};
