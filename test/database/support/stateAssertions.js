@@ -1,19 +1,11 @@
 // Assertions on the state that a step or a sequence of runSequences leaves.
+import { COLLECTIONS, listLinks } from '../../../src/domain/records/tables';
 import { findRuleViolation } from '../../../src/domain/rules/findRuleViolation';
 import { createBackupText, dumpTables, importBackupText } from '../../support/backupFixtures';
 import { listCompetitionIds } from './runSequences';
 
-const LINKS = [
-  ['groupMembers', 'participantId', 'participants'],
-  ['groupMembers', 'groupId', 'groups'],
-  ['pairRules', 'firstParticipantId', 'participants'],
-  ['pairRules', 'secondParticipantId', 'participants'],
-  ['cars', 'driverParticipantId', 'participants'],
-  ['carPassengers', 'participantId', 'participants'],
-  ['carPassengers', 'carId', 'cars'],
-  ['prizes', 'winnerParticipantId', 'participants'],
-  ['payments', 'participantId', 'participants'],
-];
+// tableDefinitions.test.js compares these with the database's foreign keys.
+const LINKS = COLLECTIONS.flatMap(table => listLinks(table).map(link => [table, ...link]));
 
 /** States the rules without the app's own code, so that a mistake there cannot hide itself. */
 const listBrokenRules = data => {

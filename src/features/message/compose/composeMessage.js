@@ -1,7 +1,7 @@
 import { joinParagraphs } from '../../../utils/plainText';
 import { listRecipients, MESSAGE_DEFINITIONS } from '../messageTypes';
 import { describeDetails } from './descriptions';
-import { SECTION_COMPOSERS } from './sections';
+import { SECTION_COMPOSERS } from './sections/sectionComposers';
 
 const SIGNATURE_FIELDS = ['organizerName', 'organizerContact'];
 

@@ -1,0 +1,15 @@
+import { listOccupants } from '../../../../domain/cars/carViews';
+import { joinLines } from '../../../../utils/plainText';
+import { getCarName } from '../../../core/labels';
+import { describeCar } from '../descriptions';
+import { buildSection, formatField, formatNames } from '../textLayout';
+
+export const composeCars = (locale, { cars, waitingPlayers }) => {
+  const { t } = locale;
+  return buildSection(t('message.headings.cars'), [
+    ...cars
+      .filter(car => listOccupants(car).length > 0)
+      .map(car => joinLines(getCarName(t, car), describeCar(locale, car, formatNames))),
+    formatField(locale, 'waitingPlayers', formatNames(locale, waitingPlayers)),
+  ]);
+};

@@ -1,0 +1,25 @@
+import { joinLines } from '../../../../utils/plainText';
+import { describeDetails, formatDetail, VENUE_FIELDS } from '../descriptions';
+import { buildSection } from '../textLayout';
+
+export const composeDetails = (locale, { competition }) => {
+  const { name, startFormat, firstTeeTime: time } = competition;
+  return buildSection(name, [
+    joinLines(
+      describeDetails(locale, competition, VENUE_FIELDS),
+      time && locale.t(`message.firstStarts.${startFormat}`, { time }),
+    ),
+  ]);
+};
+
+export const composeFee = (locale, { competition }) => {
+  const { t } = locale;
+  const amount = formatDetail(locale, competition, 'feeAmount');
+  return buildSection(t('message.sections.fee'), [amount && t('message.text.fee', { amount })]);
+};
+
+export const composeNotes = ({ t }, { competition }) =>
+  buildSection(t('message.sections.notes'), [competition.notes]);
+
+export const composeReplyDeadline = ({ t, formatDate }, { competition: { replyDeadline } }) =>
+  buildSection(t('message.headings.replyDeadline'), [replyDeadline && formatDate(replyDeadline)]);

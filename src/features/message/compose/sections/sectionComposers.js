@@ -1,0 +1,20 @@
+import { composeChanges } from '../composeChanges';
+import { composeCars } from './composeCars';
+import { composeGroups } from './composeGroups';
+import { composeWinners } from './composeWinners';
+import { composeDetails, composeFee, composeNotes, composeReplyDeadline } from './detailSections';
+
+/**
+ * Each composer takes the locale and the result of selectMessageSource, and returns the paragraphs
+ * of one section of a message: none when the section is empty.
+ */
+export const SECTION_COMPOSERS = {
+  details: composeDetails,
+  groups: composeGroups,
+  cars: composeCars,
+  fee: composeFee,
+  notes: composeNotes,
+  replyDeadline: composeReplyDeadline,
+  changes: composeChanges,
+  winners: composeWinners,
+};

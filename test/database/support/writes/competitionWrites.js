@@ -1,0 +1,62 @@
+import fc from 'fast-check';
+import { listChanges } from '../../../../src/domain/competition/competitionData';
+import {
+  allowNull,
+  anyAmount,
+  anyDate,
+  anyFlag,
+  anyText,
+  anyTime,
+  noParameters,
+} from './parameters';
+
+const DETAILS = { name: 'Autumn Cup', date: '2027-10-16', firstTeeTime: '09:00' };
+
+/** Returns the changes of a write that created, updated and deleted records to produce `data`. */
+const listMixedChanges = data => {
+  const previousData = {
+    ...data,
+    groups: [],
+    groupMembers: [],
+    participants: data.participants.map(participant => ({ ...participant, hasArrived: true })),
+    prizes: data.prizes.map(prize => ({ ...prize, id: `deleted-${prize.id}` })),
+  };
+  return listChanges(previousData, data);
+};
+
+const details = fc.record({
+  name: anyText,
+  date: anyDate,
+  firstTeeTime: allowNull(anyTime),
+  teeIntervalMin: fc.constantFrom(1, 8, 30),
+  startFormat: fc.constantFrom('one_tee', 'out_in', 'shotgun'),
+  currency: fc.constantFrom('JPY', 'JPY', 'JPY', 'GBP'),
+  feeAmount: allowNull(anyAmount),
+});
+
+export const competitionWrites = {
+  createCompetition: {
+    getCase: () => ({ values: DETAILS }),
+    arbitrary: fc.record({ values: details }),
+  },
+  updateCompetition: {
+    getCase: () => ({ values: DETAILS, shouldRecalculate: true }),
+    arbitrary: fc.record({ values: details, shouldRecalculate: anyFlag }),
+  },
+  duplicateCompetition: {
+    getCase: () => ({ values: DETAILS, shouldCarryBalance: true }),
+    arbitrary: fc.record({ values: details, shouldCarryBalance: anyFlag }),
+  },
+  deleteCompetition: {
+    getCase: () => ({}),
+    arbitrary: noParameters,
+  },
+  deleteAllCompetitions: {
+    getCase: () => ({}),
+    arbitrary: noParameters,
+  },
+  revertChanges: {
+    getCase: data => ({ changes: listMixedChanges(data), currency: 'JPY' }),
+    arbitrary: fc.record({ age: fc.nat(7) }),
+  },
+};
