@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { WRITE_CASES } from './writeCases';
+import { anyIndex } from './writes/parameters';
 
 const DEFAULT_WEIGHT = 4;
 
@@ -18,7 +19,7 @@ export const operationArbitrary = fc.oneof(
     arbitrary: fc.record({
       writeName: fc.constant(writeName),
       // Most operations go to the first competition, so that they conflict with each other.
-      competitionIndex: fc.oneof({ weight: 3, arbitrary: fc.constant(0) }, index),
+      competitionIndex: fc.oneof({ weight: 3, arbitrary: fc.constant(0) }, anyIndex),
       parameters,
     }),
   })),

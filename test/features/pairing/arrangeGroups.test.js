@@ -116,11 +116,11 @@ describe('Arrange', () => {
     expect(screen.getByText('No other arrangement was found')).toBeOnTheScreen();
   });
 
-  test('a start after 23:59 is refused before the preview', async () => {
+  test('a start after 23:59 is refused in place of the proposal', async () => {
     await renderGroups({ details: { firstTeeTime: '23:55' }, players: PLAYERS });
     await pressControls('Arrange');
     expect(screen.getByText(/^Group 2 would start after 23:59/)).toBeOnTheScreen();
-    expect(screen.queryByText('Apply')).toBeNull();
+    expect(getControl('Apply')).toBeDisabled();
   });
 
   test('a conflict names only the rules and locks involved', async () => {
