@@ -25,7 +25,7 @@ const listConstraints = ({ pairRules, groupMembers }) => ({
 });
 
 /**
- * Returns the fewest moves, `{ participantId, fromGroup, toGroup }` with group records, that repair
+ * Returns the moves, `{ participantId, fromGroup, toGroup }` with group records, that repair
  * the groups of one or two players. The list is empty when nothing can be repaired.
  */
 export const planCompetitionEvenOut = ({ groups, groupMembers, pairRules }) =>

@@ -1,14 +1,12 @@
 import { groupBy } from 'es-toolkit/array';
 import { MIN_GROUP_SIZE } from '../rules/limits';
-import { createGroupState } from './evenOut/groupState';
-import { searchMoves } from './evenOut/searchMoves';
 import { filterPairs } from './pairs';
-import { createUnits, mapGroupIndexes } from './units';
+import { repairSmallGroups } from './repairSmallGroups';
+import { createUnits, listPlayerIds, mapGroupIndexes } from './units';
 
 /**
- * Returns the fewest moves that repair the groups of one or two players as far as the rules allow,
- * or no moves when nothing can be improved. The search has a step limit, so under many rules it
- * returns the best repair that it found.
+ * Returns the moves that fill or dissolve the groups of one or two players, or no moves when
+ * neither improves any of them.
  *
  * No move displaces a locked player, separates a required pair or joins a forbidden pair. A rule
  * that `groups` already breaks is not repaired, and an empty group stays empty.
@@ -19,8 +17,8 @@ import { createUnits, mapGroupIndexes } from './units';
  * @param {Array[]} [options.forbiddenPairs] `[id, id]` pairs to keep apart.
  * @param {Array} [options.lockedPlayerIds]
  * @returns {{ playerId: string | number, fromGroupIndex: number, toGroupIndex: number }[]} At most
- *   one move for each player. Remove all of these players before adding any, because two groups
- *   may exchange players.
+ *   one move for each player. Remove all of these players before adding any, because a group may
+ *   both lose and gain players.
  */
 export const planEvenOut = ({
   groups,
@@ -40,16 +38,14 @@ export const planEvenOut = ({
     lockedPlayerIds: lockedPlayerIds.filter(id => groupIndexById.has(id)),
   });
   const unitsByGroupIndex = groupBy(units, unit => groupIndexById.get(unit.playerIds[0]));
-  const groupStates = Object.entries(unitsByGroupIndex).map(([index, members]) =>
-    createGroupState(Number(index), members),
-  );
-  const movableSizes = new Set(units.filter(unit => !unit.isLocked).map(unit => unit.size));
 
-  return searchMoves(groupStates, [...movableSizes]).flatMap(({ unit, source, target }) =>
-    unit.playerIds.map(playerId => ({
-      playerId,
-      fromGroupIndex: source.index,
-      toGroupIndex: target.index,
-    })),
-  );
+  return repairSmallGroups(groups.map((_, index) => unitsByGroupIndex[index] ?? []))
+    .flatMap((groupUnits, toGroupIndex) =>
+      listPlayerIds(groupUnits).map(playerId => ({
+        playerId,
+        fromGroupIndex: groupIndexById.get(playerId),
+        toGroupIndex,
+      })),
+    )
+    .filter(move => move.fromGroupIndex !== move.toGroupIndex);
 };

@@ -41,6 +41,8 @@ export const createUnits = (playerIds, { requiredPairs, forbiddenPairs, lockedPl
 export const canShareGroup = (unit, otherUnit) =>
   !(unit.isLocked && otherUnit.isLocked) && !unit.forbiddenUnits.has(otherUnit);
 
+export const listPlayerIds = units => units.flatMap(unit => unit.playerIds);
+
 export const countPlayers = units => sumBy(units, unit => unit.size);
 
 /** Returns a Map from each player id in `groups` to the index of that player's group. */

@@ -1,6 +1,6 @@
 import { shuffleItems } from '../random';
+import { repairSmallGroups } from '../repairSmallGroups';
 import { backtrackGroups } from './backtrackGroups';
-import { levelGroupSizes } from './levelGroupSizes';
 import { SIZE_COSTS } from './sizeCosts';
 
 const MAX_STEP_COUNT = 300000;
@@ -14,10 +14,10 @@ const ANY_SIZES = { costTolerance: Infinity, maxStepCount: Infinity };
 /** Returns groups (arrays of units) that break no rule. `units` must be free of conflicts. */
 export const findStartingGroups = (units, generator) => {
   const findGroups = limits => backtrackGroups(shuffleItems(generator, units), limits);
-  return levelGroupSizes(
+  const groups =
     findGroups(IDEAL_SIZES) ??
-      findGroups(EXTRA_THREES) ??
-      findGroups(ONE_EXTRA_TWO) ??
-      findGroups(ANY_SIZES),
-  );
+    findGroups(EXTRA_THREES) ??
+    findGroups(ONE_EXTRA_TWO) ??
+    findGroups(ANY_SIZES);
+  return repairSmallGroups(groups).filter(group => group.length > 0);
 };
