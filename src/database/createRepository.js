@@ -7,6 +7,7 @@ import * as accountRepository from './repositories/accountRepository';
 import * as backupRepository from './repositories/backupRepository';
 import * as carRepository from './repositories/carRepository';
 import * as competitionRepository from './repositories/competitionRepository';
+import * as customFieldRepository from './repositories/customFieldRepository';
 import * as groupRepository from './repositories/groupRepository';
 import * as messageRepository from './repositories/messageRepository';
 import * as pairingRepository from './repositories/pairingRepository';
@@ -27,6 +28,7 @@ export const WRITES = {
   ...backupRepository,
   ...carRepository,
   ...competitionRepository,
+  ...customFieldRepository,
   ...groupRepository,
   ...messageRepository,
   ...pairingRepository,

@@ -6,11 +6,34 @@ const COMMON_KANJI_FORMS = new Map(
     .split(' ')
     .map(pair => Array.from(pair)),
 );
-const KANJI_VARIANTS = new RegExp([...COMMON_KANJI_FORMS.keys()].join('|'), 'g');
+/** Latin letters that Unicode does not decompose into a plain letter and an accent. */
+const PLAIN_LATIN_FORMS = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  þ: 'th',
+};
 
-/** toSearchKey that also equates 渡邊 and 渡辺. They can be two people, so it only suggests a match. */
+const COMMON_FORMS = new Map([...COMMON_KANJI_FORMS, ...Object.entries(PLAIN_LATIN_FORMS)]);
+const LETTER_VARIANTS = new RegExp([...COMMON_FORMS.keys()].join('|'), 'g');
+
+const ACCENTS_AND_PUNCTUATION = /[\u0300-\u036f]|['‘’ʼʻ`.・·‐-―-]/g;
+
+/**
+ * toSearchKey that also equates 渡邊 and 渡辺, García and Garcia, and O’Brien and OBrien. They can be
+ * two people, so it only suggests a match.
+ */
 export const toLooseKey = text =>
-  toSearchKey(text).replace(KANJI_VARIANTS, variant => COMMON_KANJI_FORMS.get(variant));
+  toSearchKey(text)
+    .normalize('NFD')
+    .replace(ACCENTS_AND_PUNCTUATION, '')
+    .normalize('NFC')
+    .replace(LETTER_VARIANTS, variant => COMMON_FORMS.get(variant));
 
 /** Keeps the items for which one of the texts from `getTexts(item)` contains `query`. */
 export const filterByQuery = (items, query, getTexts) => {

@@ -13,6 +13,9 @@ const SEED = {
     teeIntervalMin: 7,
     startFormat: 'out_in',
     feeAmount: 5000,
+    golfOnlyFeeAmount: 4000,
+    partyOnlyFeeAmount: 3000,
+    playerLimit: 28,
     notes: 'Jacket required\nSoft spikes only',
     replyDeadline: '2027-04-15',
     organizerName: 'Ann',
@@ -28,10 +31,12 @@ const SEED = {
       needsPickup: true,
       pickupArea: 'North',
       note: 'Nut allergy',
+      participation: 'golf_only',
+      customEntries: [['Company', 'Acme']],
     },
     'Ben',
     { name: 'Cy', travelsIndependently: true },
-    { name: 'Dee', attendance: 'declined' },
+    { name: 'Dee', attendance: 'undecided', isWaiting: true },
   ],
   groups: [['Ann', 'Ben'], ['Cy']],
   cars: [
@@ -79,7 +84,18 @@ export const seedFullCompetition = async ({ details, database: sharedDatabase } 
   const insertRow = (table, values) =>
     insertRecords(connection, table, [{ ...values, competitionId }]);
 
-  updateRecords(connection, 'competitions', { id: competitionId }, { broughtForwardAmount: -800 });
+  updateRecords(
+    connection,
+    'competitions',
+    { id: competitionId },
+    { broughtForwardAmount: -800, participantOrder: 'handicap' },
+  );
+  updateRecords(
+    connection,
+    'customFields',
+    { competitionId },
+    { isShownOnRows: true, isOnPlayerList: true, isOnPairingSheet: true, isOnCheckInList: true },
+  );
   updateRecords(
     connection,
     'participants',

@@ -1,8 +1,9 @@
 import initialSchema from './001_initialSchema';
 import currency from './002_currency';
+import guestList from './003_guestList';
 
 /**
  * Migration N, at index N - 1, produces schema version N. A migration is an array of statements,
  * because nitro-sqlite runs only the first statement of a string. A short one can stand here.
  */
-export const MIGRATIONS = [initialSchema, currency];
+export const MIGRATIONS = [initialSchema, currency, guestList];

@@ -3,7 +3,7 @@ import { listUngroupedPlayers } from '../../domain/groups/groupViews';
 import { calculateStartTime, getDefaultSide } from '../../domain/groups/startTimes';
 import { groupSchema } from '../../domain/records/group';
 import { GROUP_CAPACITY } from '../../domain/rules/limits';
-import { requireAttendingParticipant } from '../assignmentRules';
+import { requirePlayer } from '../assignmentRules';
 import { assignToGroups, createGroups } from '../groupRecords';
 import { deleteRecord, requireCompetition, requireRecord, validateValues } from '../records';
 import {
@@ -67,13 +67,13 @@ export const moveToGroup = (connection, { competitionId, participantId, groupId 
     return;
   }
   requireRecord(connection, 'groups', { competitionId, id: groupId });
-  requireAttendingParticipant(connection, competitionId, participantId);
+  requirePlayer(connection, competitionId, participantId);
   assignToGroups(connection, competitionId, [{ participantId, groupId }]);
 };
 
 /** Exchanges the slots of the two `participantIds`. One of them may be without a group. */
 export const swapGroupMembers = (connection, { competitionId, participantIds }) => {
-  participantIds.forEach(id => requireAttendingParticipant(connection, competitionId, id));
+  participantIds.forEach(id => requirePlayer(connection, competitionId, id));
   const [firstId, secondId] = participantIds;
   const members = selectRecords(connection, 'groupMembers', { participantId: participantIds });
   deleteRecords(connection, 'groupMembers', { participantId: participantIds });

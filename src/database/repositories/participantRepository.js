@@ -1,8 +1,9 @@
-import { v4 as createId } from 'uuid';
-import { participantSchema } from '../../domain/records/participant';
+import { partition } from 'es-toolkit/array';
+import { listWaitingPeople } from '../../domain/participants/waitingList';
 import { releaseAbsentParticipants } from '../assignmentRules';
-import { appendRecords, requireRecord, updateRecord, validateValues } from '../records';
-import { deleteRecords, updateRecords } from '../statements';
+import { buildParticipants, updateParticipants } from '../participantRecords';
+import { appendRecords, requireRecord } from '../records';
+import { deleteRecords, selectRecords, updateRecords, upsertRecords } from '../statements';
 
 /** An entry of `valuesList` with a `personId` is linked to that person. Returns the new ids. */
 export const addParticipants = (connection, { competitionId, valuesList }) =>
@@ -10,26 +11,44 @@ export const addParticipants = (connection, { competitionId, valuesList }) =>
     connection,
     'participants',
     competitionId,
-    valuesList.map(values => ({
-      ...validateValues(participantSchema, values),
-      personId: values.personId ?? createId(),
-    })),
+    buildParticipants(
+      connection,
+      competitionId,
+      valuesList.map(values => ({ values })),
+    ),
   );
 
-export const updateParticipant = (connection, { competitionId, id, values }) => {
-  updateRecord(
+export const updateParticipant = (connection, { competitionId, id, values }) =>
+  updateParticipants(connection, competitionId, [{ id, values }]);
+
+/** Gives each of the participants `ids` the same partial `values`. */
+export const setParticipantValues = (connection, { competitionId, ids, values }) =>
+  updateParticipants(
     connection,
-    'participants',
-    { competitionId, id },
-    validateValues(participantSchema, values),
+    competitionId,
+    ids.map(id => ({ id, values })),
   );
-  releaseAbsentParticipants(connection, competitionId);
-};
 
 export const setAttendance = (connection, { competitionId, ids, attendance }) => {
-  updateRecords(connection, 'participants', { competitionId, id: ids }, { attendance });
+  const values = attendance === 'undecided' ? { attendance } : { attendance, waitingOrder: null };
+  updateRecords(connection, 'participants', { competitionId, id: ids }, values);
   releaseAbsentParticipants(connection, competitionId);
 };
+
+export const moveToWaitingListFront = (connection, { competitionId, id }) => {
+  const waitingPeople = listWaitingPeople(
+    selectRecords(connection, 'participants', { competitionId }),
+  );
+  const reorderedPeople = partition(waitingPeople, person => person.id === id).flat();
+  upsertRecords(
+    connection,
+    'participants',
+    reorderedPeople.map((person, index) => ({ ...person, waitingOrder: index + 1 })),
+  );
+};
+
+export const setParticipantOrder = (connection, { competitionId, participantOrder }) =>
+  updateRecords(connection, 'competitions', { id: competitionId }, { participantOrder });
 
 export const markTravelsIndependently = (connection, { competitionId, ids }) =>
   updateRecords(

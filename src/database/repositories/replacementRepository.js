@@ -1,5 +1,7 @@
+import { getPlayerValues, isPartyOnly } from '../../domain/participants/attendance';
 import { findVacancy, listSubstitutes } from '../../domain/participants/replacement';
 import RefusalError from '../../domain/rules/RefusalError';
+import { updateParticipants } from '../participantRecords';
 import { getCompetitionData } from '../queries/competitionQueries';
 import { requireRecord } from '../records';
 import { updateRecords } from '../statements';
@@ -14,11 +16,12 @@ const hasOwnTransport = ({ cars, carPassengers }, { id, travelsIndependently }) 
 
 /**
  * Declines participant `id`, and gives their group slot and passenger seat to `substituteId`, who
- * then attends. A substitute with their own transport keeps it. Returns the `group` and `car` that
- * the substitute joined.
+ * then attends. A substitute with their own transport keeps it. A participant who changed to party
+ * only hands over their former slot, and still attends. Returns the `group` and `car` that the
+ * substitute joined.
  */
 export const replaceParticipant = (connection, { competitionId, id, substituteId }) => {
-  requireRecord(connection, 'participants', { competitionId, id });
+  const participant = requireRecord(connection, 'participants', { competitionId, id });
   const substitute = requireRecord(connection, 'participants', { competitionId, id: substituteId });
   const data = getCompetitionData(connection, { competitionId });
   if (!listSubstitutes(data, id).some(candidate => candidate.id === substituteId)) {
@@ -28,7 +31,8 @@ export const replaceParticipant = (connection, { competitionId, id, substituteId
   const group = vacancy.group;
   const car = hasOwnTransport(data, substitute) ? undefined : vacancy.car;
 
-  setAttendance(connection, { competitionId, ids: [substituteId], attendance: 'attending' });
+  const values = group ? getPlayerValues(substitute) : { attendance: 'attending' };
+  updateParticipants(connection, competitionId, [{ id: substituteId, values }]);
   // If participant `id` still has the slot or seat, updateRecords transfers it and the move does
   // nothing. If they vacated it earlier, updateRecords matches no row and the move assigns a free one.
   if (group) {
@@ -49,7 +53,9 @@ export const replaceParticipant = (connection, { competitionId, id, substituteId
     );
     moveToCar(connection, { competitionId, participantId: substituteId, carId: car.id });
   }
-  setAttendance(connection, { competitionId, ids: [id], attendance: 'declined' });
+  if (!isPartyOnly(participant)) {
+    setAttendance(connection, { competitionId, ids: [id], attendance: 'declined' });
+  }
   updateRecords(
     connection,
     'participants',

@@ -2,12 +2,23 @@
 import { indexBy } from '../../utils/collections';
 import { isAttending } from '../participants/attendance';
 
+/** The competition's field with the fee for each participation. */
+export const FEE_FIELDS = {
+  golf_and_party: 'feeAmount',
+  golf_only: 'golfOnlyFeeAmount',
+  party_only: 'partyOnlyFeeAmount',
+};
+
+/** Returns what `competition` charges a participant without a fee of their own, or null. */
+export const getStandardFee = (competition, { participation }) =>
+  competition[FEE_FIELDS[participation]] ?? competition.feeAmount;
+
 /**
  * Compares the `paidAmount` of an attending participant with their fee. `feeAmount` is null when neither
  * they nor the competition have one; nothing is then owed or to refund.
  */
 export const calculateFeeStatus = (competition, participant, paidAmount) => {
-  const feeAmount = participant.feeAmount ?? competition.feeAmount;
+  const feeAmount = participant.feeAmount ?? getStandardFee(competition, participant);
   const differenceAmount = feeAmount === null ? 0 : paidAmount - feeAmount;
   return {
     feeAmount,

@@ -4,6 +4,7 @@ import { groupBy } from 'es-toolkit/array';
 import { mapValues, pick } from 'es-toolkit/object';
 import isEqual from 'fast-deep-equal';
 import { indexBy } from '../../utils/collections';
+import { listUnknownValueKeys, omitCustomValues } from '../participants/customValues';
 import { COLLECTION_KEYS, TABLES } from '../records/tables';
 import { findRuleViolation } from '../rules/findRuleViolation';
 import { listRecords, mapCollections } from './competitionData';
@@ -16,6 +17,8 @@ export const isAssignment = ({ table }) => table === 'groupMembers' || table ===
 
 /** When restoring `record` would break a rule: the record to try instead, or null. */
 const FALLBACKS = {
+  participants: ({ record }, { customFields }) =>
+    omitCustomValues(record, listUnknownValueKeys(record, [...customFields.values()])),
   groupMembers: ({ current }) => current,
   carPassengers: ({ current }) => current,
   cars: ({ record }) => ({ ...record, driverParticipantId: null }),

@@ -6,7 +6,7 @@ import { filterPairs } from '../pairing/pairs';
 import { planEvenOut } from '../pairing/planEvenOut';
 import { planGroups } from '../pairing/planGroups';
 import { summarizeGroups } from '../pairing/summarizeGroups';
-import { isAttending } from '../participants/attendance';
+import { playsGolf } from '../participants/attendance';
 import { getRulePair } from '../records/pairRule';
 import { buildGroupViews } from './groupViews';
 import { planNewGroups } from './startTimes';
@@ -65,7 +65,7 @@ const toArrangement = (data, plan) => {
  *   `arrangement` also has the fields of buildGroupViews and summarizeGroups.
  */
 export const planArrangement = (data, { pastGroups, objective, seed, rejectedArrangements }) => {
-  const players = data.participants.filter(isAttending);
+  const players = data.participants.filter(playsGolf);
   const constraints = listConstraints(data);
   const plan = planGroups({
     players,
@@ -105,7 +105,7 @@ export const planArrangement = (data, { pastGroups, objective, seed, rejectedArr
 export const isValidArrangement = (data, arrangement) => {
   const entries = arrangement.flatMap(({ number, memberIds }) => memberIds.map(id => [id, number]));
   const numbersById = new Map(entries);
-  const players = data.participants.filter(isAttending);
+  const players = data.participants.filter(playsGolf);
   const groupsById = indexBy(data.groups, 'id');
   const { requiredPairs, forbiddenPairs } = listConstraints(data);
   const isTogether = ([firstId, secondId]) =>

@@ -2,7 +2,7 @@
 // that its parameter names.
 import { groupBy } from 'es-toolkit/array';
 import { indexBy } from '../../utils/collections';
-import { isAttending } from '../participants/attendance';
+import { playsGolf } from '../participants/attendance';
 import { getShotgunHoleLabel } from './startTimes';
 
 /**
@@ -32,5 +32,5 @@ export const indexGroupsByParticipantId = groupViews =>
 
 export const listUngroupedPlayers = ({ participants, groupMembers }) => {
   const memberIds = new Set(groupMembers.map(member => member.participantId));
-  return participants.filter(player => isAttending(player) && !memberIds.has(player.id));
+  return participants.filter(player => playsGolf(player) && !memberIds.has(player.id));
 };

@@ -1,1 +1,31 @@
+/** Whether `participant` comes at all, and so has messages, a fee, a seat and a check-in row. */
 export const isAttending = participant => participant.attendance === 'attending';
+
+/** Whether `participant` is a player: only players are in groups and take a place. */
+export const playsGolf = participant =>
+  isAttending(participant) && participant.participation !== 'party_only';
+
+export const joinsParty = participant =>
+  isAttending(participant) && participant.participation !== 'golf_only';
+
+export const isPartyOnly = participant => isAttending(participant) && !playsGolf(participant);
+
+export const isWaiting = participant => Number.isInteger(participant.waitingOrder);
+
+/** Someone on the waiting list is undecided too, but has replied. */
+export const owesReply = participant =>
+  participant.attendance === 'undecided' && !isWaiting(participant);
+
+/** Returns the values that make `participant` a player. */
+export const getPlayerValues = ({ participation }) => ({
+  attendance: 'attending',
+  participation: participation === 'party_only' ? 'golf_and_party' : participation,
+});
+
+/** Returns the head counts. `partyCount` is null while everyone attending joins both parts. */
+export const countAttendees = participants => ({
+  playerCount: participants.filter(playsGolf).length,
+  partyCount: participants.some(participant => playsGolf(participant) !== joinsParty(participant))
+    ? participants.filter(joinsParty).length
+    : null,
+});

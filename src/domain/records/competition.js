@@ -11,9 +11,11 @@ import {
   REQUIRED,
   timestampField,
 } from '../fields/fieldSchemas';
+import { PARTICIPANT_ORDERS } from '../participants/participantOrder';
 import {
   MAX_AMOUNT,
   MAX_NOTE_LENGTH,
+  MAX_RECORD_COUNT,
   MAX_TEE_INTERVAL_MIN,
   MAX_TITLE_LENGTH,
 } from '../rules/limits';
@@ -31,6 +33,10 @@ export const competitionSchema = object({
   startFormat: createEnumField(START_FORMATS),
   currency: createEnumField(CURRENCIES),
   feeAmount: createAmountField(),
+  // Null means feeAmount.
+  golfOnlyFeeAmount: createAmountField(),
+  partyOnlyFeeAmount: createAmountField(),
+  playerLimit: createIntegerField(1, MAX_RECORD_COUNT),
   notes: createTextField(MAX_NOTE_LENGTH),
   replyDeadline: createDateField(),
   organizerName: createTextField(),
@@ -49,6 +55,7 @@ export const competitionTable = {
   schema: competitionSchema.concat(broughtForwardSchema).shape({
     id: idField,
     originId: idField,
+    participantOrder: createEnumField(Object.keys(PARTICIPANT_ORDERS)),
     createdAt: timestampField.required(),
     updatedAt: timestampField.required(),
   }),

@@ -12,8 +12,12 @@ import {
   sortOrderField,
 } from '../fields/fieldSchemas';
 import { MAX_NOTE_LENGTH, MAX_PERSON_NAME_LENGTH } from '../rules/limits';
+import { customValuesField } from './customField';
 
 const ATTENDANCE_STATUSES = ['undecided', 'attending', 'declined'];
+
+/** What an attending person joins. */
+export const PARTICIPATIONS = ['golf_and_party', 'golf_only', 'party_only'];
 
 const personSchema = object({
   name: createTextField(MAX_PERSON_NAME_LENGTH).required(REQUIRED),
@@ -32,6 +36,7 @@ export const PERSON_FIELDS = Object.keys(personSchema.fields);
 
 export const participantSchema = personSchema.shape({
   attendance: createEnumField(ATTENDANCE_STATUSES),
+  participation: createEnumField(PARTICIPATIONS),
 });
 
 export const participantTable = {
@@ -44,6 +49,9 @@ export const participantTable = {
     // Null means the competition's fee.
     feeAmount: createAmountField(),
     hasArrived: createBooleanField(),
+    // Null unless the participant is on the waiting list. The numbers can have gaps.
+    waitingOrder: sortOrderField.nullable(),
+    customValues: customValuesField,
     vacatedGroupNumber: recordNumberField,
     vacatedCarNumber: recordNumberField,
     sortOrder: sortOrderField,
@@ -52,6 +60,8 @@ export const participantTable = {
   duplicateRecord: participant => ({
     ...participant,
     attendance: 'undecided',
+    participation: 'golf_and_party',
+    waitingOrder: null,
     hasArrived: false,
     vacatedGroupNumber: null,
     vacatedCarNumber: null,

@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { array, object } from 'yup';
 import {
   createBooleanField,
+  createEnumField,
   createTextField,
   recordNumberField,
   REQUIRED,
@@ -11,6 +12,7 @@ import { MAX_PERSON_NAME_LENGTH, MAX_RECORD_COUNT } from '../rules/limits';
 import { carSchema } from './car';
 import { competitionSchema } from './competition';
 import { groupSchema } from './group';
+import { PARTICIPATIONS } from './participant';
 
 /** The fields of a competition whose change concerns everyone attending. */
 export const SENT_DETAIL_FIELDS = [
@@ -20,6 +22,8 @@ export const SENT_DETAIL_FIELDS = [
   'meetTime',
   'firstTeeTime',
   'feeAmount',
+  'golfOnlyFeeAmount',
+  'partyOnlyFeeAmount',
   'organizerContact',
   'notes',
 ];
@@ -39,6 +43,7 @@ export const sentSnapshotContentSchema = object({
     object({
       personId: createTextField().required(REQUIRED),
       name: createTextField(MAX_PERSON_NAME_LENGTH).required(REQUIRED),
+      participation: createEnumField(PARTICIPATIONS),
       groupNumber: recordNumberField,
       carNumber: recordNumberField,
       isDriver: createBooleanField(),

@@ -4,6 +4,7 @@ import { accountEntryTable } from './accountEntry';
 import { carTable } from './car';
 import { carPassengerTable } from './carPassenger';
 import { competitionTable } from './competition';
+import { customFieldTable } from './customField';
 import { groupTable } from './group';
 import { groupMemberTable } from './groupMember';
 import { messageTemplateTable } from './messageTemplate';
@@ -29,6 +30,7 @@ import { taskTable } from './task';
  */
 const TABLE_LIST = [
   competitionTable,
+  customFieldTable,
   participantTable,
   groupTable,
   groupMemberTable,

@@ -1,12 +1,14 @@
 // The rules between records, stated over a whole competition. The repositories and the database's
 // constraints enforce the same rules one write at a time.
 import { groupBy } from 'es-toolkit/array';
+import { toSearchKey } from '../../utils/text';
 import { buildCarViews } from '../cars/carViews';
 import { MAX_SHOTGUN_GROUP_COUNT } from '../groups/startTimes';
-import { isAttending } from '../participants/attendance';
+import { isAttending, isPartyOnly, isWaiting } from '../participants/attendance';
+import { listUnknownValueKeys } from '../participants/customValues';
 import { getRulePair } from '../records/pairRule';
 import { COLLECTIONS, listLinks, TABLES } from '../records/tables';
-import { GROUP_CAPACITY, MAX_RECORD_COUNT } from './limits';
+import { GROUP_CAPACITY, MAX_CUSTOM_FIELD_COUNT, MAX_RECORD_COUNT } from './limits';
 
 const listValues = (records, field) =>
   records.map(record => record[field]).filter(value => value !== null);
@@ -44,6 +46,24 @@ const hasAbsentAssignee = data => {
   );
 };
 
+const hasGroupedPartyGuest = ({ participants, groupMembers }) => {
+  const memberIds = new Set(listValues(groupMembers, 'participantId'));
+  return participants.some(
+    participant => memberIds.has(participant.id) && isPartyOnly(participant),
+  );
+};
+
+const hasDecidedWaitingPerson = ({ participants }) =>
+  participants.some(
+    participant => isWaiting(participant) && participant.attendance !== 'undecided',
+  );
+
+const hasValueWithoutField = ({ participants, customFields }) =>
+  participants.some(participant => listUnknownValueKeys(participant, customFields).length > 0);
+
+const hasDuplicateFieldName = ({ customFields }) =>
+  hasDuplicates(customFields.map(field => toSearchKey(field.name)));
+
 const hasOverfullGroup = ({ groupMembers }) =>
   Object.values(groupBy(groupMembers, member => member.groupId)).some(
     members => members.length > GROUP_CAPACITY,
@@ -75,14 +95,19 @@ const hasDuplicatePair = ({ pairRules }) => {
 
 const VIOLATION_CHECKS = {
   tooManyRecords: hasTooManyRecords,
-  brokenLink: data => hasForeignRecord(data) || hasMissingLinkTarget(data),
+  tooManyCustomFields: data => data.customFields.length > MAX_CUSTOM_FIELD_COUNT,
+  brokenLink: data =>
+    hasForeignRecord(data) || hasMissingLinkTarget(data) || hasValueWithoutField(data),
   notAttending: hasAbsentAssignee,
+  partyGuestInGroup: hasGroupedPartyGuest,
+  waitingButDecided: hasDecidedWaitingPerson,
   inTwoGroups: data => hasDuplicates(listValues(data.groupMembers, 'participantId')),
   inTwoCars: data => hasDuplicates(listCarOccupantIds(data)),
   groupOverCapacity: hasOverfullGroup,
   carOverCapacity: data => buildCarViews(data).some(car => car.freeSeatCount < 0),
   tooManyShotgunGroups: hasTooManyShotgunGroups,
-  duplicateRecord: data => hasDuplicateKey(data) || hasDuplicatePair(data),
+  duplicateRecord: data =>
+    hasDuplicateKey(data) || hasDuplicatePair(data) || hasDuplicateFieldName(data),
 };
 
 /** Returns the first key of VIOLATION_CHECKS that applies to `competitionData`, or null. */

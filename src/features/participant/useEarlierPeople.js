@@ -1,6 +1,6 @@
 import { useLayoutEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { indexEarlierPeople } from '../../domain/roster/findEarlierPerson';
+import { indexEarlierPeople } from '../../domain/participants/earlierPeople';
 import { runQuery } from '../core/runQuery';
 import { selectCompetition, selectParticipants } from '../core/selectors';
 

@@ -6,7 +6,7 @@ import { createPlayerNames, seedCompetition } from '../../support/seedCompetitio
  *
  * The first third of the players form pairs, each with a group, a car, a prize, a pair rule and a
  * payment. Group numbers start at 2, and the first car has no driver. The last player has declined,
- * and their payment is kept.
+ * and their payment is kept. The two before them wait. Everyone has a value in one custom field.
  */
 export const seedPreparedCompetition = async playerCount => {
   const database = await seedCompetition({
@@ -16,6 +16,11 @@ export const seedPreparedCompetition = async playerCount => {
   const { write, getData } = database;
   const ids = getData().participants.map(participant => participant.id);
 
+  write('setParticipantValues', { ids, values: { customEntries: [['Team', 'Red']] } });
+  write('setParticipantValues', {
+    ids: ids.slice(-3, -1),
+    values: { attendance: 'undecided', isWaiting: true },
+  });
   write('settleFee', { participantId: ids.at(-1) });
   write('setAttendance', { ids: [ids.at(-1)], attendance: 'declined' });
   write('settleAbsenteePayment', { id: getData().payments[0].id, values: { refundAmount: 0 } });

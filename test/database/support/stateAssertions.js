@@ -29,6 +29,19 @@ const listBrokenRules = data => {
     'nobody is assigned without attending': data.participants.every(
       player => player.attendance === 'attending' || countGroups(player) + countCars(player) === 0,
     ),
+    'no party-only guest is in a group': data.participants.every(
+      person => person.participation !== 'party_only' || countGroups(person) === 0,
+    ),
+    'only undecided people wait': data.participants.every(
+      person => person.waitingOrder === null || person.attendance === 'undecided',
+    ),
+    'at most 20 custom fields exist': data.customFields.length <= 20,
+    'no two custom fields share a name': data.customFields.every(
+      ({ name }) => countRecords('customFields', 'name', name) === 1,
+    ),
+    'every custom value has its field': data.participants
+      .flatMap(person => Object.keys(JSON.parse(person.customValues) ?? {}))
+      .every(valueKey => countRecords('customFields', 'valueKey', valueKey) === 1),
     'no link leaves the competition': LINKS.every(([collection, field, target]) =>
       data[collection].every(
         record => record[field] === null || countRecords(target, 'id', record[field]) === 1,

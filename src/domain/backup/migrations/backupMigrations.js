@@ -1,10 +1,11 @@
 import { addCurrency } from './addCurrency';
+import { addGuestList } from './addGuestList';
 
 /**
  * Entry N, at index N - 1, lists the steps from format N to N + 1. A step takes one competition of
  * a parsed file, `{ competition, participants, ... }`, and returns it changed.
  */
-export const BACKUP_MIGRATIONS = [[addCurrency]];
+export const BACKUP_MIGRATIONS = [[addCurrency, addGuestList]];
 
 export const FORMAT_VERSION = BACKUP_MIGRATIONS.length + 1;
 

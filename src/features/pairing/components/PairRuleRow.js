@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import IconTile from '../../../components/display/IconTile';
 import RecordRow from '../../../components/list/RecordRow';
 import LabelWithDetail from '../../../components/text/LabelWithDetail';
-import { isAttending } from '../../../domain/participants/attendance';
+import { playsGolf } from '../../../domain/participants/attendance';
 import { useLocale } from '../../../i18n/locale';
 import { joinDetails } from '../../core/labels';
 import { getPairName } from '../pairingLabels';
@@ -19,7 +19,7 @@ const PairRuleRow = ({ rule: { id, kind, players } }) => {
   const pairName = getPairName(t, players);
   const detail = joinDetails(
     t(`pairing.ruleKinds.${kind}`),
-    !players.every(isAttending) && t('pairing.ruleInactive'),
+    !players.every(playsGolf) && t('pairing.ruleInactive'),
   );
   return (
     <RecordRow

@@ -57,7 +57,16 @@ export const anyAttendance = fc.constantFrom('attending', 'attending', 'undecide
 
 export const anyParticipantId = createReference('participants');
 
+export const guestListArbitraries = {
+  participation: fc.constantFrom('golf_and_party', 'golf_and_party', 'golf_only', 'party_only'),
+  isWaiting: anyFlag,
+  customEntries: createList(
+    fc.tuple(fc.constantFrom('Team', 'team', 'Diet', '__proto__'), allowNull(anyText)),
+  ),
+};
+
 export const anyParticipant = fc.record({
+  ...guestListArbitraries,
   name: anyText,
   attendance: anyAttendance,
   handicap: fc.constantFrom(null, -2.1, 0, 54),

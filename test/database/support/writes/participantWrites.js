@@ -1,11 +1,15 @@
 import fc from 'fast-check';
 import {
   anyAttendance,
+  anyFlag,
   anyParticipant,
   anyParticipantId,
+  anyText,
   createList,
+  guestListArbitraries,
   listGuests,
   listIds,
+  selectOrAddRecord,
   selectRecord,
 } from './parameters';
 
@@ -24,6 +28,43 @@ export const participantWrites = {
   setAttendance: {
     getCase: ({ participants }) => ({ ids: listIds(participants), attendance: 'declined' }),
     arbitrary: fc.record({ ids: createList(anyParticipantId), attendance: anyAttendance }),
+  },
+  setParticipantValues: {
+    getCase: ({ participants }) => ({
+      ids: listIds(participants),
+      values: { participation: 'party_only', customEntries: [['Diet', 'Vegan']] },
+    }),
+    arbitrary: fc.record({
+      ids: createList(anyParticipantId),
+      values: fc.record(
+        { ...guestListArbitraries, attendance: anyAttendance },
+        { requiredKeys: [] },
+      ),
+    }),
+  },
+  moveToWaitingListFront: {
+    getCase: ({ participants }) => ({ id: participants.at(-2).id }),
+    arbitrary: selectRecord('participants'),
+  },
+  setParticipantOrder: {
+    getCase: () => ({ participantOrder: 'handicap' }),
+    arbitrary: fc.record({ participantOrder: fc.constantFrom('entry', 'reading', 'handicap') }),
+  },
+  saveCustomField: {
+    getCase: () => ({ values: { name: 'Company' } }),
+    arbitrary: selectOrAddRecord('customFields', fc.record({ name: anyText })),
+  },
+  setCustomFieldVisibility: {
+    getCase: ({ customFields }) => ({ id: customFields[0].id, values: { isOnPlayerList: true } }),
+    arbitrary: selectRecord('customFields', { values: fc.record({ isShownOnRows: anyFlag }) }),
+  },
+  clearCustomField: {
+    getCase: ({ customFields }) => ({ id: customFields[0].id }),
+    arbitrary: selectRecord('customFields'),
+  },
+  deleteCustomField: {
+    getCase: ({ customFields }) => ({ id: customFields[0].id }),
+    arbitrary: selectRecord('customFields'),
   },
   markTravelsIndependently: {
     getCase: ({ participants }) => ({ ids: listIds(participants) }),

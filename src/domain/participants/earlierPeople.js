@@ -1,0 +1,32 @@
+import { pick } from 'es-toolkit/object';
+import { groupByText } from '../../utils/collections';
+import { toSearchKey } from '../../utils/text';
+import { PERSON_FIELDS } from '../records/participant';
+import { compareEmails, comparePhones } from './contactDetails';
+
+/** Indexes the result of the query listEarlierPeople by name. Build the index once per list. */
+export const indexEarlierPeople = earlierPeople =>
+  groupByText(earlierPeople, ({ name }) => toSearchKey(name));
+
+/** Returns the only earlier person with the name in `values`, if no contact detail differs. */
+export const findEarlierPerson = (values, earlierPeopleIndex) => {
+  const namesakes = earlierPeopleIndex.get(toSearchKey(values.name ?? ''));
+  if (namesakes?.length !== 1) {
+    return null;
+  }
+  const [person] = namesakes;
+  const comparisons = [compareEmails(values, person), comparePhones(values, person)];
+  return comparisons.includes('different') ? null : person;
+};
+
+export const isBlankValue = value => [undefined, null, false].includes(value);
+
+/** Returns `values` with the id of `person`, whose details and custom values fill the blanks. */
+export const linkToPerson = (values, person) => ({
+  ...values,
+  ...pick(person, [
+    'personId',
+    'earlierEntries',
+    ...PERSON_FIELDS.filter(field => isBlankValue(values[field])),
+  ]),
+});
