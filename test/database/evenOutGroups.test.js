@@ -32,6 +32,19 @@ test('five players in a three and a two cannot be repaired', async () => {
   expect(planCompetitionEvenOut(seed.getData())).toEqual([]);
 });
 
+test('a team that Arrange kept together is not split', async () => {
+  const team = FOUR_AND_TWO[0].map(name => ({ name, customEntries: [['Team', 'Red']] }));
+  const seed = await seedCompetition({ players: [...team, ...FOUR_AND_TWO[1]] });
+  seed.write('applyArrangement', {
+    arrangement: FOUR_AND_TWO.map((names, index) => ({
+      number: index + 1,
+      memberIds: names.map(seed.getId),
+    })),
+    groupingRules: { [seed.getData().customFields[0].id]: 'together' },
+  });
+  expect(seed.write('evenOutGroups')).toEqual([]);
+});
+
 test.each([
   ['locks', seed => lockPlayers(seed, 'Ann', 'Cat', 'Dan')],
   [

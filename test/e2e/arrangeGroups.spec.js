@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
-import { getText, tapButtons } from './support/actions';
+import { getText, readClipboard, tapButtons } from './support/actions';
+import { openSeededApp } from './support/openSeededApp';
+import { startActionCounter } from './support/startActionCounter';
 import { test } from './support/test';
 
 /** A full card's buttons are its header and then its players. */
@@ -9,36 +11,59 @@ const readFirstGroup = async page => {
   return buttons.evaluateAll(elements => elements.slice(1).map(element => element.ariaLabel));
 };
 
-test.beforeEach(async ({ page }) => {
-  await page.goto('/?sample=en');
-  await tapButtons(page, 'Spring Cup', 'Groups');
+test('eight teams in a custom field become eight groups in at most 6 actions', async ({ page }) => {
+  const teamNames = [...'ABCDEFGH'];
+  // Teammates are not neighbours in the list.
+  const players = [1, 2, 3, 4].flatMap(number =>
+    teamNames.map(team => ({ name: `Player ${team}${number}`, customEntries: [['Team', team]] })),
+  );
+  await openSeededApp(page, { players });
+  await tapButtons(page, 'Spring Cup');
+  const getCounts = await startActionCounter(page);
+
+  await tapButtons(page, 'Groups', 'Arrange', 'Keep together by…', 'Team', 'Apply');
+
+  expect((await getCounts()).actionCount).toBeLessThanOrEqual(6);
+  await tapButtons(page, 'Back', 'E-mail summary', 'Copy');
+  await expect
+    .poll(async () => (await readClipboard(page)).match(/^Player .*$/gm))
+    .toEqual(
+      teamNames.map(team => `Player ${team}1, Player ${team}2, Player ${team}3, Player ${team}4`),
+    );
 });
 
-test('Apply stores the previewed groups, which repeat no earlier pair', async ({ page }) => {
-  await tapButtons(page, 'Arrange', 'Try another');
-  await expect(getText(page, 'No repeated pairs')).toBeVisible();
-  const previewLines = (await page.getByTestId('preview:Group 1').innerText()).split('\n');
+test.describe('with the sample competition', () => {
+  test.beforeEach(async ({ page }) => {
+    await page.goto('/?sample=en');
+    await tapButtons(page, 'Spring Cup', 'Groups');
+  });
 
-  await tapButtons(page, 'Apply');
+  test('Apply stores the previewed groups, which repeat no earlier pair', async ({ page }) => {
+    await tapButtons(page, 'Arrange', 'Try another');
+    await expect(getText(page, 'No repeated pairs')).toBeVisible();
+    const previewLines = (await page.getByTestId('preview:Group 1').innerText()).split('\n');
 
-  await expect(getText(page, 'Arranged 24 players')).toBeVisible();
-  expect(previewLines).toEqual(expect.arrayContaining(await readFirstGroup(page)));
-});
+    await tapButtons(page, 'Apply');
 
-test('a locked player and their keep-together partner stay in their group', async ({ page }) => {
-  const [lockedName, partnerName] = await readFirstGroup(page);
-  await tapButtons(page, lockedName, 'Lock', 'Arrange', 'Keep together or apart', 'Add rule');
-  await tapButtons(page, 'First player', lockedName, 'Second player', partnerName, 'Save');
+    await expect(getText(page, 'Arranged 24 players')).toBeVisible();
+    expect(previewLines).toEqual(expect.arrayContaining(await readFirstGroup(page)));
+  });
 
-  await tapButtons(page, 'Back', 'Apply');
+  test('a locked player and their keep-together partner stay in their group', async ({ page }) => {
+    const [lockedName, partnerName] = await readFirstGroup(page);
+    await tapButtons(page, lockedName, 'Lock', 'Arrange', 'Keep together or apart', 'Add rule');
+    await tapButtons(page, 'First player', lockedName, 'Second player', partnerName, 'Save');
 
-  await expect(getText(page, 'Arranged 24 players')).toBeVisible();
-  expect((await readFirstGroup(page)).slice(0, 2)).toEqual([lockedName, partnerName]);
-});
+    await tapButtons(page, 'Back', 'Apply');
 
-test('Undo restores the groups', async ({ page }) => {
-  const previousNames = await readFirstGroup(page);
-  await tapButtons(page, 'Arrange', 'Apply', 'Undo');
-  await expect(getText(page, 'Undone')).toBeVisible();
-  expect(await readFirstGroup(page)).toEqual(previousNames);
+    await expect(getText(page, 'Arranged 24 players')).toBeVisible();
+    expect((await readFirstGroup(page)).slice(0, 2)).toEqual([lockedName, partnerName]);
+  });
+
+  test('Undo restores the groups', async ({ page }) => {
+    const previousNames = await readFirstGroup(page);
+    await tapButtons(page, 'Arrange', 'Apply', 'Undo');
+    await expect(getText(page, 'Undone')).toBeVisible();
+    expect(await readFirstGroup(page)).toEqual(previousNames);
+  });
 });

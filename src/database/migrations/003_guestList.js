@@ -22,6 +22,7 @@ export default [
     ${defineBoolean('isOnPlayerList')},
     ${defineBoolean('isOnPairingSheet')},
     ${defineBoolean('isOnCheckInList')},
+    groupingRule TEXT NOT NULL DEFAULT 'none' CHECK (groupingRule IN ('none', 'together', 'spread')),
     sortOrder INTEGER NOT NULL,
     UNIQUE (competitionId, valueKey)
   ) STRICT`,

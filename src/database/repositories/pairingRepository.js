@@ -1,11 +1,12 @@
 import { isValidArrangement, planCompetitionEvenOut } from '../../domain/groups/groupArrangement';
+import { customFieldGroupingSchema } from '../../domain/records/customField';
 import { getRulePair, pairRuleSchema } from '../../domain/records/pairRule';
 import RefusalError from '../../domain/rules/RefusalError';
 import { indexBy } from '../../utils/collections';
 import { assignToGroups, createGroups } from '../groupRecords';
 import { getCompetitionData } from '../queries/competitionQueries';
 import { deleteRecord, requireRecord, saveRecord, validateValues } from '../records';
-import { selectRecords, updateRecords } from '../statements';
+import { selectRecords, updateRecords, upsertRecords } from '../statements';
 
 /** Makes the moves of planCompetitionEvenOut, and returns them. */
 export const evenOutGroups = (connection, { competitionId }) => {
@@ -18,11 +19,24 @@ export const evenOutGroups = (connection, { competitionId }) => {
   return moves;
 };
 
+const saveGroupingRules = (connection, customFields, groupingRules) => {
+  const changedFields = customFields
+    .filter(({ id }) => id in groupingRules)
+    .map(field => ({
+      ...field,
+      ...validateValues(customFieldGroupingSchema, { groupingRule: groupingRules[field.id] }),
+    }));
+  upsertRecords(connection, 'customFields', changedFields);
+};
+
 /**
- * Stores `arrangement` (see planArrangement) and creates the groups that it adds. Refuses one that
- * a later write has made invalid.
+ * Stores `arrangement` (see planArrangement), the groups that it adds, and the `groupingRules` by
+ * custom field id with which it was planned. Refuses one that a later write has made invalid.
  */
-export const applyArrangement = (connection, { competitionId, arrangement }) => {
+export const applyArrangement = (
+  connection,
+  { competitionId, arrangement, groupingRules = {} },
+) => {
   const data = getCompetitionData(connection, { competitionId });
   const existingNumbers = new Set(data.groups.map(group => group.number));
   const newGroupCount = arrangement.filter(({ number }) => !existingNumbers.has(number)).length;
@@ -32,6 +46,7 @@ export const applyArrangement = (connection, { competitionId, arrangement }) => 
   if (!hasEveryGroup || !isValidArrangement(data, arrangement)) {
     throw new RefusalError('ARRANGEMENT_OUTDATED');
   }
+  saveGroupingRules(connection, data.customFields, groupingRules);
   assignToGroups(
     connection,
     competitionId,

@@ -1,15 +1,20 @@
 // Applies the planners in pairing/ to competition data. Their player ids are participant ids.
 // An "arrangement" is a list of groups, each with its `number` and `memberIds`.
-import { groupBy } from 'es-toolkit/array';
+import { difference, groupBy, uniq, zip } from 'es-toolkit/array';
 import { indexBy } from '../../utils/collections';
-import { filterPairs } from '../pairing/pairs';
+import { listBrokenPairRules, listCategories, listTeams } from '../pairing/groupingRules';
 import { planEvenOut } from '../pairing/planEvenOut';
 import { planGroups } from '../pairing/planGroups';
+import { listHandicaps } from '../pairing/playerTables';
 import { summarizeGroups } from '../pairing/summarizeGroups';
+import { mapGroupIndexes } from '../pairing/units';
 import { playsGolf } from '../participants/attendance';
 import { getRulePair } from '../records/pairRule';
+import { GROUP_CAPACITY } from '../rules/limits';
 import { buildGroupViews } from './groupViews';
 import { planNewGroups } from './startTimes';
+
+const getPlayerIds = sharedValue => sharedValue.playerIds;
 
 const listMemberIds = ({ groups, groupMembers }) => {
   const membersByGroupId = groupBy(groupMembers, member => member.groupId);
@@ -25,12 +30,19 @@ const listConstraints = ({ pairRules, groupMembers }) => ({
 });
 
 /**
- * Returns the moves, `{ participantId, fromGroup, toGroup }` with group records, that repair
- * the groups of one or two players. The list is empty when nothing can be repaired.
+ * Returns the moves, `{ participantId, fromGroup, toGroup }` with group records, that repair the
+ * groups of one or two players. The list is empty when nothing can be repaired.
  */
-export const planCompetitionEvenOut = ({ groups, groupMembers, pairRules }) =>
+export const planCompetitionEvenOut = ({
+  groups,
+  groupMembers,
+  pairRules,
+  participants,
+  customFields,
+}) =>
   planEvenOut({
     groups: listMemberIds({ groups, groupMembers }),
+    teams: listTeams({ participants, customFields }).map(getPlayerIds),
     ...listConstraints({ pairRules, groupMembers }),
   }).map(({ playerId, fromGroupIndex, toGroupIndex }) => ({
     participantId: playerId,
@@ -38,86 +50,118 @@ export const planCompetitionEvenOut = ({ groups, groupMembers, pairRules }) =>
     toGroup: groups[toGroupIndex],
   }));
 
-/** Returns every existing and new group in number order, with its members in `plan` (planGroups). */
-const toArrangement = (data, plan) => {
-  const memberIdsByIndex = new Map(
-    plan.existingGroupIndexes.map((groupIndex, index) => [groupIndex, plan.groups[index]]),
+/** Returns a view of every existing and new group in number order, with its members in `plan`. */
+const buildPlannedViews = (data, plan, lockedPlayerIds) => {
+  const memberIdsByNumber = new Map(zip(plan.groupNumbers, plan.groups));
+  const newNumbers = difference(
+    plan.groupNumbers,
+    data.groups.map(group => group.number),
   );
-  const existingGroups = data.groups.map((group, groupIndex) => ({
-    ...group,
-    memberIds: memberIdsByIndex.get(groupIndex) ?? [],
-  }));
-  const newMemberIds = plan.groups.filter((_, index) => plan.existingGroupIndexes[index] === null);
-  const newGroups = planNewGroups(data, newMemberIds.length).map((group, index) => ({
+  const newGroups = planNewGroups(data, newNumbers.length).map(group => ({
     ...group,
     id: `new:${group.number}`,
-    memberIds: newMemberIds[index],
+    isNew: true,
   }));
-  return [...existingGroups, ...newGroups].sort((first, second) => first.number - second.number);
+  const groups = [...data.groups, ...newGroups]
+    .map(group => ({ ...group, memberIds: memberIdsByNumber.get(group.number) ?? [] }))
+    .sort((first, second) => first.number - second.number);
+  const lockedIds = new Set(lockedPlayerIds);
+  const groupMembers = groups.flatMap(({ id: groupId, memberIds }) =>
+    memberIds.map(id => ({ groupId, participantId: id, isLocked: lockedIds.has(id) })),
+  );
+  return buildGroupViews({ ...data, groups, groupMembers });
+};
+
+/** Players within one of `togetherLists` meet again on purpose, so that is not reported as a repeat. */
+const addSummaries = (views, pastGroups, togetherLists) => {
+  const isIntended = ({ playerIds }) =>
+    togetherLists.some(ids => playerIds.every(id => ids.includes(id)));
+  return summarizeGroups(
+    views.map(view => view.members),
+    pastGroups,
+  ).map((summary, index) => ({
+    ...views[index],
+    ...summary,
+    repeatedPairs: summary.repeatedPairs.filter(pair => !isIntended(pair)),
+  }));
+};
+
+/** Lists the values of the `teams` that are in more of `groups` than their size requires. */
+const listSplitTeamNames = (teams, groups) => {
+  const groupIndexById = mapGroupIndexes(groups);
+  const countGroups = playerIds => uniq(playerIds.map(id => groupIndexById.get(id))).length;
+  return teams
+    .filter(
+      ({ playerIds }) => countGroups(playerIds) > Math.ceil(playerIds.length / GROUP_CAPACITY),
+    )
+    .map(team => team.value);
 };
 
 /**
- * Plans groups for everyone attending, without changing `data`. The options are those of
+ * Plans groups for everyone who plays, without changing `data`. The options are those of
  * planGroups. Existing groups keep their number and start, which are booked with the course, even
  * when no player is left for them.
  *
- * @returns {{ arrangement: ?object[], conflict: ?object }} One of them is null. Each group of
- *   `arrangement` also has the fields of buildGroupViews and summarizeGroups.
+ * @returns {{ arrangement: object[], splitTeamNames: string[] } | { conflict: object }} Each group
+ *   of `arrangement` also has the fields of buildGroupViews and summarizeGroups, and `isNew` when it
+ *   does not exist yet.
  */
-export const planArrangement = (data, { pastGroups, objective, seed, rejectedArrangements }) => {
-  const players = data.participants.filter(playsGolf);
+export const planArrangement = (
+  data,
+  { pastGroups = [], objective, seed, rejectedArrangements },
+) => {
   const constraints = listConstraints(data);
+  const teams = listTeams(data);
   const plan = planGroups({
-    players,
+    players: data.participants.filter(playsGolf),
     pastGroups,
     objective,
     seed,
     rejectedArrangements,
+    teams: teams.map(getPlayerIds),
+    categories: listCategories(data).map(getPlayerIds),
     existingGroups: listMemberIds(data),
+    existingNumbers: data.groups.map(group => group.number),
     ...constraints,
   });
   if (plan.conflict) {
-    return { arrangement: null, conflict: plan.conflict };
+    return { conflict: plan.conflict };
   }
 
-  const groups = toArrangement(data, plan);
-  const lockedIds = new Set(constraints.lockedPlayerIds);
-  const groupMembers = groups.flatMap(({ id: groupId, memberIds }) =>
-    memberIds.map(id => ({ groupId, participantId: id, isLocked: lockedIds.has(id) })),
-  );
-  const summaries = summarizeGroups({
-    groups: groups.map(group => group.memberIds),
-    players,
-    pastGroups,
-  });
-  // A pair that is kept together meets again on purpose, so it is not reported as a repeat.
-  const isRequiredPair = ({ playerIds }) =>
-    constraints.requiredPairs.some(pair => pair.every(id => playerIds.includes(id)));
-  const arrangement = buildGroupViews({ ...data, groups, groupMembers }).map((view, index) => ({
-    ...view,
-    meanHandicap: summaries[index].meanHandicap,
-    repeatedPairs: summaries[index].repeatedPairs.filter(pair => !isRequiredPair(pair)),
-  }));
-  return { arrangement, conflict: null };
+  const views = buildPlannedViews(data, plan, constraints.lockedPlayerIds);
+  const smallTeams = teams.map(getPlayerIds).filter(ids => ids.length <= GROUP_CAPACITY);
+  return {
+    arrangement: addSummaries(views, pastGroups, [...constraints.requiredPairs, ...smallTeams]),
+    splitTeamNames: listSplitTeamNames(teams, plan.groups),
+  };
 };
 
-/** Whether `arrangement` has each attending player once, and breaks no pair rule or lock. */
+/** Says which objectives have data: whether two players have met, and whether two handicaps differ. */
+export const checkObjectiveData = ({ participants }, pastGroups) => {
+  const players = participants.filter(playsGolf);
+  const playersById = indexBy(players, 'id');
+  return {
+    hasHistory: pastGroups.some(ids => ids.filter(id => playersById.has(id)).length > 1),
+    hasHandicaps: uniq(listHandicaps(players)).length > 1,
+  };
+};
+
+/** Whether `arrangement` has each player once, and breaks no pair rule or lock. */
 export const isValidArrangement = (data, arrangement) => {
-  const entries = arrangement.flatMap(({ number, memberIds }) => memberIds.map(id => [id, number]));
-  const numbersById = new Map(entries);
+  // A new group has no id yet, so its number identifies every group here.
+  const groupMembers = arrangement.flatMap(({ number, memberIds }) =>
+    memberIds.map(participantId => ({ participantId, groupId: number })),
+  );
+  const membersById = indexBy(groupMembers, 'participantId');
   const players = data.participants.filter(playsGolf);
   const groupsById = indexBy(data.groups, 'id');
-  const { requiredPairs, forbiddenPairs } = listConstraints(data);
-  const isTogether = ([firstId, secondId]) =>
-    numbersById.get(firstId) === numbersById.get(secondId);
   const keepsGroup = ({ participantId, groupId }) =>
-    numbersById.get(participantId) === groupsById.get(groupId).number;
+    membersById.get(participantId).groupId === groupsById.get(groupId).number;
 
   return (
-    entries.length === players.length &&
-    players.every(player => numbersById.has(player.id)) &&
-    filterPairs(requiredPairs, numbersById).every(isTogether) &&
-    !filterPairs(forbiddenPairs, numbersById).some(isTogether) &&
+    groupMembers.length === players.length &&
+    players.every(player => membersById.has(player.id)) &&
+    listBrokenPairRules({ pairRules: data.pairRules, groupMembers }).length === 0 &&
     data.groupMembers.filter(member => member.isLocked).every(keepsGroup)
   );
 };

@@ -14,6 +14,7 @@ const isSmall = group => SIZE_PENALTIES[group.size] > 0;
 
 const isAllowed = ({ unit, target }) =>
   !unit.isLocked &&
+  (unit.targetIndexes?.includes(target.index) ?? true) &&
   target.size + unit.size <= GROUP_CAPACITY &&
   target.units.every(member => canShareGroup(unit, member));
 

@@ -1,30 +1,31 @@
-import { sumBy } from 'es-toolkit/math';
+import { mean } from 'es-toolkit/math';
 import { listPairs } from './pairs';
-import { calculateMeanHandicap, createPlayerTables } from './playerTables';
+import { createPlayerTables, listHandicaps } from './playerTables';
+
+/** The mean of a single handicap would describe one player, not the group. */
+const MIN_HANDICAP_COUNT = 2;
 
 /**
- * Returns the preview figures of each of `groups` (arrays of player ids), in the same order.
- * `players` and `pastGroups` are those of `planGroups`.
+ * Returns the preview figures of each of `groups` (arrays of players), in the same order.
+ * `pastGroups` is that of planGroups.
  *
- * @returns {{ meanHandicap: ?number, repeatedPairs: { playerIds: Array, meetingCount: number }[] }[]}
- *   `meanHandicap` is not rounded and counts a missing handicap as the overall mean. It is null
- *   for an empty group, and when none of `players` has a handicap. `meetingCount` is the number
- *   of past groups that the pair shared.
+ * @returns {{ meanHandicap: ?number, handicapCount: number, repeatedPairs: object[] }[]}
+ *   `meanHandicap` is the unrounded mean of the group's `handicapCount` known handicaps, or null
+ *   when there are fewer than two. A repeated pair is `{ playerIds, meetingCount }`, where
+ *   `meetingCount` is the number of past groups that the pair shared.
  */
-export const summarizeGroups = ({ groups, players, pastGroups = [] }) => {
-  const { indexById, handicaps, meetingCounts } = createPlayerTables(players, pastGroups);
-  const hasHandicaps = calculateMeanHandicap(players) !== null;
+export const summarizeGroups = (groups, pastGroups) => {
+  const { indexById, pairCosts } = createPlayerTables(groups.flat(), { pastGroups });
+  const countMeetings = ([firstId, secondId]) =>
+    pairCosts[indexById.get(firstId)][indexById.get(secondId)];
 
-  return groups.map(group => {
-    const memberIds = group.filter(id => indexById.has(id));
-    const handicapSum = sumBy(memberIds, id => handicaps[indexById.get(id)]);
+  return groups.map(members => {
+    const handicaps = listHandicaps(members);
     return {
-      meanHandicap: hasHandicaps && memberIds.length > 0 ? handicapSum / memberIds.length : null,
-      repeatedPairs: listPairs(memberIds)
-        .map(playerIds => {
-          const [first, second] = playerIds.map(id => indexById.get(id));
-          return { playerIds, meetingCount: meetingCounts[first][second] };
-        })
+      meanHandicap: handicaps.length >= MIN_HANDICAP_COUNT ? mean(handicaps) : null,
+      handicapCount: handicaps.length,
+      repeatedPairs: listPairs(members.map(member => member.id))
+        .map(playerIds => ({ playerIds, meetingCount: countMeetings(playerIds) }))
         .filter(pair => pair.meetingCount > 0),
     };
   });

@@ -11,6 +11,7 @@ import { findComponents } from './pairs';
  * @property {number} size The number of players.
  * @property {boolean} isLocked Whether it has a locked player.
  * @property {Set<Unit>} forbiddenUnits The units with which it has a forbidden pair.
+ * @property {number[]} [targetIndexes] The only groups to which repairSmallGroups may move it.
  */
 
 /** Returns the units. The pairs and locks must name only players in `playerIds`. */

@@ -1,6 +1,7 @@
 import { object } from 'yup';
 import {
   createBooleanField,
+  createEnumField,
   createTextField,
   idField,
   REQUIRED,
@@ -20,6 +21,11 @@ export const customFieldVisibilitySchema = object({
   isOnPlayerList: createBooleanField(),
   isOnPairingSheet: createBooleanField(),
   isOnCheckInList: createBooleanField(),
+});
+
+/** What Arrange does with the players who have the same value. */
+export const customFieldGroupingSchema = object({
+  groupingRule: createEnumField(['none', 'together', 'spread']),
 });
 
 export const customValueField = createTextField();
@@ -50,6 +56,7 @@ export const customFieldTable = {
   key: 'id',
   order: ['sortOrder'],
   schema: customFieldSchema.concat(customFieldVisibilitySchema).shape({
+    ...customFieldGroupingSchema.fields,
     id: idField,
     // Unlike `id`, it stays the same in a copy, so `participants.customValues` is copied unchanged.
     valueKey: createTextField(VALUE_KEY_LENGTH).required(),

@@ -1,8 +1,22 @@
+import { listSharedValues } from '../../domain/pairing/groupingRules';
 import { getRulePair } from '../../domain/records/pairRule';
 import { createListSelector } from '../core/createListSelector';
-import { selectCompetitionData, selectParticipantsById } from '../core/selectors';
+import {
+  selectCompetitionData,
+  selectParticipants,
+  selectParticipantsById,
+} from '../core/selectors';
 
 export const selectPairRules = state => selectCompetitionData(state).pairRules;
+
+/** The custom fields that can affect an arrangement, or that did when one was last applied. */
+export const selectGroupingFields = createListSelector(
+  [state => selectCompetitionData(state).customFields, selectParticipants],
+  (fields, participants) =>
+    fields.filter(
+      field => field.groupingRule !== 'none' || listSharedValues(participants, field).length > 0,
+    ),
+);
 
 /** Each rule with its two `players`. */
 export const selectPairRuleViews = createListSelector(

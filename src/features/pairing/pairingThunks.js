@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit/math';
-import { planArrangement } from '../../domain/groups/groupArrangement';
+import { checkObjectiveData, planArrangement } from '../../domain/groups/groupArrangement';
 import { getRulePair } from '../../domain/records/pairRule';
 import { createSaveThunk, createWriteThunk } from '../core/createWriteThunk';
 import { describeError, logUnexpectedError } from '../core/errors';
@@ -59,13 +59,14 @@ const getPartnersKey = arrangement => listOccupiedGroups(arrangement).map(String
 
 /**
  * Plans an arrangement of the open competition that is not one of `rejectedArrangements`, and
- * writes nothing. Returns the result of planArrangement, an `errorMessage`, or null after a toast
- * when there is no other. The result also has `pastGroups`, which saves the next call reading them.
+ * writes nothing. `customFields` replace the stored ones. Returns the results of planArrangement and
+ * checkObjectiveData, an `errorMessage`, or null after a toast when there is no other. The result
+ * also has `pastGroups`, which saves the next call reading them.
  */
 export const proposeArrangement =
-  ({ objective, rejectedArrangements = [], pastGroups }) =>
+  ({ objective, customFields, rejectedArrangements = [], pastGroups }) =>
   (dispatch, getState, { repository, services, i18n }) => {
-    const data = selectCompetitionData(getState());
+    const data = { ...selectCompetitionData(getState()), customFields };
     let proposal;
     try {
       pastGroups ??= repository.listPastGroups({ competitionId: data.competition.id });
@@ -85,5 +86,5 @@ export const proposeArrangement =
       dispatch(showToast(i18n.t('pairing.noOtherArrangement')));
       return null;
     }
-    return { ...proposal, pastGroups };
+    return { ...proposal, ...checkObjectiveData(data, pastGroups), pastGroups };
   };

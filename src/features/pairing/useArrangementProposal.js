@@ -4,23 +4,25 @@ import { selectPairRules } from './pairingSelectors';
 import { proposeArrangement } from './pairingThunks';
 
 /**
- * Plans groups for `objective`, and again when it or a pair rule changes. `proposal` is the result
- * of proposeArrangement; `proposeAnother()` replaces it with one that has not been shown.
+ * Plans groups for `objective` and the grouping rules of `customFields`, and again when they or the
+ * pair rules change. `proposal` is the result of proposeArrangement; `proposeAnother()` replaces it
+ * with one that has not been shown.
  */
-export const useArrangementProposal = objective => {
+export const useArrangementProposal = (objective, customFields) => {
   const dispatch = useDispatch();
   const pairRules = useSelector(selectPairRules);
   const [proposals, setProposals] = useState([]);
 
   // A layout effect runs before the first paint, so the screen opens with its proposal.
   useLayoutEffect(() => {
-    setProposals([dispatch(proposeArrangement({ objective }))]);
-  }, [dispatch, objective, pairRules]);
+    setProposals([dispatch(proposeArrangement({ objective, customFields }))]);
+  }, [dispatch, objective, customFields, pairRules]);
 
   const proposeAnother = () => {
     const nextProposal = dispatch(
       proposeArrangement({
         objective,
+        customFields,
         pastGroups: proposals[0].pastGroups,
         rejectedArrangements: proposals.map(({ arrangement }) => arrangement),
       }),

@@ -46,9 +46,12 @@ const resolveReferences = (parameters, data, getForeignData) =>
 
 /** Each builds the parameters of a write that depend on the `data` or on the earlier `steps`. */
 const PARAMETER_BUILDERS = {
-  applyArrangement: ({ seed }, data) => {
-    const options = { seed, pastGroups: [], rejectedArrangements: [] };
-    return { arrangement: planArrangement(data, options).arrangement ?? [] };
+  applyArrangement: ({ seed, groupingRule }, data) => {
+    const customFields = data.customFields.map(field => ({ ...field, groupingRule }));
+    return {
+      arrangement: planArrangement({ ...data, customFields }, { seed }).arrangement ?? [],
+      groupingRules: Object.fromEntries(customFields.map(({ id }) => [id, groupingRule])),
+    };
   },
   importCompetitions: ({ age, resolution }, data, steps) => {
     const backupData = pickItem(steps.toReversed(), age)?.previousData ?? data;

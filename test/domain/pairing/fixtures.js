@@ -14,6 +14,10 @@ export const createGroups = sizes => {
   return sizes.map(size => range(size).map(() => nextId++));
 };
 
+/** Deals the ids 1 to `playerCount` into `listCount` lists in turn. */
+export const dealIds = (playerCount, listCount) =>
+  range(listCount).map(index => range(index + 1, playerCount + 1, listCount));
+
 export const listSizes = groups => groups.map(group => group.length);
 
 export const sortIds = ids => [...ids].sort((first, second) => first - second);

@@ -38,6 +38,8 @@ test.each([
   ['five players as three and two', [3, 2], {}],
   ['a field of two', [2, 0], {}],
   ['three couples', [4, 2], { requiredPairs: createGroups([2, 2, 2]) }],
+  ['a team of four and a two', [4, 2], { teams: createGroups([4]) }],
+  ['a team of eight and a two', [4, 4, 2], { teams: createGroups([8]) }],
   ['a locked four and a two', [4, 2], { lockedPlayerIds: [1, 2, 3, 4] }],
 ])('has no moves for %s', (name, sizes, rules) => {
   expect(planEvenOut({ groups: createGroups(sizes), ...rules })).toEqual([]);
@@ -61,6 +63,12 @@ test('takes a player from the nearest full group', () => {
 test('a player who can join no group gets a partner', () => {
   const moves = planEvenOut({ groups: createGroups([3, 1]), forbiddenPairs: [[3, 4]] });
   expect(moves).toEqual([{ playerId: 2, fromGroupIndex: 0, toGroupIndex: 1 }]);
+});
+
+test('a large team is evened out within its own groups', () => {
+  expect(planEvenOut({ groups: createGroups([4, 2]), teams: createGroups([6]) })).toEqual([
+    { playerId: 4, fromGroupIndex: 0, toGroupIndex: 1 },
+  ]);
 });
 
 test('a group is not dissolved in part', () => {

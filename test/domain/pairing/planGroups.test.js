@@ -124,9 +124,13 @@ describe('seeds', () => {
 });
 
 describe('existing groups', () => {
-  test('groups beyond the existing ones are new', () => {
-    const plan = planGroups({ players: createPlayers(12), existingGroups: [[1], []] });
-    expect(plan.existingGroupIndexes).toEqual([0, 1, null]);
+  test('groups beyond the existing ones take the lowest free numbers', () => {
+    const plan = planGroups({
+      players: createPlayers(12),
+      existingGroups: [[1], []],
+      existingNumbers: [1, 5],
+    });
+    expect(plan.groupNumbers).toEqual([1, 2, 5]);
   });
 
   test('a lock in the seventh group keeps that group when five are needed', () => {
@@ -135,7 +139,7 @@ describe('existing groups', () => {
       existingGroups: createGroups([3, 3, 3, 3, 3, 3, 2]),
       lockedPlayerIds: [20],
     });
-    expect(plan.existingGroupIndexes).toEqual([0, 1, 2, 3, 6]);
+    expect(plan.groupNumbers).toEqual([1, 2, 3, 4, 7]);
     expect(plan.groups[4]).toContain(20);
   });
 });
@@ -149,5 +153,5 @@ test('rules and history are ignored for someone who is not playing', () => {
     existingGroups: [[], ['absent']],
     lockedPlayerIds: ['absent'],
   });
-  expect(plan).toEqual({ groups: [['a', 'b', 'c']], existingGroupIndexes: [0], conflict: null });
+  expect(plan).toEqual({ groups: [['a', 'b', 'c']], groupNumbers: [1], conflict: null });
 });

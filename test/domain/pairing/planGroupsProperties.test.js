@@ -4,6 +4,7 @@ import { mapGroupIndexes } from '../../../src/domain/pairing/units';
 import {
   createPlayers,
   createRuledGroupsArbitrary,
+  dealIds,
   filterTogetherPairs,
   listSizes,
   sortIds,
@@ -18,8 +19,17 @@ const createArbitrary = (minSize, forbiddenPercents) =>
 
 const SPARSE_TO_DENSE = [0, 5, 30, 60, 80, 100];
 
+/** Adds teams and categories, which ignore the rules. */
+const ANY_CASE = fc
+  .tuple(createArbitrary(1, SPARSE_TO_DENSE), fc.constantFrom(0, 0, 2, 7), fc.constantFrom(0, 3))
+  .map(([known, teamCount, categoryCount]) => ({
+    ...known,
+    teams: dealIds(known.groups.flat().length, teamCount),
+    categories: dealIds(known.groups.flat().length, categoryCount),
+  }));
+
 /** Plans each generated case, with its own groups as history so that the search leaves them. */
-const assertForPlans = (checkPlan, arbitrary = createArbitrary(1, SPARSE_TO_DENSE)) =>
+const assertForPlans = (checkPlan, arbitrary = ANY_CASE) =>
   fc.assert(
     fc.property(
       arbitrary,
@@ -64,7 +74,7 @@ describe('with rules drawn from a valid arrangement', () => {
     assertForPlans((plan, { groups, lockedPlayerIds }) => {
       const before = mapGroupIndexes(groups);
       const after = mapGroupIndexes(plan.groups);
-      const hasMoved = id => plan.existingGroupIndexes[after.get(id)] !== before.get(id);
+      const hasMoved = id => plan.groupNumbers[after.get(id)] !== before.get(id) + 1;
       expect(lockedPlayerIds.filter(hasMoved)).toEqual([]);
     });
   });

@@ -33,7 +33,9 @@ const renderGroups = async seedOptions => openGroups(await seedCompetition(seedO
 
 describe('Arrange', () => {
   test('"Both" is the default choice', async () => {
-    await renderGroups({ players: PLAYERS });
+    const seed = await seedCompetition({ players: PLAYERS });
+    await seedOtherRound(seed, FOUR_AND_TWO);
+    await openGroups(seed);
     await pressControls('Arrange');
     expect(getControl('Both')).toBeChecked();
   });

@@ -1,6 +1,11 @@
-import { PASSENGER } from './traversalData';
+import { DRIVER, LONG_COMPETITION, LONG_TEXT, PASSENGER } from './traversalData';
 
 export const groupTraversal = {
+  seed: ({ write, getId }) =>
+    write('setParticipantValues', {
+      ids: [DRIVER, PASSENGER].map(getId),
+      values: { customEntries: [[LONG_TEXT, LONG_COMPETITION]] },
+    }),
   listSteps: t => [
     ['Groups', t('hub.groups')],
     ['move menu', PASSENGER, t('common.moveTo')],
@@ -11,6 +16,8 @@ export const groupTraversal = {
       t('group.editStart'),
     ],
     ['ArrangementPreview', t('common.cancel'), t('pairing.arrange')],
+    ['grouping field menu', t('pairing.fieldPrompts.together')],
+    ['proposal with teams', LONG_TEXT],
     ['PairRules', t('pairing.rules')],
     ['PairRuleForm', t('pairing.addRule')],
   ],

@@ -32,9 +32,9 @@ export const createArrangement = (startingGroups, playerTables) => {
   const listPlayers = unit => unit.playerIds.map(id => playerTables.indexById.get(id));
   const arrangement = {
     groups: [],
-    // The cost of two players sharing a group: their past meetings, or FORBIDDEN_COST.
-    pairCosts: playerTables.meetingCounts.map(row => row.slice()),
-    deviations: playerTables.handicaps.map(handicap => handicap - playerTables.meanHandicap),
+    // A copy, because the rules are added to it.
+    pairCosts: playerTables.pairCosts.map(row => row.slice()),
+    deviations: playerTables.deviations,
     groupByPlayer: [],
     unitMembers: [],
     isLocked: [],
@@ -42,14 +42,14 @@ export const createArrangement = (startingGroups, playerTables) => {
   };
 
   for (const units of startingGroups) {
-    const group = createGroup(units.flatMap(listPlayers), playerTables.handicaps.length);
+    const group = createGroup(units.flatMap(listPlayers), playerTables.playerIds.length);
     arrangement.groups.push(group);
     for (const unit of units) {
       const unitMembers = listPlayers(unit);
       const forbiddenPartners = [...unit.forbiddenUnits].flatMap(listPlayers);
       for (const player of unitMembers) {
         const pairCosts = arrangement.pairCosts[player];
-        // No swap can avoid a repeat within a unit, so counting it would only prevent the early exit.
+        // No swap can avoid a cost within a unit, so counting it would only prevent the early exit.
         unitMembers.forEach(partner => (pairCosts[partner] = 0));
         forbiddenPartners.forEach(partner => (pairCosts[partner] = FORBIDDEN_COST));
         arrangement.groupByPlayer[player] = group;
@@ -71,12 +71,15 @@ const replaceMember = (arrangement, group, oldMember, newMember) => {
   updateTotals(arrangement, group, newMember, 1);
 };
 
-/** Exchanges two players, and bars each from returning before iteration `tabuExpiry`. */
-export const swapPlayers = (arrangement, player, otherPlayer, tabuExpiry) => {
-  const group = arrangement.groupByPlayer[player];
-  const otherGroup = arrangement.groupByPlayer[otherPlayer];
-  replaceMember(arrangement, group, player, otherPlayer);
-  replaceMember(arrangement, otherGroup, otherPlayer, player);
-  group.tabuExpiries[player] = tabuExpiry;
-  otherGroup.tabuExpiries[otherPlayer] = tabuExpiry;
+/** Exchanges `players` with `others`, and bars each from returning before iteration `tabuExpiry`. */
+export const applySwap = (arrangement, { players, others }, tabuExpiry) => {
+  const group = arrangement.groupByPlayer[players[0]];
+  const otherGroup = arrangement.groupByPlayer[others[0]];
+  players.forEach((player, index) => {
+    const other = others[index];
+    replaceMember(arrangement, group, player, other);
+    replaceMember(arrangement, otherGroup, other, player);
+    group.tabuExpiries[player] = tabuExpiry;
+    otherGroup.tabuExpiries[other] = tabuExpiry;
+  });
 };

@@ -1,5 +1,11 @@
 /** The cost of a forbidden pair. No valid arrangement costs this much, and no swap may. */
-export const FORBIDDEN_COST = 1000000;
+export const FORBIDDEN_COST = 200000000;
+
+/** The cost of two players of one category in one group. It outweighs all repeats and spread. */
+export const CATEGORY_COST = 10000;
+
+/** Returns the part of `cost` that is due to repeats and spread. */
+export const omitCategoryCost = cost => cost % CATEGORY_COST;
 
 /** The typical ratio of the spread to the root of the summed squared group deviations. */
 const SPREAD_PER_NORM = 1.2;
@@ -12,23 +18,23 @@ const TIE_BREAK_WEIGHT = 0.01;
  * one group costs as much as one stroke of spread (the highest group mean minus the lowest).
  */
 export const scoreArrangement = ({ groups }) => {
-  let repeatCost = 0;
+  let pairCost = 0;
   let squareSum = 0;
   let highest = 0;
   let lowest = 0;
   for (let index = 0; index < groups.length; index++) {
     const { members, size, pairCostTotals, deviation } = groups[index];
     for (let slot = 0; slot < size; slot++) {
-      repeatCost += pairCostTotals[members[slot]];
+      pairCost += pairCostTotals[members[slot]];
     }
     squareSum += deviation * deviation;
     highest = deviation > highest ? deviation : highest;
     lowest = deviation < lowest ? deviation : lowest;
   }
   // Both players of a pair counted it.
-  repeatCost /= 2;
-  const cost = repeatCost + (highest - lowest) + TIE_BREAK_WEIGHT * Math.sqrt(squareSum);
-  return { cost, repeatCost, squareSum };
+  pairCost /= 2;
+  const cost = pairCost + (highest - lowest) + TIE_BREAK_WEIGHT * Math.sqrt(squareSum);
+  return { cost, pairCost, squareSum };
 };
 
 /**

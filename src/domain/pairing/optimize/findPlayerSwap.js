@@ -10,11 +10,11 @@ const MAX_GROUP_COUNT = 16;
  */
 export const findPlayerSwap = (arrangement, player, { score, iteration, offset }, maxCost) => {
   const { groups, deviations, canMoveAlone } = arrangement;
-  const { repeatCost, squareSum } = score;
+  const { pairCost, squareSum } = score;
   const group = arrangement.groupByPlayer[player];
   const { pairCostTotals: totals, tabuExpiries } = group;
   const pairCosts = arrangement.pairCosts[player];
-  const costWithoutPlayer = repeatCost - totals[player];
+  const costWithoutPlayer = pairCost - totals[player];
   const groupCount = groups.length;
   const examinedGroupCount = Math.min(groupCount, MAX_GROUP_COUNT);
   let bestCost = maxCost;

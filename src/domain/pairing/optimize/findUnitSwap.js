@@ -18,7 +18,7 @@ const evaluateSwap = (arrangement, players, others, { score, iteration }) => {
   const { groupByPlayer, pairCosts, deviations } = arrangement;
   const group = groupByPlayer[players[0]];
   const otherGroup = groupByPlayer[others[0]];
-  let cost = score.repeatCost;
+  let cost = score.pairCost;
   let strokes = 0;
   for (let index = 0; index < players.length; index++) {
     const player = players[index];

@@ -1,11 +1,11 @@
+import { GROUP_CAPACITY } from '../../rules/limits';
 import { drawIndex } from '../random';
-import { createArrangement, swapPlayers } from './arrangement';
-import { FORBIDDEN_COST, scoreArrangement } from './cost';
-import { findPlayerSwap } from './findPlayerSwap';
-import { findUnitSwap } from './findUnitSwap';
+import { listPlayerIds } from '../units';
+import { applySwap, createArrangement } from './arrangement';
+import { FORBIDDEN_COST, omitCategoryCost, scoreArrangement } from './cost';
+import { distributeCategories } from './distributeCategories';
+import { findSwap } from './findSwap';
 import { selectCandidates } from './selectCandidates';
-
-const MAX_ITERATION_COUNT = 500;
 
 /** No repeat, and a spread below the precision of a handicap: the search stops here. */
 const TARGET_COST = 0.1;
@@ -17,67 +17,90 @@ const TABU_TENURE_RANGE = 6;
 const findBestSwap = (arrangement, candidates, step) => {
   let bestSwap = null;
   for (let index = 0; index < candidates.length; index++) {
-    const player = candidates[index];
-    const findSwap = arrangement.canMoveAlone[player] ? findPlayerSwap : findUnitSwap;
-    bestSwap = findSwap(arrangement, player, step, bestSwap?.cost ?? FORBIDDEN_COST) ?? bestSwap;
+    const maxCost = bestSwap?.cost ?? FORBIDDEN_COST;
+    bestSwap = findSwap(arrangement, candidates[index], step, maxCost) ?? bestSwap;
   }
   return bestSwap;
 };
 
+/** Converts `groups` of ids to indexes, and omits the players who are not in `indexById`. */
+const toIndexGroups = (groups, indexById) =>
+  groups
+    .map(ids => ids.filter(id => indexById.has(id)).map(id => indexById.get(id)))
+    .filter(members => members.length > 0);
+
 const hasGroups = ({ groupByPlayer }, groups) =>
   groups.every(members => {
     const group = groupByPlayer[members[0]];
-    return group?.size === members.length && members.every(each => groupByPlayer[each] === group);
+    return group.size === members.length && members.every(each => groupByPlayer[each] === group);
   });
 
 const copyGroups = arrangement => arrangement.groups.map(group => group.members.slice());
 
 /**
- * Improves `startingGroups` (arrays of units) by tabu search. Each iteration makes the best swap
- * that it finds, even one that raises the cost, and bars its reversal for a few iterations, so the
- * search escapes local minima. No swap changes a group's size or breaks a rule.
- *
- * @returns {number[][]} The best groups visited, as indexes into `playerTables`.
+ * A tabu search. Each iteration makes the best swap that it finds, even one that raises the cost,
+ * and bars its reversal for a few iterations, so the search escapes local minima. Returns the best
+ * groups visited that are not among `rejectedGroups`.
  */
-export const optimizeGroups = ({
-  startingGroups,
-  playerTables,
-  rejectedArrangements,
-  generator,
-}) => {
-  const arrangement = createArrangement(startingGroups, playerTables);
-  const rejectedGroups = rejectedArrangements.map(groups =>
-    groups.map(group => group.map(id => playerTables.indexById.get(id))),
-  );
-  const movablePlayers = [...playerTables.indexById.values()].filter(
-    player => !arrangement.isLocked[player],
-  );
-
+const searchGroups = (
+  arrangement,
+  { movablePlayers, rejectedGroups, iterationCount, generator },
+) => {
   let best = { cost: Infinity, groups: copyGroups(arrangement) };
-  if (startingGroups.length < 2 || movablePlayers.length < 2) {
-    return best.groups;
-  }
-
-  for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
+  for (let iteration = 0; iteration < iterationCount; iteration++) {
     const score = scoreArrangement(arrangement);
     if (score.cost < best.cost && !rejectedGroups.some(groups => hasGroups(arrangement, groups))) {
       best = { cost: score.cost, groups: copyGroups(arrangement) };
-    }
-    if (best.cost <= TARGET_COST) {
-      break;
+      if (omitCategoryCost(best.cost) <= TARGET_COST) {
+        break;
+      }
     }
     // A cost of 0 here means that the arrangement is a rejected one, so any swap is a candidate.
     const candidates =
-      score.cost === 0
+      omitCategoryCost(score.cost) === 0
         ? movablePlayers
         : selectCandidates(arrangement, movablePlayers, score, generator);
-    // The scan of the groups begins at `offset`, which breaks ties at random.
-    const offset = drawIndex(generator, startingGroups.length);
+    // A random offset breaks ties at random.
+    const offset = drawIndex(generator, arrangement.groups.length);
     const swap = findBestSwap(arrangement, candidates, { score, iteration, offset });
     const tabuExpiry = iteration + MIN_TABU_TENURE + drawIndex(generator, TABU_TENURE_RANGE);
-    swap?.players.forEach((player, index) =>
-      swapPlayers(arrangement, player, swap.others[index], tabuExpiry),
-    );
+    if (swap) {
+      applySwap(arrangement, swap, tabuExpiry);
+    }
   }
   return best.groups;
+};
+
+/** Swapping a unit that fills its group would only exchange two whole groups. */
+const isMovable = unit => !unit.isLocked && unit.size < GROUP_CAPACITY;
+
+/**
+ * Improves `startingGroups` (arrays of units): first the categories, then the repeats and the
+ * spread. No swap changes a group's size or breaks a rule.
+ *
+ * @returns {Array[]} The groups, as arrays of player ids.
+ */
+export const optimizeGroups = (
+  startingGroups,
+  { playerTables, rejectedArrangements, generator, iterationCount },
+) => {
+  const { playerIds, indexById } = playerTables;
+  const movableUnits = startingGroups.flat().filter(isMovable);
+  if (startingGroups.length < 2 || movableUnits.length < 2) {
+    return startingGroups.map(listPlayerIds);
+  }
+  const movablePlayers = listPlayerIds(movableUnits)
+    .map(id => indexById.get(id))
+    .sort((first, second) => first - second);
+  const rejectedGroups = rejectedArrangements.map(groups => toIndexGroups(groups, indexById));
+  const arrangement = createArrangement(startingGroups, playerTables);
+
+  distributeCategories(arrangement, movablePlayers);
+  const groups = searchGroups(arrangement, {
+    movablePlayers,
+    rejectedGroups,
+    iterationCount,
+    generator,
+  });
+  return groups.map(members => members.map(player => playerIds[player]));
 };

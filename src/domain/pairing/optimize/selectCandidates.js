@@ -1,4 +1,5 @@
 import { drawIndex } from '../random';
+import { CATEGORY_COST } from './cost';
 
 const MAX_REPEAT_CANDIDATE_COUNT = 8;
 
@@ -12,7 +13,7 @@ const selectPlayersWithRepeats = ({ groupByPlayer }, movablePlayers, generator) 
     index++
   ) {
     const player = movablePlayers[(index + offset) % movableCount];
-    if (groupByPlayer[player].pairCostTotals[player] > 0) {
+    if (groupByPlayer[player].pairCostTotals[player] % CATEGORY_COST > 0) {
       players.push(player);
     }
   }

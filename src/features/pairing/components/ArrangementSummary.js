@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit/math';
 import { StyleSheet, View } from 'react-native';
 import Badge from '../../../components/display/Badge';
+import IconText from '../../../components/text/IconText';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
 import { formatMeanHandicap } from '../pairingLabels';
@@ -13,19 +14,36 @@ const describeMeans = (t, means) => {
     : t('pairing.meanRange', { min, max });
 };
 
-/** The figures by which the organiser compares one arrangement with the next. */
-const ArrangementSummary = ({ arrangement }) => {
-  const { t } = useLocale();
+/** What to know before applying a proposal, and the figures by which to compare it with the next. */
+const ArrangementSummary = ({ proposal: { arrangement, splitTeamNames, hasHistory } }) => {
+  const { t, formatList } = useLocale();
+  const occupiedGroups = arrangement.filter(group => group.members.length > 0);
+  const newGroupCount = arrangement.filter(group => group.isNew).length;
+  const hasExistingGroups = newGroupCount < arrangement.length;
   const repeatCount = sumBy(arrangement, group => group.repeatedPairs.length);
-  const means = arrangement.map(group => group.meanHandicap).filter(mean => mean !== null);
+  const means = occupiedGroups.map(group => group.meanHandicap);
+
   return (
     <View aria-live="polite" style={styles.summary}>
-      {repeatCount === 0 ? (
-        <Badge tone="success" label={t('pairing.noRepeats')} />
-      ) : (
+      {hasExistingGroups && newGroupCount > 0 && (
+        <IconText
+          icon="alert-outline"
+          color="warning"
+          text={t('pairing.needsMoreGroups', { count: newGroupCount, total: arrangement.length })}
+        />
+      )}
+      {splitTeamNames.length > 0 && (
+        <IconText
+          icon="alert-outline"
+          color="warning"
+          text={t('pairing.splitTeams', { names: formatList(splitTeamNames) })}
+        />
+      )}
+      {hasHistory && repeatCount === 0 && <Badge tone="success" label={t('pairing.noRepeats')} />}
+      {repeatCount > 0 && (
         <Badge tone="warning" label={t('pairing.repeatCount', { count: repeatCount })} />
       )}
-      {means.length > 1 && <Badge label={describeMeans(t, means)} />}
+      {means.length > 1 && !means.includes(null) && <Badge label={describeMeans(t, means)} />}
     </View>
   );
 };

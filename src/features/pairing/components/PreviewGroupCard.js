@@ -8,13 +8,14 @@ import { useStyles } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
 import { describeGroupStart, getGroupName } from '../../core/labels';
 import { formatMeanHandicap, getPairName } from '../pairingLabels';
-import MemberDetails from './MemberDetails';
+import PreviewMember from './PreviewMember';
 
-/** One group of an arrangement that has not been applied yet. */
-const PreviewGroupCard = ({ group }) => {
+/** One group of an arrangement that has not been applied yet. It shows the `fields` that have a rule. */
+const PreviewGroupCard = ({ group, fields }) => {
   const { t } = useLocale();
   const styles = useStyles(buildStyles);
-  const { members, lockedIds, meanHandicap, repeatedPairs } = group;
+  const { members, lockedIds, meanHandicap, handicapCount, repeatedPairs } = group;
+  const shownFields = fields.filter(field => field.groupingRule !== 'none');
   const groupName = getGroupName(t, group);
 
   const describeRepeat = ({ playerIds, meetingCount }) => {
@@ -22,8 +23,15 @@ const PreviewGroupCard = ({ group }) => {
     return t('pairing.repeatedPair', { pair: getPairName(t, players), count: meetingCount });
   };
 
+  const describeMean = () =>
+    t(handicapCount === members.length ? 'pairing.meanHandicap' : 'pairing.partialMeanHandicap', {
+      handicap: formatMeanHandicap(meanHandicap),
+      handicapCount,
+      playerCount: members.length,
+    });
+
   return (
-    <Card testID={`preview:${groupName}`}>
+    <Card testID={`preview:${groupName}`} style={styles.card}>
       <View style={styles.header}>
         <AppText variant="bodyStrong" role="heading">
           {groupName}
@@ -32,55 +40,47 @@ const PreviewGroupCard = ({ group }) => {
           {describeGroupStart(t, group)}
         </AppText>
       </View>
-      {members.map(player => (
-        <View key={player.id} style={styles.member}>
-          <AppText style={styles.name}>{player.name}</AppText>
-          <MemberDetails player={player} isLocked={lockedIds.includes(player.id)} />
-        </View>
-      ))}
+      <View style={styles.grid}>
+        {members.map(player => (
+          <PreviewMember
+            key={player.id}
+            player={player}
+            fields={shownFields}
+            isLocked={lockedIds.includes(player.id)}
+          />
+        ))}
+      </View>
       {members.length === 0 && (
         <AppText variant="detail" color="secondaryText">
           {t('pairing.emptyGroup')}
         </AppText>
       )}
-      {(meanHandicap !== null || repeatedPairs.length > 0) && (
-        <View style={styles.figures}>
-          {meanHandicap !== null && (
-            <IconText
-              icon="scale-balance"
-              color="text"
-              text={t('pairing.meanHandicap', { handicap: formatMeanHandicap(meanHandicap) })}
-            />
-          )}
-          {repeatedPairs.map(pair => (
-            <IconText
-              key={pair.playerIds.join()}
-              icon="repeat"
-              color="warning"
-              text={describeRepeat(pair)}
-            />
-          ))}
-        </View>
-      )}
+
+      {meanHandicap !== null && <IconText icon="scale-balance" text={describeMean()} />}
+      {repeatedPairs.map(pair => (
+        <IconText
+          key={pair.playerIds.join()}
+          icon="repeat"
+          color="warning"
+          text={describeRepeat(pair)}
+        />
+      ))}
     </Card>
   );
 };
 
 const buildStyles = colors => ({
+  card: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, gap: spacing.xxs },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
+    paddingBottom: spacing.xxs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
   },
-  member: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flex: 1 },
-  figures: {
-    gap: spacing.xxs,
-    paddingTop: spacing.xs,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xxs },
 });
 
 export default memo(PreviewGroupCard);

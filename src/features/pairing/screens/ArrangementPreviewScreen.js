@@ -10,34 +10,43 @@ import List from '../../../components/list/List';
 import { DEFAULT_OBJECTIVE } from '../../../domain/pairing/planGroups';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
-import ArrangementOptions from '../components/ArrangementOptions';
 import ArrangementSummary from '../components/ArrangementSummary';
+import ObjectiveChoice from '../components/ObjectiveChoice';
 import PreviewGroupCard from '../components/PreviewGroupCard';
+import RuleOptions from '../components/RuleOptions';
 import { describeConflict } from '../pairingLabels';
+import { selectGroupingFields } from '../pairingSelectors';
 import { applyArrangement } from '../pairingThunks';
 import { useArrangementProposal } from '../useArrangementProposal';
 
 const INITIAL_CARD_COUNT = 4;
 
-const renderGroup = ({ item }) => <PreviewGroupCard group={item} />;
-
 const ArrangementPreviewScreen = ({ navigation }) => {
   const { t } = useLocale();
   const store = useStore();
   const [objective, setObjective] = useState(DEFAULT_OBJECTIVE);
-  const { proposal, proposeAnother } = useArrangementProposal(objective);
-  const { arrangement, conflict, errorMessage } = proposal ?? {};
+  // Changes to the grouping rules are stored only by Apply.
+  const [fields, setFields] = useState(() => selectGroupingFields(store.getState()));
+  const { proposal, proposeAnother } = useArrangementProposal(objective, fields);
+  const { arrangement, conflict, errorMessage, hasHistory, hasHandicaps } = proposal ?? {};
 
   const handleApply = () => {
-    if (store.dispatch(applyArrangement({ arrangement })).isSaved) {
+    const groupingRules = Object.fromEntries(fields.map(field => [field.id, field.groupingRule]));
+    if (store.dispatch(applyArrangement({ arrangement, groupingRules })).isSaved) {
       navigation.goBack();
     }
   };
 
   const header = (
     <View style={styles.header}>
-      <ArrangementOptions objective={objective} onChangeObjective={setObjective} />
-      {arrangement && <ArrangementSummary arrangement={arrangement} />}
+      <ObjectiveChoice
+        objective={objective}
+        hasHistory={hasHistory}
+        hasHandicaps={hasHandicaps}
+        onChange={setObjective}
+      />
+      <RuleOptions fields={fields} onChangeFields={setFields} />
+      {arrangement && <ArrangementSummary proposal={proposal} />}
       {errorMessage && <EmptyState icon="alert-circle-outline" title={errorMessage} />}
       {conflict && (
         <EmptyState
@@ -55,7 +64,7 @@ const ArrangementPreviewScreen = ({ navigation }) => {
     <Screen title={t('pairing.previewTitle')} variant="form">
       <List
         data={arrangement ?? []}
-        renderItem={renderGroup}
+        renderItem={({ item }) => <PreviewGroupCard group={item} fields={fields} />}
         initialNumToRender={INITIAL_CARD_COUNT}
         ListHeaderComponent={header}
       />

@@ -69,8 +69,14 @@ export const groupWrites = {
     arbitrary: noParameters,
   },
   applyArrangement: {
-    getCase: ({ participants }) => ({ arrangement: arrangeInListOrder(participants) }),
-    arbitrary: fc.record({ seed: anyIndex }),
+    getCase: ({ participants, customFields }) => ({
+      arrangement: arrangeInListOrder(participants),
+      groupingRules: { [customFields[0].id]: 'spread' },
+    }),
+    arbitrary: fc.record({
+      seed: anyIndex,
+      groupingRule: fc.constantFrom('none', 'together', 'spread'),
+    }),
   },
   setMemberLock: {
     getCase: ({ participants }) => ({ participantId: participants[0].id, isLocked: true }),
