@@ -35,6 +35,7 @@ const createDuplicate = async () => {
   const seed = await seedFullCompetition();
   const competitionId = seed.write('duplicateCompetition', {
     values: { name: 'Summer Cup', date: '2027-06-14' },
+    today: '2027-04-01',
   });
   return {
     source: seed.getData(),

@@ -1,7 +1,7 @@
 import { insertRecords, updateRecords } from '../../src/database/statements';
-import { parseBackup, serializeBackup } from '../../src/domain/backup/backupFile';
 import { sentSnapshotContentSchema } from '../../src/domain/records/sentSnapshot';
 import { seedCompetition } from './seedCompetition';
+import { parseBackup, serializeBackup } from './wholeBackup';
 
 const TIMESTAMP = '2027-03-30T01:02:03.000Z';
 
@@ -68,7 +68,14 @@ const buildRecords = ({ getId }) => ({
     ownerName: 'Cy',
     note: 'Change',
   },
-  tasks: { title: 'Book the course', dueDate: '2027-03-31', done: true, doneAt: TIMESTAMP },
+  tasks: {
+    title: 'Book the course',
+    starterKey: 'bookCourse',
+    dueDate: '2027-03-31',
+    dueDayOffset: -90,
+    done: true,
+    doneAt: TIMESTAMP,
+  },
   payments: { participantId: getId('Dee'), payerName: 'Dee', amount: 5000, isKept: true },
   accountEntries: { kind: 'income', label: 'Sponsor', unitAmount: 10000, quantity: 2 },
 });

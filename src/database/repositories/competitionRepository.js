@@ -12,6 +12,7 @@ import { competitionSchema } from '../../domain/records/competition';
 import { MAX_AMOUNT } from '../../domain/rules/limits';
 import RefusalError from '../../domain/rules/RefusalError';
 import { formatDecimal } from '../../utils/currencies';
+import { toDateString } from '../../utils/dateTime';
 import { requireCompetition, requireCompetitionData, validateValues } from '../records';
 import {
   deleteRecords,
@@ -102,15 +103,16 @@ const carryBalanceForward = (connection, sourceData, { id: targetId, currency })
 
 /**
  * Creates a competition with the details `values` and the reset records of `competitionId`. With
- * `shouldCarryBalance`, its accounts open with the closing balance of `competitionId`.
+ * `shouldCarryBalance`, its accounts open with the closing balance of `competitionId`. No task is
+ * due before `today`.
  */
 export const duplicateCompetition = (
   connection,
-  { competitionId, values, shouldCarryBalance = false },
+  { competitionId, values, shouldCarryBalance = false, today = toDateString(new Date()) },
 ) => {
   const sourceData = requireCompetitionData(connection, competitionId);
   const duplicate = requireCompetition(connection, createCompetition(connection, { values }));
-  const collections = copyRecordsForDuplicate(sourceData, duplicate, createId);
+  const collections = copyRecordsForDuplicate(sourceData, duplicate, { createId, today });
   for (const [collection, records] of Object.entries(collections)) {
     insertRecords(connection, collection, records);
   }

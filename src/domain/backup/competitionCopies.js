@@ -7,7 +7,7 @@ import { copyRecords } from '../competition/copyRecords';
  */
 export const copyWithNewIds = (data, createId) => {
   const id = createId();
-  return { competition: { ...data.competition, id }, ...copyRecords(data, id, createId) };
+  return { competition: { ...data.competition, id }, ...copyRecords(data, id, () => createId()) };
 };
 
 const toComparableData = data => {

@@ -4,17 +4,18 @@ import { changeCurrency } from './changeCurrency';
 import { mapCollections } from './competitionData';
 
 /**
- * Returns the collections of `data` for the competition `competitionId`, with an id from `createId`
- * for each record. Every personId stays, so pairing history sees the same people.
+ * Returns the collections of `data` for the competition `competitionId`, with the id
+ * `getNewId(record, index)` for each record. Every personId stays, so pairing history sees the same
+ * people.
  */
-export const copyRecords = (data, competitionId, createId) => {
+export const copyRecords = (data, competitionId, getNewId) => {
   const newIds = mapCollections(() => new Map());
 
   // A collection links only to earlier ones, whose new ids therefore exist.
-  const copyRecord = (collection, record) => {
+  const copyRecord = (collection, record, index) => {
     const copy = { ...record, competitionId };
     if (COLLECTION_KEYS[collection] === 'id') {
-      copy.id = createId();
+      copy.id = getNewId(record, index);
       newIds[collection].set(record.id, copy.id);
     }
     for (const [field, targetCollection] of listLinks(collection)) {
@@ -24,13 +25,13 @@ export const copyRecords = (data, competitionId, createId) => {
   };
 
   return mapCollections(collection =>
-    data[collection].map(record => copyRecord(collection, record)),
+    data[collection].map((record, index) => copyRecord(collection, record, index)),
   );
 };
 
 /** Returns the collections that the competition `duplicate` takes over from `sourceData`. */
-export const copyRecordsForDuplicate = (sourceData, duplicate, createId) => {
-  const context = { source: sourceData.competition, duplicate };
+export const copyRecordsForDuplicate = (sourceData, duplicate, { createId, today }) => {
+  const context = { source: sourceData.competition, duplicate, today };
   const collections = mapCollections(collection => {
     const { duplicateRecord } = TABLES[collection];
     return duplicateRecord
@@ -39,5 +40,5 @@ export const copyRecordsForDuplicate = (sourceData, duplicate, createId) => {
   });
   // The duplicate's own amounts were typed in its currency, so only the collections are rescaled.
   const data = { competition: pick(sourceData.competition, ['currency']), ...collections };
-  return copyRecords(changeCurrency(data, duplicate.currency), duplicate.id, createId);
+  return copyRecords(changeCurrency(data, duplicate.currency), duplicate.id, () => createId());
 };

@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit/array';
-import { addDaysToDate } from '../../utils/dateTime';
+import { addDaysToDate, countDaysBetween } from '../../utils/dateTime';
+import { toSearchKey } from '../../utils/text';
 
 /** The due date of each starter task, in days from the competition's date. */
 const STARTER_TASK_OFFSETS = {
@@ -13,18 +14,47 @@ const STARTER_TASK_OFFSETS = {
   settleAccounts: 7,
 };
 
+export const STARTER_KEYS = Object.keys(STARTER_TASK_OFFSETS);
+
 /** Sorts after every YYYY-MM-DD value. */
 const NO_DUE_DATE_KEY = '9999-99-99';
 
 export const isTaskOverdue = ({ done, dueDate }, today) =>
   !done && dueDate !== null && dueDate < today;
 
-/** Returns `{ key, dueDate }` for each starter task. A due date before `today` becomes `today`. */
-export const listStarterTasks = (competitionDate, today) =>
-  Object.entries(STARTER_TASK_OFFSETS).map(([key, dayOffset]) => {
-    const dueDate = addDaysToDate(competitionDate, dayOffset);
-    return { key, dueDate: dueDate < today ? today : dueDate };
-  });
+/** A due date before `today` becomes `today`. `dueDayOffset` keeps the intended distance. */
+const calculateDueFields = (dueDayOffset, competitionDate, today) => {
+  const dueDate = addDaysToDate(competitionDate, dueDayOffset);
+  return { dueDate: dueDate < today ? today : dueDate, dueDayOffset };
+};
+
+/** Returns the fields of the starter task `starterKey`, except its title. */
+export const planStarterTask = (starterKey, competitionDate, today) => ({
+  starterKey,
+  ...calculateDueFields(STARTER_TASK_OFFSETS[starterKey], competitionDate, today),
+});
+
+/**
+ * Lists the keys of the starter tasks that `tasks` lacks. A typed task counts as a starter task
+ * when its title is one of `listTitles(starterKey)`.
+ */
+export const listMissingStarterKeys = (tasks, listTitles) => {
+  const titleKeys = new Set(tasks.map(task => toSearchKey(task.title)));
+  return STARTER_KEYS.filter(
+    starterKey =>
+      !tasks.some(task => task.starterKey === starterKey) &&
+      !listTitles(starterKey).some(title => titleKeys.has(toSearchKey(title))),
+  );
+};
+
+/** Returns `task` of a competition on `previousDate`, with its due date for one on `nextDate`. */
+export const rescheduleTask = (task, { previousDate, nextDate, today }) => {
+  if (task.dueDate === null) {
+    return task;
+  }
+  const dueDayOffset = task.dueDayOffset ?? countDaysBetween(previousDate, task.dueDate);
+  return { ...task, ...calculateDueFields(dueDayOffset, nextDate, today) };
+};
 
 /** Tasks without a due date come last. */
 export const sortByDueDate = tasks => sortBy(tasks, [task => task.dueDate ?? NO_DUE_DATE_KEY]);

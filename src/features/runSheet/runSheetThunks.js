@@ -11,7 +11,9 @@ export const addTypicalDay =
   () =>
   (dispatch, getState, { i18n }) => {
     const competition = selectCompetition(getState());
-    const valuesList = listTypicalDayItems(competition).map(({ key, time }) => ({
+    // Japanese courses stop for lunch between the nines. Elsewhere a round is played through.
+    const hasLunchBreak = i18n.language === 'ja';
+    const valuesList = listTypicalDayItems(competition, { hasLunchBreak }).map(({ key, time }) => ({
       time,
       title: i18n.t(`runSheet.typicalDay.${key}`),
     }));

@@ -1,4 +1,4 @@
-import { listStarterTasks } from '../../domain/schedule/tasks';
+import { planStarterTask } from '../../domain/schedule/tasks';
 import { createDeleteThunk, createSaveThunk, createWriteThunk } from '../core/createWriteThunk';
 import { selectCompetition } from '../core/selectors';
 
@@ -8,12 +8,12 @@ const addTasks = createWriteThunk('addTasks', {
 });
 
 export const addStarterTasks =
-  today =>
+  (starterKeys, today) =>
   (dispatch, getState, { i18n }) => {
     const competition = selectCompetition(getState());
-    const valuesList = listStarterTasks(competition.date, today).map(({ key, dueDate }) => ({
-      title: i18n.t(`task.starters.${key}`),
-      dueDate,
+    const valuesList = starterKeys.map(starterKey => ({
+      ...planStarterTask(starterKey, competition.date, today),
+      title: i18n.t(`task.starters.${starterKey}`),
     }));
     dispatch(addTasks({ valuesList }));
   };

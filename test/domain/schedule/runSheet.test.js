@@ -16,13 +16,28 @@ test.each([
   expect(suggestItemTime({ meetTime, firstTeeTime }, toItems(times))).toBe(expected);
 });
 
+const listTypicalTimes = (meetTime, firstTeeTime, hasLunchBreak) =>
+  listTypicalDayItems({ meetTime, firstTeeTime }, { hasLunchBreak }).map(item => item.time);
+
 test.each([
-  ['is timed from the first tee', '09:03', '07:30 08:00 08:30 08:40 09:03 11:20 15:00 15:45 17:00'],
-  ['assumes 08:00 without one', null, '06:30 07:00 07:30 07:40 08:00 10:20 14:00 14:45 16:00'],
-  ['omits items after 23:59', '18:00', '16:30 17:00 17:30 17:40 18:00 20:20'],
-])('the typical day %s', (_description, firstTeeTime, expected) => {
-  const times = listTypicalDayItems({ firstTeeTime }).map(item => item.time);
-  expect(times.join(' ')).toBe(expected);
+  ['opens check-in at the meeting time', '07:30', '09:03', '07:00 07:30 08:30 08:40 09:03'],
+  ['fits into half an hour', '07:30', '08:00', '07:00 07:30 07:45 07:50 08:00'],
+  ['stays in order within two minutes', '08:05', '08:07', '07:35 08:05 08:05 08:05 08:07'],
+  ['starts play an hour after the meeting time', '09:30', null, '09:00 09:30 10:00 10:10 10:30'],
+  ['opens check-in an hour before the first tee', null, '09:00', '07:30 08:00 08:30 08:40 09:00'],
+  ['rounds a check-in time that it derives', null, '09:03', '07:30 08:00 08:30 08:40 09:03'],
+  ['ignores a meeting time after the first tee', '10:00', '09:00', '07:30 08:00 08:30 08:40 09:00'],
+  ['assumes 08:00 without either time', null, null, '06:30 07:00 07:30 07:40 08:00'],
+])('the typical morning %s', (_description, meetTime, firstTeeTime, expected) => {
+  expect(listTypicalTimes(meetTime, firstTeeTime, false).slice(0, 5).join(' ')).toBe(expected);
+});
+
+test.each([
+  ['has lunch after nine holes', '09:03', true, '11:20 15:00 15:45 17:00'],
+  ['ends an hour earlier without lunch', '09:03', false, '14:00 14:45 16:00'],
+  ['omits items after 23:59', '18:00', true, '20:20'],
+])('after the start, the typical day %s', (_description, firstTeeTime, hasLunchBreak, expected) => {
+  expect(listTypicalTimes(null, firstTeeTime, hasLunchBreak).slice(5).join(' ')).toBe(expected);
 });
 
 test.each([

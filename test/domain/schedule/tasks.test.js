@@ -2,10 +2,14 @@ import {
   isTaskOverdue,
   listDoneTasks,
   listOpenTasks,
-  listStarterTasks,
+  planStarterTask,
+  STARTER_KEYS,
 } from '../../../src/domain/schedule/tasks';
 
 const listDueDates = tasks => tasks.map(task => task.dueDate);
+
+const planStarterTasks = (competitionDate, today) =>
+  STARTER_KEYS.map(starterKey => planStarterTask(starterKey, competitionDate, today));
 
 test.each([
   ['2027-03-31', false, true],
@@ -17,7 +21,7 @@ test.each([
 });
 
 test('starter due dates count from the date of the competition', () => {
-  expect(listDueDates(listStarterTasks('2027-05-15', '2027-01-01'))).toEqual([
+  expect(listDueDates(planStarterTasks('2027-05-15', '2027-01-01'))).toEqual([
     '2027-02-14',
     '2027-03-16',
     '2027-04-15',
@@ -30,7 +34,7 @@ test('starter due dates count from the date of the competition', () => {
 });
 
 test('a starter due date that has passed becomes today', () => {
-  expect(listDueDates(listStarterTasks('2027-05-15', '2027-04-01')).slice(0, 3)).toEqual([
+  expect(listDueDates(planStarterTasks('2027-05-15', '2027-04-01')).slice(0, 3)).toEqual([
     '2027-04-01',
     '2027-04-01',
     '2027-04-15',

@@ -6,6 +6,7 @@ import {
   getControl,
   pickDateTime,
   pressControls,
+  renderHub,
   returnToApp,
   swipeRow,
 } from '../../support/renderApp';
@@ -77,8 +78,22 @@ describe('editing', () => {
   test('a double tap adds one typical day', async () => {
     const app = await renderRunSheet();
     await doubleTapControl('Add a typical day');
-    expect(app.getData().runSheetItems).toHaveLength(9);
+    expect(app.getData().runSheetItems).toHaveLength(8);
   });
+
+  test.each([
+    ['ja', '進行表', '標準の流れを追加', ['昼食（組ごと）']],
+    ['en', 'Run sheet', 'Add a typical day', []],
+    ['zh', '赛事流程', '添加常用流程', []],
+  ])(
+    'only the Japanese typical day has lunch: %s',
+    async (language, tileLabel, buttonLabel, expected) => {
+      const app = await renderHub({}, { settings: { language } });
+      await pressControls(tileLabel, buttonLabel);
+      const titles = app.getData().runSheetItems.map(item => item.title);
+      expect(titles.filter(title => /Lunch|昼食|午餐/.test(title))).toEqual(expected);
+    },
+  );
 
   test('a swipe deletes an entry', async () => {
     await renderRunSheet(ITEMS);

@@ -7,7 +7,7 @@ import SegmentedControl from '../../../components/controls/SegmentedControl';
 import EmptyState from '../../../components/feedback/EmptyState';
 import Screen from '../../../components/layout/Screen';
 import List from '../../../components/list/List';
-import { findNextItem, getTypicalDayTeeTime } from '../../../domain/schedule/runSheet';
+import { findNextItem, getTypicalDayTimes } from '../../../domain/schedule/runSheet';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
 import { selectCompetition, selectRunSheetItems } from '../../core/selectors';
@@ -17,6 +17,7 @@ import { buildRunSheet } from '../buildRunSheet';
 import TimelineRow from '../components/TimelineRow';
 import TodayStatus from '../components/TodayStatus';
 import { addTypicalDay } from '../runSheetThunks';
+import { useScrollToItem } from '../useScrollToItem';
 
 const RunSheetScreen = ({ navigation }) => {
   const { t } = useLocale();
@@ -31,6 +32,7 @@ const RunSheetScreen = ({ navigation }) => {
   const isHighlighting = view === 'today' && isCompetitionDay;
   const nextItem = findNextItem(items, currentTime);
   const hasItems = items.length > 0;
+  const scrollProps = useScrollToItem(isHighlighting ? nextItem : undefined);
 
   const handleAdd = () => navigation.navigate('RunSheetItemForm');
 
@@ -52,7 +54,7 @@ const RunSheetScreen = ({ navigation }) => {
     <EmptyState
       icon="timeline-clock-outline"
       title={t('runSheet.emptyTitle')}
-      message={t('runSheet.emptyMessage', { time: getTypicalDayTeeTime(competition) })}
+      message={t('runSheet.emptyMessage', getTypicalDayTimes(competition))}
     >
       <Button label={t('runSheet.addTypicalDay')} onPress={() => dispatch(addTypicalDay())} />
       <Button label={t('runSheet.add')} variant="secondary" onPress={handleAdd} />
@@ -81,7 +83,7 @@ const RunSheetScreen = ({ navigation }) => {
           )}
         </View>
       )}
-      <List data={items} renderItem={renderItem} ListEmptyComponent={emptyState} />
+      <List data={items} renderItem={renderItem} ListEmptyComponent={emptyState} {...scrollProps} />
       {hasItems && <FloatingButton label={t('runSheet.add')} onPress={handleAdd} />}
     </Screen>
   );

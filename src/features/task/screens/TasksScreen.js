@@ -7,8 +7,13 @@ import EmptyState from '../../../components/feedback/EmptyState';
 import Screen from '../../../components/layout/Screen';
 import DividedList from '../../../components/list/DividedList';
 import { buildListSection } from '../../../components/list/listSections';
-import { listDoneTasks, sortByDueDate } from '../../../domain/schedule/tasks';
+import {
+  listDoneTasks,
+  listMissingStarterKeys,
+  sortByDueDate,
+} from '../../../domain/schedule/tasks';
 import { useLocale } from '../../../i18n/locale';
+import { LANGUAGES } from '../../../utils/languages';
 import { selectTasks } from '../../core/selectors';
 import { useToday } from '../../core/useClock';
 import TaskProgress from '../components/TaskProgress';
@@ -25,7 +30,23 @@ const TasksScreen = ({ navigation }) => {
   const [doneSection, openSection] = partition(tasks, task => doneSectionIds.includes(task.id));
   const hasTasks = tasks.length > 0;
 
+  const missingStarterKeys = listMissingStarterKeys(tasks, starterKey =>
+    LANGUAGES.map(language => t(`task.starters.${starterKey}`, { lng: language })),
+  );
+
   const handleAdd = () => navigation.navigate('TaskForm');
+  const handleAddStarters = () => dispatch(addStarterTasks(missingStarterKeys, today));
+
+  const addStartersItem = {
+    icon: 'playlist-plus',
+    label: t('task.addStarters'),
+    detail:
+      missingStarterKeys.length > 0
+        ? t('task.missingStarterCount', { count: missingStarterKeys.length })
+        : t('task.noMissingStarters'),
+    isDisabled: missingStarterKeys.length === 0,
+    onPress: handleAddStarters,
+  };
 
   const renderItem = ({ item }) => <TaskRow task={item} today={today} />;
 
@@ -35,13 +56,13 @@ const TasksScreen = ({ navigation }) => {
       title={t('task.emptyTitle')}
       message={t('task.emptyMessage')}
     >
-      <Button label={t('task.addStarters')} onPress={() => dispatch(addStarterTasks(today))} />
+      <Button label={t('task.addStarters')} onPress={handleAddStarters} />
       <Button label={t('task.add')} variant="secondary" onPress={handleAdd} />
     </EmptyState>
   );
 
   return (
-    <Screen title={t('hub.tasks')}>
+    <Screen title={t('hub.tasks')} menuItems={hasTasks && [addStartersItem]}>
       {hasTasks && (
         <TaskProgress doneCount={tasks.filter(task => task.done).length} taskCount={tasks.length} />
       )}

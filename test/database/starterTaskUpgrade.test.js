@@ -1,0 +1,75 @@
+import { MIGRATIONS } from '../../src/database/migrations/migrations';
+import { prepareDatabase } from '../../src/database/prepareDatabase';
+import { insertRecords, selectRecords } from '../../src/database/statements';
+import { identifyStarterTasks } from '../../src/domain/backup/migrations/identifyStarterTasks';
+import { openInMemoryConnection } from '../support/createInMemoryRepository';
+
+const COMPETITION = {
+  id: 'cup',
+  originId: 'cup',
+  name: 'Spring Cup',
+  date: '2027-05-15',
+  teeIntervalMin: 8,
+  startFormat: 'one_tee',
+  createdAt: '2027-04-30T00:00:00.000Z',
+  updatedAt: '2027-04-30T00:00:00.000Z',
+};
+
+const upgradeInDatabase = async tasks => {
+  const connection = await openInMemoryConnection();
+  prepareDatabase(connection, MIGRATIONS.slice(0, 1));
+  insertRecords(connection, 'competitions', [COMPETITION]);
+  insertRecords(
+    connection,
+    'tasks',
+    tasks.map((task, index) => ({
+      ...task,
+      id: `task-${index}`,
+      competitionId: 'cup',
+      sortOrder: index,
+    })),
+  );
+  prepareDatabase(connection);
+  return selectRecords(connection, 'tasks', { competitionId: 'cup' });
+};
+
+const upgradeInBackup = tasks => identifyStarterTasks({ competition: COMPETITION, tasks }).tasks;
+
+describe.each([
+  ['database', upgradeInDatabase],
+  ['backup', upgradeInBackup],
+])('in a version 1 %s', (_name, upgradeTasks) => {
+  test.each([
+    ['Send the member list to the course', 'sendPlayerList'],
+    ['開催案内を送る', 'sendInvitation'],
+    ['准备奖品', 'orderPrizes'],
+    ['Order the prizes online', null],
+  ])('the task "%s" gets the starter key %s', async (title, starterKey) => {
+    expect(await upgradeTasks([{ title }])).toMatchObject([
+      { title, starterKey, dueDayOffset: null },
+    ]);
+  });
+
+  test('starter tasks that share a late due date get their offsets', async () => {
+    const dueDate = '2027-04-30';
+    const titles = ['Set the date and book the course', 'Send the invitation', 'Pack flags'];
+
+    expect(await upgradeTasks(titles.map(title => ({ title, dueDate })))).toMatchObject([
+      { dueDate, dueDayOffset: -90 },
+      { dueDate, dueDayOffset: -60 },
+      { dueDate, dueDayOffset: null },
+    ]);
+  });
+
+  test('a due date that the organiser may have chosen gets no offset', async () => {
+    const tasks = [
+      { title: 'Send the invitation', dueDate: '2027-04-20' },
+      { title: 'Order the prizes', dueDate: '2027-04-20' },
+    ];
+
+    expect(await upgradeTasks(tasks)).toMatchObject([
+      { dueDayOffset: null },
+      { dueDayOffset: null },
+    ]);
+  });
+});
