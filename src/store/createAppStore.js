@@ -2,8 +2,8 @@ import { configureStore } from '@reduxjs/toolkit';
 import competitionList from '../features/competition/competitionListSlice';
 import competitionData from '../features/core/competitionDataSlice';
 import progress from '../features/core/progressSlice';
+import settings from '../features/core/settingsSlice';
 import toasts from '../features/core/toastSlice';
-import settings from '../features/settings/settingsSlice';
 
 /** Thunks receive `dependencies`, `{ repository, services, i18n }`, as their third argument. */
 export const createAppStore = (dependencies, preloadedState) =>

@@ -1,4 +1,3 @@
-import { parseBackup } from '../../src/domain/backup/backupFile';
 import { COLLECTIONS } from '../../src/domain/records/tables';
 import {
   createBackupText,
@@ -8,12 +7,16 @@ import {
 } from '../support/backupFixtures';
 import { createInMemoryRepository } from '../support/createInMemoryRepository';
 import { seedCompetition } from '../support/seedCompetition';
+import { parseBackup } from '../support/wholeBackup';
 
 const listColumns = ({ connection }, table) => connection.executeSql(`PRAGMA table_info(${table})`);
 
 const listNames = ({ repository }) => repository.listCompetitions().map(({ name }) => name);
 
-const listStatuses = ({ repository }, text) => repository.listImportStatuses(parseBackup(text));
+const listStatuses = ({ repository }, text) => {
+  const { competitions } = parseBackup(text);
+  return competitions.map(data => repository.compareWithStored({ data, competitions }).status);
+};
 
 describe('completeness', () => {
   test('the fixture has a value other than the default in every column of every table', async () => {

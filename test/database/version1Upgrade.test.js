@@ -4,12 +4,12 @@ import { mapKeys } from 'es-toolkit/object';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { calculateAccounts } from '../../src/domain/accounts/accounts';
-import { parseBackup } from '../../src/domain/backup/backupFile';
 import { listRecords } from '../../src/domain/competition/competitionData';
 import { findRuleViolation } from '../../src/domain/rules/findRuleViolation';
 import { selectUnsentChanges } from '../../src/features/message/messageSelectors';
 import { dumpTables, importBackupText } from '../support/backupFixtures';
 import { createInMemoryRepository } from '../support/createInMemoryRepository';
+import { parseBackup } from '../support/wholeBackup';
 
 const readFixture = name => readFileSync(path.join(__dirname, '../fixtures/v1', name));
 

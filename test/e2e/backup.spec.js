@@ -66,7 +66,7 @@ test('a backup restores identical messages and accounts after Delete all data', 
   const originalTexts = await copyMessagesAndAccounts(page);
   await tapButtons(page, 'Settings');
   const backupFile = await downloadBackup(page);
-  expect(backupFile.name).toBe('backup.fairday.json');
+  expect(backupFile.name).toMatch(/^Backup_\d{4}-\d\d-\d\d_\d{6}\.fairday\.json$/);
   await deleteAllData(page);
 
   await dropFile(page, backupFile);

@@ -1,34 +1,37 @@
-import { groupBy } from 'es-toolkit/array';
-import { hasSameContent } from '../../domain/backup/competitionCopies';
+import { findDifferences, summarizeVersion } from '../../domain/backup/competitionCopies';
 import { getCompetitionData } from './competitionQueries';
 
 export const exportCompetitions = (connection, { competitionIds }) =>
   competitionIds.map(competitionId => getCompetitionData(connection, { competitionId }));
 
-/**
- * Returns the status of each of a backup's `competitions`: "unchanged" when the database holds the
- * same content, "different" when it holds other content under the same id, and otherwise "new".
- */
-export const listImportStatuses = (connection, { competitions }) => {
-  const storedCompetitions = connection.executeSql('SELECT id, originId FROM competitions');
-  const storedIds = new Set(storedCompetitions.map(stored => stored.id));
-  const importedIds = new Set(competitions.map(data => data.competition.id));
-  // After "Keep both", the content is under another id, where a repeated import must find it.
-  const copiesByOriginId = groupBy(
-    storedCompetitions.filter(stored => !importedIds.has(stored.id)),
-    stored => stored.originId,
-  );
+// The version with the same id comes first, then the original, then the copies from the oldest.
+const STORED_VERSIONS_SQL = `
+  SELECT id FROM competitions WHERE id = ? OR originId = ?
+  ORDER BY id <> ?, id <> originId, rowid`;
 
-  return competitions.map(data => {
-    const { id, originId } = data.competition;
-    const copyIds = (copiesByOriginId[originId] ?? []).map(stored => stored.id);
-    const candidateIds = storedIds.has(id) ? [id, ...copyIds] : copyIds;
-    const isUnchanged = candidateIds.some(competitionId =>
-      hasSameContent(getCompetitionData(connection, { competitionId }), data),
-    );
-    if (isUnchanged) {
-      return 'unchanged';
-    }
-    return storedIds.has(id) ? 'different' : 'new';
-  });
+/**
+ * Compares `data`, one of a backup's `competitions`, with the stored versions of the same event.
+ * `status` is "new" without any, and "unchanged" when one has the same content. Otherwise it is
+ * "different", with the `differences` from the `storedVersion` that Replace would delete.
+ */
+export const compareWithStored = (connection, { data, competitions }) => {
+  const { id, originId } = data.competition;
+  // A stored copy that has its own entry in the backup is compared with that entry.
+  const hasOtherEntry = stored =>
+    stored.id !== id && competitions.some(other => other.competition.id === stored.id);
+  const comparisons = connection
+    .executeSql(STORED_VERSIONS_SQL, [id, originId, id])
+    .filter(stored => !hasOtherEntry(stored))
+    .map(stored => getCompetitionData(connection, { competitionId: stored.id }))
+    .map(storedData => ({
+      storedVersion: summarizeVersion(storedData),
+      differences: findDifferences(storedData, data),
+    }));
+
+  if (comparisons.length === 0) {
+    return { status: 'new' };
+  }
+  return comparisons.some(({ differences }) => differences === null)
+    ? { status: 'unchanged' }
+    : { status: 'different', ...comparisons[0] };
 };

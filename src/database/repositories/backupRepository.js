@@ -1,10 +1,10 @@
 import { pick } from 'es-toolkit/object';
 import { v4 as createId } from 'uuid';
-import { assertConsistentCompetitions } from '../../domain/backup/backupFile';
+import { createConsistencyCheck } from '../../domain/backup/backupFile';
 import { copyWithNewIds } from '../../domain/backup/competitionCopies';
 import { COLLECTIONS, RECORD_SCHEMAS } from '../../domain/records/tables';
 import RefusalError from '../../domain/rules/RefusalError';
-import { listImportStatuses } from '../queries/backupQueries';
+import { compareWithStored } from '../queries/backupQueries';
 import { deleteRecords, insertRecords } from '../statements';
 
 // insertRecords puts a record's keys into SQL, so they come from the schema and never from the file.
@@ -30,23 +30,28 @@ const insertCompetitionData = (connection, data) => {
 };
 
 /**
- * Imports the `competitions` that parseBackup returned, and returns how many were written. For one
+ * Imports the `competitions` of a backup, and returns how many were written. For one
  * that differs from the stored version, `resolutions` maps its id to "replace", "keepBoth" or, by
  * default, "keepMine".
  */
 export const importCompetitions = (connection, { competitions, resolutions = {} }) => {
-  assertConsistentCompetitions(competitions);
-  const statuses = listImportStatuses(connection, { competitions });
-  const listByStatus = status => competitions.filter((_data, index) => statuses[index] === status);
+  competitions.forEach(createConsistencyCheck());
+  const entries = competitions.map(data => ({
+    data,
+    ...compareWithStored(connection, { data, competitions }),
+  }));
+  const listByStatus = status => entries.filter(entry => entry.status === status);
   const listByResolution = resolution =>
-    listByStatus('different').filter(data => resolutions[data.competition.id] === resolution);
+    listByStatus('different').filter(({ data }) => resolutions[data.competition.id] === resolution);
 
   const replacements = listByResolution('replace');
-  const copies = listByResolution('keepBoth').map(data => copyWithNewIds(data, createId));
-  const additions = [...listByStatus('new'), ...replacements, ...copies];
+  const additions = [
+    ...[...listByStatus('new'), ...replacements].map(({ data }) => data),
+    ...listByResolution('keepBoth').map(({ data }) => copyWithNewIds(data, createId)),
+  ];
 
-  replacements.forEach(data =>
-    deleteRecords(connection, 'competitions', { id: data.competition.id }),
+  replacements.forEach(({ storedVersion }) =>
+    deleteRecords(connection, 'competitions', { id: storedVersion.id }),
   );
   additions.forEach(data => insertCompetitionData(connection, data));
   return additions.length;

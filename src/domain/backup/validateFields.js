@@ -1,12 +1,15 @@
 import { pick } from 'es-toolkit/object';
-import { object } from 'yup';
+import { mixed, object } from 'yup';
 import { mapCollections } from '../competition/competitionData';
 import { createDateField } from '../fields/fieldSchemas';
 import { RECORD_SCHEMAS } from '../records/tables';
 import RefusalError from '../rules/RefusalError';
 import { upgradeCompetition } from './migrations/backupMigrations';
 
-const headerSchema = object({ createdOn: createDateField().required() });
+const headerSchema = object({
+  createdOn: createDateField().required(),
+  competitions: mixed(Array.isArray).required(),
+});
 
 const validateRecord = (schema, record, pathPrefix) => {
   // Not stripUnknown: with it, yup throws a TypeError for a field named "constructor".
@@ -38,16 +41,17 @@ const validateCompetition = (data, pathPrefix) => ({
   ),
 });
 
+/** Validates the parsed JSON `file`, except the entries of its `competitions`. */
+export const validateHeader = file => validateRecord(headerSchema, file, '');
+
 /**
- * Returns the parsed JSON `file` in the current format, as the record schemas cast it, without
- * unknown fields.
+ * Returns `entry`, the competition at `index` of a file in format `version`, in the current format,
+ * as the record schemas cast it, without unknown fields.
  */
-export const validateFields = file => ({
-  ...validateRecord(headerSchema, file, ''),
-  competitions: validateArray(file.competitions, 'competitions', (data, pathPrefix) => {
-    if (!data?.competition) {
-      throw new RefusalError('BACKUP_INVALID_VALUE', { path: `${pathPrefix}competition` });
-    }
-    return validateCompetition(upgradeCompetition(data, file.version), pathPrefix);
-  }),
-});
+export const validateEntry = (entry, index, version) => {
+  const pathPrefix = `competitions[${index}].`;
+  if (!entry?.competition) {
+    throw new RefusalError('BACKUP_INVALID_VALUE', { path: `${pathPrefix}competition` });
+  }
+  return validateCompetition(upgradeCompetition(entry, version), pathPrefix);
+};

@@ -15,10 +15,18 @@ const allowBlank = isValid => value => value === null || isValid(value);
 // SQLite ends text at a NUL character, and UTF-8 cannot hold a lone surrogate.
 const cleanText = text => text.replaceAll('\0', '').toWellFormed().trim() || null;
 
+// U+2800 is the blank Braille pattern.
+const INVISIBLE_TEXT_PATTERN = /^[\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]+$/u;
+
+// Only a form provides `context`. A name that is already stored must stay valid in a backup.
+const clearInvisibleInput = (value, _input, _schema, { context }) =>
+  context && INVISIBLE_TEXT_PATTERN.test(value) ? null : value;
+
 const createStringField = () =>
   string()
     .typeError(INVALID)
     .transform(value => (typeof value === 'string' ? cleanText(value) : value))
+    .transform(clearInvisibleInput)
     .nullable()
     .default(null);
 

@@ -4,7 +4,7 @@ import { useOverlay } from '../../components/overlay/overlayContext';
 import { useLocale } from '../../i18n/locale';
 import { runQuery } from '../core/runQuery';
 import { showToast } from '../core/toastSlice';
-import { shareBackup } from './backupThunks';
+import { shareFullBackup } from './shareThunks';
 
 /** Returns the function that asks for confirmation, and then shares a backup of all the data. */
 export const useFullBackup = () => {
@@ -19,7 +19,7 @@ export const useFullBackup = () => {
       message: t('backup.privacyNotice'),
       confirmLabel: t('backup.shareFile'),
     });
-    if (isConfirmed && (await dispatch(shareBackup(competitionIds))).isTooLarge) {
+    if (isConfirmed && (await dispatch(shareFullBackup(competitionIds))) === 'tooLarge') {
       navigation.navigate('PartialBackup');
     }
   };

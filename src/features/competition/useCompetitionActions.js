@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 import { useOverlay } from '../../components/overlay/overlayContext';
 import { useLocale } from '../../i18n/locale';
+import { joinParagraphs } from '../../utils/plainText';
 import { loadCompetition } from '../core/competitionDataSlice';
+import { joinDetails } from '../core/labels';
+import { selectCompetitions } from './competitionListSlice';
 import { deleteCompetition } from './competitionThunks';
 
 /** The actions on a whole competition that the list, the forms and the hub share. */
 export const useCompetitionActions = () => {
-  const { t } = useLocale();
+  const { t, formatDate } = useLocale();
   const navigation = useNavigation();
   const dispatch = useDispatch();
+  const store = useStore();
   const { confirmAction } = useOverlay();
 
   const openCompetition = (competitionId, routeName = 'Hub') => {
@@ -27,10 +31,16 @@ export const useCompetitionActions = () => {
     navigation.reset({ index: routes.length - 1, routes });
   };
 
-  const handleDelete = async ({ id, name }) => {
+  const handleDelete = async ({ id, name, date }) => {
+    const isImportedCopy = selectCompetitions(store.getState()).some(
+      listed => listed.id === id && listed.isImportedCopy,
+    );
     const isConfirmed = await confirmAction({
       title: t('competition.deleteTitle', { name }),
-      message: t('competition.deleteMessage'),
+      message: joinParagraphs([
+        joinDetails(formatDate(date), isImportedCopy && t('competition.importedCopy')),
+        t('competition.deleteMessage'),
+      ]),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

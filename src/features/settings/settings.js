@@ -1,3 +1,4 @@
+import { isDateString } from '../../utils/dateTime';
 import { ICON_VARIANTS } from '../../utils/iconVariants';
 import { LANGUAGES, toAppLanguage } from '../../utils/languages';
 import { logUnexpectedError } from '../core/errors';
@@ -19,6 +20,7 @@ export const readSettings = async services => {
   return {
     language: toValidValue(LANGUAGE_SETTINGS, stored?.language),
     iconVariant: toValidValue(ICON_VARIANTS, systemIconVariant ?? stored?.iconVariant),
+    lastBackupDate: isDateString(stored?.lastBackupDate) ? stored.lastBackupDate : undefined,
   };
 };
 

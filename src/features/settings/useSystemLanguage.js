@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { applyLanguage } from './settingsSlice';
+import { applyLanguage } from './settingsThunks';
 
 /** No event reports a change of the phone's language, so it is read on each return to the app. */
 export const useSystemLanguage = () => {

@@ -1,5 +1,6 @@
-import { parseBackup, serializeBackup } from '../../../src/domain/backup/backupFile';
+import { createBackupReader } from '../../../src/domain/backup/backupFile';
 import { createBackupText, seedFullCompetition } from '../../support/backupFixtures';
+import { parseBackup, serializeBackup } from '../../support/wholeBackup';
 
 let database;
 
@@ -16,6 +17,42 @@ test.each([
   expect(parseBackup(convertText(createBackupText(database)))).toEqual({
     createdOn: '2027-03-31',
     competitions: [database.getData()],
+  });
+});
+
+describe('a file as the app writes it', () => {
+  let backup;
+  let text;
+
+  beforeAll(async () => {
+    const other = await seedFullCompetition({ details: { notes: 'One\n]}\n{"competition":' } });
+    backup = { createdOn: '2027-03-31', competitions: [database.getData(), other.getData()] };
+    text = Buffer.from(serializeBackup(backup)).toString();
+  });
+
+  test('is one JSON document', () => {
+    expect(JSON.parse(text).competitions).toHaveLength(2);
+  });
+
+  test.each([
+    ['no change', original => original],
+    ['Windows line endings', original => original.replaceAll('\n', '\r\n')],
+    ['its line breaks removed', original => original.replaceAll('\n', '')],
+    ['two competitions on one line', original => original.replace('},\n', '},')],
+    ['a line break inside a competition', original => original.replace('"groups":', '\n"groups":')],
+  ])('is read back with %s', (_description, convertText) => {
+    expect(parseBackup(convertText(text))).toEqual(backup);
+  });
+
+  test('is parsed one competition at a time', () => {
+    const reader = createBackupReader(text.replace(/.{9}\n]}$/, '\n]}'));
+
+    expect(reader.readCompetition(0)).toEqual(database.getData());
+    expect(() => reader.readCompetition(1)).toThrow('BACKUP_TRUNCATED');
+  });
+
+  test('is refused when it ends after a whole competition', () => {
+    expect(() => parseBackup(text.split('\n').slice(0, 2).join('\n'))).toThrow('BACKUP_TRUNCATED');
   });
 });
 
@@ -118,7 +155,7 @@ describe('the size limit', () => {
   });
 
   test('a file one byte larger is not written', () => {
-    expect(serializeWithSize(20000001)).toBeNull();
+    expect(() => serializeWithSize(20000001)).toThrow('BACKUP_TOO_LARGE');
   });
 
   test('text is measured in bytes, not characters', () => {

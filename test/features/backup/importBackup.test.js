@@ -39,7 +39,7 @@ test('a file that starts the app shows what it holds', async () => {
   await startWithFile(createBackupText(source));
 
   expect(screen.getByText('This file from Wed 31 Mar 2027 holds 1 competition.')).toBeOnTheScreen();
-  expect(screen.getByText('Sat 15 May 2027 · 4 participants')).toBeOnTheScreen();
+  expect(screen.getByText('Sat 15 May 2027 · 4 participants · 2 groups · 1 car')).toBeOnTheScreen();
 });
 
 test('nothing is imported before confirmation', async () => {
@@ -83,6 +83,17 @@ test("Restore imports the file's text from the clipboard", async () => {
   await pressControls('Restore', 'Paste from clipboard', 'Import 1 competition');
 
   expect(listPlayerNames(app)).toEqual(['Ann', 'Ben', 'Cy', 'Dee']);
+});
+
+test('a failed clipboard read says so', async () => {
+  const { services } = await renderSettings();
+  services.clipboard.readText.mockRejectedValueOnce(new Error('Clipboard unavailable'));
+
+  await pressControls('Restore', 'Paste from clipboard');
+
+  expect(screen.getByText('Could not read the clipboard')).toBeOnTheScreen();
+  expect(screen.queryByText(/file could not be read/)).not.toBeOnTheScreen();
+  expectLoggedErrors('readClipboard');
 });
 
 describe('a competition that differs', () => {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { parseBackup } from '../../../src/domain/backup/backupFile';
 import { expectLoggedErrors } from '../../support/loggedErrors';
-import { pressControls, renderApp } from '../../support/renderApp';
+import { getControl, pressControls, renderApp, restartApp } from '../../support/renderApp';
 import { createPlayerNames, seedCompetition } from '../../support/seedCompetition';
 import { renderSettings } from '../../support/settingsActions';
+import { parseBackup } from '../../support/wholeBackup';
 
 const COMPETITIONS = [
   { name: 'Autumn Cup', date: '2026-10-03' },
@@ -42,7 +42,13 @@ describe('Back up all data', () => {
     await pressControls('Back up all data', 'Share file');
 
     expect(services.sharing.shareFile.mock.calls).toMatchObject([
-      [{ baseName: 'backup.fairday', extension: 'json', mimeType: 'application/json' }],
+      [
+        {
+          baseName: 'Backup_2027-04-01_100000.fairday',
+          extension: 'json',
+          mimeType: 'application/json',
+        },
+      ],
     ]);
     expect(listSharedNames(services)).toEqual([
       'Autumn Cup',
@@ -67,7 +73,20 @@ describe('Back up all data', () => {
     await pressControls('Back up all data', 'Share file');
 
     expect(screen.getByText('Could not share the file')).toBeOnTheScreen();
+    expect(getControl('Back up all data')).not.toHaveTextContent(/Last opened/);
     expectLoggedErrors('shareBackup');
+  });
+
+  test('has its date in Settings, also after a restart', async () => {
+    await renderSettings({ database: await seedCompetition() });
+    await pressControls('Back up all data', 'Share file');
+
+    await restartApp();
+    await pressControls('Settings');
+
+    expect(getControl('Back up all data')).toHaveTextContent(
+      /Last opened for sharing on Thu 1 Apr 2027/,
+    );
   });
 });
 
@@ -110,6 +129,24 @@ describe('Hand over', () => {
     await renderHandover();
 
     expect(screen.getByText(/contact details and your private notes/)).toBeOnTheScreen();
+  });
+
+  test('names the file after the competition and the day', async () => {
+    const { services } = await renderHandover();
+
+    await pressControls('Share 1 competition');
+
+    expect(services.sharing.shareFile.mock.lastCall).toMatchObject([
+      { baseName: 'Handover_Spring_Cup_2027-04-01_100000.fairday', extension: 'json' },
+    ]);
+  });
+
+  test('does not count as a backup', async () => {
+    await renderHandover();
+
+    await pressControls('Share 1 competition', 'Back', 'Settings');
+
+    expect(getControl('Back up all data')).not.toHaveTextContent(/Last opened/);
   });
 
   test.each([

@@ -35,6 +35,7 @@ test.each([
   ['en', 'Type DELETE to confirm', 'ｄｅｌｅｔｅ'],
   ['ja', '確認のため「削除」と入力', '削除'],
   ['zh', '请输入“删除”以确认', '删除'],
+  ['zh', '请输入“删除”以确认', '刪除'],
 ])('in %s, the field %j accepts %j', async (language, label, text) => {
   await renderSettings({ settings: { language } });
   await pressControls(/^(Delete all data|全データを削除|删除全部数据)$/);

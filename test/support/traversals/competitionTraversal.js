@@ -21,7 +21,8 @@ export const competitionTraversal = {
     ['RunSheet', t('common.back'), t('hub.runSheet')],
     ['RunSheetItemForm', t('runSheet.add')],
     ['Tasks', t('common.cancel'), t('common.back'), t('hub.tasks')],
-    ['TaskForm', t('task.add')],
+    ['task menu', t('common.menu')],
+    ['TaskForm', t('common.close'), t('task.add')],
     ['CompetitionList', t('common.cancel'), t('common.back'), t('common.back')],
     ['NewCompetition', t('competition.newTitle'), t('common.moreDetails'), t('common.save')],
     ['competition menu', t('common.cancel'), t('common.menuFor', { name: LONG_COMPETITION })],
@@ -30,5 +31,10 @@ export const competitionTraversal = {
     ['delete all dialog', t('settings.deleteAll')],
     ['Restore', t('common.cancel'), t('backup.restore')],
     ['ImportBackup', { clipboardText: createChangedBackup(database) }, t('backup.paste')],
+    [
+      'replace dialog',
+      t('backup.resolutionFor', { name: LONG_COMPETITION, label: t('backup.resolutions.replace') }),
+      t('backup.importCount', { count: 1 }),
+    ],
   ],
 };

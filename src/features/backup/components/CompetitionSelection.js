@@ -11,7 +11,7 @@ import { MAX_BACKUP_MEGABYTES } from '../../../domain/backup/backupFile';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
 import { showToast } from '../../core/toastSlice';
-import { shareBackup } from '../backupThunks';
+import { shareBackup } from '../shareThunks';
 
 const CompetitionChoice = memo(({ competition, isSelected, onToggle }) => {
   const { formatDate } = useLocale();
@@ -27,10 +27,10 @@ const CompetitionChoice = memo(({ competition, isSelected, onToggle }) => {
 });
 
 /**
- * Shares a file with `requiredIds` and the selected ones of `competitions`. `children` introduce
- * the list.
+ * Shares a file with `requiredIds` and the selected ones of `competitions`. Its name starts with
+ * `fileTitle`. `children` introduce the list.
  */
-const CompetitionSelection = ({ competitions, requiredIds = [], children }) => {
+const CompetitionSelection = ({ competitions, requiredIds = [], fileTitle, children }) => {
   const { t } = useLocale();
   const dispatch = useDispatch();
   const [selectedIds, setSelectedIds] = useState([]);
@@ -44,8 +44,8 @@ const CompetitionSelection = ({ competitions, requiredIds = [], children }) => {
   );
 
   const handleShare = async () => {
-    const { isTooLarge } = await dispatch(shareBackup(sharedIds));
-    if (isTooLarge) {
+    const outcome = await dispatch(shareBackup({ competitionIds: sharedIds, title: fileTitle }));
+    if (outcome === 'tooLarge') {
       dispatch(showToast(t('backup.selectionTooLarge', { max: MAX_BACKUP_MEGABYTES })));
     }
   };

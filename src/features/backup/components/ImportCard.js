@@ -1,20 +1,25 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import SegmentedControl from '../../../components/controls/SegmentedControl';
 import Badge from '../../../components/display/Badge';
 import Card from '../../../components/display/Card';
 import AppText from '../../../components/text/AppText';
+import { summarizeVersion } from '../../../domain/backup/competitionCopies';
 import { useLocale } from '../../../i18n/locale';
+import { useStyles } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
-import { joinDetails } from '../../core/labels';
+import { describeDifferences, describeVersion } from '../versionTexts';
 
 const STATUS_TONES = { new: 'success', unchanged: 'neutral', different: 'warning' };
 const RESOLUTIONS = ['keepMine', 'replace', 'keepBoth'];
 
 /** One competition of a backup, with the choice of what to do when it differs from the phone's. */
-const ImportCard = ({ data, status, resolution, onResolve }) => {
-  const { t, formatDate } = useLocale();
-  const { id, name, date } = data.competition;
+const ImportCard = ({ entry, resolution, onResolve }) => {
+  const locale = useLocale();
+  const { t } = locale;
+  const styles = useStyles(buildStyles);
+  const { id, data, status, storedVersion, differences } = entry;
+  const { name } = data.competition;
   const options = RESOLUTIONS.map(value => {
     const label = t(`backup.resolutions.${value}`);
     return { value, label, accessibilityLabel: t('backup.resolutionFor', { name, label }) };
@@ -26,14 +31,21 @@ const ImportCard = ({ data, status, resolution, onResolve }) => {
         <Badge label={t(`backup.statuses.${status}`)} tone={STATUS_TONES[status]} />
         <AppText variant="heading">{name}</AppText>
         <AppText variant="detail" color="secondaryText">
-          {joinDetails(
-            formatDate(date),
-            t('backup.participantCount', { count: data.participants.length }),
-          )}
+          {describeVersion(locale, summarizeVersion(data))}
         </AppText>
       </View>
       {status === 'different' && (
         <>
+          <View style={styles.storedVersion}>
+            <AppText variant="labelStrong" color="secondaryText">
+              {t('backup.storedVersion')}
+            </AppText>
+            <AppText variant="bodyStrong">{storedVersion.name}</AppText>
+            <AppText variant="detail" color="secondaryText">
+              {describeVersion(locale, storedVersion)}
+            </AppText>
+            <AppText variant="detail">{describeDifferences(locale, differences)}</AppText>
+          </View>
           <SegmentedControl
             options={options}
             value={resolution}
@@ -48,7 +60,13 @@ const ImportCard = ({ data, status, resolution, onResolve }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const buildStyles = colors => ({
+  storedVersion: {
+    gap: spacing.xxs,
+    paddingTop: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   summary: { alignItems: 'flex-start', gap: spacing.xxs },
 });
 

@@ -6,20 +6,23 @@ import List from '../../../components/list/List';
 import { useOverlay } from '../../../components/overlay/overlayContext';
 import AppText from '../../../components/text/AppText';
 import { useLocale } from '../../../i18n/locale';
-import { importBackup } from '../backupThunks';
+import { joinParagraphs } from '../../../utils/plainText';
+import { importBackup } from '../importThunks';
+import { describeReplacedVersions } from '../versionTexts';
 import ImportCard from './ImportCard';
 
 const STATUS_ORDER = ['different', 'new', 'unchanged'];
 
 /** Competitions that need a choice come first. Within a status, the latest comes first. */
-const buildRows = ({ competitions, statuses }) =>
-  competitions
-    .map((data, index) => ({ id: data.competition.id, data, status: statuses[index] }))
-    .sort(
-      (first, second) =>
-        STATUS_ORDER.indexOf(first.status) - STATUS_ORDER.indexOf(second.status) ||
-        second.data.competition.date.localeCompare(first.data.competition.date),
-    );
+const sortEntries = entries =>
+  [...entries].sort(
+    (first, second) =>
+      STATUS_ORDER.indexOf(first.status) - STATUS_ORDER.indexOf(second.status) ||
+      second.data.competition.date.localeCompare(first.data.competition.date),
+  );
+
+/** The cards that fill a screen. */
+const INITIAL_CARD_COUNT = 6;
 
 const createDefaultResolutions = rows =>
   Object.fromEntries(
@@ -28,17 +31,19 @@ const createDefaultResolutions = rows =>
 
 /** Lists what `backup`, a result of readBackup, holds, and imports it on confirmation. */
 const ImportPreview = ({ backup, onDone }) => {
-  const { t, formatDate } = useLocale();
+  const locale = useLocale();
+  const { t, formatDate } = locale;
   const dispatch = useDispatch();
   const { confirmAction } = useOverlay();
-  const rows = useMemo(() => buildRows(backup), [backup]);
+  const rows = useMemo(() => sortEntries(backup.entries), [backup]);
   const [resolutions, setResolutions] = useState(() => createDefaultResolutions(rows));
 
-  const countResolutions = resolution =>
-    Object.values(resolutions).filter(value => value === resolution).length;
-  const replacedCount = countResolutions('replace');
+  const listByResolution = resolution => rows.filter(row => resolutions[row.id] === resolution);
+  const replacedRows = listByResolution('replace');
   const importedCount =
-    rows.filter(row => row.status === 'new').length + replacedCount + countResolutions('keepBoth');
+    rows.filter(row => row.status === 'new').length +
+    replacedRows.length +
+    listByResolution('keepBoth').length;
 
   const handleResolve = useCallback(
     (id, resolution) => setResolutions(previous => ({ ...previous, [id]: resolution })),
@@ -47,26 +52,25 @@ const ImportPreview = ({ backup, onDone }) => {
 
   const confirmReplace = () =>
     confirmAction({
-      title: t('backup.replaceTitle', { count: replacedCount }),
-      message: t('backup.replaceMessage'),
+      title: t('backup.replaceTitle', { count: replacedRows.length }),
+      message: joinParagraphs([
+        ...replacedRows.map(row => describeReplacedVersions(locale, row)),
+        t('backup.replaceMessage'),
+      ]),
       confirmLabel: t('backup.resolutions.replace'),
       isDestructive: true,
     });
 
   const handleImport = async () => {
-    const isConfirmed = replacedCount === 0 || (await confirmReplace());
-    if (isConfirmed && dispatch(importBackup({ competitions: backup.competitions, resolutions }))) {
+    const competitions = backup.entries.map(entry => entry.data);
+    const isConfirmed = replacedRows.length === 0 || (await confirmReplace());
+    if (isConfirmed && (await dispatch(importBackup({ competitions, resolutions })))) {
       onDone();
     }
   };
 
   const renderCard = ({ item }) => (
-    <ImportCard
-      data={item.data}
-      status={item.status}
-      resolution={resolutions[item.id]}
-      onResolve={handleResolve}
-    />
+    <ImportCard entry={item} resolution={resolutions[item.id]} onResolve={handleResolve} />
   );
 
   return (
@@ -74,6 +78,7 @@ const ImportPreview = ({ backup, onDone }) => {
       <List
         data={rows}
         renderItem={renderCard}
+        initialNumToRender={INITIAL_CARD_COUNT}
         ListHeaderComponent={
           <AppText color="secondaryText">
             {t('backup.fileSummary', { count: rows.length, date: formatDate(backup.createdOn) })}

@@ -15,7 +15,11 @@ const HandoverScreen = () => {
   );
   return (
     <Screen title={t('backup.handOver')}>
-      <CompetitionSelection competitions={earlierCompetitions} requiredIds={[competition.id]}>
+      <CompetitionSelection
+        competitions={earlierCompetitions}
+        requiredIds={[competition.id]}
+        fileTitle={t('backup.fileTitles.handover', { name: competition.name })}
+      >
         <SectionHeading title={competition.name} />
         <AppText color="secondaryText">{t('backup.handOverMessage')}</AppText>
         {earlierCompetitions.length > 0 && (

@@ -1,17 +1,15 @@
 import { useEffect, useState } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { useDispatch } from 'react-redux';
 import Button from '../../../components/controls/Button';
 import EmptyState from '../../../components/feedback/EmptyState';
 import Screen from '../../../components/layout/Screen';
 import ScrollArea from '../../../components/layout/ScrollArea';
 import { useLocale } from '../../../i18n/locale';
-import { useAppTheme } from '../../../theme/theme';
 import { joinLines } from '../../../utils/plainText';
 import { describeError, logUnexpectedError } from '../../core/errors';
 import { useServices } from '../../core/services';
-import { readBackup } from '../backupThunks';
 import ImportPreview from '../components/ImportPreview';
+import { readBackup } from '../importThunks';
 
 const describeImportError = (t, error) => {
   const violation = error.parameters?.violation;
@@ -24,7 +22,7 @@ const describeImportError = (t, error) => {
 /** The route parameter `source` is that of readBackup. */
 const ImportBackupScreen = ({ navigation, route }) => {
   const { t } = useLocale();
-  const { colors } = useAppTheme();
+
   const dispatch = useDispatch();
   const services = useServices();
   const { source } = route.params;
@@ -32,7 +30,7 @@ const ImportBackupScreen = ({ navigation, route }) => {
 
   useEffect(() => {
     dispatch(readBackup(source)).then(
-      backup => setOutcome({ backup }),
+      backup => setOutcome({ backup, isCancelled: backup === null }),
       error => {
         logUnexpectedError(services, 'readBackup', error);
         setOutcome({ error });
@@ -40,13 +38,15 @@ const ImportBackupScreen = ({ navigation, route }) => {
     );
   }, [dispatch, services, source]);
 
+  // In an effect, so that nothing closes when another file has already replaced this screen.
+  useEffect(() => {
+    if (outcome?.isCancelled) {
+      navigation.goBack();
+    }
+  }, [navigation, outcome]);
+
   return (
     <Screen title={t('backup.importTitle')} variant="form">
-      {outcome === null && (
-        <EmptyState icon="file-search-outline" title={t('backup.reading')}>
-          <ActivityIndicator size="large" color={colors.accentText} />
-        </EmptyState>
-      )}
       {outcome?.error && (
         <ScrollArea>
           <EmptyState

@@ -11,7 +11,7 @@ const PartialBackupScreen = () => {
   const competitions = useStoredCompetitions();
   return (
     <Screen title={t('backup.partialTitle')}>
-      <CompetitionSelection competitions={competitions}>
+      <CompetitionSelection competitions={competitions} fileTitle={t('backup.fileTitles.partial')}>
         <AppText>{t('backup.partialMessage', { max: MAX_BACKUP_MEGABYTES })}</AppText>
       </CompetitionSelection>
     </Screen>

@@ -1,4 +1,5 @@
 import { Platform, StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
 import Button from '../../../components/controls/Button';
 import Card from '../../../components/display/Card';
 import IconTile from '../../../components/display/IconTile';
@@ -8,14 +9,24 @@ import AppText from '../../../components/text/AppText';
 import SectionHeading from '../../../components/text/SectionHeading';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
+import { readClipboard } from '../../core/deviceActions';
 
 const RestoreScreen = ({ navigation }) => {
   const { t } = useLocale();
+  const dispatch = useDispatch();
   const steps = [
     t('backup.stepFind'),
     Platform.OS === 'android' ? t('backup.stepOpenAndroid') : t('backup.stepOpenIos'),
     t('backup.stepConfirm'),
   ];
+
+  const handlePaste = async () => {
+    const text = await dispatch(readClipboard());
+    if (text !== null) {
+      navigation.navigate('ImportBackup', { source: { type: 'text', text } });
+    }
+  };
+
   return (
     <Screen title={t('backup.restore')}>
       <ScrollArea>
@@ -32,7 +43,7 @@ const RestoreScreen = ({ navigation }) => {
           label={t('backup.paste')}
           icon="content-paste"
           variant="secondary"
-          onPress={() => navigation.navigate('ImportBackup', { source: { type: 'clipboard' } })}
+          onPress={handlePaste}
         />
       </ScrollArea>
     </Screen>

@@ -1,10 +1,19 @@
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import ProgressDialog from '../../../components/feedback/ProgressDialog';
-import { selectProgressTitle } from '../progressSlice';
+import { endProgress, selectProgress } from '../progressSlice';
 
 const ProgressHost = () => {
-  const title = useSelector(selectProgressTitle);
-  return title && <ProgressDialog title={title} />;
+  const dispatch = useDispatch();
+  const progress = useSelector(selectProgress);
+  return (
+    progress && (
+      <ProgressDialog
+        title={progress.title}
+        fraction={progress.fraction}
+        onCancel={() => dispatch(endProgress(progress.id))}
+      />
+    )
+  );
 };
 
 export default ProgressHost;

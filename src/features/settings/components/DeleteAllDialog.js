@@ -7,6 +7,9 @@ import Dialog from '../../../components/overlay/Dialog';
 import { useLocale } from '../../../i18n/locale';
 import { toSearchKey } from '../../../utils/text';
 
+/** Every Chinese locale is shown 删除, but a Traditional Chinese keyboard types 刪除. */
+const toWordKey = text => toSearchKey(text).replace('刪', '删');
+
 const DeleteAllDialog = ({ onConfirm, onDismiss }) => {
   const { t } = useLocale();
   const [typedText, setTypedText] = useState('');
@@ -26,7 +29,7 @@ const DeleteAllDialog = ({ onConfirm, onDismiss }) => {
         <Button
           label={t('common.delete')}
           variant="danger"
-          isDisabled={toSearchKey(typedText) !== toSearchKey(word)}
+          isDisabled={toWordKey(typedText) !== toWordKey(word)}
           onPress={onConfirm}
         />
       </ButtonRow>

@@ -11,7 +11,8 @@ import { useLocale } from '../../../i18n/locale';
 import { useStyles } from '../../../theme/theme';
 import { radius, size, spacing } from '../../../theme/tokens';
 import { ICON_VARIANTS } from '../../../utils/iconVariants';
-import { changeIcon, selectSettings } from '../settingsSlice';
+import { selectSettings } from '../../core/settingsSlice';
+import { changeIcon } from '../settingsThunks';
 
 const ICON_IMAGES = { default: defaultIcon, green: greenIcon, dark: darkIcon };
 

@@ -3,8 +3,9 @@ import { useDispatch, useSelector } from 'react-redux';
 import ChoiceCard from '../../../components/controls/ChoiceCard';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
+import { selectSettings } from '../../core/settingsSlice';
 import { LANGUAGE_SETTINGS } from '../settings';
-import { changeLanguage, selectSettings } from '../settingsSlice';
+import { changeLanguage } from '../settingsThunks';
 
 /** Not translated, so that people find their language whichever one is showing. */
 const LANGUAGE_NAMES = { ja: '日本語', en: 'English', zh: '中文' };

@@ -1,33 +1,6 @@
-import { createSlice } from '@reduxjs/toolkit';
 import { callService } from '../core/callService';
+import { saveSettings, selectSettings } from '../core/settingsSlice';
 import { resolveLanguage } from './settings';
-
-/** `{ language, iconVariant }`, preloaded from storage at start-up. */
-const settingsSlice = createSlice({
-  name: 'settings',
-  initialState: null,
-  reducers: {
-    setSettings: (_settings, { payload }) => payload,
-  },
-});
-
-const { setSettings } = settingsSlice.actions;
-
-export const selectSettings = state => state.settings;
-
-/** Resolves to whether `changes` were stored. */
-const saveSettings = changes => async (dispatch, getState) => {
-  const settings = { ...selectSettings(getState()), ...changes };
-  const { isDone } = await dispatch(
-    callService('saveSettings', 'common.couldNotSave', ({ settingsStorage }) =>
-      settingsStorage.writeSettings(settings),
-    ),
-  );
-  if (isDone) {
-    dispatch(setSettings(settings));
-  }
-  return isDone;
-};
 
 /** Switches the interface to the language that the setting and the phone now select. */
 export const applyLanguage =
@@ -60,5 +33,3 @@ export const changeIcon = iconVariant => async (dispatch, getState) => {
     await dispatch(saveSettings({ iconVariant: previousVariant }));
   }
 };
-
-export default settingsSlice.reducer;
