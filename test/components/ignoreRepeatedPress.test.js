@@ -1,4 +1,7 @@
-import { ignoreRepeatedPress } from '../../src/components/controls/ignoreRepeatedPress';
+import {
+  ignoreRepeatedPress,
+  recordSystemPress,
+} from '../../src/components/controls/ignoreRepeatedPress';
 
 let startTime = 0;
 
@@ -33,4 +36,10 @@ test("a screen reader's presses, which have no point, are all handled", () => {
   ignoreRepeatedPress(onPress)({ timeStamp: startTime, nativeEvent: {} });
 
   expect(onPress).toHaveBeenCalledTimes(2);
+});
+
+test('a press just after a system dialog has closed is ignored', () => {
+  recordSystemPress();
+
+  expect(isHandled({})).toBe(false);
 });

@@ -29,7 +29,7 @@ test('only the two latest toasts show', async () => {
 test('a hidden toast returns when a newer one is dismissed', async () => {
   await deleteParticipants('Ann', 'Ben', 'Cat');
 
-  await runAction(() => fireEvent.press(screen.getAllByRole('button', { name: 'Dismiss' })[1]));
+  await pressControls('Deleted Cat');
 
   expect(listToastMessages()).toEqual(['Deleted Ann', 'Deleted Ben']);
 });

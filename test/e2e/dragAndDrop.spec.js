@@ -20,8 +20,8 @@ const openBoard = async (page, tile, playerCount) => {
 
 test('check 3: the fifth player dragged into a group is refused', async ({ page }) => {
   const touch = await openBoard(page, 'Groups', 5);
-  await tapButtons(page, 'Menu for Group 2', 'Delete group', 'Dismiss');
-  await tapButtons(page, 'Menu for Group 1', 'Delete group', 'Dismiss', 'Add group');
+  await tapButtons(page, 'Menu for Group 2', 'Delete group', 'Deleted Group 2');
+  await tapButtons(page, 'Menu for Group 1', 'Delete group', 'Deleted Group 1', 'Add group');
 
   for (const name of PLAYERS) {
     await touch.dragPlayer(getControl(getTray(page), name), getCard(page, 'Group 1'));
@@ -132,7 +132,7 @@ test('a swipe that starts on a player scrolls the list', async ({ page }) => {
 
 test('a swipe that starts on a player scrolls the tray', async ({ page }) => {
   const touch = await openBoard(page, 'Groups', 5);
-  await tapButtons(page, 'Menu for Group 1', 'Delete group', 'Dismiss');
+  await tapButtons(page, 'Menu for Group 1', 'Delete group', 'Deleted Group 1');
   await touch.swipeFrom(getControl(page, 'Priya Patel'), -200, 0);
   await expect(getControl(page, "Maeve O'Brien")).toBeInViewport();
 });

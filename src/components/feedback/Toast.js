@@ -3,6 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useLocale } from '../../i18n/locale';
 import { useStyles } from '../../theme/theme';
 import { radius, size, spacing } from '../../theme/tokens';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import Touchable from '../controls/Touchable';
 import AppText from '../text/AppText';
 
@@ -12,6 +13,7 @@ const COMPACT_LINE_COUNT = 2;
 const Toast = ({ message, isCompact, onUndo, onDismiss }) => {
   const { t } = useLocale();
   const styles = useStyles(buildStyles);
+  const isLargeText = useIsLargeText();
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
@@ -20,10 +22,10 @@ const Toast = ({ message, isCompact, onUndo, onDismiss }) => {
   return (
     <View style={styles.toast}>
       <Touchable
-        label={t('common.dismiss')}
-        accessibilityHint={message}
+        label={message}
+        accessibilityHint={t('common.dismiss')}
         onPress={onDismiss}
-        style={[styles.button, styles.message]}
+        style={[styles.button, styles.message, isLargeText && styles.fullWidth]}
       >
         <AppText
           role="alert"
@@ -60,6 +62,7 @@ const buildStyles = colors => ({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
   },
+  fullWidth: { minWidth: '100%' },
   message: { flex: 1, minWidth: '60%' },
 });
 

@@ -1,19 +1,15 @@
-import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../i18n/locale';
 import { spacing } from '../../theme/tokens';
 import AppText from '../text/AppText';
-import { FormLayoutContext } from './useFieldScroll';
+import { useFieldRef } from './useFieldScroll';
 
 /** The label, hint and validation message around a control. `error` is react-hook-form's. */
 const FieldFrame = ({ name, label, hint, isRequired = false, error, accessory, children }) => {
-  const layout = useContext(FormLayoutContext);
-  const registerView = view => {
-    layout?.fieldViews.set(name, view);
-  };
+  const fieldRef = useFieldRef(name);
   const { t } = useLocale();
   return (
-    <View ref={registerView} collapsable={false} style={styles.field}>
+    <View ref={fieldRef} collapsable={false} style={styles.field}>
       <View style={styles.labels}>
         <AppText variant="label" color="secondaryText">
           {label}

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useRef } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useLocale } from '../../i18n/locale';
 import { spacing } from '../../theme/tokens';
 import Button from '../controls/Button';
@@ -41,18 +41,21 @@ const FormScreen = ({ title, form, onSave, onSaved, secondarySave, children }) =
     }
   });
 
+  const handleInvalid = errors => {
+    scrollToFields(listInvalidNames(errors));
+    // iOS does not read a message that merely appears.
+    AccessibilityInfo.announceForAccessibility(t('common.notSavedInvalid'));
+  };
+
   const submitForm = async (continueAfterSave = () => navigation.goBack()) => {
     if (statusRef.current !== 'editing') {
       return;
     }
     statusRef.current = 'saving';
     let outcome = { isSaved: false };
-    await form.handleSubmit(
-      async values => {
-        outcome = await onSave(values);
-      },
-      errors => scrollToFields(listInvalidNames(errors)),
-    )();
+    await form.handleSubmit(async values => {
+      outcome = await onSave(values);
+    }, handleInvalid)();
     statusRef.current = outcome.isSaved ? 'saved' : 'editing';
     if (outcome.isSaved) {
       continueAfterSave(outcome.result);

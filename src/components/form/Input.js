@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit/math';
+import { clamp, sumBy } from 'es-toolkit/math';
 import { useState } from 'react';
 import { TextInput, useWindowDimensions } from 'react-native';
 import { useAppTheme, useStyles } from '../../theme/theme';
@@ -6,10 +6,17 @@ import { fontFamily, getMaxFontScale, radius, size, spacing, typography } from '
 
 const MIN_LINE_COUNT = 3;
 const MAX_LINE_COUNT = 12;
+/** An estimate between Japanese and English text. An input that is too short scrolls. */
+const CHARACTERS_PER_LINE = 28;
 
 /** On iOS, an uncontrolled multiline input that starts empty does not grow by itself. */
 const getMultilineHeight = (text, fontScale) => {
-  const lineCount = clamp(text.split('\n').length, MIN_LINE_COUNT, MAX_LINE_COUNT);
+  const countWrappedLines = line => Math.ceil((line.length * fontScale) / CHARACTERS_PER_LINE) || 1;
+  const lineCount = clamp(
+    sumBy(text.split('\n'), countWrappedLines),
+    MIN_LINE_COUNT,
+    MAX_LINE_COUNT,
+  );
   const lineHeight = typography.body.lineHeight * Math.min(fontScale, getMaxFontScale('body'));
   return lineCount * lineHeight + spacing.xl;
 };

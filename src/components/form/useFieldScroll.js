@@ -1,8 +1,16 @@
-import { createContext, useEffect, useMemo, useRef, useState } from 'react';
+import { createContext, useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { spacing } from '../../theme/tokens';
 
 /** What a FormScreen shares with its fields: `{ fieldViews, showsMoreDetails, showMoreDetails }`. */
 export const FormLayoutContext = createContext(null);
+
+/** Returns the `ref` for the view of the field `name`, by which the form scrolls to it. */
+export const useFieldRef = name => {
+  const layout = useContext(FormLayoutContext);
+  return view => {
+    layout?.fieldViews.set(name, view);
+  };
+};
 
 const measureTop = (view, container) =>
   new Promise(resolve => view.measureLayout(container, (_left, top) => resolve(top)));

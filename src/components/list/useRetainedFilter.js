@@ -5,17 +5,18 @@ import { useState } from 'react';
  * stays until a filter is selected again, so that no other row moves under the finger.
  */
 export const useRetainedFilter = (items, predicates) => {
-  const [{ filter, retainedIds }, setSelection] = useState({
-    filter: 'all',
-    retainedIds: new Set(),
-  });
+  const [filter, setFilter] = useState('all');
+  const [shownIds, setShownIds] = useState(new Set());
 
-  const selectFilter = nextFilter =>
-    setSelection({
-      filter: nextFilter,
-      retainedIds: new Set(items.filter(predicates[nextFilter]).map(item => item.id)),
-    });
+  const filteredItems = items.filter(item => shownIds.has(item.id) || predicates[filter](item));
+  if (filter !== 'all' && filteredItems.some(item => !shownIds.has(item.id))) {
+    setShownIds(new Set(filteredItems.map(item => item.id)));
+  }
 
-  const filteredItems = items.filter(item => retainedIds.has(item.id) || predicates[filter](item));
+  const selectFilter = nextFilter => {
+    setFilter(nextFilter);
+    setShownIds(new Set());
+  };
+
   return { filteredItems, filter, selectFilter };
 };

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { size, spacing } from '../../theme/tokens';
 import { TONES } from '../../theme/tones';
 import Icon from '../display/Icon';
@@ -6,7 +6,8 @@ import AppText from './AppText';
 
 /**
  * A row's `label` and small `icons`, above its `status`, `{ label, tone }`, and an optional `detail`.
- * Falsy icon names are skipped.
+ * Falsy icon names are skipped. With enlarged text the detail has its own line, so that the row's
+ * height does not depend on the length of the status.
  */
 const LabelWithStatus = ({ label, icons = [], status, detail }) => (
   <View style={styles.fill}>
@@ -16,7 +17,7 @@ const LabelWithStatus = ({ label, icons = [], status, detail }) => (
         <Icon key={icon} name={icon} size={size.iconSmall} color="secondaryText" />
       ))}
     </View>
-    <View style={[styles.line, styles.wrapped]}>
+    <View style={useWindowDimensions().fontScale <= 1 && [styles.line, styles.wrapped]}>
       <AppText variant="labelStrong" color={TONES[status.tone].foreground} style={styles.text}>
         {status.label}
       </AppText>

@@ -1,17 +1,22 @@
 import { compact } from 'es-toolkit/array';
-import { isAttending } from '../participants/attendance';
+import { isMajority } from '../../utils/collections';
+import { listUngroupedPlayers } from '../groups/groupViews';
+import { owesReply, playsGolf } from '../participants/attendance';
 
-const getPreparationStep = ({ participants, groupMembers, sentSnapshots, tasks }) => {
+const getPreparationStep = data => {
+  const { participants, groupMembers, sentSnapshots, tasks } = data;
+  const hasGroups = groupMembers.length > 0;
+  const isSent = sentSnapshots.length > 0;
   if (participants.length === 0) {
     return 'addParticipants';
   }
-  if (!participants.some(isAttending)) {
+  if (!participants.some(playsGolf) || (!hasGroups && isMajority(participants, owesReply))) {
     return 'sendInvitation';
   }
-  if (groupMembers.length === 0) {
+  if (!hasGroups || (!isSent && listUngroupedPlayers(data).length > 0)) {
     return 'arrangeGroups';
   }
-  if (sentSnapshots.length === 0) {
+  if (!isSent) {
     return 'sendFinalDetails';
   }
   if (tasks.length === 0) {

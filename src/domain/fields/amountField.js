@@ -1,5 +1,10 @@
 import { mixed } from 'yup';
-import { DECIMAL_COUNTS, DEFAULT_CURRENCY, formatDecimal } from '../../utils/currencies';
+import {
+  CURRENCIES,
+  DECIMAL_COUNTS,
+  DEFAULT_CURRENCY,
+  formatDecimal,
+} from '../../utils/currencies';
 import { toHalfWidth } from '../../utils/text';
 import { MAX_AMOUNT } from '../rules/limits';
 
@@ -21,7 +26,7 @@ const CURRENCY_SIGNS = {
 };
 
 /** Captures a minus, a currency sign, another minus, the number and another currency sign. */
-const AMOUNT_PATTERN = /^(-?)([^\d.-]*)(-?)([\d.,、 ]*\d)(\D*)$/;
+const AMOUNT_PATTERN = /^(-?)([^\d.-]*)(-?)([\d.,、 ]*\d)\.?-?(\D*)$/;
 
 /** Each captures the whole part and the decimals: "1,250.50", then "1.250,50", then "62,50". */
 const NUMBER_PATTERNS = [
@@ -35,14 +40,25 @@ const isSignOf = (currency, text) =>
     text.trim().toLowerCase(),
   );
 
+/** A Chinese keyboard writes the decimal point as "。". */
+const splitAmountText = text => {
+  const [, outerMinus, prefix = '', innerMinus, number, suffix = ''] =
+    AMOUNT_PATTERN.exec(toHalfWidth(text).replace('。', '.')) ?? [];
+  return { minus: outerMinus + innerMinus, number, signs: [prefix, suffix] };
+};
+
+const hasOtherCurrencySign = (text, currency) =>
+  splitAmountText(text).signs.some(
+    sign => !isSignOf(currency, sign) && CURRENCIES.some(other => isSignOf(other, sign)),
+  );
+
 /**
  * Returns the minor units of `currency` that `text` states, or NaN for another currency's sign, too
  * many decimals or an ambiguous "1.250". It joins digits, so there is no floating-point error.
  */
 export const parseAmount = (text, currency) => {
-  const [, outerMinus, prefix, innerMinus, number, suffix] =
-    AMOUNT_PATTERN.exec(toHalfWidth(text)) ?? [];
-  if (!number || !isSignOf(currency, prefix) || !isSignOf(currency, suffix)) {
+  const { minus, number, signs } = splitAmountText(text);
+  if (!number || !signs.every(sign => isSignOf(currency, sign))) {
     return NaN;
   }
   const [, whole, decimals = ''] =
@@ -52,13 +68,18 @@ export const parseAmount = (text, currency) => {
     return NaN;
   }
   const digits = whole.replace(/\D/g, '') + decimals.padEnd(decimalCount, '0');
-  return Number(outerMinus + innerMinus + digits);
+  return Number(minus + digits);
 };
 
-const describeRange = (min, max, currency) => ({
-  code: DECIMAL_COUNTS[currency] === 0 ? 'integer' : 'decimalAmount',
-  parameters: { min: formatDecimal(min, currency), max: formatDecimal(max, currency) },
-});
+const describeFault = (input, min, max, currency = DEFAULT_CURRENCY) => {
+  if (hasOtherCurrencySign(String(input), currency)) {
+    return { code: 'otherCurrency', parameters: { currency } };
+  }
+  return {
+    code: DECIMAL_COUNTS[currency] === 0 ? 'integer' : 'decimalAmount',
+    parameters: { min: formatDecimal(min, currency), max: formatDecimal(max, currency) },
+  };
+};
 
 /**
  * The schema of an amount. A number is in minor units. Typed text is read in the `currency` of the
@@ -75,11 +96,11 @@ export const createAmountField = (min = 0, max = MAX_AMOUNT) =>
     })
     .test(
       'amount',
-      (amount, { options, createError }) =>
+      (amount, { originalValue, options, createError }) =>
         amount === null ||
         (Number.isInteger(amount) && amount >= min && amount <= max) ||
         createError({
-          message: describeRange(min, max, options.context?.currency ?? DEFAULT_CURRENCY),
+          message: describeFault(originalValue, min, max, options.context?.currency),
         }),
     )
     .nullable()

@@ -27,9 +27,10 @@ export const selectHubCounts = createSelector(
     participantCount: data.participants.length,
     attendingCount: attendingPlayers.length,
     groupCount: data.groups.length,
-    ungroupedCount: ungroupedPlayers.length,
+    ungroupedCount: today > data.competition?.date ? 0 : ungroupedPlayers.length,
     carCount: carViews.length,
-    noRideCount: countPlayersWithoutRide(carViews, unseatedPlayers),
+    noRideCount:
+      today > data.competition?.date ? 0 : countPlayersWithoutRide(carViews, unseatedPlayers),
     prizeCount: data.prizes.length,
     readyPrizeCount: data.prizes.filter(isPrizeReady).length,
     runSheetItemCount: data.runSheetItems.length,

@@ -5,7 +5,7 @@ import { isTaskOverdue, listOpenTasks } from '../../domain/schedule/tasks';
 import { useLocale } from '../../i18n/locale';
 import { useFullBackup } from '../backup/useFullBackup';
 import { joinDetails } from '../core/labels';
-import { selectCompetitionData, selectTasks } from '../core/selectors';
+import { selectCompetitionData, selectGroupsByParticipantId, selectTasks } from '../core/selectors';
 import { useToday } from '../core/useClock';
 import { useCompetitionPhase } from '../core/useCompetitionPhase';
 import { MESSAGE_DEFINITIONS } from '../message/messageTypes';
@@ -23,6 +23,7 @@ export const useNextStepNotices = () => {
     state => listNextSteps(selectCompetitionData(state), phase),
     shallowEqual,
   );
+  const hasGroupedPlayers = useSelector(state => selectGroupsByParticipantId(state).size > 0);
   const [task] = listOpenTasks(useSelector(selectTasks));
 
   const linkToMessage = messageType => ({
@@ -33,7 +34,10 @@ export const useNextStepNotices = () => {
   const links = {
     addParticipants: { icon: 'account-plus-outline', onPress: () => navigate('PasteRoster') },
     sendInvitation: linkToMessage('invitation'),
-    arrangeGroups: { icon: 'golf', onPress: () => navigate('ArrangementPreview') },
+    arrangeGroups: {
+      icon: 'golf',
+      onPress: () => navigate(hasGroupedPlayers ? 'Groups' : 'ArrangementPreview'),
+    },
     sendFinalDetails: linkToMessage('final_details'),
     addStarterTasks: { icon: 'playlist-plus', onPress: () => dispatch(addStarterTasks(today)) },
     checkIn: { icon: 'clipboard-check-outline', onPress: () => navigate('Reception') },

@@ -30,6 +30,25 @@ test('too many decimals are refused under the fee', async () => {
   ).toBeOnTheScreen();
 });
 
+test("another currency's sign is named as the fault", async () => {
+  await renderTileScreen('Edit details');
+
+  await fillField('Fee per person (yen)', '２００元');
+  await pressControls('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('This competition’s currency is JPY');
+});
+
+test('the error under the fee ends when a currency with decimals is chosen', async () => {
+  await renderTileScreen('Edit details');
+  await fillField('Fee per person (yen)', '62.50');
+  await pressControls('Save');
+
+  await pressControls('Currency', 'Pound sterling');
+
+  expect(screen.queryAllByRole('alert')).toHaveLength(0);
+});
+
 describe('choosing pounds for a fee of 85 yen', () => {
   beforeEach(async () => {
     await renderTileScreen('Edit details', { details: { feeAmount: 85 } });

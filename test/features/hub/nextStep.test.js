@@ -23,6 +23,16 @@ test.each([
   ['Add participants', {}],
   ['Send the invitation', { players: [{ name: 'Ann', attendance: 'undecided' }] }],
   ['Arrange groups', { players: ['Ann'] }],
+  [
+    'Send the invitation',
+    {
+      players: [
+        'Ann',
+        { name: 'Ben', attendance: 'undecided' },
+        { name: 'Cat', attendance: 'undecided' },
+      ],
+    },
+  ],
   ['Send the final details', GROUPED],
 ])('the next step is "%s"', async (expectedStep, seed) => {
   await renderHub(seed);

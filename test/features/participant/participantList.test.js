@@ -81,6 +81,16 @@ describe('setting attendance for several', () => {
   });
 });
 
+test('a row that was added under a filter also stays when its status changes', async () => {
+  await renderParticipants({ players: ['Ben'] });
+  await pressControls('Undecided 0', 'Add participant');
+  await fillField('Name', 'Ann');
+
+  await pressControls('Save', 'Ann: Declined');
+
+  expect(screen.getByText('Ann')).toBeOnTheScreen();
+});
+
 describe('a row whose status no longer matches the filter', () => {
   beforeEach(async () => {
     await renderParticipants({ players: ['Ann', 'Ben'] });

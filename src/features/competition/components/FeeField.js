@@ -1,4 +1,4 @@
-import { useController } from 'react-hook-form';
+import { useController, useFormContext, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import Button from '../../../components/controls/Button';
 import AmountField from '../../../components/form/AmountField';
@@ -11,8 +11,16 @@ import { CURRENCIES } from '../../../utils/currencies';
 const FeeField = ({ storedCurrency }) => {
   const { t } = useLocale();
   const { showMenu } = useOverlay();
+  const { trigger } = useFormContext();
+  const { errors } = useFormState();
   const { field } = useController({ name: 'currency' });
   const isChanged = storedCurrency !== undefined && field.value !== storedCurrency;
+
+  const handleChange = currency => {
+    field.onChange(currency);
+    // An amount that was refused may be valid in the new currency.
+    trigger(Object.keys(errors));
+  };
 
   const handlePress = () =>
     showMenu({
@@ -21,7 +29,7 @@ const FeeField = ({ storedCurrency }) => {
         label: t(`currency.names.${currency}`),
         detail: currency,
         isSelected: currency === field.value,
-        onPress: () => field.onChange(currency),
+        onPress: () => handleChange(currency),
       })),
     });
 

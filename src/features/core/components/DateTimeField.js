@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import Button from '../../../components/controls/Button';
+import { recordSystemPress } from '../../../components/controls/ignoreRepeatedPress';
 import PickerField from '../../../components/form/PickerField';
 import BottomPanel from '../../../components/overlay/BottomPanel';
 import { useLocale } from '../../../i18n/locale';
@@ -43,6 +44,7 @@ const DateTimeField = ({ name, mode, suggestedValue, ...pickerProps }) => {
         dateTimePicker.openDialog({ mode, value }),
       ),
     );
+    recordSystemPress();
     if (pickedValue) {
       field.onChange(toFieldValue(pickedValue));
     }

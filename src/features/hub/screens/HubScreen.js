@@ -5,6 +5,7 @@ import { useLocale } from '../../../i18n/locale';
 import SummaryCard from '../../competition/components/SummaryCard';
 import { useCompetitionActions } from '../../competition/useCompetitionActions';
 import { selectCompetition } from '../../core/selectors';
+import { useCompetitionPhase } from '../../core/useCompetitionPhase';
 import HubLinks from '../components/HubLinks';
 import HubTiles from '../components/HubTiles';
 import NoticeCard from '../components/NoticeCard';
@@ -13,6 +14,8 @@ const HubScreen = () => {
   const { t, formatAmount } = useLocale();
   const { getMenuItems } = useCompetitionActions();
   const competition = useSelector(selectCompetition);
+  // On the day, check-in comes first, so that it needs no scrolling even with large text.
+  const isToday = useCompetitionPhase() === 'on';
 
   // After Delete, the store is updated before this screen leaves the stack.
   if (competition === null) {
@@ -29,8 +32,9 @@ const HubScreen = () => {
   return (
     <Screen title={t('hub.title')} menuItems={getMenuItems(competition)}>
       <ScrollArea>
+        {isToday && <NoticeCard />}
         <SummaryCard competition={competition} facts={facts} />
-        <NoticeCard />
+        {!isToday && <NoticeCard />}
         <HubTiles />
         <HubLinks />
       </ScrollArea>

@@ -63,7 +63,7 @@ const ReceptionRow = ({ row: { id, player, group, feeStatus }, showsCallButton }
         <View style={styles.row}>
           <AmountLine
             label={name}
-            detail={joinDetails(namesakeDetail, start)}
+            detail={joinDetails(namesakeDetail, start, showsCallButton && fee)}
             amount={showsCallButton ? null : fee}
           />
         </View>
