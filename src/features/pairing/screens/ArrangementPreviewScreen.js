@@ -39,12 +39,9 @@ const ArrangementPreviewScreen = ({ navigation }) => {
 
   const header = (
     <View style={styles.header}>
-      <ObjectiveChoice
-        objective={objective}
-        hasHistory={hasHistory}
-        hasHandicaps={hasHandicaps}
-        onChange={setObjective}
-      />
+      {hasHistory && hasHandicaps && (
+        <ObjectiveChoice objective={objective} onChange={setObjective} />
+      )}
       <RuleOptions fields={fields} onChangeFields={setFields} />
       {arrangement && <ArrangementSummary proposal={proposal} />}
       {errorMessage && <EmptyState icon="alert-circle-outline" title={errorMessage} />}
