@@ -72,7 +72,7 @@ const buildPlannedViews = (data, plan, lockedPlayerIds) => {
   return buildGroupViews({ ...data, groups, groupMembers });
 };
 
-/** Players within one of `togetherLists` meet again on purpose, so that is not reported as a repeat. */
+/** Players within one of `togetherLists` meet again on purpose, so they are not a repeat. */
 const addSummaries = (views, pastGroups, togetherLists) => {
   const isIntended = ({ playerIds }) =>
     togetherLists.some(ids => playerIds.every(id => ids.includes(id)));
@@ -136,7 +136,7 @@ export const planArrangement = (
   };
 };
 
-/** Says which objectives have data: whether two players have met, and whether two handicaps differ. */
+/** Returns whether any two players have met, and whether any two handicaps differ. */
 export const checkObjectiveData = ({ participants }, pastGroups) => {
   const players = participants.filter(playsGolf);
   const playersById = indexBy(players, 'id');

@@ -31,7 +31,7 @@ export const assignGroupingRule = (customFields, groupingRule, fieldIds) =>
     return field.groupingRule === groupingRule ? { ...field, groupingRule: 'none' } : field;
   });
 
-/** Lists the `pairRules` that `groupMembers` break. A rule applies once both players have a group. */
+/** Lists the `pairRules` that `groupMembers` break. Both players must have a group. */
 export const listBrokenPairRules = ({ pairRules, groupMembers }) => {
   const membersById = indexBy(groupMembers, 'participantId');
   return pairRules.filter(rule => {

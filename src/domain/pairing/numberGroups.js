@@ -23,7 +23,7 @@ const listBlocks = (groups, teams) => {
   );
 };
 
-/** Returns the earliest `count` of `freeNumbers` that are closest to each other and `lockedNumbers`. */
+/** Returns the earliest `count` of `freeNumbers` closest to each other and `lockedNumbers`. */
 const findNeighbouringNumbers = (freeNumbers, count, lockedNumbers) =>
   minBy(
     windowed(freeNumbers, count),

@@ -47,7 +47,7 @@ const createTablesForObjective = (objective, { players, pastGroups, categories }
  * @param {Array[]} [options.pastGroups] Groups of earlier competitions, as arrays of ids.
  * @param {Array[]} [options.requiredPairs] `[id, id]` pairs to keep together.
  * @param {Array[]} [options.forbiddenPairs] `[id, id]` pairs to keep apart.
- * @param {Array[]} [options.teams] Disjoint arrays of ids, each to share a group or neighbouring ones.
+ * @param {Array[]} [options.teams] Disjoint arrays of ids, each for one group or adjacent ones.
  * @param {Array[]} [options.categories] Arrays of ids, each to be spread evenly over the groups.
  * @param {string} [options.objective] One of `OBJECTIVES`.
  * @param {number} [options.seed] A 32-bit integer.

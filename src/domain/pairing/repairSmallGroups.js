@@ -96,7 +96,7 @@ const repairGroup = (groups, { index }) => {
   return repair.gain > 0 ? repair.groups : groups;
 };
 
-/** Repairs the smallest and latest groups first, and repeats because one repair can allow another. */
+/** Repairs the smallest and latest groups first. One repair can allow another, so it repeats. */
 const repairUntilStable = groups => {
   const repairedGroups = groups
     .filter(isSmall)

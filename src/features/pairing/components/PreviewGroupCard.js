@@ -10,7 +10,7 @@ import { describeGroupStart, getGroupName } from '../../core/labels';
 import { formatMeanHandicap, getPairName } from '../pairingLabels';
 import PreviewMember from './PreviewMember';
 
-/** One group of an arrangement that has not been applied yet. It shows the `fields` that have a rule. */
+/** One group of a proposal. It shows the values of the `fields` that have a rule. */
 const PreviewGroupCard = ({ group, fields }) => {
   const { t } = useLocale();
   const styles = useStyles(buildStyles);
