@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit/array';
 import { summarizeVersion } from '../../domain/backup/competitionCopies';
-import { joinLines } from '../../utils/plainText';
+import { joinLines, joinParagraphs } from '../../utils/plainText';
 import { joinDetails } from '../core/labels';
 
 const FIELD_LABEL_KEYS = {
@@ -35,11 +35,13 @@ const COLLECTION_LABEL_KEYS = {
 
 /** Returns the date and counts of `version`, a result of summarizeVersion. */
 export const describeVersion = ({ t, formatDate }, version) =>
-  joinDetails(
+  joinLines(
     formatDate(version.date),
-    t('backup.participantCount', { count: version.participantCount }),
-    version.groupCount > 0 && t('hub.groupCount', { count: version.groupCount }),
-    version.carCount > 0 && t('hub.carCount', { count: version.carCount }),
+    joinDetails(
+      t('backup.participantCount', { count: version.participantCount }),
+      version.groupCount > 0 && t('hub.groupCount', { count: version.groupCount }),
+      version.carCount > 0 && t('hub.carCount', { count: version.carCount }),
+    ),
   );
 
 /** Names the parts of the app that a result of findDifferences concerns. */
@@ -56,13 +58,11 @@ export const describeDifferences = ({ t, formatList }, { fields, collections }) 
 /** Names the version that Replace deletes and the one that it imports. */
 export const describeReplacedVersions = (locale, { data, storedVersion, differences }) => {
   const { t } = locale;
-  const getParameters = version => ({
-    name: version.name,
-    details: describeVersion(locale, version),
-  });
-  return joinLines(
-    t('backup.deletedVersion', getParameters(storedVersion)),
-    t('backup.importedVersion', getParameters(summarizeVersion(data))),
+  const buildParagraph = (titleKey, version) =>
+    joinLines(t(titleKey, { name: version.name }), describeVersion(locale, version));
+  return joinParagraphs([
+    buildParagraph('backup.deletedVersion', storedVersion),
+    buildParagraph('backup.importedVersion', summarizeVersion(data)),
     describeDifferences(locale, differences),
-  );
+  ]);
 };

@@ -25,7 +25,7 @@ test("the preview names the phone's renamed version", async () => {
   await openOlderFile(reuseForSummer);
 
   expect(screen.getByText('Summer Cup')).toBeOnTheScreen();
-  expect(screen.getByText('Sat 17 Jul 2027 · 4 participants · 1 group')).toBeOnTheScreen();
+  expect(screen.getByText('Sat 17 Jul 2027\n4 participants · 1 group')).toBeOnTheScreen();
 });
 
 test('Replace asks with both versions and what differs', async () => {

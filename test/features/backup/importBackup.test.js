@@ -39,7 +39,7 @@ test('a file that starts the app shows what it holds', async () => {
   await startWithFile(createBackupText(source));
 
   expect(screen.getByText('This file from Wed 31 Mar 2027 holds 1 competition.')).toBeOnTheScreen();
-  expect(screen.getByText('Sat 15 May 2027 · 4 participants · 2 groups · 1 car')).toBeOnTheScreen();
+  expect(screen.getByText('Sat 15 May 2027\n4 participants · 2 groups · 1 car')).toBeOnTheScreen();
 });
 
 test('nothing is imported before confirmation', async () => {

@@ -95,7 +95,10 @@ describe('with more than 20 MB of data', () => {
 
   beforeAll(async () => {
     const players = createPlayerNames(500).map(name => ({ name, note: '𠮷'.repeat(2000) }));
-    database = await seedCompetitions([...COMPETITIONS, { name: 'May Medal' }], players);
+    database = await seedCompetitions(
+      [...COMPETITIONS, { name: 'May Medal' }, { name: 'Final', date: '2027-12-04' }],
+      players,
+    );
   });
 
   test('the organiser selects the competitions to back up', async () => {
@@ -106,10 +109,22 @@ describe('with more than 20 MB of data', () => {
     expect(listSharedNames(services)).toEqual(['Winter Cup']);
   });
 
+  test('no competition is read once the limit is reached', async () => {
+    const executeSql = jest.fn(database.connection.executeSql);
+    await renderSettings({ database: { connection: { executeSql } } });
+
+    await pressControls('Back up all data', 'Share file');
+
+    const reads = executeSql.mock.calls.filter(([sql]) =>
+      sql.startsWith('SELECT * FROM participants'),
+    );
+    expect(reads).toHaveLength(5);
+  });
+
   test('a selection over the limit is not shared', async () => {
     const { services } = await renderSettings({ database });
 
-    await pressControls('Back up all data', 'Share file', 'Select all', 'Share 5 competitions');
+    await pressControls('Back up all data', 'Share file', 'Select all', 'Share 6 competitions');
 
     expect(
       screen.getByText('The file would be over 20 MB. Select fewer competitions.'),

@@ -29,6 +29,11 @@ const ImportCard = ({ entry, resolution, onResolve }) => {
     <Card>
       <View style={styles.summary}>
         <Badge label={t(`backup.statuses.${status}`)} tone={STATUS_TONES[status]} />
+        {status === 'different' && (
+          <AppText variant="labelStrong" color="secondaryText">
+            {t('backup.fileVersion')}
+          </AppText>
+        )}
         <AppText variant="heading">{name}</AppText>
         <AppText variant="detail" color="secondaryText">
           {describeVersion(locale, summarizeVersion(data))}
