@@ -5,7 +5,13 @@ import { boolean, number, string } from 'yup';
 import { isDateString, isTimeString } from '../../utils/dateTime';
 import { countCodePoints, toHalfWidth } from '../../utils/text';
 import { MAX_HANDICAP, MAX_RECORD_COUNT, MAX_TEXT_LENGTH, MIN_HANDICAP } from '../rules/limits';
-import { HANDICAP_RANGE, isEmailAddress, parseHandicap, parseInteger } from './fieldValues';
+import {
+  HANDICAP_RANGE,
+  isEmailAddress,
+  isInvisibleText,
+  parseHandicap,
+  parseInteger,
+} from './fieldValues';
 
 export const REQUIRED = { code: 'required' };
 const INVALID = { code: 'invalid' };
@@ -15,12 +21,9 @@ const allowBlank = isValid => value => value === null || isValid(value);
 // SQLite ends text at a NUL character, and UTF-8 cannot hold a lone surrogate.
 const cleanText = text => text.replaceAll('\0', '').toWellFormed().trim() || null;
 
-// U+2800 is the blank Braille pattern.
-const INVISIBLE_TEXT_PATTERN = /^[\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]+$/u;
-
 // Only a form provides `context`. A name that is already stored must stay valid in a backup.
 const clearInvisibleInput = (value, _input, _schema, { context }) =>
-  context && INVISIBLE_TEXT_PATTERN.test(value) ? null : value;
+  context && typeof value === 'string' && isInvisibleText(value) ? null : value;
 
 const createStringField = () =>
   string()

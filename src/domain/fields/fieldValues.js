@@ -5,6 +5,8 @@ import { MAX_HANDICAP, MIN_HANDICAP } from '../rules/limits';
 
 const INTEGER_PATTERN = /^-?(\d+|\d{1,3}([,、 ]\d{3})+)$/;
 const HANDICAP_PATTERN = /^([+-]?)\s*(\d+(?:[.,]\d{1,2})?)$/;
+// U+2800 is the blank Braille pattern.
+const INVISIBLE_TEXT_PATTERN = /^[\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]*$/u;
 const EMAIL_PATTERN = /^[\w.!#$%&'*+/=?^`{|}~-]+@[a-z\d-]+(\.[a-z\d-]+)+$/i;
 
 /** Reads "5000", "5,000" and "５０００". */
@@ -28,5 +30,7 @@ export const formatHandicap = handicap => (handicap < 0 ? `+${-handicap}` : Stri
 
 /** The parameters of the validation message for a handicap. */
 export const HANDICAP_RANGE = { min: formatHandicap(MIN_HANDICAP), max: MAX_HANDICAP };
+
+export const isInvisibleText = text => INVISIBLE_TEXT_PATTERN.test(text);
 
 export const isEmailAddress = text => EMAIL_PATTERN.test(text);

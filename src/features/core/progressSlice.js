@@ -40,6 +40,8 @@ export const runWithProgress = (title, thunk) => async dispatch => {
 export const runSteps = steps => async (dispatch, getState) => {
   const progress = selectProgress(getState());
   const isRunning = () => progress !== null && selectProgress(getState())?.id === progress.id;
+  // The caller's own work and the first step are separate turns too.
+  await yieldToEventLoop();
   for (let index = 0; index < steps.length && isRunning(); index += 1) {
     steps[index]();
     dispatch(setFraction((index + 1) / steps.length));

@@ -33,14 +33,10 @@ test('Replace asks with both versions and what differs', async () => {
 
   await pressControls('Spring Cup: Replace', 'Import 1 competition');
 
-  expect(
-    screen
-      .getByText(/^Deletes:/)
-      .props.children.split('\n')
-      .slice(0, 3),
-  ).toEqual([
-    'Deletes: Summer Cup (Sat 17 Jul 2027 · 4 participants · 1 group)',
-    'Imports: Spring Cup (Sat 15 May 2027 · 3 participants · 1 group)',
+  const paragraphs = screen.getByText(/^Deletes:/).props.children.split('\n\n');
+  expect(paragraphs.slice(0, 3)).toEqual([
+    'Deletes: Summer Cup\nSat 17 Jul 2027\n4 participants · 1 group',
+    'Imports: Spring Cup\nSat 15 May 2027\n3 participants · 1 group',
     'What differs: Name, Date, Participants',
   ]);
 });
