@@ -9,18 +9,18 @@ import { toSearchKey } from '../utils/text';
 import { appendRecords, validateValues } from './records';
 import { countRecords, selectRecords } from './statements';
 
-/** Creates a custom field for each of `names`, and returns the ids. */
-export const createCustomFields = (connection, competitionId, names) => {
+/** Creates a custom field for each item of `valuesList`, and returns the ids. */
+export const createCustomFields = (connection, competitionId, valuesList) => {
   const fieldCount = countRecords(connection, 'customFields', { competitionId });
-  if (fieldCount + names.length > MAX_CUSTOM_FIELD_COUNT) {
+  if (fieldCount + valuesList.length > MAX_CUSTOM_FIELD_COUNT) {
     throw new RefusalError('TOO_MANY_CUSTOM_FIELDS', { max: MAX_CUSTOM_FIELD_COUNT });
   }
   return appendRecords(
     connection,
     'customFields',
     competitionId,
-    names.map(name => ({
-      ...validateValues(customFieldSchema, { name }),
+    valuesList.map(values => ({
+      ...validateValues(customFieldSchema, values),
       // Random, so that an Undo cannot restore a deleted field's values into a newer field.
       valueKey: createId().slice(-VALUE_KEY_LENGTH),
     })),
@@ -40,6 +40,10 @@ export const ensureCustomFields = (connection, competitionId, { requiredNames, o
   if (newNames.length === 0) {
     return fields;
   }
-  createCustomFields(connection, competitionId, newNames);
+  createCustomFields(
+    connection,
+    competitionId,
+    newNames.map(name => ({ name })),
+  );
   return selectRecords(connection, 'customFields', { competitionId });
 };

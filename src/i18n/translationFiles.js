@@ -5,6 +5,7 @@ import car from './translations/car.json';
 import common from './translations/common.json';
 import competition from './translations/competition.json';
 import currency from './translations/currency.json';
+import customField from './translations/customField.json';
 import group from './translations/group.json';
 import hub from './translations/hub.json';
 import message from './translations/message.json';
@@ -29,6 +30,7 @@ export const TRANSLATION_FILES = [
   common,
   competition,
   currency,
+  customField,
   group,
   hub,
   message,

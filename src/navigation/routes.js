@@ -2,6 +2,7 @@ import accountsRoutes from '../features/accounts/accountsRoutes';
 import backupRoutes from '../features/backup/backupRoutes';
 import carRoutes from '../features/car/carRoutes';
 import competitionRoutes from '../features/competition/competitionRoutes';
+import customFieldRoutes from '../features/customField/customFieldRoutes';
 import groupRoutes from '../features/group/groupRoutes';
 import hubRoutes from '../features/hub/hubRoutes';
 import messageRoutes from '../features/message/messageRoutes';
@@ -19,6 +20,7 @@ export const ROUTES = {
   ...backupRoutes,
   ...carRoutes,
   ...competitionRoutes,
+  ...customFieldRoutes,
   ...groupRoutes,
   ...hubRoutes,
   ...messageRoutes,

@@ -1,22 +1,25 @@
+import { difference } from 'es-toolkit/array';
 import { useState } from 'react';
 
 /**
- * Filters `items` by one of `predicates`, at first the one named "all". An item that stops matching
- * stays until a filter is selected again, so that no other row moves under the finger.
+ * Filters `items` by one of `predicates`, at first the one named "all". Until a filter is selected
+ * again, an item that stops matching stays, so that no other row moves under the finger, and a new
+ * item is shown, so that its addition is visible.
  */
 export const useRetainedFilter = (items, predicates) => {
-  const [filter, setFilter] = useState('all');
-  const [shownIds, setShownIds] = useState(new Set());
+  const [{ filter, hiddenIds }, setSelection] = useState({ filter: 'all', hiddenIds: new Set() });
 
-  const filteredItems = items.filter(item => shownIds.has(item.id) || predicates[filter](item));
-  if (filter !== 'all' && filteredItems.some(item => !shownIds.has(item.id))) {
-    setShownIds(new Set(filteredItems.map(item => item.id)));
+  const selectFilter = nextFilter =>
+    setSelection({
+      filter: nextFilter,
+      hiddenIds: new Set(items.filter(item => !predicates[nextFilter](item)).map(item => item.id)),
+    });
+
+  const filteredItems = items.filter(item => !hiddenIds.has(item.id) || predicates[filter](item));
+  const revealedIds = filteredItems.map(item => item.id).filter(id => hiddenIds.has(id));
+  if (revealedIds.length > 0) {
+    setSelection({ filter, hiddenIds: new Set(difference([...hiddenIds], revealedIds)) });
   }
-
-  const selectFilter = nextFilter => {
-    setFilter(nextFilter);
-    setShownIds(new Set());
-  };
 
   return { filteredItems, filter, selectFilter };
 };

@@ -3,34 +3,27 @@ import {
   getCustomValue,
   omitCustomValues,
 } from '../../domain/participants/customValues';
-import { customFieldSchema, customFieldVisibilitySchema } from '../../domain/records/customField';
+import { customFieldSchema } from '../../domain/records/customField';
 import RefusalError from '../../domain/rules/RefusalError';
 import { createCustomFields } from '../customFieldRecords';
 import { deleteRecord, requireRecord, updateRecord, validateValues } from '../records';
-import { selectRecords, updateRecords, upsertRecords } from '../statements';
+import { selectRecords, upsertRecords } from '../statements';
 
-/** Renames the field `id`, or adds one when `id` is undefined. Returns the id. */
+/** Updates the field `id`, or adds one when `id` is undefined. Returns the id. */
 export const saveCustomField = (connection, { competitionId, id, values }) => {
-  const { name } = validateValues(customFieldSchema, values);
+  const field = validateValues(customFieldSchema, values);
   const namesake = findFieldByName(
     selectRecords(connection, 'customFields', { competitionId }),
-    name,
+    field.name,
   );
   if (namesake && namesake.id !== id) {
     throw new RefusalError('CUSTOM_FIELD_EXISTS', { name: namesake.name });
   }
   if (id === undefined) {
-    return createCustomFields(connection, competitionId, [name])[0];
+    return createCustomFields(connection, competitionId, [field])[0];
   }
-  updateRecord(connection, 'customFields', { competitionId, id }, { name });
+  updateRecord(connection, 'customFields', { competitionId, id }, field);
   return id;
-};
-
-/** `values` has the fields of customFieldVisibilitySchema that change. */
-export const setCustomFieldVisibility = (connection, { competitionId, id, values }) => {
-  const field = requireRecord(connection, 'customFields', { competitionId, id });
-  const visibility = validateValues(customFieldVisibilitySchema, { ...field, ...values });
-  updateRecords(connection, 'customFields', { id }, visibility);
 };
 
 /** Removes everyone's value of the field `id`, and returns the field. */

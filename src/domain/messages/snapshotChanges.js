@@ -1,8 +1,10 @@
 // Compares two results of buildSnapshot. Groups and cars are compared in the same way, as records
 // with a `number` and `people`.
-import { groupBy } from 'es-toolkit/array';
+import { difference, groupBy } from 'es-toolkit/array';
 import { indexBy } from '../../utils/collections';
 import { toSearchKey } from '../../utils/text';
+import { FEE_FIELDS, getStandardFee } from '../accounts/fees';
+import { includesGolf } from '../participants/attendance';
 import { SENT_DETAIL_FIELDS } from '../records/sentSnapshot';
 
 /** People are compared as a set, so their order is no change. */
@@ -15,11 +17,14 @@ const toPeopleKey = people =>
 /** The group on hole 7 still starts first when a second group turns its label into "7A". */
 const toTeeKey = ({ holeLabel, side }) => holeLabel?.replace('A', '') ?? side;
 
-/** A new currency is a change only when there is a fee. */
-const getComparedDetails = ({ feeAmount, currency, ...details }) => ({
-  ...details,
-  feeAmount: feeAmount && `${feeAmount} ${currency}`,
-});
+/** Has the fee that applies to each participation. A new currency is a change only with a fee. */
+const getComparedDetails = details => {
+  const fees = Object.entries(FEE_FIELDS).map(([participation, field]) => {
+    const amount = getStandardFee(details, { participation });
+    return [field, amount && `${amount} ${details.currency}`];
+  });
+  return { ...details, ...Object.fromEntries(fees) };
+};
 
 const getComparedGroupValues = group => ({
   number: group.number,
@@ -41,6 +46,14 @@ const isSameValue = (first, second) =>
 
 const listChangedFields = (before, after, fields = Object.keys(after)) =>
   fields.filter(field => !isSameValue(before[field], after[field]));
+
+/** A fee that neither side sets only follows feeAmount, so it is no change of its own. */
+const listChangedDetails = (before, after) =>
+  listChangedFields(
+    getComparedDetails(before),
+    getComparedDetails(after),
+    SENT_DETAIL_FIELDS.filter(field => before[field] !== null || after[field] !== null),
+  );
 
 const attachPeople = (records, players, numberField) => {
   const playersByNumber = groupBy(players, player => player[numberField]);
@@ -95,7 +108,8 @@ const includesPlayer = (playersByPersonId, { personId, name }) =>
  * Returns null when nothing that concerns a player differs between the snapshots `sent` and
  * `current`. Otherwise `details`, and each entry of `groups` and `cars`, is
  * `{ before, after, changedFields }`, `affectedPersonIds` holds the players still attending whom a
- * change concerns, and `uninformedPlayers` are those whom `sent` does not name.
+ * change concerns, `uninformedPlayers` are those whom `sent` does not name, and `switchedPlayers`
+ * have another participation than in `sent`. A snapshot's players include party-only guests.
  *
  * A changed name can be a spelling correction or another person. It is reported as a change to
  * the player's group and car, and not as a withdrawal, which would be wrong for a correction.
@@ -112,11 +126,7 @@ export const compareSnapshots = (sent, current) => {
     ),
   };
 
-  const changedFields = listChangedFields(
-    getComparedDetails(sent.details),
-    getComparedDetails(current.details),
-    SENT_DETAIL_FIELDS,
-  );
+  const changedFields = listChangedDetails(sent.details, current.details);
   const groups = listRecordChanges(
     expandGroups(previous),
     expandGroups(current),
@@ -124,12 +134,15 @@ export const compareSnapshots = (sent, current) => {
   );
   const cars = listRecordChanges(expandCars(previous), expandCars(current), getComparedCarValues);
   const joinedPlayers = current.players.filter(player => !sentPlayers.has(player.personId));
-  if ([changedFields, groups, cars, joinedPlayers].every(changes => changes.length === 0)) {
+  const switchedPlayers = difference(current.players, joinedPlayers).filter(
+    player => player.participation !== sentPlayers.get(player.personId).participation,
+  );
+  if ([changedFields, groups, cars, joinedPlayers, switchedPlayers].flat().length === 0) {
     return null;
   }
 
   const involvedPlayers = [
-    ...(changedFields.length > 0 ? current.players : joinedPlayers),
+    ...(changedFields.length > 0 ? current.players : [...joinedPlayers, ...switchedPlayers]),
     ...[...groups, ...cars].flatMap(({ before, after }) => [
       ...(before?.people ?? []),
       ...(after?.people ?? []),
@@ -148,8 +161,9 @@ export const compareSnapshots = (sent, current) => {
       player => isAssigned(player) && !currentPlayers.has(player.personId),
     ),
     joinedPlayers,
+    switchedPlayers,
     uninformedPlayers: current.players.filter(player => !includesPlayer(sentPlayers, player)),
-    ungroupedPlayers: listReleasedPlayers('groupNumber'),
+    ungroupedPlayers: listReleasedPlayers('groupNumber').filter(includesGolf),
     unseatedPlayers: listReleasedPlayers('carNumber'),
     affectedPersonIds: new Set(
       involvedPlayers.map(player => player.personId).filter(id => currentPlayers.has(id)),

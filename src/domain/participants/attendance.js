@@ -1,14 +1,18 @@
 /** Whether `participant` comes at all, and so has messages, a fee, a seat and a check-in row. */
 export const isAttending = participant => participant.attendance === 'attending';
 
+/** For people who are known to attend, such as those of a sent snapshot. */
+export const includesGolf = ({ participation }) => participation !== 'party_only';
+
 /** Whether `participant` is a player: only players are in groups and take a place. */
-export const playsGolf = participant =>
-  isAttending(participant) && participant.participation !== 'party_only';
+export const playsGolf = participant => isAttending(participant) && includesGolf(participant);
 
 export const joinsParty = participant =>
   isAttending(participant) && participant.participation !== 'golf_only';
 
 export const isPartyOnly = participant => isAttending(participant) && !playsGolf(participant);
+
+export const joinsOnePart = participant => playsGolf(participant) !== joinsParty(participant);
 
 export const isWaiting = participant => Number.isInteger(participant.waitingOrder);
 
@@ -25,7 +29,5 @@ export const getPlayerValues = ({ participation }) => ({
 /** Returns the head counts. `partyCount` is null while everyone attending joins both parts. */
 export const countAttendees = participants => ({
   playerCount: participants.filter(playsGolf).length,
-  partyCount: participants.some(participant => playsGolf(participant) !== joinsParty(participant))
-    ? participants.filter(joinsParty).length
-    : null,
+  partyCount: participants.some(joinsOnePart) ? participants.filter(joinsParty).length : null,
 });

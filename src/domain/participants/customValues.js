@@ -8,13 +8,16 @@ const parseCustomValues = text => new Map(Object.entries(JSON.parse(text ?? '{}'
 // A reload keeps the object of an unchanged participant, so their text is parsed once.
 const valuesByParticipant = new WeakMap();
 
-/** Returns the text that `participant` has in the custom `field`, or null. */
-export const getCustomValue = (participant, field) => {
+const getValuesByKey = participant => {
   if (!valuesByParticipant.has(participant)) {
     valuesByParticipant.set(participant, parseCustomValues(participant.customValues));
   }
-  return valuesByParticipant.get(participant).get(field.valueKey) ?? null;
+  return valuesByParticipant.get(participant);
 };
+
+/** Returns the text that `participant` has in the custom `field`, or null. */
+export const getCustomValue = (participant, field) =>
+  getValuesByKey(participant).get(field.valueKey) ?? null;
 
 /** Lists an entry for each of `fields` in which `participant` has a value. */
 export const listCustomEntries = (participant, fields) =>
@@ -22,8 +25,7 @@ export const listCustomEntries = (participant, fields) =>
     .map(field => [field.name, getCustomValue(participant, field)])
     .filter(([, value]) => value !== null);
 
-export const listCustomValues = (participant, fields) =>
-  listCustomEntries(participant, fields).map(([, value]) => value);
+export const listCustomValues = participant => [...getValuesByKey(participant).values()];
 
 /** Returns the text `customValues` after `changes`, each `[valueKey, value]`. Null clears a value. */
 export const changeCustomValues = (customValues, changes) => {
@@ -36,7 +38,7 @@ export const changeCustomValues = (customValues, changes) => {
 /** Lists the keys of the values of `participant` that belong to none of `fields`. */
 export const listUnknownValueKeys = (participant, fields) =>
   difference(
-    [...parseCustomValues(participant.customValues).keys()],
+    [...getValuesByKey(participant).keys()],
     fields.map(field => field.valueKey),
   );
 

@@ -19,7 +19,7 @@ export const findEarlierPerson = (values, earlierPeopleIndex) => {
   return comparisons.includes('different') ? null : person;
 };
 
-export const isBlankValue = value => [undefined, null, false].includes(value);
+const isBlankValue = value => [undefined, null, false].includes(value);
 
 /** Returns `values` with the id of `person`, whose details and custom values fill the blanks. */
 export const linkToPerson = (values, person) => ({

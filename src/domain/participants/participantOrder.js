@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import { MAX_HANDICAP } from '../rules/limits';
 
 // The Chinese collation orders Han characters by pinyin, kana by the syllabary and Latin letters
@@ -6,18 +7,31 @@ const collator = new Intl.Collator('zh');
 
 const LEADING_HAN_PATTERN = /^[㐀-鿿\u{20000}-\u{3ffff}]/u;
 
-/** Sorts by reading, or by name where there is none. Han names without a reading come last. */
-export const sortByReading = participants =>
+const getSortKey = ({ name, reading }) => (reading ?? name).normalize('NFKC');
+
+const hasHanSortKey = participant => LEADING_HAN_PATTERN.test(getSortKey(participant));
+
+const sortByKey = participants =>
   participants
-    .map(participant => {
-      const sortKey = (participant.reading ?? participant.name).normalize('NFKC');
-      return { participant, sortKey, isHan: LEADING_HAN_PATTERN.test(sortKey) };
-    })
-    .sort(
-      (first, second) =>
-        first.isHan - second.isHan || collator.compare(first.sortKey, second.sortKey),
-    )
+    .map(participant => ({ participant, sortKey: getSortKey(participant) }))
+    .sort((first, second) => collator.compare(first.sortKey, second.sortKey))
     .map(({ participant }) => participant);
+
+/** Only in Chinese do the characters of a name tell how it is read. */
+export const canSortByReading = (participants, language) =>
+  language === 'zh' || !participants.some(hasHanSortKey);
+
+/**
+ * Sorts by reading, or by name where there is none. Han names without a reading come last, in entry
+ * order unless `language` can sort them.
+ */
+export const sortByReading = (participants, language) => {
+  const [hanNames, otherNames] = partition(participants, hasHanSortKey);
+  return [
+    ...sortByKey(otherNames),
+    ...(canSortByReading(hanNames, language) ? sortByKey(hanNames) : hanNames),
+  ];
+};
 
 const getHandicapRank = ({ handicap }) => handicap ?? MAX_HANDICAP + 1;
 
@@ -25,7 +39,7 @@ const getHandicapRank = ({ handicap }) => handicap ?? MAX_HANDICAP + 1;
 const sortByHandicap = participants =>
   [...participants].sort((first, second) => getHandicapRank(first) - getHandicapRank(second));
 
-/** The sort function of each order that the organiser can choose. The input is in entry order. */
+/** Each order's sort function, `(participants, language)`, where `participants` are in entry order. */
 export const PARTICIPANT_ORDERS = {
   entry: participants => participants,
   reading: sortByReading,

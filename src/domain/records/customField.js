@@ -13,10 +13,7 @@ export const VALUE_KEY_LENGTH = 8;
 
 export const customFieldSchema = object({
   name: createTextField(MAX_CUSTOM_FIELD_NAME_LENGTH).required(REQUIRED),
-});
-
-/** Where the values of a field appear. They are private until the organiser chooses. */
-export const customFieldVisibilitySchema = object({
+  // Where the values appear. They are private until the organiser chooses.
   isShownOnRows: createBooleanField(),
   isOnPlayerList: createBooleanField(),
   isOnPairingSheet: createBooleanField(),
@@ -55,7 +52,7 @@ export const customFieldTable = {
   name: 'customFields',
   key: 'id',
   order: ['sortOrder'],
-  schema: customFieldSchema.concat(customFieldVisibilitySchema).shape({
+  schema: customFieldSchema.shape({
     ...customFieldGroupingSchema.fields,
     id: idField,
     // Unlike `id`, it stays the same in a copy, so `participants.customValues` is copied unchanged.

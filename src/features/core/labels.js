@@ -1,5 +1,6 @@
 // How groups, cars and players are named on every screen, in messages and on sheets.
 import { formatHandicap } from '../../domain/fields/fieldValues';
+import { isWaiting, joinsOnePart } from '../../domain/participants/attendance';
 
 /** Joins the non-empty `parts` of one line of metadata. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
@@ -21,3 +22,20 @@ export const describeHandicap = (t, { handicap }) =>
 
 export const getAttendanceLabel = (t, attendance) =>
   t(`participant.attendanceStatuses.${attendance}`);
+
+export const getParticipationLabel = (t, participation) =>
+  t(`participant.participations.${participation}`);
+
+/** Returns the most specific words for a reply: "Waiting #2", "Party only", "Attending" and so on. */
+export const getStatusLabel = (t, participant, waitingPosition) => {
+  if (isWaiting(participant)) {
+    return t('participant.waitingPosition', { position: waitingPosition });
+  }
+  return joinsOnePart(participant)
+    ? getParticipationLabel(t, participant.participation)
+    : getAttendanceLabel(t, participant.attendance);
+};
+
+/** Returns "27 playing, 30 at the party" for a result of countAttendees, or null for one number. */
+export const describeHeadCounts = (t, counts) =>
+  counts.partyCount === null ? null : t('participant.headCounts', counts);

@@ -9,7 +9,8 @@ import {
   indexGroupsByParticipantId,
   listUngroupedPlayers,
 } from '../../domain/groups/groupViews';
-import { isAttending } from '../../domain/participants/attendance';
+import { countAttendees, isAttending, playsGolf } from '../../domain/participants/attendance';
+import { listWaitingPeople } from '../../domain/participants/waitingList';
 import { indexBy } from '../../utils/collections';
 import { DEFAULT_CURRENCY } from '../../utils/currencies';
 import { createListSelector } from './createListSelector';
@@ -19,6 +20,8 @@ export const selectCompetitionData = state => state.competitionData;
 export const selectCompetition = state => state.competitionData.competition;
 export const selectCurrency = state => selectCompetition(state)?.currency ?? DEFAULT_CURRENCY;
 export const selectParticipants = state => state.competitionData.participants;
+export const selectCustomFields = state => state.competitionData.customFields;
+export const selectHasCustomFields = state => selectCustomFields(state).length > 0;
 export const selectGroups = state => state.competitionData.groups;
 export const selectPrizes = state => state.competitionData.prizes;
 export const selectRunSheetItems = state => state.competitionData.runSheetItems;
@@ -36,6 +39,18 @@ export const selectAttendingPlayers = createListSelector([selectParticipants], p
 );
 
 export const selectHasAttendingPlayers = state => selectAttendingPlayers(state).length > 0;
+
+export const selectPlayers = createListSelector([selectParticipants], participants =>
+  participants.filter(playsGolf),
+);
+
+export const selectHeadCounts = createSelector([selectParticipants], countAttendees);
+
+/** A Map from the id of each person on the waiting list to their position, from 1. */
+export const selectWaitingPositions = createSelector(
+  [selectParticipants],
+  participants => new Map(listWaitingPeople(participants).map(({ id }, index) => [id, index + 1])),
+);
 
 export const selectGroupViews = createListSelector(
   [selectCompetition, selectParticipants, selectGroups, selectGroupMembers],

@@ -3,9 +3,9 @@ import { GROUP_CAPACITY } from '../../domain/rules/limits';
 import { describeGroupStart, describeHandicap, getGroupName, joinDetails } from '../core/labels';
 import { toParticipantOption } from '../core/participantOptions';
 import {
-  selectAttendingPlayers,
   selectGroupsByParticipantId,
   selectGroupViews,
+  selectPlayers,
   selectUngroupedPlayers,
 } from '../core/selectors';
 import { useMenus } from '../core/useMenus';
@@ -49,7 +49,7 @@ const createGroupMenus = ({ store, locale: { t, formatList }, navigation, showMe
     showMenu({
       title: t('group.swapTitle', { name: player.name }),
       emptyText: t('group.noOtherPlayer'),
-      items: selectAttendingPlayers(getState())
+      items: selectPlayers(getState())
         .filter(other => findGroup(other) !== findGroup(player))
         .map(other =>
           toPlayerItem(other, () =>
@@ -90,7 +90,7 @@ const createGroupMenus = ({ store, locale: { t, formatList }, navigation, showMe
   const showFindPlayerMenu = () =>
     showMenu({
       title: t('group.findPlayer'),
-      items: selectAttendingPlayers(getState()).map(player =>
+      items: selectPlayers(getState()).map(player =>
         toPlayerItem(player, () => showPlayerMenu(player)),
       ),
     });

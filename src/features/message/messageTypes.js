@@ -1,4 +1,4 @@
-import { isAttending } from '../../domain/participants/attendance';
+import { isAttending, owesReply } from '../../domain/participants/attendance';
 
 /**
  * For each message type: the `optionalSections` that the organiser can switch off, the
@@ -8,7 +8,7 @@ import { isAttending } from '../../domain/participants/attendance';
 export const MESSAGE_DEFINITIONS = {
   final_details: {
     icon: 'email-outline',
-    optionalSections: ['details', 'groups', 'cars', 'fee', 'notes'],
+    optionalSections: ['details', 'groups', 'headCounts', 'cars', 'fee', 'notes'],
     fixedSections: [],
     isRecipient: isAttending,
   },
@@ -22,7 +22,7 @@ export const MESSAGE_DEFINITIONS = {
     icon: 'bell-outline',
     optionalSections: [],
     fixedSections: ['details', 'replyDeadline'],
-    isRecipient: ({ attendance }) => attendance === 'undecided',
+    isRecipient: owesReply,
   },
   change_notice: {
     icon: 'swap-horizontal',

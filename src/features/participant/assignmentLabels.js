@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit/array';
 import { getCarName, getGroupName } from '../core/labels';
 import {
   selectCarsByParticipantId,
@@ -14,12 +15,15 @@ export const listAssignmentNames = (t, state, id) => {
   return [group && getGroupName(t, group), car && getCarName(t, car)].filter(Boolean);
 };
 
-/** Says which of the participants `ids` had a group or car in `previousState`, or returns null. */
-export const describeRemovals = ({ t, formatList, previousState }, ids) => {
+/** Says which of the participants `ids` left a group or car since `previousState`, or returns null. */
+export const describeRemovals = ({ t, formatList, previousState, state }, ids) => {
   const removals = ids
     .map(id => ({
       name: selectParticipantsById(previousState).get(id).name,
-      assignmentNames: listAssignmentNames(t, previousState, id),
+      assignmentNames: difference(
+        listAssignmentNames(t, previousState, id),
+        listAssignmentNames(t, state, id),
+      ),
     }))
     .filter(({ assignmentNames }) => assignmentNames.length > 0);
   if (removals.length === 0) {

@@ -1,6 +1,6 @@
 import { getAttendanceLabel } from '../core/labels';
 
-const ATTENDANCE_TONES = { attending: 'success', undecided: 'warning', declined: 'error' };
+export const ATTENDANCE_TONES = { attending: 'success', undecided: 'warning', declined: 'error' };
 
 /** Returns `{ value, label, tone }` for each attendance status, in display order. */
 export const getAttendanceOptions = t =>

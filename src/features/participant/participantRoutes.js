@@ -1,9 +1,11 @@
-import BulkAttendanceScreen from './screens/BulkAttendanceScreen';
+import CustomValueFormScreen from './screens/CustomValueFormScreen';
 import ParticipantFormScreen from './screens/ParticipantFormScreen';
+import ParticipantSelectionScreen from './screens/ParticipantSelectionScreen';
 import ParticipantsScreen from './screens/ParticipantsScreen';
 
 export default {
   Participants: ParticipantsScreen,
   ParticipantForm: ParticipantFormScreen,
-  BulkAttendance: BulkAttendanceScreen,
+  ParticipantSelection: ParticipantSelectionScreen,
+  CustomValueForm: CustomValueFormScreen,
 };

@@ -4,8 +4,8 @@ import { indexEarlierPeople } from '../../domain/participants/earlierPeople';
 import { runQuery } from '../core/runQuery';
 import { selectCompetition, selectParticipants } from '../core/selectors';
 
-/** Returns the people of other competitions who are not in the open one. */
-export const useEarlierPeople = () => {
+/** Returns the people of other competitions, or only of `sourceId`, who are not in the open one. */
+export const useEarlierPeople = sourceId => {
   const dispatch = useDispatch();
   const competitionId = useSelector(selectCompetition).id;
   const participants = useSelector(selectParticipants);
@@ -13,8 +13,8 @@ export const useEarlierPeople = () => {
 
   // A layout effect runs before the first paint, so an empty list is never shown.
   useLayoutEffect(() => {
-    setPeople(dispatch(runQuery('listEarlierPeople', { competitionId })) ?? []);
-  }, [dispatch, competitionId]);
+    setPeople(dispatch(runQuery('listEarlierPeople', { competitionId, sourceId })) ?? []);
+  }, [dispatch, competitionId, sourceId]);
 
   return useMemo(() => {
     const enteredIds = new Set(participants.map(({ personId }) => personId));

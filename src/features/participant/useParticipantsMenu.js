@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { useOverlay } from '../../components/overlay/overlayContext';
-import { PARTICIPANT_ORDERS } from '../../domain/participants/participantOrder';
+import { canSortByReading, PARTICIPANT_ORDERS } from '../../domain/participants/participantOrder';
 import { formatRosterTable } from '../../domain/roster/formatRosterTable';
 import { ROSTER_FIELDS } from '../../domain/roster/parseFields';
 import { useLocale } from '../../i18n/locale';
 import { copyText } from '../core/deviceActions';
+import { selectCompetition } from '../core/selectors';
 import { getAttendanceOptions } from './attendanceOptions';
+import { VALUES_BY_FILTER } from './participantFilters';
+import { setParticipantOrder } from './participantThunks';
 
 const getTableLabels = t =>
   Object.fromEntries([
@@ -14,9 +17,10 @@ const getTableLabels = t =>
     ...getAttendanceOptions(t).map(({ value, label }) => [value, label]),
   ]);
 
-/** Returns the header menu of the list that shows `visibleParticipants` in `order`. */
-export const useParticipantsMenu = ({ visibleParticipants, filter, order, onChangeOrder }) => {
-  const { t } = useLocale();
+/** Returns the header menu of the list that shows `visibleParticipants` under `filter`. */
+export const useParticipantsMenu = ({ visibleParticipants, filter }) => {
+  const { t, language } = useLocale();
+  const order = useSelector(selectCompetition).participantOrder;
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const { showMenu } = useOverlay();
@@ -26,8 +30,12 @@ export const useParticipantsMenu = ({ visibleParticipants, filter, order, onChan
       title: t('participant.sort'),
       items: Object.keys(PARTICIPANT_ORDERS).map(value => ({
         label: t(`participant.orders.${value}`),
+        detail:
+          value === 'reading' &&
+          !canSortByReading(visibleParticipants, language) &&
+          t('participant.missingReadings'),
         isSelected: value === order,
-        onPress: () => onChangeOrder(value),
+        onPress: () => dispatch(setParticipantOrder({ participantOrder: value })),
       })),
     });
 
@@ -40,12 +48,20 @@ export const useParticipantsMenu = ({ visibleParticipants, filter, order, onChan
     {
       icon: 'history',
       label: t('roster.addFromPast'),
-      onPress: () => navigation.navigate('EarlierPeople'),
+      onPress: () =>
+        navigation.navigate('EarlierPeople', { initialValues: VALUES_BY_FILTER[filter] }),
     },
     {
       icon: 'checkbox-multiple-marked-outline',
-      label: t('participant.bulkAttendance'),
-      onPress: () => navigation.navigate('BulkAttendance', { filter, order }),
+      label: t('participant.editSeveral'),
+      detail: t('participant.editSeveralHint'),
+      onPress: () => navigation.navigate('ParticipantSelection', { filter }),
+    },
+    {
+      icon: 'table-column',
+      label: t('customField.title'),
+      detail: t('customField.hint'),
+      onPress: () => navigation.navigate('CustomFields'),
     },
     {
       icon: 'sort',

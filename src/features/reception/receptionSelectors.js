@@ -15,13 +15,16 @@ import {
 const GROUP_FIELDS = ['number', 'startTime', 'side', 'holeLabel'];
 
 const selectPlayerNames = createListSelector([selectAttendingPlayers], players =>
-  players.map(({ id, name, reading }) => ({ id, name, reading })),
+  players.map(({ id, name, reading, customValues }) => ({ id, name, reading, customValues })),
 );
 
-/** Depends on the names alone, so a check-in neither sorts nor searches the list again. */
-export const selectSortedPlayerNames = createSelector([selectPlayerNames], sortByReading);
+/** Depends on the searched texts alone, so a check-in neither sorts nor searches the list again. */
+export const selectSortedPlayerNames = createSelector(
+  [selectPlayerNames, (_state, language) => language],
+  sortByReading,
+);
 
-/** Each attending player in reading order, with their fee status and `group` (or undefined). */
+/** Everyone attending, in the reading order of `language`, with their fee status and any `group`. */
 export const selectReceptionRows = createListSelector(
   [selectSortedPlayerNames, selectAttendingPlayers, selectFeeStatuses, selectGroupsByParticipantId],
   (sortedNames, players, feeStatuses, groupsByParticipantId) => {

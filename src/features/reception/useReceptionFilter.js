@@ -1,7 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useRetainedFilter } from '../../components/list/useRetainedFilter';
-import { filterByName } from '../participant/participantFilters';
+import { searchPeople } from '../../domain/participants/personSearch';
+import { useLocale } from '../../i18n/locale';
 import { selectSortedPlayerNames } from './receptionSelectors';
 
 export const FILTER_PREDICATES = {
@@ -12,11 +13,12 @@ export const FILTER_PREDICATES = {
 
 /** Filters and searches `rows`. */
 export const useReceptionFilter = rows => {
-  const names = useSelector(selectSortedPlayerNames);
+  const { language } = useLocale();
+  const names = useSelector(state => selectSortedPlayerNames(state, language));
   const [query, setQuery] = useState('');
   const { filteredItems, filter, selectFilter } = useRetainedFilter(rows, FILTER_PREDICATES);
   const matchingIds = useMemo(
-    () => new Set(filterByName(names, query).map(({ id }) => id)),
+    () => new Set(searchPeople(names, query).map(({ id }) => id)),
     [names, query],
   );
 

@@ -1,6 +1,7 @@
 import { getLocale } from '../../i18n/locale';
 import { toFileBaseName } from '../../utils/fileName';
 import { callService } from '../core/callService';
+import { joinDetails } from '../core/labels';
 import { runWithProgress } from '../core/progressSlice';
 import { selectCompetitionData } from '../core/selectors';
 import { renderSheet } from './renderSheet';
@@ -33,13 +34,21 @@ export const exportSheet =
     );
   };
 
+const describePrintedFields = (t, fields = []) =>
+  fields.length > 0 &&
+  t('customField.printedFields', { names: joinDetails(...fields.map(({ name }) => name)) });
+
 /**
  * Returns the menu item that exports one type of sheet. `sheetType` is `{ labelKey, buildSheet,
- * hasContent(competitionData) }`.
+ * hasContent(competitionData) }`, with `listPrintedFields(competitionData)` if it prints custom fields.
  */
 export const getSheetMenuItem = (sheetType, t, { dispatch, getState }) => ({
   icon: 'printer-outline',
   label: t(sheetType.labelKey),
+  detail: describePrintedFields(
+    t,
+    sheetType.listPrintedFields?.(selectCompetitionData(getState())),
+  ),
   isDisabled: !sheetType.hasContent(selectCompetitionData(getState())),
   onPress: () => dispatch(exportSheet(sheetType.buildSheet)),
 });

@@ -39,7 +39,7 @@ test('"Copy as table" copies the participants shown', async () => {
 });
 
 describe('setting attendance for several', () => {
-  const openSelection = () => pressControls('Menu', 'Set attendance for several');
+  const openSelection = () => pressControls('Menu', 'Change several people');
 
   test('starts from the filter of the list', async () => {
     await renderParticipants({

@@ -27,7 +27,7 @@ test('two people may have the same name', async () => {
   await renderParticipants({ players: ['Ann'] });
   await pressControls('Add participant');
   await fillField('Name', 'Ann');
-  await pressControls('Save');
+  await pressControls('Save', 'Add as someone else');
   expect(screen.getAllByText('Ann')).toHaveLength(2);
 });
 

@@ -40,6 +40,37 @@ describe('Add from past competitions', () => {
     expect(app.getData().participants).toMatchObject([{ name: '加藤' }]);
   });
 
+  test('adds people as Attending under that filter', async () => {
+    const app = await renderAfterAutumnCup({ players: ['Ben'] });
+
+    await pressControls('Attending 1', 'Menu', 'Add from past competitions', 'Ann', 'Add 1 person');
+
+    expect(app.getData().participants[1]).toMatchObject({ name: 'Ann', attendance: 'attending' });
+  });
+
+  test('takes the people and details of one chosen competition', async () => {
+    const database = await seedCompetition({
+      database: await seedAutumnCup(),
+      details: { name: 'Summer Cup', date: '2026-07-10' },
+      players: [{ ...ANN, handicap: 20 }],
+    });
+    const app = await renderParticipants({ database });
+
+    await pressControls('Add from past competitions', 'All past competitions', 'Summer Cup');
+    await pressControls('Select all', 'Add 1 person');
+
+    expect(app.getData().participants).toMatchObject([{ ...ANN, handicap: 20 }]);
+  });
+
+  test('can leave out someone whose name is already listed', async () => {
+    const app = await renderAfterAutumnCup({ players: ['Ann'] });
+
+    await pressControls('Menu', 'Add from past competitions', 'Select all', 'Add 2 people');
+    await pressControls('Do not add again');
+
+    expect(app.getData().participants).toMatchObject([{ name: 'Ann' }, { name: '加藤' }]);
+  });
+
   test('has Undo', async () => {
     const app = await renderAfterAutumnCup();
     await pressControls('Add from past competitions', 'Select all', 'Add 2 people', 'Undo');
@@ -84,7 +115,8 @@ describe("typing an earlier person's name", () => {
     const app = await typeName();
     await pressControls('Save and add another');
     await fillField('Name', 'Ann');
-    await pressControls('Save');
+    await pressControls('Save', 'Add as someone else');
+
     expect(app.getData().participants).toMatchObject([ANN, UNLINKED_ANN]);
   });
 });

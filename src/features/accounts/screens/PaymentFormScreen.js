@@ -2,6 +2,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import AmountField from '../../../components/form/AmountField';
 import FormScreen from '../../../components/form/FormScreen';
 import { useRecordForm } from '../../../components/form/useRecordForm';
+import { getStandardFee } from '../../../domain/accounts/fees';
 import { feeAndPaymentSchema } from '../../../domain/records/payment';
 import { useLocale } from '../../../i18n/locale';
 import { selectCompetition, selectParticipants } from '../../core/selectors';
@@ -14,16 +15,18 @@ const PaymentFormScreen = () => {
   const { t, formatAmount } = useLocale();
   const dispatch = useDispatch();
   const competition = useSelector(selectCompetition);
-  const { id, name, feeAmount } = useEditedRecord(selectParticipants);
+  const participant = useEditedRecord(selectParticipants);
+  const { id, name, feeAmount } = participant;
   const { paidAmount } = useEditedRecord(selectFeeStatuses);
   const form = useRecordForm(feeAndPaymentSchema, {
     feeAmount,
     paidAmount: paidAmount === 0 ? null : paidAmount,
   });
+  const standardFee = getStandardFee(competition, participant);
   const feeHint =
-    competition.feeAmount === null
+    standardFee === null
       ? t('accounts.noCompetitionFeeHint')
-      : t('accounts.ownFeeHint', { amount: formatAmount(competition.feeAmount) });
+      : t('accounts.ownFeeHint', { amount: formatAmount(standardFee) });
 
   return (
     <FormScreen

@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form';
+import AmountField from '../../../components/form/AmountField';
 import MoreDetails from '../../../components/form/MoreDetails';
 import SegmentedField from '../../../components/form/SegmentedField';
 import TextField from '../../../components/form/TextField';
@@ -9,8 +10,8 @@ import FeeField from './FeeField';
 
 const CompetitionFields = ({ storedCurrency }) => {
   const { t } = useLocale();
-  const [meetTime, firstTeeTime, startFormat] = useWatch({
-    name: ['meetTime', 'firstTeeTime', 'startFormat'],
+  const [meetTime, firstTeeTime, startFormat, currency] = useWatch({
+    name: ['meetTime', 'firstTeeTime', 'startFormat', 'currency'],
   });
   return (
     <>
@@ -53,6 +54,24 @@ const CompetitionFields = ({ storedCurrency }) => {
             value,
             label: t(`competition.startFormats.${value}`),
           }))}
+        />
+        <TextField
+          name="playerLimit"
+          label={t('competition.playerLimit')}
+          hint={t('competition.playerLimitHint')}
+          type="integer"
+        />
+        <AmountField
+          name="golfOnlyFeeAmount"
+          label={t('competition.golfOnlyFee')}
+          currency={currency}
+        />
+        <AmountField
+          name="partyOnlyFeeAmount"
+          label={t('competition.partyOnlyFee')}
+          hint={t('competition.partFeeHint')}
+          currency={currency}
+          isLast
         />
         <DateTimeField name="replyDeadline" mode="date" label={t('competition.replyDeadline')} />
         <TextField name="organizerName" label={t('competition.organizerName')} type="name" />

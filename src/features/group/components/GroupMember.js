@@ -1,20 +1,16 @@
 import BoardPlayer from '../../../components/board/BoardPlayer';
 import { useLocale } from '../../../i18n/locale';
 import { describeHandicap, joinDetails } from '../../core/labels';
-import { useNamesakeDetail } from '../../core/participantOptions';
+import { useRowDetail } from '../../core/participantOptions';
 
 const GroupMember = ({ player, isLocked, onPress, onMove }) => {
   const { t } = useLocale();
-  const namesakeDetail = useNamesakeDetail(player.id);
+  const rowDetail = useRowDetail(player.id);
   return (
     <BoardPlayer
       player={player}
       icon={isLocked && 'lock'}
-      detail={joinDetails(
-        isLocked && t('group.locked'),
-        namesakeDetail,
-        describeHandicap(t, player),
-      )}
+      detail={joinDetails(isLocked && t('group.locked'), rowDetail, describeHandicap(t, player))}
       onPress={onPress}
       onMove={onMove}
     />

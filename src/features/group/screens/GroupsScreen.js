@@ -8,13 +8,10 @@ import EmptyState from '../../../components/feedback/EmptyState';
 import Screen from '../../../components/layout/Screen';
 import { useOverlay } from '../../../components/overlay/overlayContext';
 import { useLocale } from '../../../i18n/locale';
-import { selectNamesakeDetails } from '../../core/participantOptions';
-import {
-  selectGroupViews,
-  selectHasAttendingPlayers,
-  selectUngroupedPlayers,
-} from '../../core/selectors';
+import { selectRowDetails } from '../../core/participantOptions';
+import { selectGroupViews, selectPlayers, selectUngroupedPlayers } from '../../core/selectors';
 import { useCompetitionPhase } from '../../core/useCompetitionPhase';
+import { useFieldVisibilityMenuItem } from '../../customField/useFieldVisibilityMenuItem';
 import { getSheetMenuItem } from '../../sheet/exportSheet';
 import GroupCard from '../components/GroupCard';
 import { selectFirstSmallGroupId } from '../groupSelectors';
@@ -31,8 +28,9 @@ const GroupsScreen = ({ navigation }) => {
   const { showFindPlayerMenu, showPlayerMenu, showMoveMenu } = useGroupMenus();
   const groups = useSelector(selectGroupViews);
   const ungroupedPlayers = useSelector(selectUngroupedPlayers);
-  const namesakeDetails = useSelector(selectNamesakeDetails);
-  const hasPlayers = useSelector(selectHasAttendingPlayers);
+  const rowDetails = useSelector(selectRowDetails);
+  const hasPlayers = useSelector(state => selectPlayers(state).length > 0);
+  const fieldVisibilityItem = useFieldVisibilityMenuItem();
   const smallGroupId = useSelector(selectFirstSmallGroupId);
   const isFinished = useCompetitionPhase() === 'after';
 
@@ -74,6 +72,7 @@ const GroupsScreen = ({ navigation }) => {
         },
         getSheetMenuItem(PAIRING_SHEET, t, store),
         getSheetMenuItem(PLAYER_LIST, t, store),
+        fieldVisibilityItem,
         {
           icon: 'sort-numeric-ascending',
           label: t('group.renumber'),
@@ -101,7 +100,7 @@ const GroupsScreen = ({ navigation }) => {
           <Tray
             title={t('group.trayTitle', { count: ungroupedPlayers.length })}
             players={ungroupedPlayers}
-            getDetail={player => namesakeDetails.get(player.id)}
+            getDetail={player => rowDetails.get(player.id)}
             onPressPlayer={showPlayerMenu}
             onMove={showMoveMenu}
           />

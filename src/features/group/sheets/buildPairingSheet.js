@@ -1,10 +1,14 @@
 import { range } from 'es-toolkit/math';
 import { listUngroupedPlayers } from '../../../domain/groups/groupViews';
+import { joinLines } from '../../../utils/plainText';
 import { describeHandicap } from '../../core/labels';
+import { describeCustomValues } from '../../customField/customFieldLabels';
 import { describeOrganizer, getHonorificsNote, listTimeFacts } from '../../sheet/sheetTexts';
 import { listCountFacts, listStartCells, listStartColumns, listTeeBlocks } from './teeBlocks';
 
 const MAX_SINGLE_PAGE_PLAYER_COUNT = 48;
+
+const listPrintedFields = data => data.customFields.filter(field => field.isOnPairingSheet);
 
 /** The participants' copy of the groups: a block per tee and a row per group. */
 export const buildPairingSheet = (data, { t, language, formatList }) => {
@@ -16,11 +20,13 @@ export const buildPairingSheet = (data, { t, language, formatList }) => {
     ...listStartColumns(t, competition),
     ...range(Math.max(0, ...groupSizes)).map(() => ({ label: t('participant.name') })),
   ];
+  const printedFields = listPrintedFields(data);
+  const toMemberCell = member => ({
+    text: member.name,
+    detail: joinLines(describeHandicap(t, member), describeCustomValues(t, member, printedFields)),
+  });
   const toRow = group => ({
-    cells: [
-      ...listStartCells(group),
-      ...group.members.map(member => ({ text: member.name, detail: describeHandicap(t, member) })),
-    ],
+    cells: [...listStartCells(group), ...group.members.map(toMemberCell)],
   });
 
   return {
@@ -44,5 +50,6 @@ export const buildPairingSheet = (data, { t, language, formatList }) => {
 export const PAIRING_SHEET = {
   labelKey: 'sheet.exportPairingSheet',
   buildSheet: buildPairingSheet,
+  listPrintedFields,
   hasContent: data => data.groupMembers.length > 0,
 };

@@ -1,7 +1,8 @@
 import { buildGroupViews } from '../../../domain/groups/groupViews';
 import { listStartingGroups } from '../../../domain/groups/startingOrder';
-import { isAttending } from '../../../domain/participants/attendance';
+import { countAttendees } from '../../../domain/participants/attendance';
 import { SIDES } from '../../../domain/records/group';
+import { describeHeadCounts } from '../../core/labels';
 
 const isShotgunStart = competition => competition.startFormat === 'shotgun';
 
@@ -33,7 +34,10 @@ export const listStartCells = ({ holeLabel, number, startTime }) => [
   { text: startTime, isStrong: true },
 ];
 
-export const listCountFacts = (t, { participants, groupMembers }) => [
-  t('hub.groupCount', { count: new Set(groupMembers.map(member => member.groupId)).size }),
-  t('sheet.playerCount', { count: participants.filter(isAttending).length }),
-];
+export const listCountFacts = (t, { participants, groupMembers }) => {
+  const counts = countAttendees(participants);
+  return [
+    t('hub.groupCount', { count: new Set(groupMembers.map(member => member.groupId)).size }),
+    describeHeadCounts(t, counts) ?? t('sheet.playerCount', { count: counts.playerCount }),
+  ];
+};

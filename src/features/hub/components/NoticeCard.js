@@ -8,6 +8,7 @@ import { useCarWarnings } from '../../car/useCarWarnings';
 import { useCompetitionPhase } from '../../core/useCompetitionPhase';
 import { useGroupWarnings } from '../../group/useGroupWarnings';
 import { useMessageNotices } from '../../message/useMessageNotices';
+import { useParticipantWarnings } from '../../participant/useParticipantWarnings';
 import { useNextStepNotices } from '../useNextStepNotices';
 import WarningRow from './WarningRow';
 
@@ -24,7 +25,9 @@ const NoticeCard = () => {
   const isFinished = useCompetitionPhase() === 'after';
   const stepRows = useNextStepNotices().map(renderLink);
   const messageRows = useMessageNotices().map(renderLink);
-  const warningRows = [...useGroupWarnings(), ...useCarWarnings()].map(renderWarning);
+  const warningRows = [...useParticipantWarnings(), ...useGroupWarnings(), ...useCarWarnings()].map(
+    renderWarning,
+  );
   const [isExpanded, setIsExpanded] = useState(false);
 
   const rows = isFinished ? stepRows : [...stepRows, ...messageRows, ...warningRows];

@@ -1,11 +1,12 @@
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import Screen from '../../../components/layout/Screen';
 import ScrollArea from '../../../components/layout/ScrollArea';
 import { useLocale } from '../../../i18n/locale';
 import SummaryCard from '../../competition/components/SummaryCard';
 import { useCompetitionActions } from '../../competition/useCompetitionActions';
-import { selectCompetition } from '../../core/selectors';
+import { selectCompetition, selectHeadCounts } from '../../core/selectors';
 import { useCompetitionPhase } from '../../core/useCompetitionPhase';
+import { listHeadCountFacts } from '../../participant/listHeadCountFacts';
 import HubLinks from '../components/HubLinks';
 import HubTiles from '../components/HubTiles';
 import NoticeCard from '../components/NoticeCard';
@@ -16,6 +17,7 @@ const HubScreen = () => {
   const competition = useSelector(selectCompetition);
   // On the day, check-in comes first, so that it needs no scrolling even with large text.
   const isToday = useCompetitionPhase() === 'on';
+  const headCounts = useSelector(selectHeadCounts, shallowEqual);
 
   // After Delete, the store is updated before this screen leaves the stack.
   if (competition === null) {
@@ -27,6 +29,7 @@ const HubScreen = () => {
     meetTime && { icon: 'clock-outline', text: t('hub.meetTime', { time: meetTime }) },
     firstTeeTime && { icon: 'golf-tee', text: t('hub.firstTeeTime', { time: firstTeeTime }) },
     feeAmount !== null && { icon: 'wallet-outline', text: formatAmount(feeAmount) },
+    ...listHeadCountFacts(t, competition, headCounts),
   ].filter(Boolean);
 
   return (

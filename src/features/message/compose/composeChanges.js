@@ -1,6 +1,16 @@
+import { partition } from 'es-toolkit/array';
+import { FEE_FIELDS } from '../../../domain/accounts/fees';
+import { countAttendees, includesGolf } from '../../../domain/participants/attendance';
+import { PARTICIPATIONS } from '../../../domain/records/participant';
 import { formatHeading, joinLines } from '../../../utils/plainText';
-import { getCarName, getGroupName } from '../../core/labels';
-import { formatStart, getCarTexts, getDetailTexts } from './descriptions';
+import { describeHeadCounts, getCarName, getGroupName } from '../../core/labels';
+import {
+  describeDetails,
+  formatStart,
+  getCarTexts,
+  getDetailTexts,
+  listPartFeeFields,
+} from './descriptions';
 import { buildSection, formatField, formatFields, formatPoliteNames } from './textLayout';
 
 /** The old and the new value of these fields are too long to share a line. */
@@ -80,10 +90,35 @@ const describeDetailChanges = (locale, { before, after, changedFields }) => {
   );
 };
 
+/** Names the `people` of each participation, with the fee that now applies to them. */
+const describeParticipations = (locale, competition, people) =>
+  PARTICIPATIONS.map(participation => {
+    const names = formatPoliteNames(
+      locale,
+      people.filter(person => person.participation === participation),
+    );
+    const fee =
+      listPartFeeFields(competition).length > 0 &&
+      describeDetails(locale, competition, [FEE_FIELDS[participation]]);
+    return names && joinLines(formatField(locale, `participations.${participation}`, names), fee);
+  });
+
 /** Returns the paragraphs of the change notice for `unsentChanges`, a result of compareSnapshots. */
-export const composeChanges = (locale, { competition, unsentChanges, waitingPlayers }) => {
+export const composeChanges = (
+  locale,
+  { competition, participants, unsentChanges, waitingPlayers },
+) => {
   const { t } = locale;
   const { details, groups, cars, unseatedPlayers } = unsentChanges;
+  const [withdrawnPlayers, withdrawnGuests] = partition(
+    unsentChanges.withdrawnPlayers,
+    includesGolf,
+  );
+  const [joinedPlayers, joinedForOnePart] = partition(
+    unsentChanges.joinedPlayers,
+    player => player.participation === 'golf_and_party',
+  );
+  const changedPeople = [...unsentChanges.switchedPlayers, ...joinedForOnePart];
   const describePlayers = (field, players) =>
     formatField(locale, field, formatPoliteNames(locale, players));
   const isWaiting = player => includesPerson(waitingPlayers, player);
@@ -91,8 +126,11 @@ export const composeChanges = (locale, { competition, unsentChanges, waitingPlay
     joinLines(
       formatHeading(t('message.headings.changes', { name: competition.name })),
       describeDetailChanges(locale, details),
-      describePlayers('withdrawnPlayers', unsentChanges.withdrawnPlayers),
-      describePlayers('joinedPlayers', unsentChanges.joinedPlayers),
+      describePlayers('withdrawnPlayers', withdrawnPlayers),
+      describePlayers('withdrawnGuests', withdrawnGuests),
+      describePlayers('joinedPlayers', joinedPlayers),
+      ...describeParticipations(locale, competition, changedPeople),
+      changedPeople.length > 0 && describeHeadCounts(t, countAttendees(participants)),
     ),
     ...groups.map(change => describeRecordChange(locale, change, GROUP_FORMAT)),
     ...cars.map(change => describeRecordChange(locale, change, CAR_FORMAT)),

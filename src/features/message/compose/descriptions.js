@@ -1,5 +1,6 @@
 // How details, starts and cars are written in every type of message. A `get…Texts` function returns
 // the text of each field, for formatFields.
+import { FEE_FIELDS } from '../../../domain/accounts/fees';
 import { joinWords } from '../../../utils/plainText';
 import { getTeeName } from '../../core/labels';
 import { formatFields } from './textLayout';
@@ -7,10 +8,17 @@ import { formatFields } from './textLayout';
 /** The fields of a competition that say when and where to arrive. */
 export const VENUE_FIELDS = ['date', 'courseName', 'courseAddress', 'meetTime'];
 
-/** Returns null when the `field` of `details` is empty. */
+/** Lists the fields of the golf-only and party-only fees that `details` sets. */
+export const listPartFeeFields = details =>
+  [FEE_FIELDS.golf_only, FEE_FIELDS.party_only].filter(field => details[field] !== null);
+
+/** Returns null when the `field` of `details` is empty. An empty fee falls back to feeAmount. */
 export const formatDetail = ({ formatDate, formatAmount }, details, field) => {
-  const formatFee = amount => formatAmount(amount, details.currency);
-  const formatValue = { date: formatDate, feeAmount: formatFee }[field] ?? String;
+  if (Object.values(FEE_FIELDS).includes(field)) {
+    const amount = details[field] ?? details.feeAmount;
+    return amount === null ? null : formatAmount(amount, details.currency);
+  }
+  const formatValue = field === 'date' ? formatDate : String;
   return details[field] === null ? null : formatValue(details[field]);
 };
 

@@ -1,17 +1,24 @@
+import { compact } from 'es-toolkit/array';
 import { View } from 'react-native';
 import Touchable from '../../../components/controls/Touchable';
 import AppText from '../../../components/text/AppText';
+import { isWaiting } from '../../../domain/participants/attendance';
 import { useLocale } from '../../../i18n/locale';
 import { useStyles } from '../../../theme/theme';
 import { radius, size, spacing } from '../../../theme/tokens';
 import { getAttendanceOptions } from '../attendanceOptions';
 import { filterByAttendance } from '../participantFilters';
 
-/** The totals of `participants` as filters. Each count is under its label, so all four fit. */
+/** The totals of `participants` as filters. Each count is under its label, so that they fit. */
 const AttendanceFilter = ({ participants, filter, onChange }) => {
   const { t } = useLocale();
   const styles = useStyles(buildStyles);
-  const options = [{ value: 'all', label: t('common.all') }, ...getAttendanceOptions(t)];
+  const hasWaitingList = filter === 'waiting' || participants.some(isWaiting);
+  const options = compact([
+    { value: 'all', label: t('common.all') },
+    ...getAttendanceOptions(t),
+    hasWaitingList && { value: 'waiting', label: t('participant.waiting') },
+  ]);
 
   return (
     <View role="radiogroup" style={styles.bar}>

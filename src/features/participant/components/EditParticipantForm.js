@@ -1,22 +1,23 @@
 import { useDispatch } from 'react-redux';
 import FormScreen from '../../../components/form/FormScreen';
-import { useRecordForm } from '../../../components/form/useRecordForm';
-import { participantSchema } from '../../../domain/records/participant';
 import { useLocale } from '../../../i18n/locale';
 import { updateParticipant } from '../participantThunks';
+import { useParticipantForm } from '../useParticipantForm';
 import ParticipantFields from './ParticipantFields';
 
 const EditParticipantForm = ({ participant }) => {
   const { t } = useLocale();
   const dispatch = useDispatch();
-  const form = useRecordForm(participantSchema, participant);
+  const { form, customFields, toValues } = useParticipantForm(participant);
   return (
     <FormScreen
       title={t('participant.editTitle')}
       form={form}
-      onSave={values => dispatch(updateParticipant({ id: participant.id, values }))}
+      onSave={values =>
+        dispatch(updateParticipant({ id: participant.id, values: toValues(values) }))
+      }
     >
-      <ParticipantFields />
+      <ParticipantFields customFields={customFields} />
     </FormScreen>
   );
 };

@@ -4,22 +4,23 @@ import { useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import ChoiceCard from '../../../components/controls/ChoiceCard';
 import FormScreen from '../../../components/form/FormScreen';
-import { useRecordForm } from '../../../components/form/useRecordForm';
 import { findEarlierPerson, linkToPerson } from '../../../domain/participants/earlierPeople';
-import { participantSchema } from '../../../domain/records/participant';
 import { useLocale } from '../../../i18n/locale';
 import { replaceParticipant } from '../../replacement/replacementThunks';
-import { addParticipants } from '../participantThunks';
+import { addParticipants, updateParticipant } from '../participantThunks';
 import { describeLink, describePerson } from '../personLabels';
 import { useEarlierPeopleIndex } from '../useEarlierPeople';
+import { useNamesakeQuestion } from '../useNamesakeQuestion';
+import { toAddedValues, useParticipantForm } from '../useParticipantForm';
 import ParticipantFields from './ParticipantFields';
 
 /** With `replacedId`, the new participant is the substitute for that participant. */
-const NewParticipantForm = ({ replacedId, onAddAnother }) => {
+const NewParticipantForm = ({ replacedId, initialValues, onAddAnother }) => {
   const { t } = useLocale();
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const form = useRecordForm(participantSchema);
+  const askForNamesake = useNamesakeQuestion();
+  const { form, customFields, toValues } = useParticipantForm(initialValues);
   const isSubstitute = replacedId !== undefined;
 
   const earlierPeopleIndex = useEarlierPeopleIndex();
@@ -31,10 +32,23 @@ const NewParticipantForm = ({ replacedId, onAddAnother }) => {
   const [declinedPersonId, setDeclinedPersonId] = useState(null);
   const isLinked = earlierPerson !== null && earlierPerson.personId !== declinedPersonId;
 
-  const handleSave = values =>
-    dispatch(
-      addParticipants({ valuesList: [isLinked ? linkToPerson(values, earlierPerson) : values] }),
+  const handleSave = async formValues => {
+    const values = toValues(formValues);
+    const answer = await askForNamesake(values.name);
+    if (answer === null) {
+      return { isSaved: false };
+    }
+    if (!answer.participant) {
+      return dispatch(
+        addParticipants({ valuesList: [isLinked ? linkToPerson(values, earlierPerson) : values] }),
+      );
+    }
+    const { id } = answer.participant;
+    const { isSaved } = dispatch(
+      updateParticipant({ id, values: toAddedValues(values, answer.participant) }),
     );
+    return { isSaved, result: [id] };
+  };
 
   const handleSaved = ([id]) => {
     if (isSubstitute) {
@@ -64,7 +78,12 @@ const NewParticipantForm = ({ replacedId, onAddAnother }) => {
         !isSubstitute && { label: t('participant.saveAndAddAnother'), onSaved: onAddAnother }
       }
     >
-      <ParticipantFields autoFocus hasAttendance={!isSubstitute} linkOffer={linkOffer} />
+      <ParticipantFields
+        customFields={customFields}
+        autoFocus
+        hasAttendance={!isSubstitute}
+        linkOffer={linkOffer}
+      />
     </FormScreen>
   );
 };

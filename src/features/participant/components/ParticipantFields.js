@@ -6,11 +6,18 @@ import TextField from '../../../components/form/TextField';
 import { formatHandicap } from '../../../domain/fields/fieldValues';
 import { useLocale } from '../../../i18n/locale';
 import { callPhone, writeMailTo } from '../../core/deviceActions';
+import CustomValueField from '../../customField/components/CustomValueField';
 import { getAttendanceOptions } from '../attendanceOptions';
 import ContactField from './ContactField';
+import ReplyDetailField from './ReplyDetailField';
 
 /** `linkOffer` is shown under the name. */
-const ParticipantFields = ({ autoFocus = false, hasAttendance = true, linkOffer }) => {
+const ParticipantFields = ({
+  customFields,
+  autoFocus = false,
+  hasAttendance = true,
+  linkOffer,
+}) => {
   const { t } = useLocale();
   const dispatch = useDispatch();
   return (
@@ -31,6 +38,7 @@ const ParticipantFields = ({ autoFocus = false, hasAttendance = true, linkOffer 
           options={getAttendanceOptions(t)}
         />
       )}
+      {hasAttendance && <ReplyDetailField isInUse />}
       <ContactField
         name="phone"
         label={t('participant.phone')}
@@ -54,6 +62,9 @@ const ParticipantFields = ({ autoFocus = false, hasAttendance = true, linkOffer 
         type="signedNumber"
         formatValue={formatHandicap}
       />
+      {customFields.map((field, index) => (
+        <CustomValueField key={field.id} name={`customTexts.${index}`} field={field} />
+      ))}
       <CheckboxField name="needsPickup" label={t('participant.needsPickup')} />
       <TextField
         name="note"
@@ -62,6 +73,7 @@ const ParticipantFields = ({ autoFocus = false, hasAttendance = true, linkOffer 
         type="multiline"
       />
       <MoreDetails>
+        {hasAttendance && <ReplyDetailField isInUse={false} />}
         <TextField
           name="pickupArea"
           label={t('participant.pickupArea')}

@@ -1,16 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useDispatch, useStore } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import RecordRow from '../../../components/list/RecordRow';
 import { useOverlay } from '../../../components/overlay/overlayContext';
 import LabelWithStatus from '../../../components/text/LabelWithStatus';
 import { useLocale } from '../../../i18n/locale';
 import { callPhone, writeMailTo } from '../../core/deviceActions';
-import { describeHandicap, joinDetails } from '../../core/labels';
-import { useNamesakeDetail } from '../../core/participantOptions';
+import { describeHandicap, getStatusLabel, joinDetails } from '../../core/labels';
+import { useRowDetail } from '../../core/participantOptions';
+import { selectWaitingPositions } from '../../core/selectors';
 import { getReplacementMenuItem } from '../../replacement/getReplacementMenuItem';
-import { getAttendanceOptions } from '../attendanceOptions';
-import { deleteParticipant, setAttendance } from '../participantThunks';
+import { ATTENDANCE_TONES } from '../attendanceOptions';
+import { listWaitingListItems } from '../listWaitingListItems';
+import { selectUsesWaitingList } from '../participantSelectors';
+import { deleteParticipant, moveToWaitingListFront, setAttendance } from '../participantThunks';
 import AttendanceChips from './AttendanceChips';
 
 const ParticipantRow = ({ participant }) => {
@@ -19,9 +22,13 @@ const ParticipantRow = ({ participant }) => {
   const dispatch = useDispatch();
   const store = useStore();
   const { showMenu } = useOverlay();
-  const { id, name, phone, email, attendance, needsPickup } = participant;
-  const status = getAttendanceOptions(t).find(option => option.value === attendance);
-  const details = joinDetails(useNamesakeDetail(id), describeHandicap(t, participant));
+  const { id, name, phone, email, attendance, needsPickup, note } = participant;
+  const waitingPosition = useSelector(state => selectWaitingPositions(state).get(id));
+  const status = {
+    label: getStatusLabel(t, participant, waitingPosition),
+    tone: ATTENDANCE_TONES[attendance],
+  };
+  const details = joinDetails(useRowDetail(id), describeHandicap(t, participant));
   const getMenuItems = () => [
     phone && {
       icon: 'phone-outline',
@@ -36,12 +43,25 @@ const ParticipantRow = ({ participant }) => {
       onPress: () => dispatch(writeMailTo(email)),
     },
     getReplacementMenuItem(participant, { store, t, navigation, showMenu }),
+    waitingPosition > 1 && {
+      icon: 'arrow-collapse-up',
+      label: t('participant.moveToFront'),
+      onPress: () => dispatch(moveToWaitingListFront({ id })),
+    },
+    ...(selectUsesWaitingList(store.getState())
+      ? listWaitingListItems(t, [participant], dispatch)
+      : []),
   ];
 
   return (
     <RecordRow
       name={name}
-      hint={joinDetails(status.label, details, needsPickup && t('participant.needsPickup'))}
+      hint={joinDetails(
+        status.label,
+        details,
+        needsPickup && t('participant.needsPickup'),
+        note && t('participant.hasNote'),
+      )}
       onEdit={() => navigation.navigate('ParticipantForm', { id })}
       onDelete={() => dispatch(deleteParticipant({ id }))}
       getMenuItems={getMenuItems}
@@ -55,7 +75,7 @@ const ParticipantRow = ({ participant }) => {
     >
       <LabelWithStatus
         label={name}
-        icons={[needsPickup && 'car-outline']}
+        icons={[needsPickup && 'car-outline', note && 'note-text-outline']}
         status={status}
         detail={details}
       />

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/controls/Button';
 import ChoiceRow from '../../../components/controls/ChoiceRow';
 import EmptyState from '../../../components/feedback/EmptyState';
-import SearchInput from '../../../components/form/SearchInput';
 import DividedList from '../../../components/list/DividedList';
 import ListControls from '../../../components/list/ListControls';
 import AppText from '../../../components/text/AppText';
+import { searchPeople } from '../../../domain/participants/personSearch';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
-import { filterByName } from '../participantFilters';
+import PersonSearchInput from './PersonSearchInput';
 
 const PersonOption = memo(({ personId, onSelect, ...cardProps }) => (
   <ChoiceRow
@@ -29,7 +29,7 @@ const getPersonId = person => person.personId;
 const PersonPicker = ({ people, getDetail, selectedPersonIds, setSelectedPersonIds, children }) => {
   const { t } = useLocale();
   const [query, setQuery] = useState('');
-  const matches = useMemo(() => filterByName(people, query), [people, query]);
+  const matches = useMemo(() => searchPeople(people, query), [people, query]);
   const areAllSelected =
     matches.length > 0 && matches.every(({ personId }) => selectedPersonIds.has(personId));
 
@@ -56,12 +56,7 @@ const PersonPicker = ({ people, getDetail, selectedPersonIds, setSelectedPersonI
   const controls = (
     <ListControls>
       {children}
-      <SearchInput
-        label={t('participant.search')}
-        query={query}
-        onChangeQuery={setQuery}
-        style={styles.search}
-      />
+      <PersonSearchInput query={query} onChangeQuery={setQuery} style={styles.search} />
       <View style={styles.selection}>
         <AppText variant="label" color="secondaryText">
           {t('participant.selectedCount', { total: selectedPersonIds.size })}

@@ -4,7 +4,10 @@ import { useEditedRecord } from '../../core/useEditedRecord';
 import EditParticipantForm from '../components/EditParticipantForm';
 import NewParticipantForm from '../components/NewParticipantForm';
 
-/** The route parameter `id` edits a participant, and `replacedId` adds a substitute for one. */
+/**
+ * The route parameter `id` edits a participant, and `replacedId` adds a substitute for one. A new
+ * participant starts with `initialValues`.
+ */
 const ParticipantFormScreen = ({ route }) => {
   const participant = useEditedRecord(selectParticipants);
   // The inputs are uncontrolled, so "Save and add another" clears them by remounting the form.
@@ -16,6 +19,7 @@ const ParticipantFormScreen = ({ route }) => {
     <NewParticipantForm
       key={formKey}
       replacedId={route.params?.replacedId}
+      initialValues={route.params?.initialValues}
       onAddAnother={() => setFormKey(formKey + 1)}
     />
   );

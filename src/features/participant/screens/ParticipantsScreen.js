@@ -1,20 +1,21 @@
-import { useMemo, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useState } from 'react';
 import FloatingButton from '../../../components/controls/FloatingButton';
 import EmptyState from '../../../components/feedback/EmptyState';
-import SearchInput from '../../../components/form/SearchInput';
 import Screen from '../../../components/layout/Screen';
 import ScrollArea from '../../../components/layout/ScrollArea';
 import DividedList from '../../../components/list/DividedList';
 import { useRetainedFilter } from '../../../components/list/useRetainedFilter';
-import { PARTICIPANT_ORDERS } from '../../../domain/participants/participantOrder';
+import { searchPeople } from '../../../domain/participants/personSearch';
 import { useLocale } from '../../../i18n/locale';
-import { selectParticipants } from '../../core/selectors';
 import AttendanceFilter from '../components/AttendanceFilter';
+import HeadCounts from '../components/HeadCounts';
 import NoParticipants from '../components/NoParticipants';
 import ParticipantRow from '../components/ParticipantRow';
-import { ATTENDANCE_FILTERS, filterByName } from '../participantFilters';
+import PersonSearchInput from '../components/PersonSearchInput';
+import { ATTENDANCE_FILTERS, VALUES_BY_FILTER } from '../participantFilters';
 import { useParticipantsMenu } from '../useParticipantsMenu';
+import { useSortedParticipants } from '../useSortedParticipants';
+import { useWaitingOrderSort } from '../useWaitingOrderSort';
 
 const MAX_COUNT_WITHOUT_SEARCH = 5;
 
@@ -22,25 +23,19 @@ const renderParticipant = ({ item }) => <ParticipantRow participant={item} />;
 
 const ParticipantsScreen = ({ navigation }) => {
   const { t } = useLocale();
-  const participants = useSelector(selectParticipants);
-  const [order, setOrder] = useState('entry');
+  const participants = useSortedParticipants();
   const [query, setQuery] = useState('');
 
-  const sortedParticipants = useMemo(
-    () => PARTICIPANT_ORDERS[order](participants),
-    [order, participants],
-  );
   const { filteredItems, filter, selectFilter } = useRetainedFilter(
-    sortedParticipants,
+    participants,
     ATTENDANCE_FILTERS,
   );
-  const visibleParticipants = filterByName(filteredItems, query);
-  const menuItems = useParticipantsMenu({
-    visibleParticipants,
-    filter,
-    order,
-    onChangeOrder: setOrder,
-  });
+  const sortByWaitingOrder = useWaitingOrderSort(participants);
+  const visibleParticipants = searchPeople(
+    filter === 'waiting' ? sortByWaitingOrder(filteredItems) : filteredItems,
+    query,
+  );
+  const menuItems = useParticipantsMenu({ visibleParticipants, filter });
 
   if (participants.length === 0) {
     return (
@@ -56,13 +51,12 @@ const ParticipantsScreen = ({ navigation }) => {
   return (
     <Screen title={t('hub.participants')} menuItems={menuItems}>
       <AttendanceFilter participants={participants} filter={filter} onChange={selectFilter} />
+      <HeadCounts />
       <DividedList
         data={visibleParticipants}
         renderItem={renderParticipant}
         ListHeaderComponent={
-          hasSearch ? (
-            <SearchInput label={t('participant.search')} query={query} onChangeQuery={setQuery} />
-          ) : null
+          hasSearch ? <PersonSearchInput query={query} onChangeQuery={setQuery} /> : null
         }
         ListEmptyComponent={
           <EmptyState icon="account-search-outline" title={t('common.noMatches')} />
@@ -70,7 +64,9 @@ const ParticipantsScreen = ({ navigation }) => {
       />
       <FloatingButton
         label={t('participant.add')}
-        onPress={() => navigation.navigate('ParticipantForm')}
+        onPress={() =>
+          navigation.navigate('ParticipantForm', { initialValues: VALUES_BY_FILTER[filter] })
+        }
       />
     </Screen>
   );

@@ -6,12 +6,13 @@ import Touchable from '../../../components/controls/Touchable';
 import AmountLine from '../../../components/text/AmountLine';
 import AppText from '../../../components/text/AppText';
 import { isExempt, isFullyPaid } from '../../../domain/accounts/fees';
+import { joinsOnePart, playsGolf } from '../../../domain/participants/attendance';
 import { useLocale } from '../../../i18n/locale';
 import { size, spacing } from '../../../theme/tokens';
 import { useIsLargeText } from '../../../theme/useIsLargeText';
 import { usePaymentMenus } from '../../accounts/usePaymentMenus';
 import CallButton from '../../core/components/CallButton';
-import { getGroupName, joinDetails } from '../../core/labels';
+import { getGroupName, getParticipationLabel, joinDetails } from '../../core/labels';
 import { useNamesakeDetail } from '../../core/participantOptions';
 import { describePaymentDifference } from '../describePaymentDifference';
 import { collectFee, setArrival } from '../receptionThunks';
@@ -28,9 +29,12 @@ const ReceptionRow = ({ row: { id, player, group, feeStatus }, showsCallButton }
   const { name, phone, hasArrived } = player;
   const { feeAmount, paidAmount, owedAmount } = feeStatus;
 
-  const start = group
-    ? joinDetails(getGroupName(t, group), group.startTime)
-    : t('reception.noGroup');
+  const start = joinDetails(
+    group && getGroupName(t, group),
+    group?.startTime,
+    !group && playsGolf(player) && t('reception.noGroup'),
+    joinsOnePart(player) && getParticipationLabel(t, player.participation),
+  );
   const fee = feeAmount === null && paidAmount === 0 ? '' : formatAmount(feeAmount ?? paidAmount);
   const difference = describePaymentDifference(feeStatus, locale);
 

@@ -9,6 +9,7 @@ import Screen from '../../../components/layout/Screen';
 import DividedList from '../../../components/list/DividedList';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
+import { useFieldVisibilityMenuItem } from '../../customField/useFieldVisibilityMenuItem';
 import { getSheetMenuItem } from '../../sheet/exportSheet';
 import { RECEPTION_LIST } from '../buildReceptionSheet';
 import ColumnHeadings from '../components/ColumnHeadings';
@@ -22,9 +23,10 @@ const renderRow = ({ item }) => <ReceptionRow row={item} />;
 const renderRowWithCallButton = ({ item }) => <ReceptionRow row={item} showsCallButton />;
 
 const ReceptionScreen = ({ navigation }) => {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const store = useStore();
-  const rows = useSelector(selectReceptionRows);
+  const rows = useSelector(state => selectReceptionRows(state, language));
+  const fieldVisibilityItem = useFieldVisibilityMenuItem();
   const { visibleRows, filter, selectFilter, query, setQuery } = useReceptionFilter(rows);
 
   if (rows.length === 0) {
@@ -45,7 +47,10 @@ const ReceptionScreen = ({ navigation }) => {
   }
 
   return (
-    <Screen title={t('reception.title')} menuItems={[getSheetMenuItem(RECEPTION_LIST, t, store)]}>
+    <Screen
+      title={t('reception.title')}
+      menuItems={[getSheetMenuItem(RECEPTION_LIST, t, store), fieldVisibilityItem]}
+    >
       <SearchInput
         label={t('common.search')}
         query={query}

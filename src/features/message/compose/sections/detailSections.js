@@ -1,5 +1,5 @@
 import { joinLines } from '../../../../utils/plainText';
-import { describeDetails, formatDetail, VENUE_FIELDS } from '../descriptions';
+import { describeDetails, formatDetail, listPartFeeFields, VENUE_FIELDS } from '../descriptions';
 import { buildSection } from '../textLayout';
 
 export const composeDetails = (locale, { competition }) => {
@@ -15,7 +15,12 @@ export const composeDetails = (locale, { competition }) => {
 export const composeFee = (locale, { competition }) => {
   const { t } = locale;
   const amount = formatDetail(locale, competition, 'feeAmount');
-  return buildSection(t('message.sections.fee'), [amount && t('message.text.fee', { amount })]);
+  return buildSection(t('message.sections.fee'), [
+    joinLines(
+      amount && t('message.text.fee', { amount }),
+      describeDetails(locale, competition, listPartFeeFields(competition)),
+    ),
+  ]);
 };
 
 export const composeNotes = ({ t }, { competition }) =>

@@ -1,6 +1,7 @@
 import { composeChanges } from '../composeChanges';
 import { composeCars } from './composeCars';
 import { composeGroups } from './composeGroups';
+import { composeHeadCounts } from './composeHeadCounts';
 import { composeWinners } from './composeWinners';
 import { composeDetails, composeFee, composeNotes, composeReplyDeadline } from './detailSections';
 
@@ -11,6 +12,7 @@ import { composeDetails, composeFee, composeNotes, composeReplyDeadline } from '
 export const SECTION_COMPOSERS = {
   details: composeDetails,
   groups: composeGroups,
+  headCounts: composeHeadCounts,
   cars: composeCars,
   fee: composeFee,
   notes: composeNotes,

@@ -1,0 +1,4 @@
+import CustomFieldFormScreen from './screens/CustomFieldFormScreen';
+import CustomFieldsScreen from './screens/CustomFieldsScreen';
+
+export default { CustomFields: CustomFieldsScreen, CustomFieldForm: CustomFieldFormScreen };

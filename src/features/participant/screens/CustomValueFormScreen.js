@@ -1,0 +1,36 @@
+import { useDispatch } from 'react-redux';
+import { object } from 'yup';
+import FormScreen from '../../../components/form/FormScreen';
+import { useRecordForm } from '../../../components/form/useRecordForm';
+import { customValueField } from '../../../domain/records/customField';
+import { useLocale } from '../../../i18n/locale';
+import { selectCustomFields } from '../../core/selectors';
+import { useEditedRecord } from '../../core/useEditedRecord';
+import CustomValueField from '../../customField/components/CustomValueField';
+import { setCustomValue } from '../participantThunks';
+
+const valueSchema = object({ value: customValueField });
+
+/** Gives the participants `route.params.participantIds` one value of the custom field `id`. */
+const CustomValueFormScreen = ({ navigation, route }) => {
+  const { t } = useLocale();
+  const dispatch = useDispatch();
+  const field = useEditedRecord(selectCustomFields);
+  const form = useRecordForm(valueSchema);
+  const ids = route.params.participantIds;
+
+  return (
+    <FormScreen
+      title={t('participant.selectedCount', { total: ids.length })}
+      form={form}
+      onSave={({ value }) =>
+        dispatch(setCustomValue({ ids, values: { customEntries: [[field.name, value]] } }))
+      }
+      onSaved={() => navigation.pop(2)}
+    >
+      <CustomValueField name="value" field={field} hint={t('customField.blankHint')} isLast />
+    </FormScreen>
+  );
+};
+
+export default CustomValueFormScreen;
