@@ -25,6 +25,7 @@ const COLLECTION_LABEL_KEYS = {
   cars: 'hub.cars',
   carPassengers: 'hub.cars',
   prizes: 'hub.prizes',
+  prizeWinners: 'hub.prizes',
   runSheetItems: 'hub.runSheet',
   tasks: 'hub.tasks',
   messageTemplates: 'hub.message',
