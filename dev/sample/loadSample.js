@@ -26,7 +26,7 @@ const addCompetition = (repository, texts, { name, dayCount, people }) => {
   });
   const participantIds = repository.addParticipants({ competitionId, valuesList: people });
   repository.autoFillGroups({ competitionId });
-  addPrizes(repository, texts, competitionId, dayCount < 0 ? participantIds : null);
+  addPrizes(repository, texts, competitionId, { isPast: dayCount < 0 });
   addRunSheet(repository, texts, competitionId);
   return { competitionId, participantIds };
 };

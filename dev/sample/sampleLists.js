@@ -2,15 +2,16 @@
 import { getDateFromToday } from './getDateFromToday';
 
 // With 24 players, this total makes each closing balance equal the next one brought forward.
-const PRIZE_COSTS = [22000, 15000, 10000, 10000, 5500, 4900, 3000];
-const UPCOMING_PRIZE_STATUSES = [
-  'ready',
-  'ordered',
-  'ordered',
-  'not_started',
-  'ready',
-  'ready',
-  'not_started',
+const PRIZE_PLANS = [
+  { costAmount: 20000, status: 'ready' },
+  { costAmount: 12000, status: 'ordered' },
+  { costAmount: 8000, status: 'ordered' },
+  { costAmount: 7000, status: 'not_started' },
+  { costAmount: 4500, status: 'ready' },
+  { costAmount: 3900, status: 'ready' },
+  { recipients: 'group', status: 'ready' },
+  { costAmount: 3000, status: 'not_started' },
+  { costAmount: 500, recipients: 'everyone', status: 'ordered' },
 ];
 const RUN_SHEET_TIMES = ['07:00', '07:30', '08:00', '14:45'];
 const TASK_PLANS = [
@@ -21,20 +22,29 @@ const TASK_PLANS = [
   { dayCount: 17, done: false },
 ];
 
-/** With `winnerIds`, every prize has been handed out to one of those participants. */
-export const addPrizes = (repository, texts, competitionId, winnerIds) =>
-  texts.prizes.forEach(([rankLabel, itemName], index) =>
+/** With `isPast`, every prize has been handed out. The competition must have a group. */
+export const addPrizes = (repository, texts, competitionId, { isPast }) => {
+  const data = repository.getCompetitionData({ competitionId });
+  const attendeeIds = data.participants
+    .filter(({ attendance }) => attendance === 'attending')
+    .map(({ id }) => id);
+  const teamIds = data.groupMembers
+    .filter(({ groupId }) => groupId === data.groups[0].id)
+    .map(({ participantId }) => participantId);
+  texts.prizes.forEach(([rankLabel, itemName, donorName], index) => {
+    const { costAmount, status, recipients = 'person' } = PRIZE_PLANS[index];
+    const { quantity, winnerIds } = {
+      person: { quantity: 1, winnerIds: [attendeeIds[(5 * index + 2) % attendeeIds.length]] },
+      group: { quantity: teamIds.length, winnerIds: teamIds },
+      everyone: { quantity: attendeeIds.length, winnerIds: [] },
+    }[recipients];
+    const outcome = isPast ? { status: 'handed_out', winnerIds } : { status };
     repository.savePrize({
       competitionId,
-      values: {
-        rankLabel,
-        itemName,
-        costAmount: PRIZE_COSTS[index],
-        status: winnerIds ? 'handed_out' : UPCOMING_PRIZE_STATUSES[index],
-        winnerParticipantId: winnerIds?.[(5 * index + 2) % winnerIds.length],
-      },
-    }),
-  );
+      values: { rankLabel, itemName, donorName, costAmount, quantity, ...outcome },
+    });
+  });
+};
 
 export const addRunSheet = (repository, texts, competitionId) =>
   repository.addRunSheetItems({

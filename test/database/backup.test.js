@@ -161,7 +161,7 @@ describe('a competition that differs', () => {
     const [, ben, , dee] = copy.participants;
     expect(copy).toMatchObject({
       cars: [{ driverParticipantId: ben.id }],
-      prizes: [{ winnerParticipantId: ben.id }],
+      prizeWinners: [{ prizeId: copy.prizes[0].id, participantId: ben.id }],
       payments: [{ participantId: dee.id }],
     });
   });

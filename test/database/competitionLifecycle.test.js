@@ -11,10 +11,14 @@ const seedFullCompetition = async () => {
   const { connection, competitionId, getId } = seed;
   const insertRecord = (table, values) =>
     insertRecords(connection, table, [{ id: table, competitionId, sortOrder: 1, ...values }]);
-  insertRecord('prizes', {
-    rankLabel: 'Winner',
-    status: 'handed_out',
-    winnerParticipantId: getId('Ann'),
+  seed.write('savePrize', {
+    values: {
+      rankLabel: 'Winner',
+      quantity: 2,
+      donorName: 'Pro Shop',
+      status: 'handed_out',
+      winnerIds: [getId('Ann')],
+    },
   });
   insertRecord('tasks', {
     title: 'Book',
@@ -89,11 +93,12 @@ describe('a duplicate', () => {
     expect(duplicate).toMatchObject({ groups: [], groupMembers: [], cars: [], carPassengers: [] });
   });
 
-  test('has the prizes not started and without winners', async () => {
+  test('has the prizes not started, without winners or donors', async () => {
     const { duplicate } = await createDuplicate();
     expect(duplicate.prizes).toMatchObject([
-      { rankLabel: 'Winner', status: 'not_started', winnerParticipantId: null },
+      { rankLabel: 'Winner', quantity: 2, donorName: null, status: 'not_started' },
     ]);
+    expect(duplicate.prizeWinners).toEqual([]);
   });
 
   test('has the tasks open, with due dates shifted by the change of date', async () => {

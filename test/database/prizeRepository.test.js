@@ -11,7 +11,7 @@ const seedPrizes = async () => {
 const seedWinner = async () => {
   const database = await seedCompetition({ players: ['Ann'] });
   const winnerId = database.getId('Ann');
-  database.write('savePrize', { values: { rankLabel: 'Cup', winnerParticipantId: winnerId } });
+  database.write('savePrize', { values: { rankLabel: 'Cup', winnerIds: [winnerId] } });
   return { ...database, winnerId };
 };
 
@@ -35,14 +35,35 @@ test('movePrize counts positions without a deleted prize', async () => {
 test('deleting the winner keeps the prize and clears the link', async () => {
   const { write, getData, winnerId } = await seedWinner();
   write('deleteParticipant', { id: winnerId });
-  expect(getData().prizes).toMatchObject([{ rankLabel: 'Cup', winnerParticipantId: null }]);
+  expect(getData()).toMatchObject({ prizes: [{ rankLabel: 'Cup' }], prizeWinners: [] });
 });
 
 test('a winner from another competition is refused', async () => {
   const database = await seedWinner();
   const { write } = await seedCompetition({ database });
-  const values = { rankLabel: 'Cup', winnerParticipantId: database.winnerId };
+  const values = { rankLabel: 'Cup', winnerIds: [database.winnerId] };
   expect(() => write('savePrize', { values })).toThrow('RECORD_NOT_FOUND');
+});
+
+test('addPrizes adds nothing when one prize is invalid', async () => {
+  const { write, getData } = await seedCompetition();
+  expect(() => write('addPrizes', { valuesList: [{ rankLabel: 'Cup' }, {}] })).toThrow();
+  expect(getData().prizes).toEqual([]);
+});
+
+test('savePrizeItems changes only the item and the cost', async () => {
+  const { write, getData } = await seedWinner();
+  const previousData = getData();
+  const item = { id: previousData.prizes[0].id, itemName: 'Wine', costAmount: 3000 };
+  write('savePrizeItems', { values: { items: [item] } });
+  expect(getData()).toEqual({ ...previousData, prizes: [{ ...previousData.prizes[0], ...item }] });
+});
+
+test('savePrizeItems refuses a prize of another competition', async () => {
+  const database = await seedPrizes();
+  const { write } = await seedCompetition({ database });
+  const values = { items: [{ id: database.ids[0], itemName: 'Wine' }] };
+  expect(() => write('savePrizeItems', { values })).toThrow('RECORD_NOT_FOUND');
 });
 
 test('deleting a prize of another competition is refused', async () => {

@@ -9,18 +9,17 @@ const seedAssignments = () =>
   });
 
 /** Links `participantId` from a new row of `table`, without the repository's checks. */
-const insertLink = ({ connection, competitionId, groupIds, carIds }, table, participantId) => {
+const insertLink = (
+  { connection, competitionId, groupIds, carIds, write },
+  table,
+  participantId,
+) => {
+  const prizeId = write('savePrize', { values: { rankLabel: 'Winner' } });
   const rowsByTable = {
     groupMembers: { participantId, groupId: groupIds[1], slot: 1 },
     carPassengers: { participantId, carId: carIds[1], sortOrder: 2 },
     cars: { id: 'car', number: 3, capacity: 4, driverParticipantId: participantId },
-    prizes: {
-      id: 'prize',
-      rankLabel: 'Winner',
-      status: 'ready',
-      sortOrder: 1,
-      winnerParticipantId: participantId,
-    },
+    prizeWinners: { id: 'winner', prizeId, participantId, sortOrder: 1 },
   };
   insertRecords(connection, table, [{ ...rowsByTable[table], competitionId }]);
 };
@@ -34,7 +33,7 @@ test.each([
   expect(() => insertLink(seed, table, seed.getId(name))).toThrow('UNIQUE constraint failed');
 });
 
-test.each(['carPassengers', 'cars', 'prizes'])(
+test.each(['carPassengers', 'cars', 'prizeWinners'])(
   'a foreign key of %s rejects a participant of another competition',
   async table => {
     const seed = await seedAssignments();

@@ -1,4 +1,3 @@
-import { insertRecords } from '../../src/database/statements';
 import { seedCompetition } from '../support/seedCompetition';
 import { writeWithUndo } from './support/writeWithUndo';
 
@@ -8,16 +7,7 @@ const seedAssignedPlayers = async () => {
     groups: [['Ann', 'Ben']],
     cars: [{ driver: 'Ann', passengers: ['Ben'], capacity: 2 }],
   });
-  insertRecords(seed.connection, 'prizes', [
-    {
-      id: 'prize',
-      competitionId: seed.competitionId,
-      rankLabel: 'Winner',
-      status: 'ready',
-      winnerParticipantId: seed.getId('Ann'),
-      sortOrder: 1,
-    },
-  ]);
+  seed.write('savePrize', { values: { rankLabel: 'Winner', winnerIds: [seed.getId('Ann')] } });
   return seed;
 };
 
@@ -27,7 +17,7 @@ const deleteWithUndo = (seed, name) =>
 test('deleting a participant clears their prize link', async () => {
   const seed = await seedAssignedPlayers();
   deleteWithUndo(seed, 'Ann');
-  expect(seed.getData().prizes).toMatchObject([{ winnerParticipantId: null }]);
+  expect(seed.getData().prizeWinners).toEqual([]);
 });
 
 test.each([

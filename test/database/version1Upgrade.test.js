@@ -5,6 +5,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { calculateAccounts } from '../../src/domain/accounts/accounts';
 import { listRecords } from '../../src/domain/competition/competitionData';
+import { buildPrizeViews } from '../../src/domain/prizes/prizes';
 import { findRuleViolation } from '../../src/domain/rules/findRuleViolation';
 import { selectUnsentChanges } from '../../src/features/message/messageSelectors';
 import { dumpTables, importBackupText } from '../support/backupFixtures';
@@ -28,8 +29,12 @@ const renameAmountFields = record =>
     field === 'amountYen' ? 'amount' : field.replace(/Yen$/, 'Amount'),
   );
 
+const readVersion1Prizes = data =>
+  buildPrizeViews(data).map(prize => ({ ...prize, winnerParticipantId: prize.winnerIds[0] }));
+
 /** For each version 1 table, its records in competition `data`, with the version 1 fields. */
-const readVersion1Records = (data, table) => listRecords(data, table);
+const readVersion1Records = (data, table) =>
+  table === 'prizes' ? readVersion1Prizes(data) : listRecords(data, table);
 
 describe.each([
   ['database', openDatabaseFixture],

@@ -9,10 +9,10 @@ const flattenTree = (tree, prefix = '') =>
     typeof value === 'string' ? [[prefix + name, value]] : flattenTree(value, `${prefix}${name}.`),
   );
 
-/** Japanese and Chinese have no singular, so a plural is represented by its `_other` form. */
+/** Japanese and Chinese have only the `_other` form of a plural or an ordinal. */
 const listEntries = language =>
   TRANSLATION_FILES.flatMap(file => flattenTree(file[language])).filter(
-    ([key]) => !key.endsWith('_one'),
+    ([key]) => !/_(one|two|few)$/.test(key),
   );
 
 const listPlaceholdersByKey = language =>

@@ -52,15 +52,18 @@ const SEED = {
   ],
 };
 
-const buildRecords = ({ getId }) => ({
+const buildRecords = ({ competitionId, getId }) => ({
   pairRules: { kind: 'apart', firstParticipantId: getId('Ann'), secondParticipantId: getId('Cy') },
   prizes: {
     rankLabel: 'Winner',
     itemName: 'Putter',
     costAmount: 9000,
     status: 'ready',
-    winnerParticipantId: getId('Ben'),
+    quantity: 2,
+    donorName: 'Pro Shop',
+    entryOrder: 3,
   },
+  prizeWinners: { prizeId: `${competitionId}-prizes`, participantId: getId('Ben') },
   runSheetItems: {
     time: '07:00',
     title: 'Check-in',

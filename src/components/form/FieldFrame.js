@@ -5,21 +5,32 @@ import AppText from '../text/AppText';
 import { useFieldRef } from './useFieldScroll';
 
 /** The label, hint and validation message around a control. `error` is react-hook-form's. */
-const FieldFrame = ({ name, label, hint, isRequired = false, error, accessory, children }) => {
+const FieldFrame = ({
+  name,
+  label,
+  hint,
+  isRequired = false,
+  isLabelHidden = false,
+  error,
+  accessory,
+  children,
+}) => {
   const fieldRef = useFieldRef(name);
   const { t } = useLocale();
   return (
     <View ref={fieldRef} collapsable={false} style={styles.field}>
-      <View style={styles.labels}>
-        <AppText variant="label" color="secondaryText">
-          {label}
-        </AppText>
-        {isRequired && (
-          <AppText variant="caption" color="accentText">
-            {t('common.required')}
+      {!isLabelHidden && (
+        <View style={styles.labels}>
+          <AppText variant="label" color="secondaryText">
+            {label}
           </AppText>
-        )}
-      </View>
+          {isRequired && (
+            <AppText variant="caption" color="accentText">
+              {t('common.required')}
+            </AppText>
+          )}
+        </View>
+      )}
       <View style={styles.row}>
         <View style={styles.control}>{children}</View>
         {accessory}

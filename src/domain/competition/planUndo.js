@@ -22,7 +22,6 @@ const FALLBACKS = {
   groupMembers: ({ current }) => current,
   carPassengers: ({ current }) => current,
   cars: ({ record }) => ({ ...record, driverParticipantId: null }),
-  prizes: ({ record }) => ({ ...record, winnerParticipantId: null }),
   // A payer who still exists has a newer payment, which is their total and so includes this one.
   payments: ({ record }, { participants }) =>
     participants.has(record.participantId) ? null : { ...record, participantId: null },

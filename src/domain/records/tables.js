@@ -12,6 +12,7 @@ import { pairRuleTable } from './pairRule';
 import { participantTable } from './participant';
 import { paymentTable } from './payment';
 import { prizeTable } from './prize';
+import { prizeWinnerTable } from './prizeWinner';
 import { runSheetItemTable } from './runSheetItem';
 import { sentSnapshotTable } from './sentSnapshot';
 import { taskTable } from './task';
@@ -38,6 +39,7 @@ const TABLE_LIST = [
   carTable,
   carPassengerTable,
   prizeTable,
+  prizeWinnerTable,
   runSheetItemTable,
   taskTable,
   messageTemplateTable,

@@ -6,6 +6,7 @@ import { buildCarViews } from '../cars/carViews';
 import { MAX_SHOTGUN_GROUP_COUNT } from '../groups/startTimes';
 import { isAttending, isPartyOnly, isWaiting } from '../participants/attendance';
 import { listUnknownValueKeys } from '../participants/customValues';
+import { hasMoreWinnersThanItems } from '../prizes/prizes';
 import { getRulePair } from '../records/pairRule';
 import { COLLECTIONS, listLinks, TABLES } from '../records/tables';
 import { GROUP_CAPACITY, MAX_CUSTOM_FIELD_COUNT, MAX_RECORD_COUNT } from './limits';
@@ -106,6 +107,7 @@ const VIOLATION_CHECKS = {
   groupOverCapacity: hasOverfullGroup,
   carOverCapacity: data => buildCarViews(data).some(car => car.freeSeatCount < 0),
   tooManyShotgunGroups: hasTooManyShotgunGroups,
+  moreWinnersThanItems: hasMoreWinnersThanItems,
   duplicateRecord: data =>
     hasDuplicateKey(data) || hasDuplicatePair(data) || hasDuplicateFieldName(data),
 };

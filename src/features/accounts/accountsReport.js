@@ -2,6 +2,7 @@
 import { calculateAccounts } from '../../domain/accounts/accounts';
 import { toDateString } from '../../utils/dateTime';
 import { formatHeading, joinLines, joinParagraphs } from '../../utils/plainText';
+import { describeDonations, listDonations } from '../prize/prizeTexts';
 import { listBalanceNotes, listExpenseLines, listIncomeLines } from './ledgerLines';
 
 const isReported = line => line.isEntry || line.amount !== 0;
@@ -48,15 +49,23 @@ export const composeReportText = (data, locale, today) => {
       amount: formatAmount(amount),
     });
 
+  const donations = describeDonations(locale, data.prizes);
   return joinParagraphs([
     joinLines(t('accounts.text.subject', { name }), formatDate(date), courseName),
     ...sections.map(({ heading, lines, total }) =>
       joinLines(formatHeading(heading), ...[...lines, total].map(formatLine)),
     ),
     joinLines(formatHeading(formatLine(balance)), ...notes),
+    ...(donations ? [joinLines(formatHeading(t('prize.donors.reportHeading')), donations)] : []),
     joinLines(...signature),
   ]);
 };
+
+const buildDonorTable = (t, donations) => ({
+  heading: t('prize.donors.reportHeading'),
+  columns: [{ label: t('prize.donor'), width: 51 }, { label: t('prize.itemName') }],
+  rows: donations.map(({ name, items }) => ({ cells: [name, items] })),
+});
 
 export const buildReportSheet = (data, locale, today) => {
   const { t, formatAmount } = locale;
@@ -68,6 +77,7 @@ export const buildReportSheet = (data, locale, today) => {
     formatAmount(amount),
   ];
   const toTotalRow = line => ({ cells: toCells(line), isTotal: true });
+  const donations = listDonations(locale, data.prizes);
 
   return {
     title: t('accounts.report'),
@@ -87,6 +97,7 @@ export const buildReportSheet = (data, locale, today) => {
           toTotalRow(balance),
         ],
       },
+      ...(donations.length > 0 ? [buildDonorTable(t, donations)] : []),
     ],
     notes: [...notes, ...signature],
   };

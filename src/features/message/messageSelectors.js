@@ -47,7 +47,7 @@ export const selectMessageSource = createSelector(
     ungroupedPlayers,
     cars,
     waitingPlayers: unseatedPlayers.filter(player => player.needsPickup),
-    awardedPrizes: buildPrizeViews(data).filter(prize => prize.winnerName !== null),
+    prizes: buildPrizeViews(data),
     unsentChanges,
   }),
 );

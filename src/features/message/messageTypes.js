@@ -35,9 +35,8 @@ export const MESSAGE_DEFINITIONS = {
     icon: 'trophy-outline',
     optionalSections: [],
     fixedSections: ['winners'],
-    isRecipient: (participant, { awardedPrizes }) =>
-      isAttending(participant) ||
-      awardedPrizes.some(prize => prize.winnerParticipantId === participant.id),
+    isRecipient: (participant, { prizes }) =>
+      isAttending(participant) || prizes.some(prize => prize.winnerIds.includes(participant.id)),
   },
 };
 

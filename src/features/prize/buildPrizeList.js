@@ -1,25 +1,56 @@
+import { isAttending } from '../../domain/participants/attendance';
 import { buildPrizeViews } from '../../domain/prizes/prizes';
+import { joinDetails } from '../core/labels';
 import { getHonorificsNote } from '../sheet/sheetTexts';
+import { describeItem, formatDonorName } from './prizeTexts';
+
+/** Returns a cell for each winner of `prize`, then an empty one for each name to write in. */
+const listWinnerCells = (t, { winners, quantity, isGift, isWonByEveryone }) => {
+  if (isWonByEveryone) {
+    return [t('prize.everyone')];
+  }
+  const cells = winners.map(winner => ({
+    text: winner.name,
+    detail: joinDetails(winner.reading, !isAttending(winner) && t('prize.notAttending')),
+    isStrong: true,
+  }));
+  const rowCount = isGift ? Math.max(cells.length, 1) : quantity;
+  return Array.from({ length: rowCount }, (_cell, index) => cells[index] ?? null);
+};
+
+const buildPrizeRows = (t, prize, number) => {
+  const [firstCell, ...otherCells] = listWinnerCells(t, prize);
+  const itemCell = {
+    text: describeItem(prize),
+    detail: prize.donorName && t('prize.donatedBy', { name: formatDonorName(t, prize.donorName) }),
+  };
+  return [
+    {
+      cells: [number, { text: prize.rankLabel, isStrong: true }, itemCell, firstCell],
+      hasDivider: true,
+    },
+    ...otherCells.map(cell => ({ cells: [null, null, null, cell] })),
+  ];
+};
 
 /**
- * The prizes in presentation order. The people who receive them read it, so it has no costs or
- * statuses. A winner who is not yet known can be written in by hand.
+ * The presenter's list, in presentation order. The people who receive the prizes may see it, so it
+ * has no costs or statuses.
  */
 export const buildPrizeList = (data, { t, language }) => ({
   title: t('prize.listTitle'),
+  isLargeType: true,
   facts: [t('prize.count', { count: data.prizes.length }), t('prize.inPresentationOrder')],
   tables: [
     {
       isSpacious: true,
       columns: [
-        { label: t('prize.number'), width: 7, align: 'center' },
+        { label: t('prize.number'), width: 8, align: 'center' },
         { label: t('prize.rankLabel'), width: 29 },
         { label: t('prize.itemName') },
-        { label: t('prize.winner'), width: 30 },
+        { label: t('prize.winner'), width: 32 },
       ],
-      rows: buildPrizeViews(data).map(({ rankLabel, itemName, winnerName }, index) => ({
-        cells: [index + 1, { text: rankLabel, isStrong: true }, itemName, winnerName],
-      })),
+      rows: buildPrizeViews(data).flatMap((prize, index) => buildPrizeRows(t, prize, index + 1)),
     },
   ],
   notes: [getHonorificsNote(language)],

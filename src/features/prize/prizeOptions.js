@@ -1,8 +1,13 @@
 import { isAttending } from '../../domain/participants/attendance';
 import { PRIZE_STATUSES } from '../../domain/records/prize';
-import { getAttendanceLabel } from '../core/labels';
+import { indexBy } from '../../utils/collections';
+import { getAttendanceLabel, getGroupName } from '../core/labels';
 import { toParticipantOption } from '../core/participantOptions';
-import { selectParticipants } from '../core/selectors';
+import {
+  selectGroupsByParticipantId,
+  selectGroupViews,
+  selectParticipants,
+} from '../core/selectors';
 
 const STATUS_TONES = {
   not_started: 'neutral',
@@ -31,3 +36,47 @@ export const getWinnerOptions = (t, state) =>
         !isAttending(participant) && getAttendanceLabel(t, participant.attendance),
       ),
     );
+
+const toPersonChoice = ({ value, label, detail }) => ({
+  id: value,
+  ids: [value],
+  label,
+  detail,
+  searchTexts: [label, detail],
+});
+
+/**
+ * Lists the choices for a prize of `quantity` items, each of which selects the participants `ids`:
+ * everyone if the items suffice, each group above its members, and then the people without a group.
+ */
+export const listWinnerChoices = (t, state, quantity) => {
+  const personChoices = getWinnerOptions(t, state).map(toPersonChoice);
+  const choicesById = indexBy(personChoices, 'id');
+  const groupsByParticipantId = selectGroupsByParticipantId(state);
+  const attendeeIds = selectParticipants(state)
+    .filter(isAttending)
+    .map(({ id }) => id);
+
+  const listGroupChoices = group => {
+    const label = getGroupName(t, group);
+    const ids = group.members.map(({ id }) => id);
+    const memberChoices = ids.map(id => ({ ...choicesById.get(id), isMember: true }));
+    const searchTexts = [label, ...memberChoices.flatMap(choice => choice.searchTexts)];
+    return [{ id: group.id, ids, label, searchTexts }, ...memberChoices];
+  };
+
+  const everyoneChoice = {
+    id: 'everyone',
+    ids: attendeeIds,
+    label: t('prize.everyone'),
+    searchTexts: [],
+  };
+  const hasItemForEveryone = attendeeIds.length > 1 && attendeeIds.length <= quantity;
+  return [
+    ...(hasItemForEveryone ? [everyoneChoice] : []),
+    ...selectGroupViews(state)
+      .filter(group => group.members.length > 0)
+      .flatMap(listGroupChoices),
+    ...personChoices.filter(({ id }) => !groupsByParticipantId.has(id)),
+  ];
+};

@@ -1,42 +1,29 @@
 import { useStore } from 'react-redux';
 import { useOverlay } from '../../components/overlay/overlayContext';
+import { getNextPrizeStatus } from '../../domain/prizes/prizes';
 import { useLocale } from '../../i18n/locale';
 import { selectPrizes } from '../core/selectors';
-import { getStatusOptions, getWinnerOptions } from './prizeOptions';
+import { getStatusOptions } from './prizeOptions';
 import { movePrize, updatePrize } from './prizeThunks';
 
-/** A menu reads the state when it opens, so the card of `prize` subscribes to nothing. */
-export const usePrizeMenus = prize => {
+/** A menu reads the state when it opens, so the row of `prize`, a prize view, subscribes to nothing. */
+export const usePrizeMenus = (prize, onChooseWinners) => {
   const { t } = useLocale();
   const { dispatch, getState } = useStore();
   const { showMenu } = useOverlay();
   const { id, rankLabel: name } = prize;
 
-  const updateField = (field, value) =>
-    dispatch(updatePrize({ id, values: { ...prize, [field]: value } }));
-
-  const showFieldMenu = (field, options, menu) =>
-    showMenu({
-      ...menu,
-      items: options.map(option => ({
-        ...option,
-        isSelected: option.value === prize[field],
-        onPress: () => updateField(field, option.value),
-      })),
-    });
+  const setStatus = status => dispatch(updatePrize({ id, values: { ...prize, status } }));
 
   const showStatusMenu = () =>
-    showFieldMenu('status', getStatusOptions(t), { title: t('prize.statusTitle', { name }) });
-
-  const showWinnerMenu = () => {
-    const options = getWinnerOptions(t, getState());
-    const clearOption = { value: null, icon: 'close', label: t('prize.clearWinner') };
-    showFieldMenu(
-      'winnerParticipantId',
-      prize.winnerParticipantId === null ? options : [clearOption, ...options],
-      { title: t('prize.winnerTitle', { name }), emptyText: t('participant.emptyTitle') },
-    );
-  };
+    showMenu({
+      title: t('prize.statusTitle', { name }),
+      items: getStatusOptions(t).map(({ value, label }) => ({
+        label,
+        isSelected: value === prize.status,
+        onPress: () => setStatus(value),
+      })),
+    });
 
   const showMoveMenu = () =>
     showMenu({
@@ -49,11 +36,29 @@ export const usePrizeMenus = prize => {
       })),
     });
 
+  const winnerAction = {
+    icon: 'account-star-outline',
+    label: prize.quantity > 1 ? t('prize.chooseWinners') : t('prize.chooseWinner'),
+    onPress: () => onChooseWinners(id),
+  };
+
   const getMenuItems = () => [
     { icon: 'progress-check', label: t('prize.changeStatus'), onPress: showStatusMenu },
-    { icon: 'account-star-outline', label: t('prize.chooseWinner'), onPress: showWinnerMenu },
+    winnerAction,
     { icon: 'swap-vertical', label: t('common.moveTo'), onPress: showMoveMenu },
   ];
 
-  return { updateField, showWinnerMenu, getMenuItems };
+  /** Returns `{ label, onPress }`, or null when nothing is left to do. */
+  const getNextAction = isBeforeDate => {
+    if (!isBeforeDate && !prize.isGift && prize.winners.length < prize.quantity) {
+      return winnerAction;
+    }
+    if (prize.status === 'handed_out') {
+      return null;
+    }
+    const status = isBeforeDate ? getNextPrizeStatus(prize.status) : 'handed_out';
+    return { label: t(`prize.markAs.${status}`), onPress: () => setStatus(status) };
+  };
+
+  return { getMenuItems, getNextAction };
 };

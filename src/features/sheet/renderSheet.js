@@ -1,5 +1,6 @@
 import Mustache from 'mustache';
 import { toDateString, toTimeString } from '../../utils/dateTime';
+import { joinWords } from '../../utils/plainText';
 import { joinDetails } from '../core/labels';
 import { SHEET_TEMPLATE } from './sheetTemplate';
 
@@ -29,7 +30,7 @@ const toTableView = ({ heading, isSpacious = false, columns, rows }) => ({
  * Returns the HTML of an A4 sheet, with all text escaped and the current time as its revision.
  * `sheet` is plain data:
  *
- *   { title, facts?: [text], tables: [table], notes?: [text], isSinglePage? }
+ *   { title, facts?: [text], tables: [table], notes?: [text], isSinglePage?, isLargeType? }
  *   table:  { heading?, isSpacious?, columns: [column], rows: [row] }
  *   column: { label, width? (percent), align? ("left", "center", "right"), isCheckbox? }
  *   row:    { cells: [cell], isTotal?, hasDivider? }
@@ -43,7 +44,7 @@ export const renderSheet = (sheet, competition, { t, languageTag, formatDate }) 
   return Mustache.render(SHEET_TEMPLATE, {
     languageTag,
     title: sheet.title,
-    isSinglePage: sheet.isSinglePage ?? false,
+    bodyClass: joinWords(sheet.isSinglePage && 'single-page', sheet.isLargeType && 'large-type'),
     revision: t('sheet.revision', { date: formatDate(toDateString(now)), time: toTimeString(now) }),
     competitionName: competition.name,
     subtitle: joinDetails(formatDate(competition.date), competition.courseName),

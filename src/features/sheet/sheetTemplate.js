@@ -12,6 +12,7 @@ const STYLES = `
     -webkit-print-color-adjust: exact; print-color-adjust: exact;
   }
   .single-page { font-size: 12pt; }
+  .large-type { font-size: 14pt; }
   h1, h2, p { margin: 0; }
   p, th, td { white-space: pre-line; }
   header { padding-bottom: 0.6em; border-bottom: 2pt solid #000; }
@@ -53,7 +54,7 @@ export const SHEET_TEMPLATE = `<!DOCTYPE html>
 <style>${STYLES}</style>
 <script id="pagination">${PAGINATION_SCRIPT}</script>
 </head>
-<body{{#isSinglePage}} class="single-page"{{/isSinglePage}}>
+<body{{#bodyClass}} class="{{bodyClass}}"{{/bodyClass}}>
 <header>
   <div class="masthead"><p class="title">{{title}}</p><p class="revision">{{revision}}</p></div>
   <h1>{{competitionName}}</h1>

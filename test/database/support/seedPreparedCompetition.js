@@ -34,7 +34,7 @@ export const seedPreparedCompetition = async playerCount => {
     const driverParticipantId = pairIndex === 0 ? null : secondId;
     const carId = write('addCar', { values: { driverParticipantId } });
     write('moveToCar', { participantId: firstId, carId });
-    write('savePrize', { values: { rankLabel: 'Prize', winnerParticipantId: firstId } });
+    write('savePrize', { values: { rankLabel: 'Prize', winnerIds: [firstId] } });
     write('savePairRule', {
       values: { kind: 'together', firstParticipantId: firstId, secondParticipantId: secondId },
     });

@@ -23,6 +23,9 @@ const listBrokenRules = data => {
     'no car exceeds its capacity': data.cars.every(
       ({ id, capacity }) => countRecords('carPassengers', 'carId', id) + 1 <= capacity,
     ),
+    'no prize has more winners than items': data.prizes.every(
+      ({ id, quantity }) => countRecords('prizeWinners', 'prizeId', id) <= quantity,
+    ),
     'nobody is assigned twice': data.participants.every(
       player => countGroups(player) <= 1 && countCars(player) <= 1,
     ),

@@ -33,7 +33,8 @@ test.each([
   ['cars', 'driverParticipantId'],
   ['carPassengers', 'participantId'],
   ['carPassengers', 'carId'],
-  ['prizes', 'winnerParticipantId'],
+  ['prizeWinners', 'prizeId'],
+  ['prizeWinners', 'participantId'],
   ['payments', 'participantId'],
 ])('%s.%s must name a record of the same competition', async (collection, field) => {
   const violation = await findViolationAfter(data => {

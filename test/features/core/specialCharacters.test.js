@@ -25,7 +25,7 @@ const renderSpecialNames = async () => {
     cars: [{ label: CAR, driver: PLAYER, passengers: [ABSENTEE] }],
   });
   const { write, getId } = database;
-  write('savePrize', { values: { rankLabel: PRIZE, winnerParticipantId: getId(PLAYER) } });
+  write('savePrize', { values: { rankLabel: PRIZE, winnerIds: [getId(PLAYER)] } });
   write('saveRunSheetItem', { values: { time: '07:00', title: RUN_SHEET_ITEM } });
   write('saveTask', { values: { title: TASK } });
   write('saveAccountEntry', { values: { label: ACCOUNT_ENTRY, unitAmount: 1000 } });

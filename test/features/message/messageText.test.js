@@ -174,12 +174,12 @@ test.each(['invitation', 'reminder'])(
   },
 );
 
-test('thanks list the prizes that have a winner, in presentation order', async () => {
+test('thanks list the prizes that have a winner', async () => {
   const database = await seedCompetition({ players: ['Ann', 'Ben'] });
   [
-    { rankLabel: 'Winner', winnerParticipantId: database.getId('Ben'), costAmount: 3000 },
+    { rankLabel: 'Winner', winnerIds: [database.getId('Ben')], costAmount: 3000 },
     { rankLabel: 'Runner-up' },
-    { rankLabel: 'Longest drive', winnerParticipantId: database.getId('Ann') },
+    { rankLabel: 'Longest drive', winnerIds: [database.getId('Ann')] },
   ].forEach(values => database.write('savePrize', { values }));
   const { body } = await composeFromDatabase(database, 'thanks');
   expect(body).toContain('■ Prize winners\nWinner: Ben\nLongest drive: Ann');

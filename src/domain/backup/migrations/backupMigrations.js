@@ -1,12 +1,15 @@
 import { addCurrency } from './addCurrency';
 import { addGuestList } from './addGuestList';
+import { addPrizeWinners } from './addPrizeWinners';
 import { identifyStarterTasks } from './identifyStarterTasks';
 
 /**
  * Entry N, at index N - 1, lists the steps from format N to N + 1. A step takes one competition of
  * a parsed file, `{ competition, participants, ... }`, and returns it changed.
  */
-export const BACKUP_MIGRATIONS = [[addCurrency, addGuestList, identifyStarterTasks]];
+export const BACKUP_MIGRATIONS = [
+  [addCurrency, addGuestList, addPrizeWinners, identifyStarterTasks],
+];
 
 export const FORMAT_VERSION = BACKUP_MIGRATIONS.length + 1;
 

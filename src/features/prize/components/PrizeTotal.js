@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/text/AppText';
-import { sumPrizeCosts } from '../../../domain/prizes/prizes';
+import { countUnpricedPrizes, sumPrizeCosts } from '../../../domain/prizes/prizes';
 import { useLocale } from '../../../i18n/locale';
 import { joinDetails } from '../../core/labels';
 
 const PrizeTotal = ({ prizes }) => {
   const { t, formatAmount } = useLocale();
-  const unknownCostCount = prizes.filter(prize => prize.costAmount === null).length;
+  const unknownCostCount = countUnpricedPrizes(prizes);
   return (
     <View accessible style={styles.total}>
       <AppText variant="detail" color="secondaryText">

@@ -1,43 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import Pill from '../../../components/controls/Pill';
 import PillBar from '../../../components/controls/PillBar';
-import { useOverlay } from '../../../components/overlay/overlayContext';
 import { useLocale } from '../../../i18n/locale';
 import { quickAddPrize } from '../prizeThunks';
 
 const QUICK_PRIZE_KEYS = ['winner', 'runnerUp', 'booby'];
-const OTHER_PRIZE_KEYS = [
-  'third',
-  'bestGross',
-  'closestToPin',
-  'longestDrive',
-  'luckyPlace',
-  'last',
-  'biggestSwing',
-  'mostConsistent',
-  'matchingNines',
-  'date',
-  'participation',
-  'holeInOne',
-];
 
 const QuickAddBar = () => {
   const { t } = useLocale();
   const dispatch = useDispatch();
-  const { showMenu } = useOverlay();
+  const navigation = useNavigation();
 
   const addPrize = key =>
     dispatch(quickAddPrize({ values: { rankLabel: t(`prize.ranks.${key}`) } }));
-
-  const handleMore = () =>
-    showMenu({
-      title: t('prize.moreTitle'),
-      items: OTHER_PRIZE_KEYS.map(key => ({
-        label: t(`prize.ranks.${key}`),
-        detail: t(`prize.meanings.${key}`),
-        onPress: () => addPrize(key),
-      })),
-    });
 
   return (
     <PillBar>
@@ -52,7 +28,7 @@ const QuickAddBar = () => {
           />
         );
       })}
-      <Pill label={t('prize.more')} onPress={handleMore} />
+      <Pill label={t('prize.more')} onPress={() => navigation.navigate('StandardPrizes')} />
     </PillBar>
   );
 };

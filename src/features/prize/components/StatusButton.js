@@ -2,31 +2,24 @@ import { StyleSheet, View } from 'react-native';
 import Touchable from '../../../components/controls/Touchable';
 import Badge from '../../../components/display/Badge';
 import AppText from '../../../components/text/AppText';
-import { getNextPrizeStatus } from '../../../domain/prizes/prizes';
 import { useLocale } from '../../../i18n/locale';
 import { fontWeight, size } from '../../../theme/tokens';
 import { getStatusBadge } from '../prizeOptions';
 
 const MIN_WIDTH = 104;
 
-/** The status of the prize `name`, over the action that advances it. */
-const StatusButton = ({ name, status, onChange }) => {
+/** The status of the prize `name`, over its next `action`, which is `{ label, onPress }` or null. */
+const StatusButton = ({ name, status, action }) => {
   const { t } = useLocale();
-  const nextStatus = getNextPrizeStatus(status);
   const badge = <Badge {...getStatusBadge(t, status)} />;
-  if (nextStatus === null) {
+  if (action === null) {
     return <View style={styles.column}>{badge}</View>;
   }
-  const actionLabel = t(`prize.markAs.${nextStatus}`);
   return (
-    <Touchable
-      label={`${name}: ${actionLabel}`}
-      onPress={() => onChange(nextStatus)}
-      style={styles.column}
-    >
+    <Touchable label={`${name}: ${action.label}`} onPress={action.onPress} style={styles.column}>
       {badge}
       <AppText variant="caption" color="secondaryText" style={styles.action}>
-        {actionLabel}
+        {action.label}
       </AppText>
     </Touchable>
   );

@@ -1,23 +1,43 @@
-import { useDispatch, useStore } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import AmountField from '../../../components/form/AmountField';
 import FormScreen from '../../../components/form/FormScreen';
+import MoreDetails from '../../../components/form/MoreDetails';
 import SegmentedField from '../../../components/form/SegmentedField';
-import SelectField from '../../../components/form/SelectField';
 import TextField from '../../../components/form/TextField';
 import { useRecordForm } from '../../../components/form/useRecordForm';
-import { prizeSchema } from '../../../domain/records/prize';
+import { isDonated } from '../../../domain/prizes/prizes';
+import { prizeWithWinnersSchema } from '../../../domain/records/prize';
 import { useLocale } from '../../../i18n/locale';
-import { selectPrizes } from '../../core/selectors';
 import { useEditedRecord } from '../../core/useEditedRecord';
-import { getStatusOptions, getWinnerOptions } from '../prizeOptions';
+import WinnersField from '../components/WinnersField';
+import { getStatusOptions } from '../prizeOptions';
+import { selectPrizeViews } from '../prizeSelectors';
 import { savePrize } from '../prizeThunks';
 
 const PrizeFormScreen = () => {
   const { t } = useLocale();
   const dispatch = useDispatch();
-  const store = useStore();
-  const prize = useEditedRecord(selectPrizes);
-  const form = useRecordForm(prizeSchema, prize);
+  const prize = useEditedRecord(selectPrizeViews);
+  const form = useRecordForm(prizeWithWinnersSchema, prize);
+  const hasDetails = prize && (prize.quantity > 1 || isDonated(prize));
+
+  const detailFields = (
+    <>
+      <TextField
+        name="quantity"
+        type="integer"
+        label={t('prize.quantity')}
+        hint={t('prize.quantityHint')}
+      />
+      <TextField
+        name="donorName"
+        type="name"
+        label={t('prize.donor')}
+        hint={t('prize.donorHint')}
+        isLast
+      />
+    </>
+  );
   return (
     <FormScreen
       title={prize ? t('prize.editTitle') : t('prize.add')}
@@ -34,13 +54,8 @@ const PrizeFormScreen = () => {
       <TextField name="itemName" label={t('prize.itemName')} />
       <AmountField name="costAmount" label={t('prize.cost')} hint={t('prize.costHint')} isLast />
       <SegmentedField name="status" label={t('prize.status')} options={getStatusOptions(t)} />
-      <SelectField
-        name="winnerParticipantId"
-        icon="trophy-outline"
-        label={t('prize.winner')}
-        options={getWinnerOptions(t, store.getState())}
-        emptyText={t('participant.emptyTitle')}
-      />
+      <WinnersField />
+      {hasDetails ? detailFields : <MoreDetails>{detailFields}</MoreDetails>}
     </FormScreen>
   );
 };

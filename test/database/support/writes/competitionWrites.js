@@ -20,6 +20,7 @@ const listMixedChanges = data => {
     groupMembers: [],
     participants: data.participants.map(participant => ({ ...participant, hasArrived: true })),
     prizes: data.prizes.map(prize => ({ ...prize, id: `deleted-${prize.id}` })),
+    prizeWinners: [],
   };
   return listChanges(previousData, data);
 };

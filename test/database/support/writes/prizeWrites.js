@@ -1,9 +1,12 @@
 import fc from 'fast-check';
 import {
   allowNull,
+  allowUndefined,
   anyAmount,
   anyParticipantId,
   anyText,
+  createList,
+  listIds,
   noParameters,
   selectOrAddRecord,
   selectRecord,
@@ -12,15 +15,35 @@ import {
 const prize = fc.record({
   rankLabel: anyText,
   costAmount: allowNull(anyAmount),
-  winnerParticipantId: allowNull(anyParticipantId),
+  quantity: fc.constantFrom(1, 1, 2, 4),
+  donorName: allowUndefined(anyText),
+  winnerIds: fc.array(anyParticipantId, { maxLength: 2 }),
 });
 
 export const prizeWrites = {
   savePrize: {
     getCase: ({ participants }) => ({
-      values: { rankLabel: 'Booby', winnerParticipantId: participants[1].id },
+      values: {
+        rankLabel: 'Gift',
+        quantity: participants.length,
+        winnerIds: listIds(participants),
+      },
     }),
     arbitrary: selectOrAddRecord('prizes', prize),
+  },
+  addPrizes: {
+    getCase: ({ prizes }) => ({ valuesList: prizes }),
+    arbitrary: fc.record({ valuesList: createList(prize) }),
+  },
+  savePrizeItems: {
+    getCase: ({ prizes }) => ({
+      values: { items: prizes.map(({ id }) => ({ id, itemName: 'Wine' })) },
+    }),
+    arbitrary: fc.record({
+      values: fc.record({
+        items: createList(selectRecord('prizes', { itemName: anyText, costAmount: anyAmount })),
+      }),
+    }),
   },
   movePrize: {
     getCase: ({ prizes }) => ({ id: prizes.at(-1).id, index: 0 }),

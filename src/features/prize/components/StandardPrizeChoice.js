@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import ChoiceRow from '../../../components/controls/ChoiceRow';
+import Pill from '../../../components/controls/Pill';
+import AppText from '../../../components/text/AppText';
+import { useLocale } from '../../../i18n/locale';
+import { spacing } from '../../../theme/tokens';
+
+/** One of the `choices` of useStandardPrizes, with its places or holes. */
+const StandardPrizeChoice = ({ choice }) => {
+  const { t } = useLocale();
+  const { key, label, quantity, isListed, isSelected, numberChoices, onToggle } = choice;
+  return (
+    <View>
+      <ChoiceRow
+        role="checkbox"
+        label={label}
+        detail={isListed ? t('prize.alreadyListed') : t(`prize.meanings.${key}`, { quantity })}
+        isSelected={isSelected}
+        onPress={onToggle}
+      />
+      {numberChoices.length > 0 && (
+        <View style={styles.question}>
+          <AppText variant="label" color="secondaryText">
+            {t(`prize.questions.${key}`)}
+          </AppText>
+          <View style={styles.numbers}>
+            {numberChoices.map(numberChoice => (
+              <Pill
+                key={numberChoice.number}
+                role="checkbox"
+                label={String(numberChoice.number)}
+                aria-label={numberChoice.label}
+                isSelected={numberChoice.isSelected}
+                isDisabled={numberChoice.isListed}
+                onPress={numberChoice.onToggle}
+              />
+            ))}
+          </View>
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  question: { gap: spacing.xs, padding: spacing.sm },
+  numbers: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xxs },
+});
+
+export default StandardPrizeChoice;

@@ -1,0 +1,56 @@
+// How prizes, winners and donors are written on screens, in messages and on sheets.
+import { sortByRank } from '../../domain/prizes/prizeRank';
+import { isDonated } from '../../domain/prizes/prizes';
+import { GROUP_CAPACITY } from '../../domain/rules/limits';
+import { groupByText } from '../../utils/collections';
+import { joinLines, joinWords } from '../../utils/plainText';
+import { toSearchKey } from '../../utils/text';
+import { joinDetails } from '../core/labels';
+
+const JAPANESE_HONORIFIC = /(様|さま|さん|殿|御中|先生)$/;
+
+const appendQuantity = (text, quantity) => joinWords(text, quantity > 1 && `× ${quantity}`);
+
+export const describeItem = ({ itemName, quantity }) => appendQuantity(itemName, quantity);
+
+/** The item, and what it costs or who donated it. */
+export const describeItemAndCost = ({ t, formatAmount }, prize) => {
+  const { itemName, costAmount, quantity, donorName } = prize;
+  if (isDonated(prize)) {
+    return joinDetails(describeItem(prize), t('prize.donatedBy', { name: donorName }));
+  }
+  return costAmount > 0
+    ? joinDetails(itemName, appendQuantity(formatAmount(costAmount), quantity))
+    : joinDetails(describeItem(prize), costAmount === 0 && t('prize.free'));
+};
+
+/** The names of up to one group of `people`, or else their number. */
+export const summarizePeople = ({ t, formatList }, people) =>
+  people.length > GROUP_CAPACITY
+    ? t('prize.personCount', { total: people.length })
+    : formatList(people.map(person => person.name));
+
+export const summarizeWinners = (locale, { winners, isWonByEveryone }) =>
+  isWonByEveryone ? locale.t('prize.everyone') : summarizePeople(locale, winners);
+
+/** Adds an honorific to `name`, unless it was typed with one. */
+export const formatDonorName = (t, name) =>
+  JAPANESE_HONORIFIC.test(name) ? name : t('prize.donors.politeName', { name });
+
+/** Returns `{ name, items }`, both text, once for each donor of `prizes`. */
+export const listDonations = ({ t, formatList }, prizes) => {
+  const donatedPrizes = sortByRank(prizes.filter(isDonated));
+  const prizesByDonor = groupByText(donatedPrizes, prize => toSearchKey(prize.donorName));
+  return Array.from(prizesByDonor.values(), donorPrizes => ({
+    name: formatDonorName(t, donorPrizes[0].donorName),
+    items: formatList(
+      donorPrizes.map(prize => appendQuantity(prize.itemName ?? prize.rankLabel, prize.quantity)),
+    ),
+  }));
+};
+
+/** Returns one line for each donor of `prizes`, or an empty string when there is none. */
+export const describeDonations = (locale, prizes) =>
+  joinLines(
+    ...listDonations(locale, prizes).map(donation => locale.t('prize.donors.line', donation)),
+  );

@@ -1,0 +1,80 @@
+import { xor } from 'es-toolkit/array';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import {
+  getStandardQuantity,
+  listPrizeNumbers,
+  listStandardPrizeKeys,
+  listUsualPlaces,
+  listUsualPrizeKeys,
+} from '../../domain/prizes/standardPrizes';
+import { useLocale } from '../../i18n/locale';
+import { selectPrizes } from '../core/selectors';
+import { selectFieldSize } from './prizeSelectors';
+
+/** A longer list has been planned already, so nothing is preselected for it. */
+const MAX_UNPLANNED_PRIZE_COUNT = 3;
+
+/**
+ * The state of the checklist of standard prizes. Returns its `choices`, and the `valuesList` of the
+ * prizes that they add: one for each chosen place or hole, or else one without a number.
+ */
+export const useStandardPrizes = () => {
+  const { t, language } = useLocale();
+  const prizes = useSelector(selectPrizes);
+  const { playerCount, attendeeCount } = useSelector(selectFieldSize);
+  const hasUsualSet = prizes.length <= MAX_UNPLANNED_PRIZE_COUNT;
+
+  const getLabel = key => t(`prize.ranks.${key}`);
+  const getNumberedLabel = (key, number) =>
+    t(`prize.numberedRanks.${key}`, { count: number, ordinal: true });
+  const isListed = label => prizes.some(prize => prize.rankLabel === label);
+
+  const [selectedKeys, setSelectedKeys] = useState(() =>
+    hasUsualSet
+      ? listUsualPrizeKeys(language, playerCount).filter(key => !isListed(getLabel(key)))
+      : [],
+  );
+  const [numbersByKey, setNumbersByKey] = useState(() => ({
+    extraPlace: listUsualPlaces(language, playerCount).filter(
+      place => !isListed(getNumberedLabel('extraPlace', place)),
+    ),
+  }));
+
+  const listNumberChoices = key => {
+    const selectedNumbers = numbersByKey[key] ?? [];
+    return listPrizeNumbers(key, language, playerCount).map(number => {
+      const label = getNumberedLabel(key, number);
+      return {
+        number,
+        label,
+        isListed: isListed(label),
+        isSelected: selectedNumbers.includes(number),
+        onToggle: () => setNumbersByKey({ ...numbersByKey, [key]: xor(selectedNumbers, [number]) }),
+      };
+    });
+  };
+
+  const choices = listStandardPrizeKeys(language).map(key => {
+    const label = getLabel(key);
+    const isSelected = selectedKeys.includes(key);
+    return {
+      key,
+      label,
+      isListed: isListed(label),
+      isSelected,
+      quantity: getStandardQuantity(key, attendeeCount),
+      numberChoices: isSelected ? listNumberChoices(key) : [],
+      onToggle: () => setSelectedKeys(xor(selectedKeys, [key])),
+    };
+  });
+
+  const valuesList = choices
+    .filter(choice => choice.isSelected)
+    .flatMap(({ label, quantity, numberChoices }) => {
+      const labels = numberChoices.filter(choice => choice.isSelected).map(choice => choice.label);
+      return (labels.length > 0 ? labels : [label]).map(rankLabel => ({ rankLabel, quantity }));
+    });
+
+  return { choices, valuesList, hasUsualSet, playerCount };
+};
