@@ -4,8 +4,6 @@ import { size, spacing } from '../../theme/tokens';
 import VirtualList from './VirtualList';
 
 const INITIAL_ROW_COUNT = 10;
-/** The rendered area, in viewport heights. */
-const WINDOW_SIZE = 3;
 
 const Separator = () => <View style={styles.separator} />;
 
@@ -16,7 +14,7 @@ const List = listProps => {
   return (
     <VirtualList
       initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={WINDOW_SIZE}
+
       keyboardDismissMode="on-drag"
       ItemSeparatorComponent={Separator}
       ListHeaderComponentStyle={styles.header}
