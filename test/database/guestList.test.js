@@ -1,5 +1,6 @@
 import { listFeeStatuses } from '../../src/domain/accounts/fees';
-import { findFreePlace, listWaitingPeople } from '../../src/domain/participants/waitingList';
+import { findFreePlace } from '../../src/domain/participants/findFreePlace';
+import { listWaitingPeople } from '../../src/domain/participants/waitingList';
 import { seedCompetition } from '../support/seedCompetition';
 
 const GUEST = { name: 'Pat', participation: 'party_only' };

@@ -1,7 +1,7 @@
 // The people that the car menus and the car form offer, as menu items with their id in `value`.
 import { getCarName } from '../core/labels';
 import { toParticipantOption } from '../core/participantOptions';
-import { selectAttendingPlayers, selectCarsByParticipantId } from '../core/selectors';
+import { selectAttendees, selectCarsByParticipantId } from '../core/selectors';
 
 /** Returns null for a player who needs no pickup. */
 export const getPickupBadge = (t, player) =>
@@ -27,7 +27,7 @@ const toOption = (t, state, { player, car }) =>
 const listRides = state => {
   const carsByParticipantId = selectCarsByParticipantId(state);
   const hasRide = ({ player, car }) => (car ? car.driver !== null : player.travelsIndependently);
-  return selectAttendingPlayers(state)
+  return selectAttendees(state)
     .map(player => ({ player, car: carsByParticipantId.get(player.id) }))
     .sort((first, second) => hasRide(first) - hasRide(second));
 };

@@ -34,11 +34,11 @@ export const selectParticipantsById = createSelector([selectParticipants], parti
   indexBy(participants, 'id'),
 );
 
-export const selectAttendingPlayers = createListSelector([selectParticipants], participants =>
+export const selectAttendees = createListSelector([selectParticipants], participants =>
   participants.filter(isAttending),
 );
 
-export const selectHasAttendingPlayers = state => selectAttendingPlayers(state).length > 0;
+export const selectHasAttendees = state => selectAttendees(state).length > 0;
 
 export const selectPlayers = createListSelector([selectParticipants], participants =>
   participants.filter(playsGolf),

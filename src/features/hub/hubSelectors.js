@@ -3,7 +3,7 @@ import { countDriverlessPassengers } from '../../domain/cars/carSeats';
 import { isPrizeReady } from '../../domain/prizes/prizes';
 import { isTaskOverdue } from '../../domain/schedule/tasks';
 import {
-  selectAttendingPlayers,
+  selectAttendees,
   selectCarViews,
   selectCompetitionData,
   selectUngroupedPlayers,
@@ -17,15 +17,15 @@ const countPlayersWithoutRide = (carViews, unseatedPlayers) =>
 export const selectHubCounts = createSelector(
   [
     selectCompetitionData,
-    selectAttendingPlayers,
+    selectAttendees,
     selectUngroupedPlayers,
     selectCarViews,
     selectUnseatedPlayers,
     (_state, today) => today,
   ],
-  (data, attendingPlayers, ungroupedPlayers, carViews, unseatedPlayers, today) => ({
+  (data, attendees, ungroupedPlayers, carViews, unseatedPlayers, today) => ({
     participantCount: data.participants.length,
-    attendingCount: attendingPlayers.length,
+    attendingCount: attendees.length,
     groupCount: data.groups.length,
     ungroupedCount: today > data.competition?.date ? 0 : ungroupedPlayers.length,
     carCount: carViews.length,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { getPlayerValues } from '../../domain/participants/attendance';
-import { findFreePlace } from '../../domain/participants/waitingList';
+import { findFreePlace } from '../../domain/participants/findFreePlace';
 import { useLocale } from '../../i18n/locale';
 import { selectCompetition, selectCompetitionData, selectHeadCounts } from '../core/selectors';
 import { replaceParticipant } from '../replacement/replacementThunks';

@@ -6,7 +6,7 @@ import { indexBy } from '../../utils/collections';
 import { selectFeeStatuses } from '../accounts/accountsSelectors';
 import { createListSelector } from '../core/createListSelector';
 import {
-  selectAttendingPlayers,
+  selectAttendees,
   selectCompetitionData,
   selectGroupsByParticipantId,
 } from '../core/selectors';
@@ -14,7 +14,7 @@ import {
 /** Excludes the group's members, so that one player's arrival does not change their rows. */
 const GROUP_FIELDS = ['number', 'startTime', 'side', 'holeLabel'];
 
-const selectPlayerNames = createListSelector([selectAttendingPlayers], players =>
+const selectPlayerNames = createListSelector([selectAttendees], players =>
   players.map(({ id, name, reading, customValues }) => ({ id, name, reading, customValues })),
 );
 
@@ -26,7 +26,7 @@ export const selectSortedPlayerNames = createSelector(
 
 /** Everyone attending, in the reading order of `language`, with their fee status and any `group`. */
 export const selectReceptionRows = createListSelector(
-  [selectSortedPlayerNames, selectAttendingPlayers, selectFeeStatuses, selectGroupsByParticipantId],
+  [selectSortedPlayerNames, selectAttendees, selectFeeStatuses, selectGroupsByParticipantId],
   (sortedNames, players, feeStatuses, groupsByParticipantId) => {
     const playersById = indexBy(players, 'id');
     const feeStatusesById = indexBy(feeStatuses, 'id');
@@ -44,7 +44,7 @@ export const selectReceptionRows = createListSelector(
 
 /** `paidAmount` is the cash held, so it includes what is not yet refunded to those who declined. */
 export const selectReceptionTotals = createSelector(
-  [selectAttendingPlayers, selectFeeStatuses, selectCompetitionData],
+  [selectAttendees, selectFeeStatuses, selectCompetitionData],
   (players, feeStatuses, { payments }) => ({
     playerCount: players.length,
     arrivedCount: players.filter(player => player.hasArrived).length,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import LinkCard from '../../../components/list/LinkCard';
 import { useLocale } from '../../../i18n/locale';
-import { selectCompetition, selectHasAttendingPlayers } from '../../core/selectors';
+import { selectCompetition, selectHasAttendees } from '../../core/selectors';
 import { formatPoliteNames } from '../compose/textLayout';
 import { selectUnsentChanges } from '../messageSelectors';
 import { MESSAGE_DEFINITIONS } from '../messageTypes';
@@ -14,7 +14,7 @@ const MessageSuggestion = ({ messageType }) => {
   const navigation = useNavigation();
   const { replyDeadline, organizerName } = useSelector(selectCompetition);
   const unsentChanges = useSelector(selectUnsentChanges);
-  const hasPlayers = useSelector(selectHasAttendingPlayers);
+  const hasAttendees = useSelector(selectHasAttendees);
   const asksForReply = MESSAGE_DEFINITIONS[messageType].fixedSections.includes('replyDeadline');
 
   const renderMessageLink = (targetType, label, detail) => (
@@ -46,7 +46,7 @@ const MessageSuggestion = ({ messageType }) => {
       t('message.changes.openHint'),
     );
   }
-  if (messageType === 'final_details' && !hasPlayers) {
+  if (messageType === 'final_details' && !hasAttendees) {
     return renderMessageLink(
       'invitation',
       t('message.openInvitation'),

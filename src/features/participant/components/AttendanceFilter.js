@@ -21,7 +21,7 @@ const AttendanceFilter = ({ participants, filter, onChange }) => {
   ]);
 
   return (
-    <View role="radiogroup" style={styles.bar}>
+    <View role="radiogroup" style={[styles.bar, hasWaitingList && styles.wideBar]}>
       {options.map(({ value, label }) => {
         const count = filterByAttendance(participants, value).length;
         const isSelected = value === filter;
@@ -56,6 +56,8 @@ const buildStyles = colors => ({
     paddingTop: spacing.sm,
     paddingBottom: spacing.xxs,
   },
+  // Five English labels need this width on a 360 dp screen.
+  wideBar: { paddingHorizontal: spacing.xs },
   option: {
     flexGrow: 1,
     alignItems: 'center',
