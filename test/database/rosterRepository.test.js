@@ -1,3 +1,5 @@
+import { v4 as createId } from 'uuid';
+import { copyRecordsForDuplicate } from '../../src/domain/competition/copyRecords';
 import { createPlayerNames, seedCompetition } from '../support/seedCompetition';
 
 test('an update changes only the given fields', async () => {
@@ -48,4 +50,58 @@ test('the statement count does not grow with the roster', async () => {
     return executeSql.mock.calls.length;
   };
   expect(await countStatements(250)).toBe(await countStatements(2));
+});
+
+describe('remembered names', () => {
+  const rememberName = (seed, alias, name) =>
+    seed.write('importRoster', {
+      additions: [],
+      updates: [{ id: seed.getId(name), values: { alias } }],
+    });
+
+  test('a newer answer replaces the older one', async () => {
+    const seed = await seedCompetition({ players: ['Ann', 'Ben'] });
+    rememberName(seed, 'Ace', 'Ann');
+
+    rememberName(seed, 'ACE', 'Ben');
+
+    expect(seed.getData().rosterAliases).toMatchObject([
+      { name: 'ACE', participantId: seed.getId('Ben') },
+    ]);
+  });
+
+  test('they follow the participant into a duplicate', async () => {
+    const seed = await seedCompetition({ players: ['Ann'] });
+    rememberName(seed, 'Ace', 'Ann');
+    const data = seed.getData();
+
+    const { participants, rosterAliases } = copyRecordsForDuplicate(
+      data,
+      { ...data.competition, id: 'next' },
+      { createId },
+    );
+
+    expect(rosterAliases).toMatchObject([{ name: 'Ace', participantId: participants[0].id }]);
+  });
+});
+
+test('a pasted group takes its number and start, and its other players return to the tray', async () => {
+  const seed = await seedCompetition({ players: ['Ann'], groups: [['Ann']] });
+  const additions = [
+    { name: 'Ben', attendance: 'attending', groupNumber: 1 },
+    { name: 'Cat', attendance: 'attending', groupNumber: 3 },
+  ];
+
+  seed.write('importRoster', {
+    additions,
+    updates: [],
+    groups: [{ number: 1 }, { number: 3, startTime: '13:00' }],
+  });
+
+  expect(seed.getGroupNames()).toEqual([['Ben'], ['Cat']]);
+  expect(seed.getData().groups[1]).toMatchObject({
+    number: 3,
+    startTime: '13:00',
+    isStartTimeOverridden: true,
+  });
 });

@@ -6,7 +6,9 @@ import {
   pickDateTime,
   readClipboard,
   tapButtons,
+  tapControl,
 } from './support/actions';
+import { openSeededApp } from './support/openSeededApp';
 import { test } from './support/test';
 
 const NAMES = ['Adams', 'Baker', 'Clark', 'Davies', 'Evans', 'Foster'].flatMap(familyName =>
@@ -61,4 +63,76 @@ test('an organiser pastes 24 people, then an update', async ({ page }) => {
       .poll(() => readClipboard(page))
       .toContain('Ann Adams\t\t\t\t3\tAttending\nBen Adams\t\t\t\t6\tDeclined\n');
   });
+});
+
+test('an organiser corrects a chat message in the preview', async ({ page }) => {
+  await openSeededApp(page, { players: ['Ann Lee', 'Michael Smith', 'Sue Day'] });
+  await tapButtons(page, 'Spring Cup', 'Participants', 'Menu');
+  await pasteList(
+    page,
+    'Playing:\n1. Smudge\n2. Ann Lee - playing elsewhere that day\n3. Tom and Jo Hale\n4. Bill Hart (paid)',
+  );
+
+  await test.step('the questions block the import', async () => {
+    await expect(getText(page, 'Answer or untick 2 rows.')).toBeVisible();
+    await tapControl(getControl(page, 'Ann Lee: Declined', 'radio'));
+    await tapButtons(page, 'Tom and Jo Hale: Correct the name');
+    await fillField(page, 'Name', 'Tom Hale\nJo Hale');
+    await tapButtons(page, 'Done');
+  });
+
+  await test.step('a nickname is linked, a remark kept and a missing player declined', async () => {
+    await tapButtons(page, 'Edit Smudge', 'Link to a participant…', 'Michael Smith');
+    await tapControl(getControl(page, 'Bill Hart: Keep “paid” as the note', 'checkbox'));
+    await tapControl(getControl(page, 'Set Sue Day to Declined', 'checkbox'));
+    await tapButtons(page, 'Import 6 people', 'Menu', 'Copy as table');
+    await expect
+      .poll(async () => (await readClipboard(page)).replace(/\t+/g, ' ').split(/ ?\n/).slice(1))
+      .toEqual([
+        'Ann Lee Declined',
+        'Michael Smith Attending',
+        'Sue Day Declined',
+        'Tom Hale Attending',
+        'Jo Hale Attending',
+        'Bill Hart Attending paid',
+      ]);
+  });
+
+  await test.step('the next paste remembers the nickname', async () => {
+    await tapButtons(page, 'Menu');
+    await pasteList(page, 'Smudge - out');
+    await expect(getText(page, 'Smudge → Michael Smith')).toBeVisible();
+  });
+});
+
+test('a copied table loses nothing in a new competition', async ({ page }) => {
+  const ann = {
+    name: 'Ann',
+    needsPickup: true,
+    note: 'Nut allergy',
+    customEntries: [['Company', 'Acme']],
+  };
+  await openSeededApp(page, {
+    details: { firstTeeTime: '08:00' },
+    players: [
+      ann,
+      { name: 'Ben', participation: 'party_only' },
+      { name: 'Cat', attendance: 'undecided', isWaiting: true },
+    ],
+    groups: [['Ann']],
+  });
+  await tapButtons(page, 'Spring Cup', 'Participants', 'Menu', 'Copy as table');
+  await expect.poll(() => readClipboard(page)).toContain('Nut allergy\t1\t08:00\tOUT\tAcme');
+  const table = await readClipboard(page);
+
+  await page.goto('/');
+  await tapButtons(page, 'New competition');
+  await fillField(page, 'Name', 'Autumn Cup');
+  await pickDateTime(page, 'Date', '2040-10-15');
+  await tapButtons(page, 'Save', 'Participants');
+  await pasteList(page, table);
+  await page.evaluate(() => navigator.clipboard.writeText(''));
+  await tapButtons(page, 'Import 3 people', 'Menu', 'Copy as table');
+
+  await expect.poll(() => readClipboard(page)).toBe(table);
 });

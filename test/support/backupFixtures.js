@@ -128,6 +128,12 @@ export const seedFullCompetition = async ({ details, database: sharedDatabase } 
   for (const [table, values] of Object.entries(buildRecords(database))) {
     insertRow(table, { ...values, id: `${competitionId}-${table}`, sortOrder: 1 });
   }
+  insertRow('rosterAliases', {
+    id: `${competitionId}-alias`,
+    name: 'Annie',
+    participantId: database.getId('Ann'),
+    sortOrder: 1,
+  });
   insertRow('messageTemplates', {
     id: `${competitionId}-template`,
     messageType: 'thanks',

@@ -13,6 +13,7 @@ import { participantTable } from './participant';
 import { paymentTable } from './payment';
 import { prizeTable } from './prize';
 import { prizeWinnerTable } from './prizeWinner';
+import { rosterAliasTable } from './rosterAlias';
 import { runSheetItemTable } from './runSheetItem';
 import { sentSnapshotTable } from './sentSnapshot';
 import { taskTable } from './task';
@@ -33,6 +34,7 @@ const TABLE_LIST = [
   competitionTable,
   customFieldTable,
   participantTable,
+  rosterAliasTable,
   groupTable,
   groupMemberTable,
   pairRuleTable,

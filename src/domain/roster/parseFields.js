@@ -1,26 +1,19 @@
-// Turns the text of one person's fields into values. The checks equal participantSchema's, which
-// is too slow to run on every row; a property test keeps the two in agreement.
-import { collapseWhitespace, countCodePoints, toHalfWidth } from '../../utils/text';
-import { HANDICAP_RANGE, isEmailAddress, parseHandicap } from '../fields/fieldValues';
-import {
-  MAX_HANDICAP,
-  MAX_PERSON_NAME_LENGTH,
-  MAX_TEXT_LENGTH,
-  MIN_HANDICAP,
-} from '../rules/limits';
-import { parseAttendance } from './attendance';
-import { BRACKETED_TEXT, cleanName, hasCjkLetter, normalizeNameWidth } from './names';
-import { BLANK_VALUE, SCORE, SCRATCH } from './vocabulary/columnVocabulary';
-import { HANDICAP_LABEL } from './vocabulary/listVocabulary';
-import { toVocabularyKey } from './vocabulary/patterns';
-
-export const ROSTER_FIELDS = ['name', 'reading', 'phone', 'email', 'handicap', 'attendance'];
-
-/** Text beside a name in a list, which the preview reports. An ambiguous answer can be a surname. */
-const UNLABELLED_FIELDS = ['number', 'remark', 'ambiguousAnswer'];
+import { pickBy } from 'es-toolkit/object';
+import { ValidationError } from 'yup';
+import { joinLines } from '../../utils/plainText';
+import { collapseWhitespace, toHalfWidth } from '../../utils/text';
+import { participantSchema } from '../records/participant';
+import { hasCjkLetter, normalizeNameWidth } from './names';
+import { createLexicon, createWholeMatcher } from './vocabulary/createLexicon';
+import { PICKUP_ANSWERS } from './vocabulary/headerWords';
+import { BLANK_WORDS } from './vocabulary/headingWords';
+import { SHORT_ANSWERS } from './vocabulary/replyWords';
 
 /** As in a spreadsheet, text after a leading apostrophe is taken exactly as written. */
 export const LITERAL_PREFIX = "'";
+
+export const HANDICAP_LABEL =
+  /ハンディキャップ|ハンディ?|差[点點]|\b(?:handicap|hdcp|hcp|hcap|hc|index)|ＨＤＣＰ|ＨＣＰ?/i;
 
 const PHONE_NUMBER =
   /^'?([+(][\d ()-]{9,18}|0[1-9][\d ()-]{8,12}|[789]0\d{8}|1[3-9]\d{9}|\d{3}[-. ]\d{3,4}[-. ]\d{4})$/;
@@ -28,12 +21,26 @@ const MOBILE_WITHOUT_ZERO = /^[789]0[- ]?\d{4}[- ]?\d{4}$/;
 const NORTH_AMERICAN_NUMBER = /\b(?:[2-9]\d\d\)?[ .-]\d{3}[ .-]\d{4}|(?![789]0)[2-9]\d{9})\b/;
 const SCIENTIFIC_NOTATION = /^\d[.,]\d+e\+?\d+$/i;
 const EMAIL_WRAPPER = /^(?:[^<]*<)?(?:mailto:)?|[>,;]{1,2}$/gi;
-const HANDICAP_QUALIFIERS = new RegExp(
-  `${HANDICAP_LABEL}:?|約|大?约|about|around|approx\\.?|^~|[くぐ]らい|程度|前後|です|左右`,
-  'g',
-);
+const APPROXIMATION = /約|大?约|about|around|approx\.?|^~|[くぐ]らい|程度|前後|です|左右|:/gi;
+/** A club's report marks a reduced, modified or local index with a letter, as in 16.1R. */
+const HANDICAP_SUFFIX = /(?<=\d) ?[rmlnc*]$/i;
 
-export const isBlankValue = text => BLANK_VALUE.test(toVocabularyKey(text));
+const listPickupAnswers = createLexicon({
+  ...PICKUP_ANSWERS,
+  needed: joinLines(PICKUP_ANSWERS.needed, SHORT_ANSWERS.attending, 'yes please'),
+  notNeeded: joinLines(PICKUP_ANSWERS.notNeeded, SHORT_ANSWERS.declined, 'no thanks'),
+});
+const PICKUP_VALUES = {
+  needed: { needsPickup: true, travelsIndependently: false },
+  notNeeded: { needsPickup: false },
+  independent: { needsPickup: false, travelsIndependently: true },
+};
+
+export const isBlankText = createWholeMatcher(BLANK_WORDS);
+
+export const isLiteral = text => text.startsWith(LITERAL_PREFIX);
+
+export const removeLiteralPrefix = text => (isLiteral(text) ? text.slice(1) : text);
 
 export const isPhoneNumber = text => PHONE_NUMBER.test(toHalfWidth(text));
 
@@ -41,88 +48,72 @@ export const isPhoneNumber = text => PHONE_NUMBER.test(toHalfWidth(text));
 export const mayHaveJapaneseNumbers = text =>
   hasCjkLetter(text) || !NORTH_AMERICAN_NUMBER.test(text);
 
-const parsePhone = text => {
+const cleanPhone = (text, { hasJapaneseNumbers }) => {
   const phone = collapseWhitespace(toHalfWidth(text));
   if (!/\d/.test(phone) || SCIENTIFIC_NOTATION.test(phone)) {
+    return '';
+  }
+  // A spreadsheet drops the leading zero of a number.
+  return hasJapaneseNumbers && MOBILE_WITHOUT_ZERO.test(phone) ? `0${phone}` : phone;
+};
+
+const cleanHandicap = text =>
+  text
+    .replace(HANDICAP_LABEL, '')
+    .normalize('NFKC')
+    .replace(/^(scratch|scr|スクラッチ)$/i, '0')
+    .replace(APPROXIMATION, '')
+    .replace(HANDICAP_SUFFIX, '');
+
+const TEXT_CLEANERS = {
+  reading: normalizeNameWidth,
+  phone: cleanPhone,
+  email: text => toHalfWidth(text).replace(EMAIL_WRAPPER, ''),
+  handicap: cleanHandicap,
+};
+
+/** Returns the `value` to which `schema` casts `text`, or the validation message as `error`. */
+export const validateText = (schema, text) => {
+  try {
+    return { value: schema.validateSync(text, { disableStackTrace: true }) ?? undefined };
+  } catch (error) {
+    if (!ValidationError.isError(error)) {
+      throw error;
+    }
+    return { error: error.errors[0] };
+  }
+};
+
+/** Returns the valid value in `text` of a `field` of participantSchema, or undefined. */
+export const parseField = (field, text, context = {}) => {
+  if (!isLiteral(text) && isBlankText(text)) {
     return undefined;
   }
-  return phone;
+  const cleanText = isLiteral(text) ? removeLiteralPrefix : (TEXT_CLEANERS[field] ?? String);
+  return validateText(participantSchema.fields[field], cleanText(text, context)).value;
 };
 
-const parseEmail = text => {
-  const email = toHalfWidth(text).replace(EMAIL_WRAPPER, '').trim();
-  return isBlankValue(email) ? undefined : email;
-};
-
-const parseHandicapText = text => {
-  const key = toVocabularyKey(text);
-  if (SCRATCH.test(key)) {
-    return 0;
+const parseValues = (field, text, context) => {
+  if (field === 'pickup') {
+    return PICKUP_VALUES[listPickupAnswers(text).join()];
   }
-  const handicap = parseHandicap(key.replace(BRACKETED_TEXT, '').replace(HANDICAP_QUALIFIERS, ''));
-  return Number.isNaN(handicap) || SCORE.test(key) ? undefined : handicap;
-};
-
-const FIELD_PARSERS = {
-  name: text => cleanName(text) || undefined,
-  reading: text => (isBlankValue(text) ? undefined : normalizeNameWidth(text)),
-  phone: parsePhone,
-  email: parseEmail,
-  handicap: parseHandicapText,
-  attendance: parseAttendance,
-};
-
-/** Returns the value of `field` in the trimmed `text`, or undefined if it has none. */
-export const parseField = (field, text) => {
-  if (!text.startsWith(LITERAL_PREFIX)) {
-    return FIELD_PARSERS[field](text);
-  }
-  const literal = text.slice(1).trim();
-  const isText = field !== 'handicap' && field !== 'attendance';
-  return isText ? literal || undefined : FIELD_PARSERS[field](literal);
-};
-
-const findError = values => {
-  const { name, email, handicap } = values;
-  if (name === undefined) {
-    return { field: 'name', code: 'required', parameters: {} };
-  }
-  for (const field of ['name', 'reading', 'phone', 'email']) {
-    const max = field === 'name' ? MAX_PERSON_NAME_LENGTH : MAX_TEXT_LENGTH;
-    if (values[field]?.length > max && countCodePoints(values[field]) > max) {
-      return { field, code: 'tooLong', parameters: { max } };
-    }
-  }
-  if (email !== undefined && !isEmailAddress(email)) {
-    return { field: 'email', code: 'email', parameters: {} };
-  }
-  if (handicap < MIN_HANDICAP || handicap > MAX_HANDICAP) {
-    return { field: 'handicap', code: 'handicap', parameters: HANDICAP_RANGE };
-  }
-  return null;
+  const value = parseField(field, text, context);
+  return value === undefined ? undefined : { [field]: value };
 };
 
 /**
- * @param texts The trimmed text of each of ROSTER_FIELDS and UNLABELLED_FIELDS that the source has.
- * @param hasJapaneseNumbers Restores the zero that a spreadsheet drops from a mobile number.
+ * Reads `fieldTexts`, the text of fields of participantSchema and of `pickup`. A text that gives no
+ * valid value is returned among `unusedTexts`, so that the rest of the person can be imported.
  */
-export const parseFields = (texts, hasJapaneseNumbers) => {
+export const parseFields = (fieldTexts, context) => {
   const values = {};
-  const unreadValues = [];
-  for (const field of ROSTER_FIELDS) {
-    const text = texts[field];
-    const value = text ? parseField(field, text) : undefined;
-    if (value !== undefined) {
-      values[field] = value;
-    } else if (text && !isBlankValue(text)) {
-      unreadValues.push({ field, text });
+  const unusedTexts = [];
+  for (const [field, text] of Object.entries(pickBy(fieldTexts, Boolean))) {
+    const fieldValues = parseValues(field, text, context);
+    Object.assign(values, fieldValues);
+    if (!fieldValues && !isBlankText(text)) {
+      unusedTexts.push({ field, text });
     }
   }
-  for (const field of UNLABELLED_FIELDS.filter(name => texts[name])) {
-    unreadValues.push({ field, text: texts[field] });
-  }
-  if (hasJapaneseNumbers && texts.phone && MOBILE_WITHOUT_ZERO.test(toHalfWidth(texts.phone))) {
-    values.phone = `0${values.phone}`;
-  }
-  return { values, unreadValues, error: findError(values) };
+  return { values, unusedTexts };
 };

@@ -2,20 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useOverlay } from '../../components/overlay/overlayContext';
 import { canSortByReading, PARTICIPANT_ORDERS } from '../../domain/participants/participantOrder';
-import { formatRosterTable } from '../../domain/roster/formatRosterTable';
-import { ROSTER_FIELDS } from '../../domain/roster/parseFields';
 import { useLocale } from '../../i18n/locale';
-import { copyText } from '../core/deviceActions';
 import { selectCompetition } from '../core/selectors';
-import { getAttendanceOptions } from './attendanceOptions';
+import { copyRosterTable } from './copyRosterTable';
 import { VALUES_BY_FILTER } from './participantFilters';
 import { setParticipantOrder } from './participantThunks';
-
-const getTableLabels = t =>
-  Object.fromEntries([
-    ...ROSTER_FIELDS.map(field => [field, t(`roster.columnMeanings.${field}`)]),
-    ...getAttendanceOptions(t).map(({ value, label }) => [value, label]),
-  ]);
 
 /** Returns the header menu of the list that shows `visibleParticipants` under `filter`. */
 export const useParticipantsMenu = ({ visibleParticipants, filter }) => {
@@ -74,7 +65,7 @@ export const useParticipantsMenu = ({ visibleParticipants, filter }) => {
       label: t('participant.copyTable'),
       detail: t('participant.copyTableHint', { count: visibleParticipants.length }),
       isDisabled: visibleParticipants.length === 0,
-      onPress: () => dispatch(copyText(formatRosterTable(visibleParticipants, getTableLabels(t)))),
+      onPress: () => dispatch(copyRosterTable(t, visibleParticipants)),
     },
   ];
 };

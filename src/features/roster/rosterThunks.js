@@ -7,13 +7,11 @@ export const importRoster = createWriteThunk('importRoster', {
   getMessage: context => {
     const { t } = context;
     const { additions, updates } = context.parameters;
-    const absentIds = updates
-      .filter(({ values }) => values.attendance && values.attendance !== 'attending')
-      .map(({ id }) => id);
+    const ungroupedIds = updates.filter(({ values }) => !values.groupNumber).map(({ id }) => id);
     return joinLines(
       additions.length > 0 && t('roster.added', { count: additions.length }),
       updates.length > 0 && t('roster.updated', { count: updates.length }),
-      describeRemovals(context, absentIds),
+      describeRemovals(context, ungroupedIds),
     );
   },
 });

@@ -1,8 +1,8 @@
 import {
-  findEarlierPeople,
   findEarlierPerson,
   indexEarlierPeople,
-} from '../../../src/domain/roster/findEarlierPerson';
+} from '../../../src/domain/participants/earlierPeople';
+import { findEarlierPeople } from '../../../src/domain/roster/import/createCandidateFinder';
 
 const AOKI = { personId: 'aoki', name: '青木 健', phone: '090-0000-0001', email: 'a@example.com' };
 const INDEX = indexEarlierPeople([

@@ -1,11 +1,20 @@
 import fc from 'fast-check';
-import { formatRosterTable } from '../../../src/domain/roster/formatRosterTable';
-import { parseRoster } from '../../../src/domain/roster/parseRoster';
+import { formatRosterTable } from '../../../src/domain/roster/table/formatRosterTable';
+import { getTableLabels } from '../../../src/features/participant/copyRosterTable';
+import { createI18n } from '../../../src/i18n/createI18n';
 import { collapseWhitespace } from '../../../src/utils/text';
-import { TABLE_LABELS } from './tableLabels';
+import { parseRows } from './parsedValues';
 
-const copyAndPaste = (participants, labels = TABLE_LABELS.en) =>
-  parseRoster(formatRosterTable(participants, labels)).participants;
+const i18n = createI18n();
+
+/** Formats `participants` as Copy as table does in `language`. */
+const formatTable = (participants, language = 'en') => {
+  const data = { participants, customFields: [], groupsByParticipantId: new Map() };
+  return formatRosterTable(data, getTableLabels(i18n.getFixedT(language)));
+};
+
+const copyAndPaste = (participants, language) =>
+  parseRows(formatTable(participants, language)).map(row => row.values);
 
 test('writes a header and one tab-separated line per participant', () => {
   const participant = {
@@ -16,7 +25,7 @@ test('writes a header and one tab-separated line per participant', () => {
     handicap: 0,
     attendance: 'declined',
   };
-  expect(formatRosterTable([participant], TABLE_LABELS.ja)).toBe(
+  expect(formatTable([participant], 'ja')).toBe(
     '氏名\tフリガナ\t電話番号\tメールアドレス\tハンデ\t出欠\n青木 健\t\t090-0000-0001\t\t0\t不参加',
   );
 });
@@ -24,13 +33,13 @@ test('writes a header and one tab-separated line per participant', () => {
 test.each([
   [{ name: '=1+1' }, "'=1+1"],
   [{ name: '@SUM(A1)' }, "'@SUM(A1)"],
-  [{ name: 'Tom\t=1+1' }, 'Tom =1+1'],
+  [{ name: 'Tom\t=1+1' }, "'Tom =1+1"],
   [{ phone: '+81 90 0000 0001' }, "'+81 90 0000 0001"],
   [{ phone: '09000000001' }, "'09000000001"],
   [{ email: '-a@example.com' }, "'-a@example.com"],
   [{ handicap: -2.1 }, "'+2.1"],
 ])('writes %j as text', (participant, expected) => {
-  expect(formatRosterTable([participant], TABLE_LABELS.en).split('\n')[1].trim()).toBe(expected);
+  expect(formatTable([{ name: 'Ann', ...participant }]).split(/[\t\n]/)).toContain(expected);
 });
 
 test.each(['en', 'ja', 'zh'])('every field pastes back with %s labels', language => {
@@ -46,7 +55,7 @@ test.each(['en', 'ja', 'zh'])('every field pastes back with %s labels', language
     { name: 'Tom', reading: 'なし', phone: '０３-0000', handicap: 0, attendance: 'undecided' },
     { name: 'Tom', attendance: 'declined' },
   ];
-  expect(copyAndPaste(participants, TABLE_LABELS[language])).toEqual(participants);
+  expect(copyAndPaste(participants, language)).toEqual(participants);
 });
 
 test.each([

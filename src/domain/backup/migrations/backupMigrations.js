@@ -1,6 +1,7 @@
 import { addCurrency } from './addCurrency';
 import { addGuestList } from './addGuestList';
 import { addPrizeWinners } from './addPrizeWinners';
+import { addRosterAliases } from './addRosterAliases';
 import { identifyStarterTasks } from './identifyStarterTasks';
 
 /**
@@ -8,7 +9,7 @@ import { identifyStarterTasks } from './identifyStarterTasks';
  * a parsed file, `{ competition, participants, ... }`, and returns it changed.
  */
 export const BACKUP_MIGRATIONS = [
-  [addCurrency, addGuestList, addPrizeWinners, identifyStarterTasks],
+  [addCurrency, addGuestList, addRosterAliases, addPrizeWinners, identifyStarterTasks],
 ];
 
 export const FORMAT_VERSION = BACKUP_MIGRATIONS.length + 1;

@@ -3,7 +3,7 @@ import Button from '../../../components/controls/Button';
 import VirtualList from '../../../components/list/VirtualList';
 import BottomPanel from '../../../components/overlay/BottomPanel';
 import AppText from '../../../components/text/AppText';
-import { canBeNameLine } from '../../../domain/roster/parseRoster';
+import { hasLetter } from '../../../domain/roster/names';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
 import { joinDetails } from '../../core/labels';
@@ -22,11 +22,11 @@ const IgnoredLinesPanel = ({ roster, onAddName, onDismiss }) => {
           <AppText variant="detail" color="secondaryText">
             {joinDetails(
               t('roster.lineNumber', { lineNumber }),
-              t(`roster.ignoredReasons.${reason.code}`, reason.parameters),
+              t(`roster.ignoredReasons.${reason}`),
             )}
           </AppText>
         </View>
-        {canBeNameLine(roster, line) && (
+        {roster.layout === 'list' && hasLetter(text) && (
           <Button
             label={t('roster.addAsName')}
             aria-label={`${text}: ${t('roster.addAsName')}`}

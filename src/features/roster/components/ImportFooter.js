@@ -1,30 +1,55 @@
+import { countBy, uniq } from 'es-toolkit/array';
 import { useSelector } from 'react-redux';
 import Button from '../../../components/controls/Button';
 import Footer from '../../../components/layout/Footer';
 import AppText from '../../../components/text/AppText';
-import { listSelectedItems, toImportParameters } from '../../../domain/roster/buildRosterPreview';
-import { MAX_RECORD_COUNT } from '../../../domain/rules/limits';
+import { findFieldByName } from '../../../domain/participants/customValues';
+import { toImportParameters } from '../../../domain/roster/import/toImportParameters';
+import {
+  GROUP_CAPACITY,
+  MAX_CUSTOM_FIELD_COUNT,
+  MAX_RECORD_COUNT,
+} from '../../../domain/rules/limits';
 import { useLocale } from '../../../i18n/locale';
-import { selectParticipants } from '../../core/selectors';
+import { getGroupName } from '../../core/labels';
+import { selectCompetitionData } from '../../core/selectors';
 import { useSaveAndReturn } from '../../participant/useSaveAndReturn';
+import { getDisplayedStatus } from '../rosterLabels';
 import { importRoster } from '../rosterThunks';
 
+const countNewCustomFields = (valuesList, customFields) =>
+  uniq(valuesList.flatMap(({ customEntries = [] }) => customEntries.map(([name]) => name))).filter(
+    name => !findFieldByName(customFields, name),
+  ).length;
+
 /** The button that imports the selected `items`, with the reason while it is disabled. */
-const ImportFooter = ({ items, needsPollDate, needsNameFormat }) => {
+const ImportFooter = ({ roster, items, choices }) => {
   const { t } = useLocale();
   // Closes the preview and the paste screen under it.
   const saveAndReturn = useSaveAndReturn(2);
-  const participantCount = useSelector(selectParticipants).length;
+  const { participants, customFields } = useSelector(selectCompetitionData);
 
-  const { additions, updates } = toImportParameters(items);
-  const count = additions.length + updates.length;
-  const questionCount = listSelectedItems(items, 'ambiguous').length;
-  const excessCount = participantCount + additions.length - MAX_RECORD_COUNT;
+  const parameters = toImportParameters(items, choices);
+  const valuesList = [...parameters.additions, ...parameters.updates.map(({ values }) => values)];
+  const count = valuesList.length;
+  const questionCount = items.filter(item => getDisplayedStatus(item) === 'question').length;
+  const excessCount = participants.length + parameters.additions.length - MAX_RECORD_COUNT;
+  const excessFieldCount =
+    customFields.length + countNewCustomFields(valuesList, customFields) - MAX_CUSTOM_FIELD_COUNT;
+  const groupSizes = countBy(valuesList, values => values.groupNumber);
+  const overfullGroup = parameters.groups.find(({ number }) => groupSizes[number] > GROUP_CAPACITY);
+
   const disabledReason = [
-    needsPollDate && t('roster.choosePollDate'),
-    needsNameFormat && t('roster.chooseNameFormat'),
+    roster.questions.length > 0 && t(`roster.answerFirst.${roster.questions[0]}`),
     questionCount > 0 && t('roster.openQuestions', { count: questionCount }),
     excessCount > 0 && t('roster.overLimit', { max: MAX_RECORD_COUNT, excessCount }),
+    excessFieldCount > 0 &&
+      t('roster.overFieldLimit', { max: MAX_CUSTOM_FIELD_COUNT, excessCount: excessFieldCount }),
+    overfullGroup &&
+      t('roster.overfullGroup', {
+        group: getGroupName(t, overfullGroup),
+        capacity: GROUP_CAPACITY,
+      }),
   ].find(Boolean);
 
   return (
@@ -39,7 +64,7 @@ const ImportFooter = ({ items, needsPollDate, needsNameFormat }) => {
           count > 0 || disabledReason ? t('roster.import', { count }) : t('roster.closeUnchanged')
         }
         isDisabled={disabledReason !== undefined}
-        onPress={() => saveAndReturn(importRoster({ additions, updates }))}
+        onPress={() => saveAndReturn(importRoster(parameters))}
       />
     </Footer>
   );

@@ -2,42 +2,44 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ChoiceCard from '../../../components/controls/ChoiceCard';
 import Pill from '../../../components/controls/Pill';
-import SegmentedControl from '../../../components/controls/SegmentedControl';
-import FieldFrame from '../../../components/form/FieldFrame';
-import PickerField from '../../../components/form/PickerField';
 import { useOverlay } from '../../../components/overlay/overlayContext';
 import IconText from '../../../components/text/IconText';
-import { canBeNameLine, COLUMN_MEANINGS } from '../../../domain/roster/parseRoster';
-import { assignColumnMeaning } from '../../../domain/roster/previewChoices';
+import { assignColumnMeaning } from '../../../domain/roster/import/previewChoices';
+import { hasLetter } from '../../../domain/roster/names';
+import { mentionsReply } from '../../../domain/roster/replies';
+import { COLUMN_MEANINGS } from '../../../domain/roster/table/headers';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
-import { getFieldLabel, toExcerpt } from '../rosterLabels';
+import { getColumnName, getFieldLabel, toExcerpt } from '../rosterLabels';
 import IgnoredLinesPanel from './IgnoredLinesPanel';
 
-/** Shows what was left out of `roster`, and edits the `options` of parseRoster that produced it. */
+/** Fewer remarks are as quickly answered one by one. */
+const MIN_REMARK_COUNT = 3;
+const WHOLE_NUMBER = /^[\d０-９]{1,2}( |$)/;
+
+const hasPlainRemarkQuestion = ({ questions, unusedTexts }) =>
+  questions.some(({ text }) => unusedTexts[0]?.text === text && text && !mentionsReply(text));
+
+/** Shows how `roster` was read. `onChange` gets the changed `options` of parseRoster. */
 const ParserControls = ({ roster, options, onChange }) => {
   const { t, formatList } = useLocale();
   const { showMenu } = useOverlay();
   const [isPanelOpen, setIsPanelOpen] = useState(false);
-  const { ignoredLines, pollDates, pollDateIndex, ambiguousNames } = roster;
+  const { layout, rows, ignoredLines, pollDates } = roster;
   const columns = roster.columns.filter(
-    ({ header, sample }) => sample !== '' && !pollDates.includes(header),
+    ({ header, samples }) => samples.length > 0 && !pollDates.includes(header),
   );
-  const unusedColumns = columns.filter(({ meaning }) => meaning === 'ignored');
-  const unreadLines = ignoredLines.filter(
-    line => line.reason.code === 'noName' && canBeNameLine(roster, line),
-  );
-  const hasUnusedNumbers = roster.rows.some(({ unreadValues }) =>
-    unreadValues.some(({ field }) => field === 'number'),
-  );
-
-  const updateOptions = changes => onChange({ ...options, ...changes });
-
-  const getColumnName = ({ header, index }) =>
-    toExcerpt(header) || t('roster.columnNumber', { number: index + 1 });
+  const unreadLines = ignoredLines.filter(line => line.reason === 'noName' && hasLetter(line.text));
+  const offeredOptions = {
+    hasHandicaps:
+      layout === 'list' &&
+      rows.some(row => row.unusedTexts.some(({ text }) => WHOLE_NUMBER.test(text))),
+    hasPlainRemarks:
+      layout === 'list' && rows.filter(hasPlainRemarkQuestion).length >= MIN_REMARK_COUNT,
+  };
 
   const setColumnMeaning = (column, meaning) =>
-    updateOptions({
+    onChange({
       columnMeanings: {
         ...options.columnMeanings,
         ...assignColumnMeaning(columns, column.index, meaning),
@@ -46,7 +48,7 @@ const ParserControls = ({ roster, options, onChange }) => {
 
   const showMeanings = column =>
     showMenu({
-      title: getColumnName(column),
+      title: getColumnName(t, column),
       items: COLUMN_MEANINGS.map(meaning => ({
         label: getFieldLabel(t, meaning),
         isSelected: meaning === column.meaning,
@@ -58,8 +60,8 @@ const ParserControls = ({ roster, options, onChange }) => {
     showMenu({
       title: t('roster.columns'),
       items: columns.map(column => ({
-        label: getColumnName(column),
-        detail: toExcerpt(column.sample),
+        label: getColumnName(t, column),
+        detail: toExcerpt(column.samples[0]),
         badge: {
           label: getFieldLabel(t, column.meaning),
           tone: column.meaning === 'ignored' ? 'neutral' : 'accent',
@@ -68,53 +70,31 @@ const ParserControls = ({ roster, options, onChange }) => {
       })),
     });
 
-  const showPollDates = () =>
-    showMenu({
-      title: t('roster.pollDate'),
-      items: pollDates.map((date, index) => ({
-        label: toExcerpt(date),
-        isSelected: index === pollDateIndex,
-        onPress: () => updateOptions({ pollDateIndex: index }),
-      })),
-    });
-
   const handleAddName = lineNumber => {
     setIsPanelOpen(false);
-    updateOptions({ nameLineNumbers: [...options.nameLineNumbers, lineNumber] });
+    onChange({ nameLineNumbers: [...options.nameLineNumbers, lineNumber] });
   };
+
+  const formatColumnNames = meaning =>
+    toExcerpt(
+      formatList(
+        columns
+          .filter(column => column.meaning === meaning)
+          .map(column => getColumnName(t, column)),
+      ),
+    );
+  const customNames = formatColumnNames('custom');
+  const unusedNames = formatColumnNames('ignored');
 
   return (
     <>
-      {pollDates.length > 0 && (
-        <PickerField
-          icon="calendar-outline"
-          label={t('roster.pollDate')}
-          valueText={pollDateIndex === null ? null : toExcerpt(pollDates[pollDateIndex])}
-          isRequired={pollDateIndex === null}
-          onPress={showPollDates}
-        />
+      {customNames !== '' && (
+        <IconText icon="table-column" text={t('roster.customColumns', { names: customNames })} />
       )}
-      {ambiguousNames !== null && (
-        <FieldFrame
-          label={t('roster.nameFormat', { names: toExcerpt(ambiguousNames) })}
-          isRequired={options.hasFullNames === null}
-        >
-          <SegmentedControl
-            options={[
-              { value: false, label: t('roster.oneWordNames') },
-              { value: true, label: t('roster.fullNames') },
-            ]}
-            value={options.hasFullNames}
-            onChange={hasFullNames => updateOptions({ hasFullNames })}
-          />
-        </FieldFrame>
-      )}
-      {unusedColumns.length > 0 && (
+      {unusedNames !== '' && (
         <IconText
           icon="information-outline"
-          text={t('roster.unusedColumns', {
-            names: toExcerpt(formatList(unusedColumns.map(getColumnName))),
-          })}
+          text={t('roster.unusedColumns', { names: unusedNames })}
         />
       )}
       {unreadLines.length > 0 && (
@@ -141,14 +121,17 @@ const ParserControls = ({ roster, options, onChange }) => {
           )}
         </View>
       )}
-      {(hasUnusedNumbers || options.hasHandicaps) && (
-        <ChoiceCard
-          role="checkbox"
-          label={t('roster.numbersAreHandicaps')}
-          isSelected={options.hasHandicaps}
-          onPress={() => updateOptions({ hasHandicaps: !options.hasHandicaps })}
-        />
-      )}
+      {Object.keys(offeredOptions)
+        .filter(option => offeredOptions[option] || options[option])
+        .map(option => (
+          <ChoiceCard
+            key={option}
+            role="checkbox"
+            label={t(`roster.parserOptions.${option}`)}
+            isSelected={options[option] ?? false}
+            onPress={() => onChange({ [option]: !options[option] })}
+          />
+        ))}
       {isPanelOpen && (
         <IgnoredLinesPanel
           roster={roster}

@@ -2,47 +2,47 @@ import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import IconButton from '../../../components/controls/IconButton';
 import Badge from '../../../components/display/Badge';
 import Card from '../../../components/display/Card';
 import AppText from '../../../components/text/AppText';
 import IconText from '../../../components/text/IconText';
 import { useLocale } from '../../../i18n/locale';
 import { size, spacing } from '../../../theme/tokens';
+import { toSearchKey } from '../../../utils/text';
 import { joinDetails } from '../../core/labels';
-import { listAssignmentNames } from '../../participant/assignmentLabels';
-import { describeLink } from '../../participant/personLabels';
 import {
   describeItem,
   getDisplayedStatus,
+  getItemName,
   getStatusBadge,
   listItemNotes,
-  toExcerpt,
+  listItemOffers,
+  listLostAssignments,
 } from '../rosterLabels';
+import { useRowMenus } from '../useRowMenus';
 import CheckboxRow from './CheckboxRow';
-import NamesakeQuestion from './NamesakeQuestion';
+import RowQuestions from './RowQuestions';
 
 const CHECKBOX_WIDTH = size.iconLarge + spacing.sm;
 
-/** One item of buildRosterPreview. `onChoose(id, choice)` records a choice for it. */
-const PreviewRow = ({ item, onChoose }) => {
+/** One item of useRosterPreview. `onChoose(id, choice)` gets a RowChoice, and `onRename` the row. */
+const PreviewRow = ({ item, onChoose, onRename }) => {
   const { t, formatList } = useLocale();
-  const { id, row, participant, changes, candidates, earlierPerson, isLinked, isSelected } = item;
+  const { id, row, participant, isExcluded } = item;
+  const handlers = { onChoose: choice => onChoose(id, choice), onRename: () => onRename(row) };
+  const { showActions, showParticipants } = useRowMenus(item, handlers);
+  const lostAssignments = useSelector(state => formatList(listLostAssignments(t, state, item)));
 
-  // Only those attending have a group or car, so any change of attendance removes them from both.
-  const changesAttendance = isSelected && changes.some(({ field }) => field === 'attendance');
-  const lostAssignments = useSelector(state =>
-    changesAttendance ? formatList(listAssignmentNames(t, state, participant.id)) : '',
-  );
-
-  const name = toExcerpt(row.values.name ?? t('roster.unnamed'));
+  const name = getItemName(t, item);
+  const isRenamed = participant && toSearchKey(participant.name) !== toSearchKey(name);
   const badge = getStatusBadge(t, getDisplayedStatus(item));
   const details = describeItem(t, item);
-  const notes = listItemNotes(t, item, lostAssignments);
 
   const summary = (
-    <View style={styles.summary}>
+    <View style={styles.flexible}>
       <View style={styles.title}>
-        <AppText variant="bodyStrong">{name}</AppText>
+        <AppText variant="bodyStrong">{isRenamed ? `${name} → ${participant.name}` : name}</AppText>
         <Badge {...badge} />
       </View>
       {details !== '' && (
@@ -55,42 +55,51 @@ const PreviewRow = ({ item, onChoose }) => {
 
   return (
     <Card isPadded={false} style={styles.card}>
-      {item.isSelectable ? (
-        <CheckboxRow
-          label={name}
-          accessibilityHint={joinDetails(badge.label, details)}
-          isChecked={isSelected}
-          onPress={() => onChoose(id, { isExcluded: isSelected })}
-        >
-          {summary}
-        </CheckboxRow>
-      ) : (
-        <View style={styles.staticRow}>{summary}</View>
-      )}
-      {notes.map(note => (
+      <View style={styles.head}>
+        {item.isSelectable ? (
+          <CheckboxRow
+            label={name}
+            accessibilityHint={joinDetails(badge.label, details)}
+            isChecked={!isExcluded}
+            onPress={() => onChoose(id, { isExcluded: !isExcluded })}
+            style={styles.flexible}
+          >
+            {summary}
+          </CheckboxRow>
+        ) : (
+          <View style={styles.staticRow}>{summary}</View>
+        )}
+        <IconButton
+          icon="dots-vertical"
+          color="secondaryText"
+          label={t('roster.editRow', { name })}
+          onPress={showActions}
+        />
+      </View>
+      {listItemNotes(t, item, lostAssignments).map(note => (
         <IconText key={note.text} style={styles.indented} {...note} />
       ))}
-      {earlierPerson && (
+      <RowQuestions item={item} {...handlers} onShowParticipants={showParticipants} />
+      {listItemOffers(t, item).map(({ label, isChecked, choice }) => (
         <CheckboxRow
-          label={`${name}: ${describeLink(t, earlierPerson)}`}
-          isChecked={isLinked}
-          isDisabled={!isSelected}
-          onPress={() => onChoose(id, { isLinkDeclined: isLinked })}
+          key={label}
+          label={`${name}: ${label}`}
+          isChecked={isChecked}
+          isDisabled={isExcluded}
+          onPress={() => onChoose(id, choice)}
           style={styles.indented}
         >
-          <AppText variant="detail">{describeLink(t, earlierPerson)}</AppText>
+          <AppText variant="detail">{label}</AppText>
         </CheckboxRow>
-      )}
-      {candidates.length > 0 && (
-        <NamesakeQuestion item={item} onAnswer={answer => onChoose(id, { answer })} />
-      )}
+      ))}
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xxs, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
-  summary: { flex: 1 },
+  head: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+  flexible: { flex: 1 },
   title: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -98,7 +107,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.xs,
   },
-  staticRow: { flexDirection: 'row', paddingLeft: CHECKBOX_WIDTH },
+  staticRow: { flex: 1, flexDirection: 'row', paddingLeft: CHECKBOX_WIDTH },
   indented: { paddingLeft: CHECKBOX_WIDTH },
 });
 

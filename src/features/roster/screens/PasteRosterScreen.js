@@ -9,7 +9,7 @@ import Input from '../../../components/form/Input';
 import { useConfirmDiscard } from '../../../components/form/useConfirmDiscard';
 import Screen from '../../../components/layout/Screen';
 import AppText from '../../../components/text/AppText';
-import { MAX_ROSTER_LENGTH } from '../../../domain/roster/parseRoster';
+import { MAX_ROSTER_LENGTH } from '../../../domain/roster/rosterLimits';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
 import { readClipboard } from '../../core/deviceActions';

@@ -1,0 +1,1 @@
+export const addRosterAliases = data => ({ ...data, rosterAliases: [] });

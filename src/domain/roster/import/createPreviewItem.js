@@ -1,0 +1,97 @@
+import { range } from 'es-toolkit/math';
+import { omit } from 'es-toolkit/object';
+import { joinLines } from '../../../utils/plainText';
+import { linkToPerson } from '../../participants/earlierPeople';
+import { MAX_NOTE_LENGTH } from '../../rules/limits';
+import { REPLIES, REPLY_FIELDS } from '../replies';
+import { validateName } from '../rows';
+import { listValueChanges } from './listValueChanges';
+
+export const findUnreadReply = row => row.questions.find(({ type }) => type === 'reply')?.text;
+
+const applyReply = (values, reply, participant) => ({
+  ...omit(values, REPLY_FIELDS),
+  ...(reply === 'undecided' && participant && { isWaiting: false }),
+  ...REPLIES[reply],
+});
+
+const appendNote = (note, { unusedTexts }) => {
+  const newTexts = unusedTexts.map(({ text }) => text).filter(text => !note?.includes(text));
+  return Array.from(joinLines(note, ...newTexts))
+    .slice(0, MAX_NOTE_LENGTH)
+    .join('');
+};
+
+const listOpenQuestions = (row, choice, { participant, candidates }, reply) => {
+  const isNameSettled = Boolean(
+    choice.isNameConfirmed || choice.answer || choice.reply || row.names,
+  );
+  const isAnswered = {
+    name: isNameSettled || participant !== null,
+    repeatedName: isNameSettled,
+    reply: reply !== undefined,
+  };
+  return [
+    ...(candidates.length > 0 ? [{ type: 'person' }] : []),
+    ...row.questions.filter(({ type }) => !isAnswered[type]),
+  ];
+};
+
+const getStatus = (row, participant, changes) => {
+  if (participant) {
+    return changes.length > 0 ? 'updated' : 'unchanged';
+  }
+  return row.error ? 'invalid' : 'new';
+};
+
+/** Returns the item of buildRosterPreview for `row` and its result of matchParticipants. */
+export const createPreviewItem = (row, match, context) => {
+  const { participant } = match;
+  const choice = context.getChoice(row);
+  const reply = context.findReply(row);
+  const unreadReply = findUnreadReply(row);
+  const lacksReply = !reply && !unreadReply && !row.values.attendance;
+  const fallbackReply =
+    context.defaultAttendance ?? (context.createsGroups && row.group ? 'attending' : undefined);
+  const appliedReply = lacksReply ? fallbackReply : reply;
+  const repliedValues = appliedReply
+    ? applyReply(row.values, appliedReply, reply && participant)
+    : row.values;
+
+  const earlierPerson = context.earlierPeople.get(row) ?? null;
+  const isLinked = earlierPerson !== null && !choice.isLinkDeclined;
+  const linkedValues = isLinked ? linkToPerson(repliedValues, earlierPerson) : repliedValues;
+  const keepsNote = row.unusedTexts.length > 0 && (choice.keepsNote ?? context.keepsNotes ?? false);
+  const values = keepsNote
+    ? { ...linkedValues, note: appendNote(linkedValues.note ?? participant?.note, row) }
+    : linkedValues;
+
+  const changes = participant ? listValueChanges(values, participant, context.customFields) : [];
+  const status = getStatus(row, participant, changes);
+  const questions = status === 'invalid' ? [] : listOpenQuestions(row, choice, match, reply);
+  const isSelectable = status === 'new' || status === 'updated' || questions.length > 0;
+  const guestNames = range(row.guestCount)
+    .map(index => context.getGuestName(participant?.name ?? values.name, index))
+    .filter(name => !context.enteredNames.has(name) && !validateName(name).error);
+
+  return {
+    ...match,
+    id: row.id,
+    row,
+    status,
+    values,
+    changes,
+    questions,
+    unreadReply,
+    lacksReply,
+    earlierPerson,
+    isLinked,
+    keepsNote,
+    guestNames,
+    addsGuests: choice.addsGuests ?? false,
+    isRemembered:
+      row.pastedName !== '' && Boolean(participant ? choice.answer || row.names : row.names),
+    isSelectable,
+    isExcluded: status === 'invalid' || (isSelectable && choice.isExcluded === true),
+  };
+};

@@ -1,0 +1,37 @@
+import { countCodePoints } from '../../utils/text';
+import { MAX_RECORD_COUNT } from '../rules/limits';
+import RefusalError from '../rules/RefusalError';
+
+export const MAX_ROSTER_LENGTH = 500000;
+
+/** The detection of a layout, a column or a language reads only this many lines or words. */
+export const SAMPLE_SIZE = 40;
+
+export const MAX_COLUMN_COUNT = 100;
+
+/** Bounds the time spent on a long text that is not a roster. */
+const MAX_LINE_COUNT = 10000;
+
+/** Repeated responses are merged after they are read, so there can be more entries than rows. */
+const MAX_ENTRY_COUNT = 2 * MAX_RECORD_COUNT;
+
+export const assertTextLimits = text => {
+  // A code point is one or two UTF-16 units, so only a length in between needs counting.
+  if (
+    text.length > 2 * MAX_ROSTER_LENGTH ||
+    (text.length > MAX_ROSTER_LENGTH && countCodePoints(text) > MAX_ROSTER_LENGTH)
+  ) {
+    throw new RefusalError('ROSTER_TOO_LONG', { max: MAX_ROSTER_LENGTH });
+  }
+  if (text.match(/[^\s,;].*/g)?.length > MAX_LINE_COUNT) {
+    throw new RefusalError('ROSTER_TOO_MANY_LINES', { max: MAX_LINE_COUNT });
+  }
+};
+
+export const assertRowLimit = (rowCount, maxCount = MAX_RECORD_COUNT) => {
+  if (rowCount > maxCount) {
+    throw new RefusalError('ROSTER_TOO_MANY_PARTICIPANTS', { max: MAX_RECORD_COUNT });
+  }
+};
+
+export const assertEntryLimit = entryCount => assertRowLimit(entryCount, MAX_ENTRY_COUNT);

@@ -1,0 +1,97 @@
+import { compact, partition, uniq, without } from 'es-toolkit/array';
+import { inRange } from 'es-toolkit/math';
+import { isMajority } from '../../../utils/collections';
+import { parseHeading } from '../headings';
+import { parseEntry } from '../list/parseEntry';
+import { SIGN_UP_MARKER } from '../list/parseLine';
+import { isDateLabel } from '../poll/pollDates';
+import { transposePoll } from '../poll/pollLayouts';
+import { parseReply } from '../replies';
+import { MAX_COLUMN_COUNT, SAMPLE_SIZE } from '../rosterLimits';
+import { isCertainEntry } from '../rows';
+import { findHeaderMeaning } from './headers';
+import { hasSeveralCells, splitCells } from './splitCells';
+
+const DELIMITERS = ['\t', ',', ';', '|', '，'];
+const NAME_MEANINGS = ['name', 'familyName', 'givenName'];
+const VALUE = /@|^[\d\s().+-]+$/;
+const TAB_AFTER_MARKER = /^(\d+[.)、]?|[•・*-])\t[^\t]*$/;
+
+/** Returns 0 unless a line can be the header, and more the more fields it names. */
+const scoreHeader = ({ cells }) => {
+  const labels = compact(cells.slice(0, MAX_COLUMN_COUNT));
+  if (cells.length < 2 || labels.some(label => VALUE.test(label) && !isDateLabel(label))) {
+    return 0;
+  }
+  const isKnown = label =>
+    findHeaderMeaning(label) || isDateLabel(label) || parseHeading(label)?.reply;
+  const [knownLabels, otherLabels] = partition(labels, isKnown);
+  const meanings = without(compact(knownLabels.map(findHeaderMeaning)), 'attendance', 'group');
+  const isHeader =
+    meanings.length > 1 ||
+    NAME_MEANINGS.includes(meanings[0]) ||
+    (knownLabels.length > 1 && !otherLabels.some(label => isCertainEntry(parseEntry(label, {}))));
+  return isHeader ? uniq(meanings).length + Math.min(labels.length, 2) : 0;
+};
+
+const findHeadedTable = lines => {
+  const scores = lines.slice(0, SAMPLE_SIZE).map(scoreHeader);
+  const index = scores.indexOf(Math.max(...scores));
+  const [titleLines, bodyLines] = [lines.slice(0, index + 1), lines.slice(index + 1)];
+  return scores[index] > 0 ? { headers: lines[index].cells, titleLines, bodyLines } : null;
+};
+
+/** Commas also separate the names of a list, so those lines must agree and have a column of values. */
+const isHeaderlessTable = (lines, delimiter) => {
+  const fullLines = lines.filter(
+    line => hasSeveralCells(line) && !TAB_AFTER_MARKER.test(line.text),
+  );
+  if (fullLines.length === 0 || fullLines.length < lines.length / 2 || delimiter === '\t') {
+    return delimiter === '\t' && fullLines.length >= Math.max(1, lines.length / 2);
+  }
+  const [{ cells, text }] = fullLines;
+  const isValue = cell => VALUE.test(cell) || parseReply(cell);
+  return (
+    inRange(cells.length, 3, MAX_COLUMN_COUNT) &&
+    text.indexOf('@') === text.lastIndexOf('@') &&
+    fullLines.every(line => line.cells.length === cells.length) &&
+    cells.some((_cell, index) => isMajority(fullLines, line => isValue(line.cells[index])))
+  );
+};
+
+/** Spaces also occur inside cells, so every line must have as many cells as the header. */
+const findSpacedTable = (text, spaces) => {
+  const table = findHeadedTable(splitCells(text.replace(spaces, '\t'), '\t'));
+  const isAligned = ({ cells }) => compact(cells).length === compact(table.headers).length;
+  return (
+    table?.headers.filter(findHeaderMeaning).length > 1 && table.bodyLines.every(isAligned) && table
+  );
+};
+
+/**
+ * Returns the Table in `text`, unless `text` is a list. A Table has `headers`, which can be empty, and
+ * the results of splitCells as `titleLines`, which include the header, and `bodyLines`.
+ */
+export const findTable = text => {
+  const isSignUp = SIGN_UP_MARKER.test(text) && !text.includes('\t');
+  let headerlessTable = null;
+  for (const delimiter of DELIMITERS.filter(character => !isSignUp && text.includes(character))) {
+    const lines = splitCells(text, delimiter);
+    const table = transposePoll(lines) ?? findHeadedTable(lines);
+    if (
+      table &&
+      (delimiter === '\t' || !isMajority(table.bodyLines, line => line.cells.length === 1))
+    ) {
+      return table;
+    }
+    headerlessTable ||= isHeaderlessTable(lines, delimiter) && {
+      headers: [],
+      titleLines: [],
+      bodyLines: lines,
+    };
+  }
+  const spacePatterns = isSignUp || headerlessTable ? [] : [/[ \u3000]{2,}/g, /[ \u3000]+/g];
+  return (
+    headerlessTable || spacePatterns.map(spaces => findSpacedTable(text, spaces)).find(Boolean)
+  );
+};
