@@ -1,4 +1,4 @@
-import { AppRegistry, InteractionManager } from 'react-native';
+import { AppRegistry, Dimensions, InteractionManager } from 'react-native';
 import App from '../App';
 import { blockInputDuringDrag } from './blockInputDuringDrag';
 import { loadSample, SAMPLE_LANGUAGES } from './sample/loadSample';
@@ -23,6 +23,9 @@ const services = createBrowserServices(
 // Without a deadline, react-native-web's lists render more rows only while the browser is idle,
 // which it may never be during a drag. With one they use a timer, as on a phone.
 InteractionManager.setDeadline(16);
+
+// A browser has no system font scale. This selects the layouts for one; it does not enlarge text.
+Dimensions.get('window').fontScale = Number(query.get('fontScale') ?? 1);
 
 const PreviewApp = () => <App services={services} />;
 

@@ -31,16 +31,8 @@ const buildFontScaleCss = fontScale =>
 
 /** A browser has no system font scale, so this sets the text sizes and what Dimensions reports. */
 const openApp = async (page, database, fontScale) => {
-  const [reactNativeRequest] = await Promise.all([
-    page.waitForRequest(/\/react-native\.js/, { timeout: 0 }),
-    openDatabaseInApp(page, database, TRAVERSAL_TIME),
-  ]);
+  await openDatabaseInApp(page, database, TRAVERSAL_TIME, `/?fontScale=${fontScale}`);
   await page.addStyleTag({ content: buildFontScaleCss(fontScale) });
-  await page.addScriptTag({
-    type: 'module',
-    content: `import { Dimensions } from '${reactNativeRequest.url()}';
-      Dimensions.get('window').fontScale = ${fontScale};`,
-  });
   await expect(page.getByText(/2027/)).toHaveCSS('font-size', `${14 * fontScale}px`);
 };
 

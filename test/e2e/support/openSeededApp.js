@@ -5,7 +5,7 @@ import { seedCompetition } from '../../support/seedCompetition';
 const NOW = new Date(2027, 3, 1, 10, 0);
 
 /** Opens the preview on `database`, a result of seedCompetition, with the clock at `now` unless it is null. */
-export const openDatabaseInApp = async (page, database, now = NOW) => {
+export const openDatabaseInApp = async (page, database, now = NOW, url = '/') => {
   if (now !== null) {
     await page.clock.setSystemTime(now);
   }
@@ -15,7 +15,7 @@ export const openDatabaseInApp = async (page, database, now = NOW) => {
       localStorage.setItem('fairday:database', file);
     }
   }, fromUint8Array(database.connection.exportFile()));
-  await page.goto('/');
+  await page.goto(url);
 };
 
 /** Opens the preview on a database that holds one competition; see seedCompetition for `seed`. */
