@@ -4,13 +4,12 @@ import { parseList } from './list/parseList';
 import { hasCjkLetter, isChineseText } from './names';
 import { mayHaveJapaneseNumbers } from './parseFields';
 import { restorePollTabs } from './poll/pollLayouts';
-import { assertRowLimit, assertTextLimits } from './rosterLimits';
+import { assertRowLimit, assertTextLimits, LINE_END } from './rosterLimits';
 import { createRow, questionRepeatedNames, toIgnoredLine } from './rows';
 import { findTable } from './table/findTable';
 import { mergeResponses } from './table/mergeResponses';
 import { parseTable } from './table/parseTable';
 
-const LINE_END = /\r\n?|[\u0085\u2028\u2029]/g;
 const INVISIBLE_CHARACTERS = /[\0\ufeff\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/g;
 /** Beside start times, OUT and IN are tees in English too. */
 const TEE_AND_TIME = /\b(out|in)\s\d{1,2}:\d\d|:\d\d\t(out|in)\b/i;
@@ -71,7 +70,7 @@ const parseText = (text, options) => {
  * @param {number} [options.pollDateIndex] The chosen index of `pollDates`.
  * @param {string} [options.competitionDate] YYYY-MM-DD; selects that date of a poll.
  * @param {?string[]} [options.titles] Lines that are no person, such as the name of the course.
- * @param {number[]} [options.nameLineNumbers] Ignored lines of a list that are people after all.
+ * @param {number[]} [options.nameLineNumbers] Ignored lines that are people after all.
  * @param {boolean} [options.hasHandicaps] A whole number after a name is a handicap.
  * @param {boolean} [options.hasFullNames] Reads `ambiguousNames` as two words per person.
  * @param {boolean} [options.hasPlainRemarks] An unknown remark asks only if it mentions a reply.

@@ -9,6 +9,8 @@ export const SAMPLE_SIZE = 40;
 
 export const MAX_COLUMN_COUNT = 100;
 
+export const LINE_END = /\r\n?|[\n\u0085\u2028\u2029]/g;
+
 /** Bounds the time spent on a long text that is not a roster. */
 const MAX_LINE_COUNT = 10000;
 
@@ -23,7 +25,7 @@ export const assertTextLimits = text => {
   ) {
     throw new RefusalError('ROSTER_TOO_LONG', { max: MAX_ROSTER_LENGTH });
   }
-  if (text.match(/[^\s,;].*/g)?.length > MAX_LINE_COUNT) {
+  if (text.split(LINE_END, MAX_LINE_COUNT + 1).length > MAX_LINE_COUNT) {
     throw new RefusalError('ROSTER_TOO_MANY_LINES', { max: MAX_LINE_COUNT });
   }
 };

@@ -196,3 +196,10 @@ describe('without a header', () => {
     ]);
   });
 });
+
+test('an ignored line is a person on request', () => {
+  expect(parseNames('Name\tHC\nTom\t3\nSpring Open\t', { nameLineNumbers: [3] })).toEqual([
+    'Tom',
+    'Spring Open',
+  ]);
+});

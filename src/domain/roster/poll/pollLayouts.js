@@ -37,7 +37,7 @@ export const transposePoll = lines => {
   const [labels, ...people] = zip(...[nameLine, ...columnLines].map(line => line.cells));
 
   return {
-    headers: ['Name', ...labels.slice(1)],
+    headers: ['', ...labels.slice(1)],
     titleLines: difference(lines, [nameLine, ...columnLines]),
     // A column under a mark has that mark's tally.
     bodyLines: people

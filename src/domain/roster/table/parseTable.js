@@ -7,12 +7,12 @@ import { MAX_CUSTOM_FIELD_NAME_LENGTH } from '../../rules/limits';
 import { parseTime } from '../dateText';
 import { parseHeading } from '../headings';
 import { isPossiblePerson } from '../list/parseLine';
-import { hasLetter } from '../names';
+import { hasLetter, normalizeNameWidth } from '../names';
 import { isLiteral, removeLiteralPrefix } from '../parseFields';
 import { selectPollDate } from '../poll/pollDates';
 import { mentionsReply, REPLY_WORDS } from '../replies';
 import { assertEntryLimit } from '../rosterLimits';
-import { inheritReply, toIgnoredLine } from '../rows';
+import { createEntry, inheritReply, toIgnoredLine } from '../rows';
 import { createLexicon } from '../vocabulary/createLexicon';
 import { HEADER_WORDS } from '../vocabulary/headerWords';
 import { HEADING_FILLERS, PEOPLE_WORDS, TOTAL_WORDS } from '../vocabulary/headingWords';
@@ -114,6 +114,9 @@ const parseLines = ({ headers, titleLines, bodyLines }, columns, context) => {
     const people = isLabel
       ? []
       : personColumns.flatMap(list => parsePersonCells(line, list, context));
+    if (context.nameLineNumbers.includes(line.lineNumber)) {
+      return inheritReply(createEntry({ ...line, name: normalizeNameWidth(line.text) }), section);
+    }
     if (people.length === 0 || (isLone && !people.some(isPossiblePerson))) {
       ignoredLines.push(toIgnoredLine(line, isLabel ? 'heading' : 'noName'));
       const mayStateReply = hasLetter(firstCell) && (section.reply || mentionsReply(firstCell));

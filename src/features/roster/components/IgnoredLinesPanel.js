@@ -26,7 +26,7 @@ const IgnoredLinesPanel = ({ roster, onAddName, onDismiss }) => {
             )}
           </AppText>
         </View>
-        {roster.layout === 'list' && hasLetter(text) && (
+        {reason === 'noName' && hasLetter(text) && (
           <Button
             label={t('roster.addAsName')}
             aria-label={`${text}: ${t('roster.addAsName')}`}

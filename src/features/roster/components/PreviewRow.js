@@ -11,6 +11,7 @@ import { useLocale } from '../../../i18n/locale';
 import { size, spacing } from '../../../theme/tokens';
 import { toSearchKey } from '../../../utils/text';
 import { joinDetails } from '../../core/labels';
+import { useNamesakeDetail } from '../../core/participantOptions';
 import {
   describeItem,
   getDisplayedStatus,
@@ -37,7 +38,8 @@ const PreviewRow = ({ item, onChoose, onRename }) => {
   const name = getItemName(t, item);
   const isRenamed = participant && toSearchKey(participant.name) !== toSearchKey(name);
   const badge = getStatusBadge(t, getDisplayedStatus(item));
-  const details = describeItem(t, item);
+  const namesakeDetail = useNamesakeDetail(participant?.id);
+  const details = joinDetails(namesakeDetail, describeItem(t, item));
 
   const summary = (
     <View style={styles.flexible}>
