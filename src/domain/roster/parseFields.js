@@ -36,7 +36,9 @@ const PICKUP_VALUES = {
   independent: { needsPickup: false, travelsIndependently: true },
 };
 
-export const isBlankText = createWholeMatcher(BLANK_WORDS);
+const hasOnlyBlankWords = createWholeMatcher(BLANK_WORDS);
+
+export const isBlankText = text => !/[\d@]/.test(text) && hasOnlyBlankWords(text);
 
 export const isLiteral = text => text.startsWith(LITERAL_PREFIX);
 

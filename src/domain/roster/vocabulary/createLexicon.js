@@ -63,7 +63,7 @@ export const createLexicon = wordListsByMeaning => {
     return match;
   };
 
-  return text => {
+  return memoizeRecent(text => {
     // The trie is built on first use, so that it does not delay the start of the app.
     if (root.children.size === 0) {
       Object.entries(wordListsByMeaning).forEach(([meaning, wordList]) =>
@@ -78,7 +78,7 @@ export const createLexicon = wordListsByMeaning => {
       index = endIndex;
     }
     return meanings;
-  };
+  });
 };
 
 /** Returns a function that tells whether a text contains a phrase of `wordList`. */
