@@ -7,6 +7,12 @@ export const createSheetLocale = (language = 'en') => {
   return getLocale(i18n, 'JPY');
 };
 
-/** Returns the main text of each cell of a sheet's `table`, row by row. */
-export const listCellTexts = table =>
-  table.rows.map(row => row.cells.map(cell => (cell instanceof Object ? cell.text : cell)));
+const listTexts = cell => {
+  if (cell?.items) {
+    return cell.items.filter(Boolean).flatMap(listTexts);
+  }
+  return [cell instanceof Object ? cell.text : cell];
+};
+
+/** Returns the main text of each cell, or of its items, of a sheet's `table`, row by row. */
+export const listCellTexts = table => table.rows.map(row => row.cells.flatMap(listTexts));

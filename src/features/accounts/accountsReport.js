@@ -63,7 +63,7 @@ export const composeReportText = (data, locale, today) => {
 
 const buildDonorTable = (t, donations) => ({
   heading: t('prize.donors.reportHeading'),
-  columns: [{ label: t('prize.donor'), width: 51 }, { label: t('prize.itemName') }],
+  columns: [{ label: t('prize.donor') }, { label: t('prize.itemName'), isProse: true }],
   rows: donations.map(({ name, items }) => ({ cells: [name, items] })),
 });
 
@@ -84,10 +84,10 @@ export const buildReportSheet = (data, locale, today) => {
     tables: [
       {
         columns: [
-          { label: t('accounts.kind'), width: 13 },
-          { label: t('accounts.item'), width: 38 },
-          { label: t('accounts.breakdown'), width: 29 },
-          { label: t('accounts.amount'), width: 20, align: 'right' },
+          { label: t('accounts.kind') },
+          { label: t('accounts.item'), isProse: true },
+          { label: t('accounts.breakdown') },
+          { label: t('accounts.amount'), align: 'right' },
         ],
         rows: [
           ...sections.flatMap(({ heading, lines, total }) => [

@@ -19,8 +19,8 @@ const toCarRow = (t, car) => ({
     { text: car.driver?.name ?? t('car.noDriver'), isStrong: car.driver !== null },
     joinLines(car.departTime, car.departPlace),
     car.passengers.map(player => describePassenger(t, player)).join('\n'),
-    car.pickupNote,
   ],
+  note: car.pickupNote,
 });
 
 /** The car list, for exportSheet. It is handed out, so it holds no contact details. */
@@ -34,12 +34,11 @@ export const buildCarSheet = (data, { t, language, formatList }) => {
 
   const carTable = {
     columns: [
-      { label: t('car.sheet.car'), width: 11 },
-      { label: t('car.driver'), width: 18 },
-      { label: t('car.sheet.departure'), width: 15 },
+      { label: t('car.sheet.car') },
+      { label: t('car.driver') },
+      { label: t('car.sheet.departure'), isProse: true },
       { label: t('car.sheet.passengers') },
-      cars.some(car => car.pickupNote) && { label: t('car.pickupNote'), width: 18 },
-    ].filter(Boolean),
+    ],
     rows: cars.map(car => toCarRow(t, car)),
   };
   const nameTables = [

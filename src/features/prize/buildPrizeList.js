@@ -43,12 +43,11 @@ export const buildPrizeList = (data, { t, language }) => ({
   facts: [t('prize.count', { count: data.prizes.length }), t('prize.inPresentationOrder')],
   tables: [
     {
-      isSpacious: true,
       columns: [
-        { label: t('prize.number'), width: 8, align: 'center' },
-        { label: t('prize.rankLabel'), width: 29 },
-        { label: t('prize.itemName') },
-        { label: t('prize.winner'), width: 32 },
+        { label: t('prize.number'), align: 'center' },
+        { label: t('prize.rankLabel'), isProse: true },
+        { label: t('prize.itemName'), isProse: true },
+        { label: t('prize.winner'), isWritable: true },
       ],
       rows: buildPrizeViews(data).flatMap((prize, index) => buildPrizeRows(t, prize, index + 1)),
     },

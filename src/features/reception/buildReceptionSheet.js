@@ -3,22 +3,19 @@ import { isExempt, isFullyPaid } from '../../domain/accounts/fees';
 import { countAttendees, isAttending, joinsOnePart } from '../../domain/participants/attendance';
 import { canSortByReading } from '../../domain/participants/participantOrder';
 import { describeHeadCounts, getParticipationLabel, getTeeName, joinDetails } from '../core/labels';
-import { describeCustomValues } from '../customField/customFieldLabels';
+import { getCustomFieldLayout } from '../sheet/customFieldLayout';
 import { describePaymentDifference } from './describePaymentDifference';
 import { selectReceptionRows } from './receptionSelectors';
 
 const CHECK_MARK = '✓';
-/** More rows than this are too small on one page to tick by hand. */
-const MAX_SINGLE_PAGE_ROW_COUNT = 32;
+/** What the other columns leave of a line at the smallest type, in half-width characters. */
+const CUSTOM_COLUMNS_LENGTH = 44;
 
 const listPrintedFields = data => data.customFields.filter(field => field.isOnCheckInList);
 
-const toCells = ({ player, group, feeStatus }, printedFields, locale) => [
-  {
-    text: player.name,
-    detail: describeCustomValues(locale.t, player, printedFields),
-    isStrong: true,
-  },
+const toCells = ({ player, group, feeStatus }, customFields, locale) => [
+  { text: player.name, isStrong: true },
+  ...customFields.listCells(player),
   group?.number,
   {
     text: group && joinDetails(group.startTime, getTeeName(locale.t, group)),
@@ -38,11 +35,14 @@ const buildReceptionSheet = (competitionData, locale) => {
   const { t, language, formatAmount } = locale;
   const rows = selectReceptionRows({ competitionData }, language);
   const attendees = rows.map(row => row.player);
-  const printedFields = listPrintedFields(competitionData);
+  const customFields = getCustomFieldLayout(t, {
+    fields: listPrintedFields(competitionData),
+    participants: attendees,
+    availableLength: CUSTOM_COLUMNS_LENGTH,
+  });
   const owedAmount = sumBy(rows, row => row.feeStatus.owedAmount);
   return {
     title: t('reception.sheet.title'),
-    isSinglePage: rows.length <= MAX_SINGLE_PAGE_ROW_COUNT,
     facts: [
       describeHeadCounts(t, countAttendees(attendees)) ??
         t('sheet.playerCount', { count: rows.length }),
@@ -51,15 +51,19 @@ const buildReceptionSheet = (competitionData, locale) => {
     tables: [
       {
         columns: [
-          { label: t('participant.name'), width: 24 },
-          { label: t('sheet.group'), width: 8, align: 'center' },
-          { label: t('sheet.startTime'), width: 20, align: 'center' },
-          { label: t('reception.sheet.due'), width: 14, align: 'right' },
-          { label: t('reception.sheet.arrived'), width: 9, align: 'center', isCheckbox: true },
-          { label: t('reception.sheet.paid'), width: 7, align: 'center', isCheckbox: true },
-          { label: t('reception.sheet.gifts'), width: 18 },
+          { label: t('participant.name') },
+          ...customFields.columns,
+          { label: t('sheet.group'), align: 'center' },
+          { label: t('sheet.startTime'), align: 'center' },
+          { label: t('reception.sheet.due'), align: 'right' },
+          { label: t('reception.sheet.arrived'), align: 'center', isCheckbox: true },
+          { label: t('reception.sheet.paid'), align: 'center', isCheckbox: true },
+          { label: t('reception.sheet.gifts'), isWritable: true },
         ],
-        rows: rows.map(row => ({ cells: toCells(row, printedFields, locale) })),
+        rows: rows.map(row => ({
+          cells: toCells(row, customFields, locale),
+          note: customFields.getNote(row.player),
+        })),
       },
     ],
     notes: [

@@ -1,25 +1,19 @@
 import { describeOrganizer, listTimeFacts } from '../sheet/sheetTexts';
 
-// A note goes under its title. In a narrow column of its own, a long note would exceed a page.
 export const buildRunSheet = ({ competition, runSheetItems }, { t }) => ({
   title: t('hub.runSheet'),
   facts: listTimeFacts(t, competition),
   tables: [
     {
-      isSpacious: true,
       columns: [
-        { label: t('runSheet.time'), width: 9, align: 'center' },
-        { label: t('runSheet.titleAndNote') },
-        { label: t('runSheet.place'), width: 19 },
-        { label: t('runSheet.ownerName'), width: 17 },
+        { label: t('runSheet.time'), align: 'center' },
+        { label: t('runSheet.programme'), isProse: true },
+        { label: t('runSheet.place'), isProse: true },
+        { label: t('runSheet.ownerName') },
       ],
       rows: runSheetItems.map(({ time, title, note, place, ownerName }) => ({
-        cells: [
-          { text: time, isStrong: true },
-          { text: title, detail: note, isStrong: true },
-          place,
-          ownerName,
-        ],
+        cells: [{ text: time, isStrong: true }, { text: title, isStrong: true }, place, ownerName],
+        note,
       })),
     },
   ],

@@ -1,55 +1,42 @@
 import Mustache from 'mustache';
 import { toDateString, toTimeString } from '../../utils/dateTime';
-import { joinWords } from '../../utils/plainText';
 import { joinDetails } from '../core/labels';
 import { SHEET_TEMPLATE } from './sheetTemplate';
+import { toTableViews } from './tableViews';
 
-const toCellView = (cell, { align = 'left', isCheckbox = false }) => {
-  const content = cell !== null && typeof cell === 'object' ? cell : { text: cell };
-  // Mustache looks a missing key up in the enclosing section, so every key is set.
-  return {
-    text: content.text ?? '',
-    detail: content.detail ?? '',
-    isStrong: content.isStrong ?? false,
-    align,
-    isCheckbox,
-  };
-};
-
-const toTableView = ({ heading, isSpacious = false, columns, rows }) => ({
-  heading: heading ?? '',
-  isSpacious,
-  columns: columns.map(({ label, width = '', align = 'left' }) => ({ label, width, align })),
-  rows: rows.map(({ cells, isTotal = false, hasDivider = false }) => ({
-    rowClass: (isTotal && 'total') || (hasDivider && 'divider'),
-    cells: columns.map((column, index) => toCellView(cells[index], column)),
-  })),
-});
+/** Notes of up to this many lines take the last row along, instead of having a page to themselves. */
+const MAX_SHORT_NOTES_LINE_COUNT = 5;
 
 /**
  * Returns the HTML of an A4 sheet, with all text escaped and the current time as its revision.
- * `sheet` is plain data:
+ * Column widths and the type size follow from the content. `sheet` is plain data:
  *
- *   { title, facts?: [text], tables: [table], notes?: [text], isSinglePage?, isLargeType? }
- *   table:  { heading?, isSpacious?, columns: [column], rows: [row] }
- *   column: { label, width? (percent), align? ("left", "center", "right"), isCheckbox? }
- *   row:    { cells: [cell], isTotal?, hasDivider? }
- *   cell:   text, a number, null, or { text, detail?, isStrong? }
+ *   { title, facts?: [text], tables: [table], notes?: [text], isLargeType? }
+ *   table:  { heading?, columns: [column], rows: [row] }
+ *   column: { label, align? ("left", "center", "right"), isProse?, isCheckbox?, isWritable? }
+ *   row:    { cells: [cell], note?, isTotal?, hasDivider? }
+ *   cell:   text, a number, null, { text, detail?, isStrong? }, or { items: [cell] }
  *
- * `isSinglePage` adjusts the text size to fit one page, `isSpacious` leaves room for handwriting,
- * and `hasDivider` draws a heavy rule above the row.
+ * - `isLargeType` prefers a further page to small type.
+ * - `isProse` lets the text wrap at any space, so it is not for a column of names.
+ * - `isWritable` leaves room for handwriting, also when the column is empty.
+ * - `note` is printed under its row, across all columns.
+ * - `hasDivider` draws a heavy rule above the row. The rows up to the next rule share a page.
+ * - `items` are printed side by side, or in two columns if the type would otherwise be small.
  */
 export const renderSheet = (sheet, competition, { t, languageTag, formatDate }) => {
   const now = new Date();
+  const noteLines = (sheet.notes ?? []).filter(Boolean).flatMap(note => note.split('\n'));
   return Mustache.render(SHEET_TEMPLATE, {
     languageTag,
     title: sheet.title,
-    bodyClass: joinWords(sheet.isSinglePage && 'single-page', sheet.isLargeType && 'large-type'),
+    typeSize: sheet.isLargeType ? 'large' : 'normal',
     revision: t('sheet.revision', { date: formatDate(toDateString(now)), time: toTimeString(now) }),
     competitionName: competition.name,
     subtitle: joinDetails(formatDate(competition.date), competition.courseName),
     facts: joinDetails(...(sheet.facts ?? [])),
-    tables: sheet.tables.map(toTableView),
-    notes: (sheet.notes ?? []).filter(Boolean),
+    tables: toTableViews(sheet.tables),
+    noteLines,
+    hasShortNotes: noteLines.length <= MAX_SHORT_NOTES_LINE_COUNT,
   });
 };

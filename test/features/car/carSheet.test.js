@@ -33,8 +33,9 @@ const listBodyRows = html =>
 
 test('the car list has each car, then those with no ride and the independent travellers', async () => {
   expect(listBodyRows(await exportCarList())).toEqual([
-    ['Car 1', 'Ann', '06:00\nStation', 'Ben (Pickup · North)', 'East exit'],
-    ['Van', 'No driver', '', 'Cho', ''],
+    ['Car 1', 'Ann', '06:00\nStation', 'Ben (Pickup · North)'],
+    ['East exit'],
+    ['Van', 'No driver', '', 'Cho'],
     ['Dan'],
     ['Eve'],
   ]);

@@ -70,6 +70,14 @@ describe('pairing sheet', () => {
     expect(sheet.notes).toContain('Unassigned: Cy, Dee');
   });
 
+  test("has the competition's notes", async () => {
+    const sheet = await buildSeededSheet(buildPairingSheet, {
+      ...THREE_GROUPS,
+      details: { notes: 'Format: Stableford' },
+    });
+    expect(sheet.notes).toContain('Format: Stableford');
+  });
+
   test('says in Japanese that honorifics are omitted', async () => {
     const sheet = await buildSeededSheet(buildPairingSheet, THREE_GROUPS, 'ja');
     expect(sheet.notes).toContain('（敬称略）');

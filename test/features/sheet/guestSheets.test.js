@@ -3,7 +3,7 @@ import { PLAYER_LIST } from '../../../src/features/group/sheets/buildPlayerList'
 import { RECEPTION_LIST } from '../../../src/features/reception/buildReceptionSheet';
 import { renderSheet } from '../../../src/features/sheet/renderSheet';
 import { seedCompetition } from '../../support/seedCompetition';
-import { createSheetLocale, listCellTexts } from '../../support/sheetContent';
+import { createSheetLocale } from '../../support/sheetContent';
 
 const SHEET_TYPES = {
   isOnPlayerList: PLAYER_LIST,
@@ -42,8 +42,12 @@ test.each(Object.keys(SHEET_TYPES))('%s prints a field on that sheet only', asyn
   expect(listSheetsWithText(getData(), '1961-04-12')).toEqual([flag]);
 });
 
-test('four fields share one column of the player list', async () => {
-  const customEntries = ['A', 'B', 'C', 'D'].map((name, index) => [name, String(index)]);
+test('a field that is too long for a column of the player list goes under the row', async () => {
+  const request = 'A buggy from the car park to the first tee, and a table near the door at lunch';
+  const customEntries = [
+    ['Request', request],
+    ['Shirt', 'M'],
+  ];
   const { write, getData } = await seedCompetition({ players: [{ name: 'Ann', customEntries }] });
   for (const { id, name } of getData().customFields) {
     write('saveCustomField', { id, values: { name, isOnPlayerList: true } });
@@ -51,7 +55,7 @@ test('four fields share one column of the player list', async () => {
 
   const [table] = PLAYER_LIST.buildSheet(getData(), createSheetLocale()).tables;
 
-  expect(listCellTexts(table)).toEqual([['Ann', null, null, 'A: 0\nB: 1\nC: 2\nD: 3']]);
+  expect(table.rows).toEqual([{ cells: ['Ann', null, null, 'M'], note: `Request: ${request}` }]);
 });
 
 test('every sheet counts the players and the party', async () => {

@@ -11,7 +11,7 @@ test('the run sheet has every field of its entries, in time order', async () => 
     ],
   });
   expect(buildRunSheet(getData(), createSheetLocale()).tables[0].rows).toMatchObject([
-    { cells: [{ text: '07:00' }, { text: 'Check-in', detail: 'Bring change' }, 'Lobby', 'Ann'] },
-    { cells: [{ text: '10:20' }, { text: 'Lunch', detail: null }, null, null] },
+    { cells: [{ text: '07:00' }, { text: 'Check-in' }, 'Lobby', 'Ann'], note: 'Bring change' },
+    { cells: [{ text: '10:20' }, { text: 'Lunch' }, null, null], note: null },
   ]);
 });

@@ -4,12 +4,11 @@ import { createSheetLocale } from '../../support/sheetContent';
 const COMPETITION = { name: 'Spring Cup', date: '2027-05-15', courseName: null };
 const EMPTY_SHEET = { title: 'List', tables: [] };
 
-const renderCell = cell =>
-  renderSheet(
-    { title: 'List', tables: [{ columns: [{ label: 'Name' }], rows: [{ cells: [cell] }] }] },
-    COMPETITION,
-    createSheetLocale(),
-  );
+/** Renders `tables`, and returns the text of each element named `tagName`. */
+const listRenderedTexts = (tagName, tables) =>
+  renderSheet({ title: 'List', tables }, COMPETITION, createSheetLocale())
+    .match(new RegExp(`<${tagName} .*?</${tagName}>`, 'g'))
+    .map(html => html.replace(/(<.*?>)+/g, ' ').trim());
 
 test('the name of the competition is escaped', () => {
   const html = renderSheet(
@@ -26,7 +25,11 @@ test('no text of a sheet becomes markup', () => {
     title: text,
     facts: [text],
     tables: [
-      { heading: text, columns: [{ label: text }], rows: [{ cells: [{ text, detail: text }] }] },
+      {
+        heading: text,
+        columns: [{ label: text }],
+        rows: [{ cells: [{ text, detail: text }], note: text }, { cells: [{ items: [text] }] }],
+      },
     ],
     notes: [text],
   };
@@ -36,13 +39,35 @@ test('no text of a sheet becomes markup', () => {
 });
 
 test.each([
-  [0, '<span>0</span>'],
-  [null, '<span></span>'],
-  [undefined, '<span></span>'],
-  ['{{title}}', '<span>{{title}}</span>'],
-  [{ text: 'Ann', detail: 'HCP 9' }, '<span>Ann</span><small>HCP 9</small>'],
-])('the cell %j is rendered as %s', (cell, expectedHtml) => {
-  expect(renderCell(cell)).toContain(expectedHtml);
+  [0, '0'],
+  [null, ''],
+  [undefined, ''],
+  ['{{title}}', '{{title}}'],
+  [{ text: 'Ann', detail: 'HCP 9' }, 'Ann HCP 9'],
+  [{ items: ['Ann', { text: 'Ben', detail: 'HCP 9' }, null] }, 'Ann Ben HCP 9'],
+])('the cell %j is rendered as "%s"', (cell, expectedText) => {
+  const table = { columns: [{ label: 'Name', isWritable: true }], rows: [{ cells: [cell] }] };
+  expect(listRenderedTexts('td', [table])).toEqual([expectedText]);
+});
+
+describe('an empty column', () => {
+  const createTable = (handicap, options) => ({
+    columns: [{ label: 'HCP', ...options }, { label: 'Name' }],
+    rows: [{ cells: [handicap, 'Ann'] }],
+  });
+
+  test.each([null, '', { text: null, detail: '' }])('of %j is omitted', cell => {
+    expect(listRenderedTexts('t[hd]', [createTable(cell)])).toEqual(['Name', 'Ann']);
+  });
+
+  test.each(['isWritable', 'isCheckbox'])('is printed with %s', flag => {
+    expect(listRenderedTexts('th', [createTable(null, { [flag]: true })])).toEqual(['HCP', 'Name']);
+  });
+
+  test('is printed if another table has a value in it, even 0', () => {
+    const tables = [createTable(null), createTable(0)];
+    expect(listRenderedTexts('td', tables)).toEqual(['', 'Ann', '0', 'Ann']);
+  });
 });
 
 test.each([

@@ -6,42 +6,34 @@ import { describeCustomValues } from '../../customField/customFieldLabels';
 import { describeOrganizer, getHonorificsNote, listTimeFacts } from '../../sheet/sheetTexts';
 import { listCountFacts, listStartCells, listStartColumns, listTeeBlocks } from './teeBlocks';
 
-const MAX_SINGLE_PAGE_PLAYER_COUNT = 48;
-
 const listPrintedFields = data => data.customFields.filter(field => field.isOnPairingSheet);
 
 /** The participants' copy of the groups: a block per tee and a row per group. */
 export const buildPairingSheet = (data, { t, language, formatList }) => {
-  const { competition, groupMembers } = data;
+  const { competition } = data;
   const ungroupedNames = listUngroupedPlayers(data).map(player => player.name);
   const blocks = listTeeBlocks(t, data);
   const groupSizes = blocks.flatMap(block => block.groups.map(group => group.members.length));
-  const columns = [
-    ...listStartColumns(t, competition),
-    ...range(Math.max(0, ...groupSizes)).map(() => ({ label: t('participant.name') })),
-  ];
+  const memberIndexes = range(Math.max(0, ...groupSizes));
+  const columns = [...listStartColumns(t, competition), { label: t('participant.name') }];
   const printedFields = listPrintedFields(data);
   const toMemberCell = member => ({
     text: member.name,
     detail: joinLines(describeHandicap(t, member), describeCustomValues(t, member, printedFields)),
   });
-  const toRow = group => ({
-    cells: [...listStartCells(group), ...group.members.map(toMemberCell)],
-  });
+  // Empty items keep the names of a smaller group under those of the others.
+  const listItems = ({ members }) =>
+    memberIndexes.map(index => (index < members.length ? toMemberCell(members[index]) : null));
+  const toRow = group => ({ cells: [...listStartCells(group), { items: listItems(group) }] });
 
   return {
     title: t('sheet.pairingSheet'),
-    isSinglePage: groupMembers.length <= MAX_SINGLE_PAGE_PLAYER_COUNT,
     facts: [...listTimeFacts(t, competition), ...listCountFacts(t, data)],
-    tables: blocks.map(({ heading, groups }) => ({
-      heading,
-      isSpacious: true,
-      columns,
-      rows: groups.map(toRow),
-    })),
+    tables: blocks.map(({ heading, groups }) => ({ heading, columns, rows: groups.map(toRow) })),
     notes: [
       ungroupedNames.length > 0 && t('sheet.ungrouped', { names: formatList(ungroupedNames) }),
       getHonorificsNote(language),
+      competition.notes,
       describeOrganizer(t, competition),
     ],
   };

@@ -1,62 +1,52 @@
 import { formatHandicap } from '../../../domain/fields/fieldValues';
 import { listUngroupedPlayers } from '../../../domain/groups/groupViews';
 import { playsGolf } from '../../../domain/participants/attendance';
-import { getCustomValue } from '../../../domain/participants/customValues';
-import { describeCustomValues } from '../../customField/customFieldLabels';
+import { getCustomFieldLayout } from '../../sheet/customFieldLayout';
 import { describeOrganizer } from '../../sheet/sheetTexts';
 import { listCountFacts, listStartCells, listStartColumns, listTeeBlocks } from './teeBlocks';
 
-/** More custom fields than this share one column, because A4 has no room for theirs. */
-const MAX_CUSTOM_COLUMN_COUNT = 3;
+/** What the other columns leave of a line at the smallest type, in half-width characters. */
+const CUSTOM_COLUMNS_LENGTH = 68;
 
 const listPrintedFields = data => data.customFields.filter(field => field.isOnPlayerList);
 
-const listCustomColumns = (t, fields) =>
-  fields.length > MAX_CUSTOM_COLUMN_COUNT
-    ? [
-        {
-          label: t('customField.sheetColumn'),
-          width: 32,
-          getCell: player => describeCustomValues(t, player, fields),
-        },
-      ]
-    : fields.map(field => ({
-        label: field.name,
-        getCell: player => getCustomValue(player, field),
-      }));
-
-const listPlayerColumns = (t, data) => [
-  { label: t('participant.name'), getCell: player => player.name },
-  { label: t('participant.reading'), getCell: player => player.reading },
-  {
-    label: t('participant.handicap'),
-    width: 12,
-    align: 'right',
-    getCell: ({ handicap }) => (handicap === null ? null : formatHandicap(handicap)),
-  },
-  ...listCustomColumns(t, listPrintedFields(data)),
-];
-
-// Every row names its group, so a group that continues on the next page can still be read.
-const listMemberRows = (group, listPlayerCells) =>
-  group.members.map((member, index) => ({
-    hasDivider: index === 0,
-    cells: [...listStartCells(group), ...listPlayerCells(member)],
-  }));
-
 /** The course's copy: a row per player, without contact details or private notes. */
 export const buildPlayerList = (data, { t }) => {
-  const playerColumns = listPlayerColumns(t, data);
-  const listPlayerCells = player => playerColumns.map(column => column.getCell(player));
+  const customFields = getCustomFieldLayout(t, {
+    fields: listPrintedFields(data),
+    participants: data.participants.filter(playsGolf),
+    availableLength: CUSTOM_COLUMNS_LENGTH,
+  });
+  const playerColumns = [
+    { label: t('participant.name') },
+    { label: t('participant.reading') },
+    { label: t('participant.handicap'), align: 'right' },
+    ...customFields.columns,
+  ];
+  const toRow = (player, startCells = []) => ({
+    cells: [
+      ...startCells,
+      player.name,
+      player.reading,
+      player.handicap === null ? null : formatHandicap(player.handicap),
+      ...customFields.listCells(player),
+    ],
+    note: customFields.getNote(player),
+  });
+  const listMemberRows = group =>
+    group.members.map((member, index) => ({
+      ...toRow(member, listStartCells(group)),
+      hasDivider: index === 0,
+    }));
   const teeTables = listTeeBlocks(t, data).map(({ heading, groups }) => ({
     heading,
     columns: [...listStartColumns(t, data.competition), ...playerColumns],
-    rows: groups.flatMap(group => listMemberRows(group, listPlayerCells)),
+    rows: groups.flatMap(listMemberRows),
   }));
   const ungroupedTable = {
     heading: t('group.unassigned'),
     columns: playerColumns,
-    rows: listUngroupedPlayers(data).map(player => ({ cells: listPlayerCells(player) })),
+    rows: listUngroupedPlayers(data).map(player => toRow(player)),
   };
 
   return {

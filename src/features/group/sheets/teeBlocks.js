@@ -23,9 +23,9 @@ export const listTeeBlocks = (t, data) => {
 
 /** The columns that identify a group and its start; listStartCells fills them. */
 export const listStartColumns = (t, competition) => [
-  ...(isShotgunStart(competition) ? [{ label: t('sheet.hole'), width: 9, align: 'center' }] : []),
-  { label: t('sheet.group'), width: 9, align: 'center' },
-  { label: t('sheet.startTime'), width: 11, align: 'center' },
+  ...(isShotgunStart(competition) ? [{ label: t('sheet.hole'), align: 'center' }] : []),
+  { label: t('sheet.group'), align: 'center' },
+  { label: t('sheet.startTime'), align: 'center' },
 ];
 
 export const listStartCells = ({ holeLabel, number, startTime }) => [
