@@ -10,8 +10,8 @@ import OverlayProvider from './src/components/overlay/OverlayProvider';
 import { createRepository } from './src/database/createRepository';
 import { prepareDatabase } from './src/database/prepareDatabase';
 import CrashScreen from './src/features/core/components/CrashScreen';
-import CurrencyProvider from './src/features/core/components/CurrencyProvider';
 import DatabaseErrorScreen from './src/features/core/components/DatabaseErrorScreen';
+import FormatsProvider from './src/features/core/components/FormatsProvider';
 import ProgressHost from './src/features/core/components/ProgressHost';
 import ToastHost from './src/features/core/components/ToastHost';
 import { logUnexpectedError } from './src/features/core/errors';
@@ -28,7 +28,10 @@ const startApp = async (services, i18n) => {
   await i18n.changeLanguage(resolveLanguage(settings, services));
   const connection = await services.openDatabase();
   prepareDatabase(connection);
-  return createAppStore({ repository: createRepository(connection), services, i18n }, { settings });
+  return createAppStore(
+    { repository: createRepository(connection), services, i18n },
+    { settings, regionalFormats: services.getRegionalFormats() },
+  );
 };
 
 /** `services` is everything that touches the device; see src/services/deviceServices.js. */
@@ -65,12 +68,12 @@ const App = ({ services }) => {
                   >
                     <ServicesContext value={services}>
                       <StoreProvider store={startup.store}>
-                        <CurrencyProvider>
+                        <FormatsProvider>
                           <OverlayProvider TopLayer={ToastHost}>
                             <AppNavigator />
                             <ProgressHost />
                           </OverlayProvider>
-                        </CurrencyProvider>
+                        </FormatsProvider>
                       </StoreProvider>
                     </ServicesContext>
                   </ErrorBoundary>

@@ -24,6 +24,10 @@ export const createBrowserServices = ({ storagePrefix, languageTag, fillNewDatab
   // A page cannot write a PDF, so the HTML passes through to shareFile, which can print it.
   createPdf: async html => encode(html),
   dateTimePicker: { Spinner },
+  getRegionalFormats: () => ({
+    region: new Intl.Locale(navigator.language).region,
+    uses24HourClock: new URLSearchParams(window.location.search).get('clock') !== '12',
+  }),
   getSystemLanguageTag: () => languageTag,
   logError: report => console.error(JSON.stringify(report)),
   openDatabase: () => openBrowserDatabase(`${storagePrefix}:database`, fillNewDatabase),

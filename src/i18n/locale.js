@@ -4,13 +4,24 @@ import { I18nContext, useTranslation } from 'react-i18next';
 import { DEFAULT_CURRENCY, formatDecimal } from '../utils/currencies';
 import { toDateObject } from '../utils/dateTime';
 
-const LANGUAGE_TAGS = { ja: 'ja-JP', en: 'en-GB', zh: 'zh-Hans-CN' };
+const DEFAULT_REGION = 'GB';
 
-export const CurrencyContext = createContext(DEFAULT_CURRENCY);
+/** English follows the phone's region. Intl throws on a malformed one, which a phone may report. */
+const getLanguageTag = (language, region) =>
+  ({ ja: 'ja-JP', zh: 'zh-Hans-CN' })[language] ??
+  `en-${/^[A-Z]{2}$/.test(region) ? region : DEFAULT_REGION}`;
 
-const createLocale = weakMapMemoize((i18n, language, currency) => {
+const formatTwelveHourTime = time => {
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
+};
+
+export const FormatsContext = createContext({ currency: DEFAULT_CURRENCY });
+
+const createLocale = weakMapMemoize((i18n, language, currency, region, is24HourPhone) => {
   const t = i18n.getFixedT(language);
-  const languageTag = LANGUAGE_TAGS[language];
+  const languageTag = getLanguageTag(language, region);
+  const uses24HourClock = is24HourPhone || language !== 'en';
   const weekdayFormat = new Intl.DateTimeFormat(languageTag, { weekday: 'short' });
 
   // The platforms disagree on where a weekday goes, so a translation places it.
@@ -42,16 +53,24 @@ const createLocale = weakMapMemoize((i18n, language, currency) => {
     t,
     formatDate: createDateFormatter({ year: 'numeric' }),
     formatShortDate: createDateFormatter({}),
+    uses24HourClock,
+    /** Returns null for a null `time`. */
+    formatTime: time => (time && !uses24HourClock ? formatTwelveHourTime(time) : time),
     formatAmount,
     formatList: texts => texts.join(t('common.listSeparator')),
   };
 });
 
 /** Returns the current language with its translate function `t` and its formatters. */
-export const getLocale = (i18n, currency) => createLocale(i18n, i18n.language, currency);
+export const getLocale = (
+  i18n,
+  currency,
+  { region = DEFAULT_REGION, uses24HourClock = true } = {},
+) => createLocale(i18n, i18n.language, currency, region, uses24HourClock);
 
 export const useLocale = () => {
   // useTranslation subscribes to language changes, but returns a per-component wrapper of i18n.
   useTranslation();
-  return getLocale(useContext(I18nContext).i18n, useContext(CurrencyContext));
+  const { currency, regionalFormats } = useContext(FormatsContext);
+  return getLocale(useContext(I18nContext).i18n, currency, regionalFormats);
 };

@@ -9,7 +9,7 @@ import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 import { useOpenedFiles } from '../features/backup/useOpenedFiles';
 import { dismissScreenToasts } from '../features/core/toastSlice';
-import { useSystemLanguage } from '../features/settings/useSystemLanguage';
+import { useSystemLocale } from '../features/settings/useSystemLocale';
 import { useAppTheme } from '../theme/theme';
 import { ROUTES } from './routes';
 
@@ -33,7 +33,7 @@ const AppNavigator = () => {
   const screenListeners = { focus: () => dispatch(dismissScreenToasts()) };
 
   useOpenedFiles(navigationRef);
-  useSystemLanguage();
+  useSystemLocale();
 
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>

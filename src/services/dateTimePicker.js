@@ -3,12 +3,12 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 /** `mode` is "date" or "time", and `value` is a Date. */
 export const dateTimePicker = {
   /** Android only. Resolves to the chosen Date, or to null when the dialog is dismissed. */
-  openDialog: ({ mode, value }) =>
+  openDialog: ({ mode, value, is24Hour }) =>
     new Promise((resolve, reject) => {
       DateTimePickerAndroid.open({
         mode,
         value,
-        is24Hour: true,
+        is24Hour,
         onValueChange: (_event, date) => resolve(date),
         onDismiss: () => resolve(null),
         onError: reject,

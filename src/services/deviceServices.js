@@ -2,6 +2,7 @@ import { appIcon } from './appIcon';
 import { clipboard } from './clipboard';
 import { createPdf } from './createPdf';
 import { dateTimePicker } from './dateTimePicker';
+import { getRegionalFormats } from './getRegionalFormats';
 import { getSystemLanguageTag } from './getSystemLanguageTag';
 import { logError } from './logError';
 import { openDatabase } from './openDatabase';
@@ -16,6 +17,7 @@ export const deviceServices = {
   clipboard,
   createPdf,
   dateTimePicker,
+  getRegionalFormats,
   getSystemLanguageTag,
   logError,
   openDatabase,

@@ -1,11 +1,30 @@
 import { createI18n } from '../../src/i18n/createI18n';
 import { getLocale } from '../../src/i18n/locale';
 
-const createLocale = async language => {
+const createLocale = async (language, regionalFormats) => {
   const i18n = createI18n();
   await i18n.changeLanguage(language);
-  return getLocale(i18n, 'JPY');
+  return getLocale(i18n, 'JPY', regionalFormats);
 };
+
+test.each([
+  ['US', 'Sat May 15, 2027'],
+  ['AU', 'Sat 15 May 2027'],
+  ['', 'Sat 15 May 2027'],
+])('an English date in the region "%s" is %s', async (region, expected) => {
+  expect((await createLocale('en', { region })).formatDate('2027-05-15')).toBe(expected);
+});
+
+test.each([
+  ['en', '08:07', '8:07 AM'],
+  ['en', '00:05', '12:05 AM'],
+  ['en', '12:30', '12:30 PM'],
+  ['ja', '13:00', '13:00'],
+])('with a 12-hour phone, %s writes %s as %s', async (language, time, expected) => {
+  expect((await createLocale(language, { uses24HourClock: false })).formatTime(time)).toBe(
+    expected,
+  );
+});
 
 test.each([
   ['en', 'Sat 15 May 2027'],

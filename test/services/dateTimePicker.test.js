@@ -8,7 +8,8 @@ const PICKED_DATE = new Date(2027, 4, 15, 8, 8);
 
 if (Platform.OS === 'android') {
   const { open } = NativeModules.RNCTimePicker;
-  const openTimeDialog = () => dateTimePicker.openDialog({ mode: 'time', value: INITIAL_DATE });
+  const openTimeDialog = () =>
+    dateTimePicker.openDialog({ mode: 'time', value: INITIAL_DATE, is24Hour: true });
 
   test('the dialog resolves to the picked time', async () => {
     open.mockResolvedValueOnce({ action: 'timeSetAction', timestamp: PICKED_DATE.getTime() });

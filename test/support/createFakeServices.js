@@ -9,6 +9,7 @@ export const createFakeServices = (
   connection,
   {
     systemLanguageTag = 'en',
+    regionalFormats = { region: 'GB', uses24HourClock: true },
     settings = null,
     iconVariant = 'default',
     files = {},
@@ -36,6 +37,7 @@ export const createFakeServices = (
       openDialog: jest.fn(async () => null),
       Spinner: props => <View testID="spinner" {...props} />,
     },
+    getRegionalFormats: jest.fn(() => regionalFormats),
     getSystemLanguageTag: jest.fn(() => systemLanguageTag),
     logError: jest.fn(recordLoggedError),
     openDatabase: jest.fn(async () => connection),

@@ -32,6 +32,8 @@ Object.assign(NativeModules, {
   RNCMaterialTimePicker: {},
   RNCTimePicker: { open: jest.fn() },
   RNLocalize: {
+    getCountry: () => 'GB',
+    uses24HourClock: () => true,
     getLocales: jest.fn(() => [{ languageTag: 'en-GB', languageCode: 'en', countryCode: 'GB' }]),
   },
   RNShare: {

@@ -1,7 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
-import { getLocale } from '../../i18n/locale';
 import { setCompetitionData } from './competitionDataSlice';
-import { selectCompetition, selectCurrency } from './selectors';
+import { selectLocale } from './regionalFormatsSlice';
+import { selectCompetition } from './selectors';
 import { dismissErrorToast, showErrorToast, showToast } from './toastSlice';
 
 /** Dispatched after each committed write. */
@@ -40,7 +40,7 @@ export const createWriteThunk =
     dispatch(dismissErrorToast(writeName));
     dispatch(setCompetitionData(data));
     const state = getState();
-    const locale = getLocale(i18n, selectCurrency(state));
+    const locale = selectLocale(state, i18n);
     const message = getMessage?.({ ...locale, parameters, result, previousState, state });
     if (message) {
       dispatch(showToast(message, { undo, isForNextScreen }));

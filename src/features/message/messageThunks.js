@@ -1,7 +1,7 @@
-import { getLocale } from '../../i18n/locale';
 import { createWriteThunk } from '../core/createWriteThunk';
 import { shareText } from '../core/deviceActions';
-import { selectCarView, selectCompetition, selectCurrency } from '../core/selectors';
+import { selectLocale } from '../core/regionalFormatsSlice';
+import { selectCarView, selectCompetition } from '../core/selectors';
 import { composeCarMessage } from './compose/composeCarMessage';
 
 export const saveMessageTemplate = createWriteThunk('saveMessageTemplate');
@@ -32,11 +32,7 @@ export const shareCarMessage =
     const car = selectCarView(getState(), carId);
     return dispatch(
       shareText(
-        composeCarMessage(
-          getLocale(i18n, selectCurrency(getState())),
-          selectCompetition(getState()),
-          car,
-        ),
+        composeCarMessage(selectLocale(getState(), i18n), selectCompetition(getState()), car),
       ),
     );
   };

@@ -29,7 +29,7 @@ const MODES = {
 
 /** `mode` is "date" or "time". While the field is empty, the picker opens at `suggestedValue`. */
 const DateTimeField = ({ name, mode, suggestedValue, ...pickerProps }) => {
-  const { t, languageTag, formatDate } = useLocale();
+  const { t, languageTag, uses24HourClock, formatDate, formatTime } = useLocale();
   const { dateTimePicker } = useServices();
   const dispatch = useDispatch();
   const { field, fieldState } = useController({ name });
@@ -41,7 +41,7 @@ const DateTimeField = ({ name, mode, suggestedValue, ...pickerProps }) => {
     Keyboard.dismiss();
     const { result: pickedValue } = await dispatch(
       callService('openDateTimePicker', 'common.pickerUnavailable', () =>
-        dateTimePicker.openDialog({ mode, value }),
+        dateTimePicker.openDialog({ mode, value, is24Hour: uses24HourClock }),
       ),
     );
     recordSystemPress();
@@ -65,7 +65,7 @@ const DateTimeField = ({ name, mode, suggestedValue, ...pickerProps }) => {
       <PickerField
         name={name}
         icon={icon}
-        valueText={field.value && mode === 'date' ? formatDate(field.value) : field.value}
+        valueText={field.value && (mode === 'date' ? formatDate : formatTime)(field.value)}
         error={fieldState.error}
         onPress={handlePress}
         onClear={pickerProps.isRequired ? undefined : () => field.onChange(null)}
