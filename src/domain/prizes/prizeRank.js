@@ -1,35 +1,37 @@
 // The app has no scores, so the rank of a prize is the finishing place that its label states.
-import { sortBy } from 'es-toolkit/array';
-import { groupByText } from '../../utils/collections';
+import { partition, sortBy } from 'es-toolkit/array';
 import { toSearchKey } from '../../utils/text';
 
 const LAST_PLACE = Number.MAX_SAFE_INTEGER;
 
-// Patterns match the result of toSearchKey, which is in lower case and has no spaces.
-
-/** The first match counts, so a name comes before any name that it contains. */
-const NAMED_PLACES = [
-  [/woodenspoon|lastplace|ブービーメーカー賞?|bm賞|末位奖|倒数第一名/, LAST_PLACE],
-  [/booby(prize)?|ブービー賞?|bb[賞奖]|倒数第二名/, LAST_PLACE - 1],
-  [/runners?-?up|準優勝|亚军/, 2],
-  [/winners?|champion(?!ship)|優勝|冠军/, 1],
-  [/季军/, 3],
-];
+// Patterns match the result of toSearchKey, which has lower case, katakana and no spaces.
 
 const ORDINAL_WORDS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'];
 const ORDINAL = `${ORDINAL_WORDS.join('|')}|\\d+(?:st|nd|rd|th)`;
 const HAN_DIGITS = '一二三四五六七八九';
 const NUMERAL = `\\d+|[${HAN_DIGITS}]?十[${HAN_DIGITS}]?|[${HAN_DIGITS}]`;
 
-/** Each captures the number. None matches a hole ("Longest drive, 7th") or a head count ("3名"). */
-const NUMBERED_PLACES = [
-  `(${ORDINAL})(?:place|prize)`,
-  `^(${ORDINAL})(?=$|\\(|net|gross|overall)`,
-  `第?(${NUMERAL})[位等][賞奖]?`,
-  `第(${NUMERAL})名`,
-].map(source => new RegExp(source));
+/**
+ * The first match counts, so a pattern comes before any that matches a part of it. One without a
+ * `place` captures the number. None matches a hole ("Longest drive, 7th") or a head count ("3名").
+ */
+const PLACE_PATTERNS = [
+  {
+    pattern: /woodenspoon|lastplace|boobymaker|ブービーメーカー|bm賞|末位奖|倒数第一名/,
+    place: LAST_PLACE,
+  },
+  { pattern: /booby|ブービー|bb[賞奖]|倒数第二名/, place: LAST_PLACE - 1 },
+  { pattern: new RegExp(`(${ORDINAL})(?:place|prize)`) },
+  { pattern: new RegExp(`^(${ORDINAL})(?=$|\\(|net|gross|overall)`) },
+  { pattern: new RegExp(`第?(${NUMERAL})[位等]`) },
+  { pattern: new RegExp(`第(${NUMERAL})名`) },
+  { pattern: /runners?-?up|準優勝|亚军/, place: 2 },
+  { pattern: /winners?|champion(?!ship)|優勝|冠军/, place: 1 },
+  { pattern: /季军/, place: 3 },
+];
 
-const REMARKS = /\(.*?\)/g;
+/** Remarks, punctuation, and the words that name no division or the main one. */
+const NON_DIVISION_TEXT = /\(.*?\)|[,:・-]|prize|overall|individual|総合|個人|ノ部|賞|个人|奖/g;
 
 const parseHanDigit = digit => (digit === '' ? 0 : HAN_DIGITS.indexOf(digit) + 1);
 
@@ -46,34 +48,41 @@ const parsePlaceNumber = text => {
 };
 
 /**
- * Returns the `place` in `rankLabel` and its `division`, which is the rest of the label: "team" for
- * "Team winner" and "" for "Winner". A label without a place has the division null.
+ * Returns the `place` in `rankLabel` and its `qualifier`, which is the rest of the label: "team" for
+ * "Team winner" and "" for "Winner". Both are undefined for a label without a place.
  */
 const parseRank = rankLabel => {
   const text = toSearchKey(rankLabel);
-  const getDivision = pattern => text.replace(pattern, '').replace(REMARKS, '');
-
-  for (const [pattern, place] of NAMED_PLACES) {
-    if (pattern.test(text)) {
-      return { place, division: getDivision(pattern) };
-    }
+  const matches = PLACE_PATTERNS.filter(({ pattern }) => pattern.test(text));
+  if (matches.length === 0) {
+    return {};
   }
-  const pattern = NUMBERED_PLACES.find(candidate => candidate.test(text));
-  return pattern
-    ? { place: parsePlaceNumber(pattern.exec(text)[1]), division: getDivision(pattern) }
-    : { place: Infinity, division: null };
+  return {
+    place: matches[0].place ?? parsePlaceNumber(matches[0].pattern.exec(text)[1]),
+    qualifier: matches
+      .reduce((rest, { pattern }) => rest.replace(pattern, ''), text)
+      .replace(NON_DIVISION_TEXT, ''),
+  };
 };
 
 /**
  * Sorts `prizes` for results, whatever their presentation order: the places of each division from
- * the best, then the prizes without a place in the order in which they were entered.
+ * the best, then the prizes without a place in the order in which they were entered. A qualifier
+ * names a division only if it has a first place, so "飛び賞 5位" is in the main division.
  */
 export const sortByRank = prizes => {
-  const entries = sortBy(
-    prizes.map(prize => ({ prize, ...parseRank(prize.rankLabel) })),
-    ['place', entry => entry.division !== '', entry => entry.prize.entryOrder],
+  const [placedEntries, otherEntries] = partition(
+    sortBy(prizes, ['entryOrder']).map(prize => ({ prize, ...parseRank(prize.rankLabel) })),
+    entry => entry.place !== undefined,
   );
-  return Array.from(groupByText(entries, entry => entry.division).values())
-    .flat()
-    .map(entry => entry.prize);
+  // The first division is the main one: that of a plain "Winner", or else the first one entered.
+  const divisions = sortBy(
+    placedEntries.filter(entry => entry.place === 1),
+    [entry => entry.qualifier !== ''],
+  ).map(entry => entry.qualifier);
+  const getDivisionIndex = entry => Math.max(0, divisions.indexOf(entry.qualifier));
+
+  return [...sortBy(placedEntries, [getDivisionIndex, 'place']), ...otherEntries].map(
+    entry => entry.prize,
+  );
 };

@@ -4,6 +4,7 @@ import { indexBy } from '../../utils/collections';
 import { getAttendanceLabel, getGroupName } from '../core/labels';
 import { toParticipantOption } from '../core/participantOptions';
 import {
+  selectAttendees,
   selectGroupsByParticipantId,
   selectGroupViews,
   selectParticipants,
@@ -37,12 +38,12 @@ export const getWinnerOptions = (t, state) =>
       ),
     );
 
-const toPersonChoice = ({ value, label, detail }) => ({
+const toPersonChoice = ({ value, label, detail, keywords }) => ({
   id: value,
   ids: [value],
   label,
   detail,
-  searchTexts: [label, detail],
+  searchTexts: [keywords, detail],
 });
 
 /**
@@ -53,9 +54,7 @@ export const listWinnerChoices = (t, state, quantity) => {
   const personChoices = getWinnerOptions(t, state).map(toPersonChoice);
   const choicesById = indexBy(personChoices, 'id');
   const groupsByParticipantId = selectGroupsByParticipantId(state);
-  const attendeeIds = selectParticipants(state)
-    .filter(isAttending)
-    .map(({ id }) => id);
+  const attendeeIds = selectAttendees(state).map(({ id }) => id);
 
   const listGroupChoices = group => {
     const label = getGroupName(t, group);

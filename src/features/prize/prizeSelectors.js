@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isAttending, owesReply, playsGolf } from '../../domain/participants/attendance';
 import { buildPrizeViews } from '../../domain/prizes/prizes';
+import { GROUP_CAPACITY } from '../../domain/rules/limits';
 import { createListSelector } from '../core/createListSelector';
 import { selectCompetitionData, selectParticipants, selectPrizes } from '../core/selectors';
 
@@ -11,11 +12,15 @@ export const selectPrizeViews = createListSelector(
   (prizes, prizeWinners, participants) => buildPrizeViews({ prizes, prizeWinners, participants }),
 );
 
-/** The numbers of people to plan prizes for. Until someone attends, all who owe a reply count. */
+/**
+ * The numbers of people to plan prizes for. The organisers attend before anyone has replied, so
+ * those who owe a reply count too until enough attend to fill a group.
+ */
 export const selectFieldSize = createSelector([selectParticipants], participants => {
-  const invitedCount = participants.filter(owesReply).length;
+  const attendingCount = participants.filter(isAttending).length;
+  const invitedCount = attendingCount < GROUP_CAPACITY ? participants.filter(owesReply).length : 0;
   return {
-    playerCount: participants.filter(playsGolf).length || invitedCount,
-    attendeeCount: participants.filter(isAttending).length || invitedCount,
+    playerCount: participants.filter(playsGolf).length + invitedCount,
+    attendeeCount: attendingCount + invitedCount,
   };
 });

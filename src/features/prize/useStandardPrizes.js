@@ -9,6 +9,7 @@ import {
   listUsualPrizeKeys,
 } from '../../domain/prizes/standardPrizes';
 import { useLocale } from '../../i18n/locale';
+import { toSearchKey } from '../../utils/text';
 import { selectPrizes } from '../core/selectors';
 import { selectFieldSize } from './prizeSelectors';
 
@@ -28,7 +29,8 @@ export const useStandardPrizes = () => {
   const getLabel = key => t(`prize.ranks.${key}`);
   const getNumberedLabel = (key, number) =>
     t(`prize.numberedRanks.${key}`, { count: number, ordinal: true });
-  const isListed = label => prizes.some(prize => prize.rankLabel === label);
+  const listedKeys = new Set(prizes.map(prize => toSearchKey(prize.rankLabel)));
+  const isListed = label => listedKeys.has(toSearchKey(label));
 
   const [selectedKeys, setSelectedKeys] = useState(() =>
     hasUsualSet

@@ -36,6 +36,11 @@ test.each([
   [['優勝', '準優勝', 'ブービー賞', '団体優勝', '団体準優勝', 'ベスグロ賞']],
   [['冠军', '亚军', '总杆冠军']],
   [["Captain's Cup (winner)", 'Runner-up']],
+  [['Winner', 'Runner-up trophy', 'Third place']],
+  [['Winner', '2nd place winner', 'Third place winner']],
+  [['Overall winner', 'Runner-up', 'Booby', 'Booby maker', 'Team winners']],
+  [['優勝', '準優勝 社長賞', '3位', '飛び賞 5位', '10位 飛び賞', 'ブービー賞']],
+  [['総合優勝（1位）', '準優勝（2位）', '団体の部 優勝', '団体2位']],
 ])('%j is in rank order although it was entered in reverse', expectedLabels => {
   expect(sortLabels(expectedLabels.toReversed())).toEqual(expectedLabels);
 });

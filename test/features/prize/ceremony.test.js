@@ -53,6 +53,16 @@ test('a search for a player also finds their group', async () => {
   ]);
 });
 
+test('a search for several winners finds a custom value', async () => {
+  const players = ['Ann', { name: 'Ben', customEntries: [['Team', 'Red']] }, 'Cy'];
+  await renderPrizes([{ ...CUP, quantity: 2 }], { seed: { players }, now: COMPETITION_DAY });
+
+  await pressControls('Cup: Choose winners');
+  await fillField('Search', 'red');
+
+  expect(screen.getByRole('checkbox')).toHaveAccessibleName('Ben');
+});
+
 test('more winners than items cannot be confirmed', async () => {
   await renderCeremony({ ...CUP, quantity: 2 });
   await pressControls('Cup: Choose winners', 'Group 2', 'Fay');

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
-import { fillField, pressControls } from '../../support/renderApp';
+import { fillField, getControl, pressControls } from '../../support/renderApp';
 import { renderPrizes } from '../../support/renderLists';
 import { createPlayerNames } from '../../support/seedCompetition';
 
@@ -16,6 +16,14 @@ describe('the checklist', () => {
     expect(listLabels(app)).toEqual(['Winner', 'Runner-up', 'Closest to the pin', 'Longest drive']);
   });
 
+  test('recognises a listed prize in another letter case', async () => {
+    await renderPrizes([{ rankLabel: 'LONGEST DRIVE' }], { seed });
+
+    await pressControls('More');
+
+    expect(getControl('Longest drive')).not.toBeChecked();
+  });
+
   test('adds a prize for each chosen hole, in hole order', async () => {
     const app = await renderPrizes(PLANNED_PRIZES, { seed });
     await pressControls(
@@ -29,7 +37,8 @@ describe('the checklist', () => {
   });
 
   test.each([
-    ['those who attend', ['attending', 'attending', 'undecided', 'declined'], 2],
+    ['those who attend', [...Array(4).fill('attending'), 'undecided', 'declined'], 4],
+    ['the undecided too while only one attends', ['attending', 'undecided', 'undecided'], 3],
     ['the undecided while nobody attends', ['undecided', 'undecided', 'undecided', 'declined'], 3],
   ])('counts %s for the participation gift', async (_name, attendances, expectedQuantity) => {
     const players = attendances.map(attendance => ({ name: 'Ann', attendance }));
