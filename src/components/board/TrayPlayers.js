@@ -18,9 +18,18 @@ const WINDOW_SIZE = 5;
 
 /**
  * The collapsible content of a tray. `getDetail(player)` and `getBadge(player)` may return a text.
+ * `getKeywords(player)` returns the text that the search matches.
  * `onMove(player)` is the accessibility action that replaces dragging.
  */
-const TrayPlayers = ({ title, players, getDetail, getBadge, onPressPlayer, onMove }) => {
+const TrayPlayers = ({
+  title,
+  players,
+  getDetail,
+  getBadge,
+  getKeywords,
+  onPressPlayer,
+  onMove,
+}) => {
   const { t } = useLocale();
   const { showMenu } = useOverlay();
   const [isExpanded, setIsExpanded] = useState(true);
@@ -31,7 +40,7 @@ const TrayPlayers = ({ title, players, getDetail, getBadge, onPressPlayer, onMov
       items: players.map(player => ({
         label: player.name,
         detail: joinWords(getDetail(player), getBadge?.(player)),
-        keywords: player.reading,
+        keywords: getKeywords(player),
         onPress: () => onPressPlayer(player),
       })),
     });

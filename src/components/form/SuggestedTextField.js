@@ -8,14 +8,20 @@ import TextField from './TextField';
 
 const MAX_SUGGESTION_COUNT = 8;
 
-/** A TextField above chips that fill it with one of `suggestions`. Typing narrows them down. */
-const SuggestedTextField = ({ name, suggestions, ...fieldProps }) => {
+/**
+ * A TextField above chips that fill it with one of `suggestions`. Typing narrows them down. With
+ * `requiresQuery`, there are no chips until something is typed.
+ */
+const SuggestedTextField = ({ name, suggestions, requiresQuery = false, ...fieldProps }) => {
   const { setValue } = useFormContext();
   const text = useWatch({ name });
   // The input is uncontrolled, so a chip replaces its text by remounting it.
   const [preset, setPreset] = useState({ key: 0, text });
   const query = text === preset.text ? '' : (text ?? '');
-  const matches = filterByQuery(suggestions, query, suggestion => [suggestion]);
+  const matches =
+    requiresQuery && query === ''
+      ? []
+      : filterByQuery(suggestions, query, suggestion => [suggestion]);
 
   const handleSelect = suggestion => {
     const nextText = suggestion === text ? null : suggestion;

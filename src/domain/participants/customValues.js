@@ -53,6 +53,10 @@ export const omitCustomValues = (participant, valueKeys) => ({
 export const findFieldByName = (fields, name) =>
   fields.find(field => toSearchKey(field.name) === toSearchKey(name));
 
+/** Returns the name that `field` now has in `fields`, because an Undo can rename it under a form. */
+export const getCurrentFieldName = (fields, field) =>
+  (fields.find(({ id }) => id === field.id) ?? field).name;
+
 /**
  * Returns `{ value, participants }` for each value of `field`, the most frequent first. Values with
  * the same toSearchKey are one, in their first spelling.
@@ -67,3 +71,12 @@ export const groupByCustomValue = (participants, field) => {
     participants: group,
   })).sort((first, second) => second.participants.length - first.participants.length);
 };
+
+const MAX_UNSHARED_CATEGORY_COUNT = 6;
+// Below 1, because two of 144 people often have the same birth date.
+const MIN_UNSHARED_RATIO = 0.9;
+
+/** Whether `groups`, from groupByCustomValue, are many and unshared, as birth dates are. */
+export const areIndividualValues = groups =>
+  groups.filter(group => group.participants.length === 1).length >
+  Math.max(MAX_UNSHARED_CATEGORY_COUNT, groups.length * MIN_UNSHARED_RATIO);

@@ -1,12 +1,21 @@
 import { joinLines } from '../../utils/plainText';
-import { createDeleteThunk, createSaveThunk, createWriteThunk } from '../core/createWriteThunk';
+import { createDeleteThunk, createWriteThunk } from '../core/createWriteThunk';
 import { getAttendanceLabel, getParticipationLabel } from '../core/labels';
-import { selectParticipantsById } from '../core/selectors';
+import { selectParticipantsById, selectWaitingPositions } from '../core/selectors';
+import { describeOmittedFields } from '../customField/customFieldLabels';
 import { describeRemovals } from './assignmentLabels';
 
-export const addParticipants = createSaveThunk('addParticipants', ({ formatList, parameters }) =>
-  formatList(parameters.valuesList.map(({ name }) => name)),
-);
+export const addParticipants = createWriteThunk('addParticipants', {
+  isForNextScreen: true,
+  getMessage: context => {
+    const { t, formatList } = context;
+    const { valuesList } = context.parameters;
+    return joinLines(
+      t('common.saved', { name: formatList(valuesList.map(({ name }) => name)) }),
+      describeOmittedFields(context, valuesList),
+    );
+  },
+});
 
 export const updateParticipant = createWriteThunk('updateParticipant', {
   isUndoable: true,
@@ -17,9 +26,18 @@ export const updateParticipant = createWriteThunk('updateParticipant', {
   },
 });
 
+/** Only Undo restores a position on the waiting list, so leaving the list needs a toast. */
+const describeWaitingListExits = ({ t, formatList, previousState, state }) => {
+  const names = Array.from(selectWaitingPositions(previousState).keys())
+    .filter(id => !selectWaitingPositions(state).has(id))
+    .map(id => selectParticipantsById(state).get(id).name);
+  return names.length > 0 && t('participant.leftWaitingList', { names: formatList(names) });
+};
+
 export const setAttendance = createWriteThunk('setAttendance', {
   isUndoable: true,
-  getMessage: context => describeRemovals(context, context.parameters.ids),
+  getMessage: context =>
+    joinLines(describeRemovals(context, context.parameters.ids), describeWaitingListExits(context)),
 });
 
 /**
@@ -69,8 +87,10 @@ export const promoteWaitingPerson = createSelectionThunk('setParticipantValues',
 export const setCustomValue = createSelectionThunk(
   'setParticipantValues',
   ({ t, count, parameters }) => {
-    const [[name]] = parameters.values.customEntries;
-    return t('customField.valueSet', { count, name });
+    const [[name, value]] = parameters.values.customEntries;
+    return value === null
+      ? t('customField.valueCleared', { count, name })
+      : t('customField.valueSet', { count, name });
   },
 );
 

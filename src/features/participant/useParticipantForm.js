@@ -6,7 +6,7 @@ import { array } from 'yup';
 import { useRecordForm } from '../../components/form/useRecordForm';
 import { createBooleanField } from '../../domain/fields/fieldSchemas';
 import { isWaiting } from '../../domain/participants/attendance';
-import { getCustomValue } from '../../domain/participants/customValues';
+import { getCurrentFieldName, getCustomValue } from '../../domain/participants/customValues';
 import { customValueField } from '../../domain/records/customField';
 import { participantSchema } from '../../domain/records/participant';
 import { joinLines } from '../../utils/plainText';
@@ -22,8 +22,9 @@ const formSchema = participantSchema.shape({
  * `form`, the `customFields` that it edits, and `toValues`, which turns its values into a write's.
  */
 export const useParticipantForm = (participant = {}) => {
+  const currentFields = useSelector(selectCustomFields);
   // `customTexts` is indexed like this list, so an Undo must not change it under the open form.
-  const [customFields] = useState(useSelector(selectCustomFields));
+  const [customFields] = useState(currentFields);
   const form = useRecordForm(formSchema, {
     isWaiting: isWaiting(participant),
     ...participant,
@@ -32,7 +33,10 @@ export const useParticipantForm = (participant = {}) => {
 
   const toValues = ({ customTexts, ...values }) => ({
     ...values,
-    customEntries: customFields.map((field, index) => [field.name, customTexts[index]]),
+    customEntries: customFields.map((field, index) => [
+      getCurrentFieldName(currentFields, field),
+      customTexts[index],
+    ]),
   });
 
   return { form, customFields, toValues };

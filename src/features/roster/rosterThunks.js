@@ -1,5 +1,6 @@
 import { joinLines } from '../../utils/plainText';
 import { createWriteThunk } from '../core/createWriteThunk';
+import { describeOmittedFields } from '../customField/customFieldLabels';
 import { describeRemovals } from '../participant/assignmentLabels';
 
 export const importRoster = createWriteThunk('importRoster', {
@@ -12,11 +13,18 @@ export const importRoster = createWriteThunk('importRoster', {
       additions.length > 0 && t('roster.added', { count: additions.length }),
       updates.length > 0 && t('roster.updated', { count: updates.length }),
       describeRemovals(context, ungroupedIds),
+      describeOmittedFields(context, additions),
     );
   },
 });
 
 export const addEarlierPeople = createWriteThunk('addParticipants', {
   isUndoable: true,
-  getMessage: ({ t, result: ids }) => t('roster.added', { count: ids.length }),
+  getMessage: context => {
+    const { valuesList } = context.parameters;
+    return joinLines(
+      context.t('roster.added', { count: valuesList.length }),
+      describeOmittedFields(context, valuesList),
+    );
+  },
 });

@@ -45,6 +45,22 @@ test('a new name has Undo', async () => {
   expect(getControl('Diet')).toBeOnTheScreen();
 });
 
+test('a form saves to a field whose new name was undone while it was open', async () => {
+  await pressControls('Menu', 'Custom fields', 'Diet');
+  await fillField('Field name', 'Meal');
+  await pressControls('Save', 'Back', 'Eve', 'Meal: Halal', 'Undo', 'Save');
+
+  expect(app.getData().customFields).toMatchObject([{ name: 'Diet' }]);
+  expect(listDiets()[4]).toBe('Halal');
+});
+
+test('a blank value for several people is reported as cleared', async () => {
+  await pressControls('Menu', 'Change several people', 'Ann', 'Ben', 'More actions…', 'Set Diet…');
+  await pressControls('Save');
+
+  expect(screen.getByText('Diet cleared for 2 people')).toBeOnTheScreen();
+});
+
 test('a field is cleared from its menu', async () => {
   await pressControls('Menu', 'Custom fields', 'Menu for Diet', "Clear everyone's value");
 

@@ -95,6 +95,14 @@ test('several people join the waiting list in the order of their selection', asy
   expect(listShownNames()).toEqual(['Ben', 'Ann']);
 });
 
+test('Undo returns someone who was declined to their position on the waiting list', async () => {
+  const app = await renderParticipants({ players: ['Wes', 'Xia'].map(createWaitingPerson) });
+
+  await pressControls('Wes: Declined', 'Undo');
+
+  expect(app.getData().participants.map(({ waitingOrder }) => waitingOrder)).toEqual([1, 2]);
+});
+
 test('a promoted row keeps its index under the Waiting filter', async () => {
   await renderParticipants({ players: ['Wes', 'Xia'].map(createWaitingPerson) });
 

@@ -62,6 +62,19 @@ describe('Add from past competitions', () => {
     expect(app.getData().participants).toMatchObject([{ ...ANN, handicap: 20 }]);
   });
 
+  test('starts a new selection for another competition', async () => {
+    const database = await seedCompetition({
+      database: await seedAutumnCup(),
+      details: { name: 'Summer Cup', date: '2026-07-10' },
+      players: ['Ben'],
+    });
+    await renderParticipants({ database });
+
+    await pressControls('Add from past competitions', 'Ann', 'All past competitions', 'Summer Cup');
+
+    expect(screen.getByText('0 selected')).toBeOnTheScreen();
+  });
+
   test('can leave out someone whose name is already listed', async () => {
     const app = await renderAfterAutumnCup({ players: ['Ann'] });
 

@@ -6,6 +6,7 @@ import Pill from '../../../components/controls/Pill';
 import PillBar from '../../../components/controls/PillBar';
 import EmptyState from '../../../components/feedback/EmptyState';
 import Screen from '../../../components/layout/Screen';
+import { getSearchText } from '../../../domain/participants/personSearch';
 import { useLocale } from '../../../i18n/locale';
 import { selectNamesakeDetails } from '../../core/participantOptions';
 import { selectCarViews, selectUnseatedPlayers } from '../../core/selectors';
@@ -60,6 +61,7 @@ const CarsScreen = ({ navigation }) => {
             players={unseatedPlayers}
             getDetail={player => namesakeDetails.get(player.id)}
             getBadge={player => getPickupBadge(t, player)}
+            getKeywords={getSearchText}
             onPressPlayer={showMoveMenu}
             onMove={showMoveMenu}
           />

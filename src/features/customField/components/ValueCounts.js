@@ -3,16 +3,18 @@ import { useSelector } from 'react-redux';
 import Card from '../../../components/display/Card';
 import LabelWithDetail from '../../../components/text/LabelWithDetail';
 import { isAttending } from '../../../domain/participants/attendance';
+import { groupByCustomValue } from '../../../domain/participants/customValues';
 import { useLocale } from '../../../i18n/locale';
 import { joinDetails } from '../../core/labels';
 import { selectParticipants } from '../../core/selectors';
-import { listValueCounts } from '../customFieldLabels';
+import { describeValueCount } from '../customFieldLabels';
 
 /** Every value of `field` with its number of people: those attending, then everyone if that differs. */
 const ValueCounts = ({ field }) => {
   const { t } = useLocale();
   const participants = useSelector(selectParticipants);
-  const describeCounts = people => joinDetails(...listValueCounts(people, field));
+  const describeCounts = people =>
+    joinDetails(...groupByCustomValue(people, field).map(describeValueCount));
   const sections = [
     {
       label: t('customField.attendingCounts'),

@@ -7,6 +7,7 @@ import PillBar from '../../../components/controls/PillBar';
 import EmptyState from '../../../components/feedback/EmptyState';
 import Screen from '../../../components/layout/Screen';
 import { useOverlay } from '../../../components/overlay/overlayContext';
+import { getSearchText } from '../../../domain/participants/personSearch';
 import { useLocale } from '../../../i18n/locale';
 import { selectRowDetails } from '../../core/participantOptions';
 import { selectGroupViews, selectPlayers, selectUngroupedPlayers } from '../../core/selectors';
@@ -101,6 +102,7 @@ const GroupsScreen = ({ navigation }) => {
             title={t('group.trayTitle', { count: ungroupedPlayers.length })}
             players={ungroupedPlayers}
             getDetail={player => rowDetails.get(player.id)}
+            getKeywords={getSearchText}
             onPressPlayer={showPlayerMenu}
             onMove={showMoveMenu}
           />

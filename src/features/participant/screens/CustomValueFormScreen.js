@@ -1,7 +1,8 @@
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { object } from 'yup';
 import FormScreen from '../../../components/form/FormScreen';
 import { useRecordForm } from '../../../components/form/useRecordForm';
+import { getCurrentFieldName } from '../../../domain/participants/customValues';
 import { customValueField } from '../../../domain/records/customField';
 import { useLocale } from '../../../i18n/locale';
 import { selectCustomFields } from '../../core/selectors';
@@ -15,17 +16,21 @@ const valueSchema = object({ value: customValueField });
 const CustomValueFormScreen = ({ navigation, route }) => {
   const { t } = useLocale();
   const dispatch = useDispatch();
+  const fields = useSelector(selectCustomFields);
   const field = useEditedRecord(selectCustomFields);
   const form = useRecordForm(valueSchema);
   const ids = route.params.participantIds;
+
+  const handleSave = ({ value }) => {
+    const customEntries = [[getCurrentFieldName(fields, field), value]];
+    return dispatch(setCustomValue({ ids, values: { customEntries } }));
+  };
 
   return (
     <FormScreen
       title={t('participant.selectedCount', { total: ids.length })}
       form={form}
-      onSave={({ value }) =>
-        dispatch(setCustomValue({ ids, values: { customEntries: [[field.name, value]] } }))
-      }
+      onSave={handleSave}
       onSaved={() => navigation.pop(2)}
     >
       <CustomValueField name="value" field={field} hint={t('customField.blankHint')} isLast />

@@ -46,6 +46,14 @@ const EarlierPeopleScreen = ({ route }) => {
     });
   };
 
+  // Only the people of `sourceId` are added, so an earlier selection must not stay in the count.
+  const handleChangeSource = id => {
+    if (id !== sourceId) {
+      setSourceId(id);
+      setSelectedPersonIds(new Set());
+    }
+  };
+
   const handleAdd = async () => {
     const addedPeople = (await chooseAddedPeople()) ?? [];
     const valuesList = addedPeople.map(person => ({ ...person, ...route.params?.initialValues }));
@@ -82,7 +90,7 @@ const EarlierPeopleScreen = ({ route }) => {
         selectedPersonIds={selectedPersonIds}
         setSelectedPersonIds={setSelectedPersonIds}
       >
-        <SourceCompetitionPicker sourceId={sourceId} onChange={setSourceId} />
+        <SourceCompetitionPicker sourceId={sourceId} onChange={handleChangeSource} />
       </PersonPicker>
       <Footer>
         <Button
