@@ -1,25 +1,49 @@
 // Steps on groups that more than one repository uses.
 import { groupBy } from 'es-toolkit/array';
+import { pick } from 'es-toolkit/object';
 import { v4 as createId } from 'uuid';
-import { planNewGroups } from '../domain/groups/startTimes';
+import { START_SETTING_FIELDS } from '../domain/groups/startPlan';
+import { assertStartsAllowed, planNewGroups } from '../domain/groups/startTimes';
 import { GROUP_CAPACITY } from '../domain/rules/limits';
 import RefusalError from '../domain/rules/RefusalError';
 import { findFreeNumbers, indexBy } from '../utils/collections';
 import { assertRecordLimit, requireCompetition } from './records';
-import { deleteRecords, insertRecords, selectRecords } from './statements';
+import {
+  deleteRecords,
+  insertRecords,
+  selectRecords,
+  updateRecords,
+  upsertRecords,
+} from './statements';
+
+export const readStartData = (connection, competitionId) => ({
+  competition: requireCompetition(connection, competitionId),
+  groups: selectRecords(connection, 'groups', { competitionId }),
+});
 
 /** Creates `groupCount` empty groups with the lowest free numbers, and returns them. */
 export const createGroups = (connection, competitionId, groupCount) => {
   assertRecordLimit(connection, 'groups', competitionId, groupCount);
-  const competition = requireCompetition(connection, competitionId);
-  const groups = selectRecords(connection, 'groups', { competitionId });
-  const newGroups = planNewGroups({ competition, groups }, groupCount).map(group => ({
+  const data = readStartData(connection, competitionId);
+  const newGroups = planNewGroups(data, groupCount).map(group => ({
     ...group,
     id: createId(),
     competitionId,
   }));
   insertRecords(connection, 'groups', newGroups);
   return newGroups;
+};
+
+/** Stores the start settings of `competition` and its complete `groups`. */
+export const storeStarts = (connection, { competition, groups }) => {
+  assertStartsAllowed(competition, groups);
+  updateRecords(
+    connection,
+    'competitions',
+    { id: competition.id },
+    pick(competition, START_SETTING_FIELDS),
+  );
+  upsertRecords(connection, 'groups', groups);
 };
 
 /**

@@ -19,8 +19,23 @@ const listStatuses = ({ repository }, text) => {
 };
 
 describe('completeness', () => {
-  test('the fixture has a value other than the default in every column of every table', async () => {
+  /** Tee names and holes belong to different start formats, so no one competition has both. */
+  const seedEveryColumn = async () => {
     const database = await seedFullCompetition();
+    await seedFullCompetition({
+      database,
+      details: { name: 'Summer Cup', startFormat: 'named_tees', teeNames: 'East, West' },
+    });
+    const shotgun = await seedFullCompetition({
+      database,
+      details: { name: 'Autumn Cup', startFormat: 'shotgun', oneTeeSide: 'IN' },
+    });
+    shotgun.overrideStart(1, { tee: 7 });
+    return database;
+  };
+
+  test('the fixture has a value other than the default in every column of every table', async () => {
+    const database = await seedEveryColumn();
 
     const unusedColumns = Object.entries(dumpTables(database)).flatMap(([table, rows]) =>
       listColumns(database, table)
@@ -32,8 +47,7 @@ describe('completeness', () => {
   });
 
   test('export then import restores every table and column', async () => {
-    const source = await seedFullCompetition();
-    await seedFullCompetition({ database: source, details: { name: 'Autumn Cup' } });
+    const source = await seedEveryColumn();
     const target = await createInMemoryRepository();
 
     importBackupText(target, createBackupText(source));

@@ -1,8 +1,5 @@
 import { createPlayerNames, seedCompetition } from '../support/seedCompetition';
 
-const overrideTime = (seed, groupIndex, startTime) =>
-  seed.write('updateGroup', { id: seed.groupIds[groupIndex], values: { startTime, side: 'OUT' } });
-
 describe('members', () => {
   test('a fifth player is refused and stays in their group', async () => {
     const names = createPlayerNames(5);
@@ -80,7 +77,7 @@ describe('numbers', () => {
 
   test('renumbering closes the gap and keeps an overridden time', async () => {
     const seed = await seedWithGap();
-    overrideTime(seed, 3, '09:00');
+    seed.overrideStart(4, { startTime: '09:00' });
     seed.write('renumberGroups');
     expect(seed.getGroupStarts()).toEqual(['1 08:00 OUT', '2 08:08 OUT', '3 09:00 OUT']);
   });
@@ -89,22 +86,22 @@ describe('numbers', () => {
 describe('start times', () => {
   test('recalculation skips an overridden time', async () => {
     const seed = await seedCompetition({ groups: [[], [], []] });
-    overrideTime(seed, 1, '09:00');
+    seed.overrideStart(2, { startTime: '09:00' });
     seed.updateDetails({ teeIntervalMin: 10 }, true);
     expect(seed.getGroupStarts()).toEqual(['1 08:00 OUT', '2 09:00 OUT', '3 08:20 OUT']);
   });
 
   test('a change of side alone does not override the time', async () => {
     const seed = await seedCompetition({ groups: [[]] });
-    seed.write('updateGroup', { id: seed.groupIds[0], values: { startTime: '08:00', side: 'IN' } });
+    seed.overrideStart(1, { tee: 'IN' });
     seed.updateDetails({ firstTeeTime: '09:00' }, true);
     expect(seed.getGroupStarts()).toEqual(['1 09:00 IN']);
   });
 
   test('clearing an overridden time returns to the calculated one', async () => {
     const seed = await seedCompetition({ groups: [[], []] });
-    overrideTime(seed, 1, '09:00');
-    overrideTime(seed, 1, null);
+    seed.overrideStart(2, { startTime: '09:00' });
+    seed.overrideStart(2, { startTime: null });
     expect(seed.getData().groups[1]).toMatchObject({
       startTime: '08:08',
       isStartTimeOverridden: false,

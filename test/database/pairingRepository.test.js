@@ -21,7 +21,7 @@ describe('arranging', () => {
 
   test('an existing group keeps its start, and a new one takes the free number', async () => {
     const seed = await seedCompetition({ players: NAMES, groups: [[], []] });
-    seed.write('updateGroup', { id: seed.groupIds[1], values: { startTime: '09:30', side: 'IN' } });
+    seed.overrideStart(2, { startTime: '09:30', tee: 'IN' });
     seed.write('deleteGroup', { id: seed.groupIds[0] });
     arrangeGroups(seed);
     expect(seed.getGroupStarts()).toEqual(['1 08:00 OUT', '2 09:30 IN']);

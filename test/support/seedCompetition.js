@@ -1,6 +1,8 @@
 import { range } from 'es-toolkit/math';
 import { buildCarViews } from '../../src/domain/cars/carViews';
 import { buildGroupViews } from '../../src/domain/groups/groupViews';
+import { toStartPlan } from '../../src/domain/groups/startPlan';
+import { getTee } from '../../src/domain/groups/tees';
 import { createInMemoryRepository } from './createInMemoryRepository';
 
 /** Returns the names "Player 1" to "Player <count>". */
@@ -71,10 +73,20 @@ export const seedCompetition = async ({
         values: { ...getData().competition, ...changes },
         shouldRecalculate,
       }),
+    /** Overrides `startTime` or `tee` of the group `number`. Null returns to the calculated value. */
+    overrideStart: (number, start) => {
+      const data = getData();
+      const values = toStartPlan(data);
+      Object.assign(
+        values.overrides[data.groups.findIndex(group => group.number === number)],
+        start,
+      );
+      write('saveStartPlan', { values });
+    },
     getId: name => findId(getData().participants, name),
     getGroupNames: () => buildGroupViews(getData()).map(group => toNames(group.members)),
     getGroupStarts: () =>
-      getData().groups.map(({ number, startTime, side }) => `${number} ${startTime} ${side}`),
+      getData().groups.map(group => `${group.number} ${group.startTime} ${getTee(group)}`),
     getCarNames: () =>
       buildCarViews(getData()).map(car => ({
         driver: car.driver?.name ?? null,

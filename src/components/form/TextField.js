@@ -26,6 +26,14 @@ const NEXT_KEY_PROPS = {
 };
 const DONE_KEY_PROPS = { returnKeyType: 'done' };
 
+/** Returns the props of Input that select the keyboard of `type` and its return key. */
+export const getKeyboardProps = (t, type, isLast) => ({
+  // iOS keypads have no return key. React Native adds a button, in English by default.
+  inputAccessoryViewButtonLabel: isLast ? t('common.done') : t('common.next'),
+  ...INPUT_PROPS_BY_TYPE[type],
+  ...(type !== 'multiline' && (isLast ? DONE_KEY_PROPS : NEXT_KEY_PROPS)),
+});
+
 /**
  * `type` selects the keyboard. Return moves to the next field, or with `isLast` closes the
  * keyboard. `formatValue` turns a stored value into the initial text.
@@ -41,7 +49,6 @@ const TextField = ({
 }) => {
   const { t } = useLocale();
   const { field, fieldState } = useController({ name });
-  const returnKeyProps = isLast ? DONE_KEY_PROPS : NEXT_KEY_PROPS;
   return (
     <FieldFrame name={name} error={fieldState.error} {...frameProps}>
       <Input
@@ -55,10 +62,7 @@ const TextField = ({
         hasError={fieldState.invalid}
         onChangeText={text => field.onChange(text === '' ? null : text)}
         onBlur={field.onBlur}
-        // iOS keypads have no return key. React Native adds a button, in English by default.
-        inputAccessoryViewButtonLabel={isLast ? t('common.done') : t('common.next')}
-        {...INPUT_PROPS_BY_TYPE[type]}
-        {...(type !== 'multiline' && returnKeyProps)}
+        {...getKeyboardProps(t, type, isLast)}
       />
     </FieldFrame>
   );

@@ -3,11 +3,7 @@ import { v4 as createId } from 'uuid';
 import { calculateAccounts } from '../../domain/accounts/accounts';
 import { changeCurrency } from '../../domain/competition/changeCurrency';
 import { copyRecordsForDuplicate } from '../../domain/competition/copyRecords';
-import {
-  assertGroupNumberAllowed,
-  calculateStartTime,
-  getDefaultSide,
-} from '../../domain/groups/startTimes';
+import { assertStartsAllowed, recalculateStarts } from '../../domain/groups/startTimes';
 import { competitionSchema } from '../../domain/records/competition';
 import { MAX_AMOUNT } from '../../domain/rules/limits';
 import RefusalError from '../../domain/rules/RefusalError';
@@ -51,8 +47,8 @@ const rescaleStoredAmounts = (connection, competitionId, details) => {
 };
 
 /**
- * With `shouldRecalculate`, every start time that was not overridden is calculated again. A group
- * without a start time is calculated in either case. A new start format also reassigns the sides.
+ * With `shouldRecalculate`, every start time that was not overridden is calculated again. The tees
+ * and the missing times follow the new details in either case.
  */
 export const updateCompetition = (
   connection,
@@ -70,19 +66,12 @@ export const updateCompetition = (
     { ...details, updatedAt: new Date().toISOString() },
   );
 
-  const groups = selectRecords(connection, 'groups', { competitionId });
-  groups.forEach(group => assertGroupNumberAllowed(details, group.number));
-  const isNewFormat = details.startFormat !== previous.startFormat;
-  const recalculatedGroups = groups
-    .filter(
-      group => !group.isStartTimeOverridden && (shouldRecalculate || group.startTime === null),
-    )
-    .map(group => ({
-      ...group,
-      startTime: calculateStartTime(details, group.number),
-      side: isNewFormat ? getDefaultSide(details, group.number) : group.side,
-    }));
-  upsertRecords(connection, 'groups', recalculatedGroups);
+  const groups = recalculateStarts(
+    { competition: previous, groups: selectRecords(connection, 'groups', { competitionId }) },
+    { nextCompetition: details, keepsTimes: !shouldRecalculate },
+  );
+  assertStartsAllowed(details, groups);
+  upsertRecords(connection, 'groups', groups);
 };
 
 const carryBalanceForward = (connection, sourceData, { id: targetId, currency }) => {

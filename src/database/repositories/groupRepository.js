@@ -1,10 +1,11 @@
 import { groupBy } from 'es-toolkit/array';
 import { listUngroupedPlayers } from '../../domain/groups/groupViews';
-import { calculateStartTime, getDefaultSide } from '../../domain/groups/startTimes';
-import { groupSchema } from '../../domain/records/group';
+import { swapStarts } from '../../domain/groups/startEdits';
+import { applyStartPlan, startPlanSchema } from '../../domain/groups/startPlan';
+import { planRenumbering } from '../../domain/groups/startTimes';
 import { GROUP_CAPACITY } from '../../domain/rules/limits';
 import { requirePlayer } from '../assignmentRules';
-import { assignToGroups, createGroups } from '../groupRecords';
+import { assignToGroups, createGroups, readStartData, storeStarts } from '../groupRecords';
 import { deleteRecord, requireCompetition, requireRecord, validateValues } from '../records';
 import {
   deleteRecords,
@@ -17,46 +18,31 @@ import {
 export const addGroup = (connection, { competitionId }) =>
   createGroups(connection, competitionId, 1)[0].id;
 
-/** A changed `values.startTime` overrides the calculated time; null returns to it. */
-export const updateGroup = (connection, { competitionId, id, values }) => {
-  const group = requireRecord(connection, 'groups', { competitionId, id });
-  const { startTime, side } = validateValues(groupSchema, values);
-  updateRecords(
+/** `values` is a start plan; see startPlan.js. */
+export const saveStartPlan = (connection, { competitionId, values }) =>
+  storeStarts(
     connection,
-    'groups',
-    { id },
-    {
-      side,
-      startTime:
-        startTime ??
-        calculateStartTime(requireCompetition(connection, competitionId), group.number),
-      isStartTimeOverridden:
-        startTime !== null && (group.isStartTimeOverridden || startTime !== group.startTime),
-    },
+    applyStartPlan(
+      readStartData(connection, competitionId),
+      validateValues(startPlanSchema, values),
+    ),
   );
+
+/** Exchanges the times and tees of the two `groupIds`. Returns those groups as they were. */
+export const swapGroupStarts = (connection, { competitionId, groupIds }) => {
+  const groups = groupIds.map(id => requireRecord(connection, 'groups', { competitionId, id }));
+  const competition = requireCompetition(connection, competitionId);
+  upsertRecords(connection, 'groups', swapStarts({ competition, groups }, ...groups));
+  return groups;
 };
 
 export const deleteGroup = (connection, parameters) =>
   deleteRecord(connection, 'groups', parameters);
 
-/** Closes the gaps in the group numbers and recalculates the times that were not overridden. */
+/** Closes the gaps in the group numbers, and recalculates what was not overridden. */
 export const renumberGroups = (connection, { competitionId }) => {
-  const competition = requireCompetition(connection, competitionId);
-  const groups = selectRecords(connection, 'groups', { competitionId }).map((group, index) => {
-    const number = index + 1;
-    if (group.isStartTimeOverridden) {
-      return { ...group, number };
-    }
-    // With one tee the side is the organiser's choice; in the other formats it follows the number.
-    const keepsSide = competition.startFormat === 'one_tee' || number === group.number;
-    return {
-      ...group,
-      number,
-      startTime: calculateStartTime(competition, number),
-      side: keepsSide ? group.side : getDefaultSide(competition, number),
-    };
-  });
-  upsertRecords(connection, 'groups', groups);
+  const data = readStartData(connection, competitionId);
+  storeStarts(connection, { ...data, groups: planRenumbering(data) });
   updateRecords(connection, 'participants', { competitionId }, { vacatedGroupNumber: null });
 };
 
@@ -71,7 +57,26 @@ export const moveToGroup = (connection, { competitionId, participantId, groupId 
   assignToGroups(connection, competitionId, [{ participantId, groupId }]);
 };
 
-/** Exchanges the slots of the two `participantIds`. One of them may be without a group. */
+/** Moves a player to `index` among the members of their group. Locks stay. */
+export const reorderGroupMember = (connection, { competitionId, participantId, index }) => {
+  const member = requireRecord(connection, 'groupMembers', { competitionId, participantId });
+  const filter = { competitionId, groupId: member.groupId };
+  const members = selectRecords(connection, 'groupMembers', filter).filter(
+    other => other.participantId !== participantId,
+  );
+  members.splice(index, 0, member);
+  deleteRecords(connection, 'groupMembers', filter);
+  insertRecords(
+    connection,
+    'groupMembers',
+    members.map((record, slotIndex) => ({ ...record, slot: slotIndex + 1 })),
+  );
+};
+
+/**
+ * Exchanges the slots of the two `participantIds` and removes their locks. One of them may be
+ * without a group.
+ */
 export const swapGroupMembers = (connection, { competitionId, participantIds }) => {
   participantIds.forEach(id => requirePlayer(connection, competitionId, id));
   const [firstId, secondId] = participantIds;

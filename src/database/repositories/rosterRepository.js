@@ -1,14 +1,14 @@
 import { difference, differenceBy, partition, sortBy, takeRight, uniqBy } from 'es-toolkit/array';
-import { pick, pickBy } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object';
+import { applyPastedStarts } from '../../domain/groups/pastedTees';
 import { playsGolf } from '../../domain/participants/attendance';
-import { groupSchema } from '../../domain/records/group';
 import { MAX_RECORD_COUNT } from '../../domain/rules/limits';
 import { indexBy } from '../../utils/collections';
 import { toSearchKey } from '../../utils/text';
-import { assignToGroups, createGroups } from '../groupRecords';
+import { assignToGroups, createGroups, readStartData, storeStarts } from '../groupRecords';
 import { updateParticipants } from '../participantRecords';
-import { appendRecords, validateValues } from '../records';
-import { deleteRecords, selectRecords, upsertRecords } from '../statements';
+import { appendRecords } from '../records';
+import { deleteRecords, selectRecords } from '../statements';
 import { addParticipants } from './participantRepository';
 
 /** A newer answer for a name replaces the older one, and at the limit the oldest answers go. */
@@ -44,17 +44,15 @@ const ensureGroups = (connection, competitionId, numbers) => {
 
 /** Gives each of `pastedGroups` its start and its `people`. Its other players return to the tray. */
 const saveGroups = (connection, competitionId, pastedGroups, people) => {
-  const pastedByNumber = indexBy(pastedGroups, 'number');
-  const groups = ensureGroups(connection, competitionId, [...pastedByNumber.keys()]).map(group => {
-    const values = validateValues(groupSchema, {
-      ...group,
-      ...pickBy(pastedByNumber.get(group.number), Boolean),
-    });
-    const isStartTimeOverridden =
-      group.isStartTimeOverridden || values.startTime !== group.startTime;
-    return { ...group, ...values, isStartTimeOverridden };
-  });
-  upsertRecords(connection, 'groups', groups);
+  const groups = ensureGroups(
+    connection,
+    competitionId,
+    pastedGroups.map(({ number }) => number),
+  );
+  storeStarts(
+    connection,
+    applyPastedStarts(readStartData(connection, competitionId), pastedGroups),
+  );
   deleteRecords(connection, 'groupMembers', { competitionId, groupId: groups.map(({ id }) => id) });
 
   const groupsByNumber = indexBy(groups, 'number');
@@ -83,7 +81,7 @@ const saveGroups = (connection, competitionId, pastedGroups, people) => {
  *
  * - `alias`: a pasted name to remember for this participant.
  * - `waitingPosition`: their order among those who join the waiting list.
- * - `groupNumber`: their group among `groups`, each `{ number, startTime?, side? }`.
+ * - `groupNumber`: their group among `groups`, each `{ number, startTime?, tee? }`.
  */
 export const importRoster = (connection, { competitionId, additions, updates, groups = [] }) => {
   const deferWaiting = values =>

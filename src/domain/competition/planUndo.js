@@ -4,6 +4,7 @@ import { groupBy } from 'es-toolkit/array';
 import { mapValues, pick } from 'es-toolkit/object';
 import isEqual from 'fast-deep-equal';
 import { indexBy } from '../../utils/collections';
+import { recalculateStarts } from '../groups/startTimes';
 import { listUnknownValueKeys, omitCustomValues } from '../participants/customValues';
 import { COLLECTION_KEYS, TABLES } from '../records/tables';
 import { findRuleViolation } from '../rules/findRuleViolation';
@@ -19,6 +20,11 @@ export const isAssignment = ({ table }) => table === 'groupMembers' || table ===
 const FALLBACKS = {
   participants: ({ record }, { customFields }) =>
     omitCustomValues(record, listUnknownValueKeys(record, [...customFields.values()])),
+  groups: ({ record }, { competitions }) =>
+    recalculateStarts(
+      { competition: competitions.get(record.competitionId), groups: [record] },
+      { keepsTimes: true },
+    )[0],
   groupMembers: ({ current }) => current,
   carPassengers: ({ current }) => current,
   cars: ({ record }) => ({ ...record, driverParticipantId: null }),

@@ -1,6 +1,6 @@
 // Applies the planners in pairing/ to competition data. Their player ids are participant ids.
 // An "arrangement" is a list of groups, each with its `number` and `memberIds`.
-import { difference, groupBy, uniq, zip } from 'es-toolkit/array';
+import { difference, groupBy, sortBy, uniq, zip } from 'es-toolkit/array';
 import { indexBy } from '../../utils/collections';
 import { listBrokenPairRules, listCategories, listTeams } from '../pairing/groupingRules';
 import { planEvenOut } from '../pairing/planEvenOut';
@@ -12,6 +12,7 @@ import { playsGolf } from '../participants/attendance';
 import { getRulePair } from '../records/pairRule';
 import { GROUP_CAPACITY } from '../rules/limits';
 import { buildGroupViews } from './groupViews';
+import { sortByTeeAndTime } from './startingOrder';
 import { planNewGroups } from './startTimes';
 
 const getPlayerIds = sharedValue => sharedValue.playerIds;
@@ -31,18 +32,13 @@ const listConstraints = ({ pairRules, groupMembers }) => ({
 
 /**
  * Returns the moves, `{ participantId, fromGroup, toGroup }` with group records, that repair the
- * groups of one or two players. The list is empty when nothing can be repaired.
+ * groups of one or two players. The list is empty when nothing can be repaired. `teams` is a result
+ * of listTeams.
  */
-export const planCompetitionEvenOut = ({
-  groups,
-  groupMembers,
-  pairRules,
-  participants,
-  customFields,
-}) =>
+export const planTeamEvenOut = ({ groups, groupMembers, pairRules, teams }) =>
   planEvenOut({
     groups: listMemberIds({ groups, groupMembers }),
-    teams: listTeams({ participants, customFields }).map(getPlayerIds),
+    teams: teams.map(getPlayerIds),
     ...listConstraints({ pairRules, groupMembers }),
   }).map(({ playerId, fromGroupIndex, toGroupIndex }) => ({
     participantId: playerId,
@@ -50,11 +46,12 @@ export const planCompetitionEvenOut = ({
     toGroup: groups[toGroupIndex],
   }));
 
-/** Returns a view of every existing and new group in number order, with its members in `plan`. */
-const buildPlannedViews = (data, plan, lockedPlayerIds) => {
-  const memberIdsByNumber = new Map(zip(plan.groupNumbers, plan.groups));
+export const planCompetitionEvenOut = data => planTeamEvenOut({ ...data, teams: listTeams(data) });
+
+/** Returns the existing groups, and a new one for each other of `groupNumbers`, in number order. */
+const listPlannedGroups = (data, groupNumbers) => {
   const newNumbers = difference(
-    plan.groupNumbers,
+    groupNumbers,
     data.groups.map(group => group.number),
   );
   const newGroups = planNewGroups(data, newNumbers.length).map(group => ({
@@ -62,9 +59,27 @@ const buildPlannedViews = (data, plan, lockedPlayerIds) => {
     id: `new:${group.number}`,
     isNew: true,
   }));
-  const groups = [...data.groups, ...newGroups]
-    .map(group => ({ ...group, memberIds: memberIdsByNumber.get(group.number) ?? [] }))
-    .sort((first, second) => first.number - second.number);
+  return sortBy([...data.groups, ...newGroups], ['number']);
+};
+
+/** For numberGroups. Any two groups on one tee are closer than groups on different tees. */
+const mapStartPositions = (data, groupNumbers) => {
+  const views = buildGroupViews({ ...data, groups: listPlannedGroups(data, groupNumbers) });
+  return new Map(
+    sortByTeeAndTime(views).map((view, index) => [
+      view.number,
+      view.teeIndex * views.length + index,
+    ]),
+  );
+};
+
+/** Returns a view of every existing and new group in number order, with its members in `plan`. */
+const buildPlannedViews = (data, plan, lockedPlayerIds) => {
+  const memberIdsByNumber = new Map(zip(plan.groupNumbers, plan.groups));
+  const groups = listPlannedGroups(data, plan.groupNumbers).map(group => ({
+    ...group,
+    memberIds: memberIdsByNumber.get(group.number) ?? [],
+  }));
   const lockedIds = new Set(lockedPlayerIds);
   const groupMembers = groups.flatMap(({ id: groupId, memberIds }) =>
     memberIds.map(id => ({ groupId, participantId: id, isLocked: lockedIds.has(id) })),
@@ -122,6 +137,7 @@ export const planArrangement = (
     categories: listCategories(data).map(getPlayerIds),
     existingGroups: listMemberIds(data),
     existingNumbers: data.groups.map(group => group.number),
+    mapPositions: groupNumbers => mapStartPositions(data, groupNumbers),
     ...constraints,
   });
   if (plan.conflict) {

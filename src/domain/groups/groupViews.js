@@ -3,26 +3,26 @@
 import { groupBy } from 'es-toolkit/array';
 import { indexBy } from '../../utils/collections';
 import { playsGolf } from '../participants/attendance';
-import { getShotgunHoleLabel } from './startTimes';
+import { mapHoleLabels } from './holeLabels';
+import { getTee, listTees } from './tees';
 
 /**
- * Returns each group with `members` (participants in slot order), `lockedIds`, and `holeLabel`,
- * which is null unless the start format is shotgun.
+ * Returns each group with `members` (participants in slot order), `lockedIds`, `teeIndex` (in
+ * listTees) and `holeLabel`, which is null unless the start format is shotgun.
  */
 export const buildGroupViews = ({ competition, participants, groups, groupMembers }) => {
   const participantsById = indexBy(participants, 'id');
   const membershipsByGroupId = groupBy(groupMembers, member => member.groupId);
-  const groupNumbers = new Set(groups.map(group => group.number));
+  const tees = listTees(competition);
+  const holeLabelsById = mapHoleLabels(groups);
   return groups.map(group => {
     const memberships = membershipsByGroupId[group.id] ?? [];
     return {
       ...group,
       members: memberships.map(member => participantsById.get(member.participantId)),
       lockedIds: memberships.filter(member => member.isLocked).map(member => member.participantId),
-      holeLabel:
-        competition.startFormat === 'shotgun'
-          ? getShotgunHoleLabel(group.number, groupNumbers)
-          : null,
+      teeIndex: tees.indexOf(getTee(group)),
+      holeLabel: holeLabelsById.get(group.id) ?? null,
     };
   });
 };

@@ -1,32 +1,56 @@
-import { groupBy } from 'es-toolkit/array';
+// What the organiser should repair in the groups and starts. Each function takes only the records
+// that it reads, so that its selector runs again only when those change.
+import { countBy, groupBy, sortBy } from 'es-toolkit/array';
 import { isLaterTime } from '../../utils/dateTime';
 import { MIN_GROUP_SIZE } from '../rules/limits';
-import { createWarning, listCountWarnings, listRecordWarnings } from '../warnings/warnings';
-import { planCompetitionEvenOut } from './groupArrangement';
-import { buildGroupViews, listUngroupedPlayers } from './groupViews';
+import { createWarning, listRecordWarnings } from '../warnings/warnings';
+import { findEarliestGroup } from './firstStart';
+import { planTeamEvenOut } from './groupArrangement';
+import { calculateStart, GROUPS_PER_SHOTGUN_HOLE } from './startTimes';
+import { getTee } from './tees';
 
-const listRepairableGroups = data => {
+/** Warns of the small groups that Even out would change. `inputs` are those of planTeamEvenOut. */
+export const listSmallGroupWarnings = inputs => {
   const changedGroupIds = new Set(
-    planCompetitionEvenOut(data).flatMap(move => [move.fromGroup.id, move.toGroup.id]),
+    planTeamEvenOut(inputs).flatMap(move => [move.fromGroup.id, move.toGroup.id]),
   );
-  return buildGroupViews(data).filter(
-    ({ id, members }) => members.length < MIN_GROUP_SIZE && changedGroupIds.has(id),
+  const memberCounts = countBy(inputs.groupMembers, member => member.groupId);
+  return listRecordWarnings(
+    'smallGroup',
+    inputs.groups
+      .filter(({ id }) => changedGroupIds.has(id) && memberCounts[id] < MIN_GROUP_SIZE)
+      .map(group => ({ ...group, memberCount: memberCounts[group.id] })),
   );
 };
 
-/** Of the groups that share a tee and a time, lists all but one: the first with a calculated time. */
-const listClashingGroups = ({ competition, groups }) => {
-  // A shotgun group's number decides its hole, and a hole's A and B groups start together.
-  if (competition.startFormat === 'shotgun') {
-    return [];
-  }
-  const timedGroups = groups
-    .filter(group => group.startTime !== null)
-    .sort((first, second) => first.isStartTimeOverridden - second.isStartTimeOverridden);
-  const groupsByStart = groupBy(timedGroups, ({ side, startTime }) => `${side} ${startTime}`);
-  return Object.values(groupsByStart).flatMap(([first, ...others]) =>
-    others.map(group => ({ ...group, otherNumber: first.number })),
+/** A tee takes one group at a time, and a shotgun hole two. Calculated starts have precedence. */
+const listClashWarnings = ({ competition, groups }) => {
+  const isShotgun = competition.startFormat === 'shotgun';
+  const timedGroups = sortBy(
+    groups.filter(group => group.startTime !== null),
+    [group => group.isStartTimeOverridden || group.isTeeOverridden],
   );
+  const groupsByStart = groupBy(timedGroups, group => `${group.startTime} ${getTee(group)}`);
+  const extraGroups = Object.values(groupsByStart).flatMap(startGroups =>
+    startGroups
+      .slice(isShotgun ? GROUPS_PER_SHOTGUN_HOLE : 1)
+      .map(group => ({ ...group, otherNumber: startGroups[0].number })),
+  );
+  return listRecordWarnings(isShotgun ? 'crowdedHole' : 'teeClash', extraGroups);
+};
+
+/** Warns when the first group has a time that was calculated from another first tee time. */
+const listOutdatedTimeWarnings = ({ competition, groups }) => {
+  const group = findEarliestGroup(groups);
+  const isOutdated =
+    group !== undefined &&
+    !group.isStartTimeOverridden &&
+    competition.firstTeeTime !== null &&
+    group.startTime !== competition.firstTeeTime &&
+    group.startTime !== calculateStart(competition, group.number).startTime;
+  return isOutdated
+    ? [createWarning('outdatedTimes', { record: group, firstTeeTime: competition.firstTeeTime })]
+    : [];
 };
 
 /** A group's own time can be earlier than the competition's first tee time. */
@@ -38,13 +62,7 @@ const listMeetingWarnings = ({ competition: { meetTime, firstTeeTime }, groups }
         groups.filter(group => isLaterTime(meetTime, group.startTime)),
       );
 
-/** Lists what the organiser should repair in the groups and times of competition `data`. */
-export const listGroupWarnings = data => [
-  ...listRecordWarnings('smallGroup', listRepairableGroups(data)),
-  ...listCountWarnings(
-    'ungroupedPlayers',
-    data.groups.length > 0 ? listUngroupedPlayers(data).length : 0,
-  ),
-  ...listRecordWarnings('teeClash', listClashingGroups(data)),
-  ...listMeetingWarnings(data),
-];
+export const listStartWarnings = (competition, groups) =>
+  [listClashWarnings, listOutdatedTimeWarnings, listMeetingWarnings].flatMap(listWarnings =>
+    listWarnings({ competition, groups }),
+  );

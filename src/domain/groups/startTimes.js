@@ -1,78 +1,114 @@
+// A group's "start" is its time and its tee (see tees.js). Each is calculated from the group's
+// number, unless the organiser has overridden it.
 import { findFreeNumbers } from '../../utils/collections';
 import { addMinutesToTime } from '../../utils/dateTime';
+import { HOLE_COUNT } from '../records/group';
 import RefusalError from '../rules/RefusalError';
+import { findRenamedTee, getTee, listTees, toTeeFields } from './tees';
 
-const HOLE_COUNT = 18;
-const HOLES_PER_SIDE = 9;
-export const MAX_SHOTGUN_GROUP_COUNT = 2 * HOLE_COUNT;
+export const GROUPS_PER_SHOTGUN_HOLE = 2;
+export const MAX_SHOTGUN_GROUP_COUNT = GROUPS_PER_SHOTGUN_HOLE * HOLE_COUNT;
 
-const getShotgunHole = groupNumber => ((groupNumber - 1) % HOLE_COUNT) + 1;
+/** Lists the tees that groups 1, 2, 3 and so on take in turn. */
+const listTeeRotation = competition =>
+  competition.startFormat === 'one_tee' ? [competition.oneTeeSide] : listTees(competition);
 
-/** For each start format: a group's side, and how many tee intervals after the first it starts. */
-const START_RULES = {
-  one_tee: {
-    getSide: () => 'OUT',
-    countIntervals: groupNumber => groupNumber - 1,
-  },
-  out_in: {
-    getSide: groupNumber => (groupNumber % 2 === 1 ? 'OUT' : 'IN'),
-    countIntervals: groupNumber => Math.floor((groupNumber - 1) / 2),
-  },
-  shotgun: {
-    getSide: groupNumber => (getShotgunHole(groupNumber) <= HOLES_PER_SIDE ? 'OUT' : 'IN'),
-    countIntervals: () => 0,
-  },
+/** Returns `{ startTime, tee }`. The time is null without a first tee time, and past 23:59. */
+export const calculateStart = (competition, groupNumber) => {
+  const { startFormat, firstTeeTime, teeIntervalMin } = competition;
+  const tees = listTeeRotation(competition);
+  const index = groupNumber - 1;
+  const intervalCount = startFormat === 'shotgun' ? 0 : Math.floor(index / tees.length);
+  return {
+    startTime: firstTeeTime && addMinutesToTime(firstTeeTime, intervalCount * teeIntervalMin),
+    tee: tees[index % tees.length],
+  };
 };
-
-export const getDefaultSide = ({ startFormat }, groupNumber) =>
-  START_RULES[startFormat].getSide(groupNumber);
-
-/** Returns null without a first tee time. Refuses a time past 23:59. */
-export const calculateStartTime = ({ startFormat, firstTeeTime, teeIntervalMin }, groupNumber) => {
-  if (firstTeeTime === null) {
-    return null;
-  }
-  const offsetMin = START_RULES[startFormat].countIntervals(groupNumber) * teeIntervalMin;
-  const startTime = addMinutesToTime(firstTeeTime, offsetMin);
-  if (startTime === null) {
-    throw new RefusalError('START_TIME_TOO_LATE', { number: groupNumber });
-  }
-  return startTime;
-};
-
-export const assertGroupNumberAllowed = ({ startFormat }, groupNumber) => {
-  if (startFormat === 'shotgun' && groupNumber > MAX_SHOTGUN_GROUP_COUNT) {
-    throw new RefusalError('TOO_MANY_SHOTGUN_GROUPS', { max: MAX_SHOTGUN_GROUP_COUNT });
-  }
-};
-
-/** Returns "7", or "7A" and "7B" when `groupNumbers` (a Set) has two groups on that hole. */
-export const getShotgunHoleLabel = (groupNumber, groupNumbers) => {
-  const hole = getShotgunHole(groupNumber);
-  if (groupNumber > HOLE_COUNT) {
-    return `${hole}B`;
-  }
-  return groupNumbers.has(groupNumber + HOLE_COUNT) ? `${hole}A` : String(hole);
-};
-
-/** Whether saving `values` over `competition` outdates a calculated start time in `groups`. */
-export const hasOutdatedStartTimes = (competition, values, groups) =>
-  ['firstTeeTime', 'teeIntervalMin', 'startFormat'].some(
-    field => competition[field] !== values[field],
-  ) && groups.some(group => group.startTime !== null && !group.isStartTimeOverridden);
 
 /**
- * Returns the `number`, `startTime` and `side` of the next `groupCount` groups, which take the
- * lowest free numbers. Refuses a 37th shotgun group and a start after 23:59.
+ * Returns the starts of `groups` after `competition` changes to `nextCompetition`. An overridden
+ * time stays. An overridden tee stays, under its new name if it was renamed, while it exists. With
+ * `keepsTimes`, only the tees and the missing times are calculated.
  */
-export const planNewGroups = ({ competition, groups }, groupCount) => {
-  const usedNumbers = groups.map(group => group.number);
-  return findFreeNumbers(usedNumbers, groupCount).map(number => {
-    assertGroupNumberAllowed(competition, number);
+export const recalculateStarts = (
+  { competition, groups },
+  { nextCompetition = competition, keepsTimes = false } = {},
+) => {
+  const tees = listTees(nextCompetition);
+  return groups.map(group => {
+    const calculated = calculateStart(nextCompetition, group.number);
+    const ownTee = findRenamedTee(getTee(group), competition.teeNames, nextCompetition.teeNames);
+    const keepsTee = group.isTeeOverridden && tees.includes(ownTee);
+    const keepsTime = group.isStartTimeOverridden || (keepsTimes && group.startTime !== null);
     return {
-      number,
-      startTime: calculateStartTime(competition, number),
-      side: getDefaultSide(competition, number),
+      ...group,
+      ...toTeeFields(keepsTee ? ownTee : calculated.tee),
+      isTeeOverridden: keepsTee,
+      startTime: keepsTime ? group.startTime : calculated.startTime,
     };
   });
 };
+
+/**
+ * Returns `group` with `startTime` and `tee`, either of which can be omitted. Each is an override
+ * if it differs from the calculated value.
+ */
+export const assignStart = (competition, group, { startTime, tee }) => {
+  const calculated = calculateStart(competition, group.number);
+  return {
+    ...group,
+    ...(startTime !== undefined && {
+      startTime,
+      isStartTimeOverridden: startTime !== null && startTime !== calculated.startTime,
+    }),
+    ...(tee !== undefined && { ...toTeeFields(tee), isTeeOverridden: tee !== calculated.tee }),
+  };
+};
+
+/** Refuses a 37th shotgun group and a calculated time past 23:59. */
+export const assertStartsAllowed = ({ startFormat, firstTeeTime }, groups) => {
+  for (const { number, startTime } of groups) {
+    if (startFormat === 'shotgun' && number > MAX_SHOTGUN_GROUP_COUNT) {
+      throw new RefusalError('TOO_MANY_SHOTGUN_GROUPS', { max: MAX_SHOTGUN_GROUP_COUNT });
+    }
+    if (firstTeeTime !== null && startTime === null) {
+      throw new RefusalError('START_TIME_TOO_LATE', { number });
+    }
+  }
+};
+
+/** Whether the two competitions differ in a value from which start times are calculated. */
+export const hasNewSchedule = (competition, nextCompetition) =>
+  ['firstTeeTime', 'teeIntervalMin', 'startFormat'].some(
+    field => competition[field] !== nextCompetition[field],
+  ) || listTees(competition).length !== listTees(nextCompetition).length;
+
+/** Whether saving `values` over `competition` outdates a calculated start time in `groups`. */
+export const hasOutdatedStartTimes = (competition, values, groups) =>
+  hasNewSchedule(competition, values) &&
+  groups.some(group => group.startTime !== null && !group.isStartTimeOverridden);
+
+/**
+ * Returns the number and start of the next `groupCount` groups, which take the lowest free numbers.
+ * Refuses what assertStartsAllowed does.
+ */
+export const planNewGroups = ({ competition, groups }, groupCount) => {
+  const usedNumbers = groups.map(group => group.number);
+  const newGroups = recalculateStarts({
+    competition,
+    groups: findFreeNumbers(usedNumbers, groupCount).map(number => ({
+      number,
+      isStartTimeOverridden: false,
+      isTeeOverridden: false,
+    })),
+  });
+  assertStartsAllowed(competition, newGroups);
+  return newGroups;
+};
+
+/** Returns `groups` with consecutive numbers and the starts of those numbers. */
+export const planRenumbering = ({ competition, groups }) =>
+  recalculateStarts({
+    competition,
+    groups: groups.map((group, index) => ({ ...group, number: index + 1 })),
+  });

@@ -1,9 +1,10 @@
 // Compares two results of buildSnapshot. Groups and cars are compared in the same way, as records
 // with a `number` and `people`.
-import { difference, groupBy } from 'es-toolkit/array';
+import { difference, groupBy, intersection } from 'es-toolkit/array';
 import { indexBy } from '../../utils/collections';
 import { toSearchKey } from '../../utils/text';
 import { FEE_FIELDS, getStandardFee } from '../accounts/fees';
+import { getFirstStartTime } from '../groups/firstStart';
 import { includesGolf } from '../participants/attendance';
 import { SENT_DETAIL_FIELDS } from '../records/sentSnapshot';
 
@@ -54,6 +55,12 @@ const listChangedDetails = (before, after) =>
     getComparedDetails(after),
     SENT_DETAIL_FIELDS.filter(field => before[field] !== null || after[field] !== null),
   );
+
+/** Messages state when the first group starts, which a new firstTeeTime alone does not change. */
+const getStatedDetails = ({ details, groups }) => ({
+  ...details,
+  firstTeeTime: getFirstStartTime(details, groups),
+});
 
 const attachPeople = (records, players, numberField) => {
   const playersByNumber = groupBy(players, player => player[numberField]);
@@ -126,7 +133,11 @@ export const compareSnapshots = (sent, current) => {
     ),
   };
 
-  const changedFields = listChangedDetails(sent.details, current.details);
+  const [sentDetails, currentDetails] = [sent, current].map(getStatedDetails);
+  const changedFields = intersection(
+    listChangedDetails(sent.details, current.details),
+    listChangedDetails(sentDetails, currentDetails),
+  );
   const groups = listRecordChanges(
     expandGroups(previous),
     expandGroups(current),
@@ -154,7 +165,7 @@ export const compareSnapshots = (sent, current) => {
     );
 
   return {
-    details: { before: sent.details, after: current.details, changedFields },
+    details: { before: sentDetails, after: currentDetails, changedFields },
     groups,
     cars,
     withdrawnPlayers: sent.players.filter(

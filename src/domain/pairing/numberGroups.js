@@ -1,4 +1,4 @@
-import { difference, minBy, partition, uniq, windowed } from 'es-toolkit/array';
+import { difference, minBy, partition, sortBy, uniq, windowed } from 'es-toolkit/array';
 import { mean } from 'es-toolkit/math';
 import { findFreeNumbers } from '../../utils/collections';
 import { findComponents, listPairs } from './pairs';
@@ -23,20 +23,27 @@ const listBlocks = (groups, teams) => {
   );
 };
 
-/** Returns the earliest `count` of `freeNumbers` closest to each other and `lockedNumbers`. */
-const findNeighbouringNumbers = (freeNumbers, count, lockedNumbers) =>
-  minBy(
-    windowed(freeNumbers, count),
-    numbers => Math.max(...numbers, ...lockedNumbers) - Math.min(...numbers, ...lockedNumbers),
-  );
+/** Returns the first `count` of `freeNumbers` that start closest to each other and `lockedNumbers`. */
+const findNeighbouringNumbers = (freeNumbers, count, { lockedNumbers, positionByNumber }) => {
+  const getPosition = number => positionByNumber.get(number);
+  return minBy(windowed(sortBy(freeNumbers, [getPosition]), count), numbers => {
+    const positions = [...numbers, ...lockedNumbers].map(getPosition);
+    return Math.max(...positions) - Math.min(...positions);
+  });
+};
+
+const mapOneTeePositions = numbers => new Map(numbers.map(number => [number, number]));
 
 /**
  * Gives each of `groups` (arrays of player ids) a number, and returns `{ groups, groupNumbers }` in
  * number order. A group with a locked player keeps that player's number. The groups of a divided
- * team take neighbouring numbers. The others take the rest, smaller groups first because they play
+ * team take neighbouring starts. The others take the rest, smaller groups first because they play
  * faster. When `existingNumbers` are used up, new groups take the lowest free numbers.
  */
-export const numberGroups = (groups, { teams, existingNumbers, lockedNumberById }) => {
+export const numberGroups = (
+  groups,
+  { teams, existingNumbers, lockedNumberById, mapPositions = mapOneTeePositions },
+) => {
   const numberByGroup = new Map(
     groups.flatMap(group =>
       group.filter(id => lockedNumberById.has(id)).map(id => [group, lockedNumberById.get(id)]),
@@ -60,12 +67,16 @@ export const numberGroups = (groups, { teams, existingNumbers, lockedNumberById 
       (first, second) =>
         second.some(hasNumber) - first.some(hasNumber) || second.length - first.length,
     );
+  const positionByNumber = teamBlocks.length > 0 ? mapPositions(allNumbers) : null;
   for (const block of teamBlocks) {
     const [lockedGroups, freeGroups] = partition(block, hasNumber);
     const lockedNumbers = lockedGroups.map(group => numberByGroup.get(group));
     assignNumbers(
       freeGroups,
-      findNeighbouringNumbers(listFreeNumbers(), freeGroups.length, lockedNumbers),
+      findNeighbouringNumbers(listFreeNumbers(), freeGroups.length, {
+        lockedNumbers,
+        positionByNumber,
+      }),
     );
   }
   const otherGroups = blocks.flat().filter(group => !hasNumber(group));

@@ -53,6 +53,8 @@ const createTablesForObjective = (objective, { players, pastGroups, categories }
  * @param {number} [options.seed] A 32-bit integer.
  * @param {Array[]} [options.existingGroups] The current groups, empty ones too.
  * @param {number[]} [options.existingNumbers] Their numbers; by default 1, 2, 3 and so on.
+ * @param {Function} [options.mapPositions] Takes all group numbers and returns a Map from each to
+ *   its position in the starting order. A team takes close positions. By default, the number.
  * @param {Array} [options.lockedPlayerIds] Players who stay in their group of `existingGroups`.
  * @param {Array[][]} [options.rejectedArrangements] Earlier `groups` results, avoided while the
  *   search finds any other. With few players, every seed would return the same arrangement.
@@ -72,6 +74,7 @@ export const planGroups = ({
   seed = 0,
   existingGroups = [],
   existingNumbers = existingGroups.map((_, index) => index + 1),
+  mapPositions,
   lockedPlayerIds = [],
   rejectedArrangements = [],
 }) => {
@@ -111,5 +114,8 @@ export const planGroups = ({
   const lockedNumberById = new Map(
     rules.lockedPlayerIds.map(id => [id, existingNumbers[groupIndexById.get(id)]]),
   );
-  return { ...numberGroups(groups, { teams, existingNumbers, lockedNumberById }), conflict: null };
+  return {
+    ...numberGroups(groups, { teams, existingNumbers, lockedNumberById, mapPositions }),
+    conflict: null,
+  };
 };

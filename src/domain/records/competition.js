@@ -11,6 +11,7 @@ import {
   REQUIRED,
   timestampField,
 } from '../fields/fieldSchemas';
+import { teeNamesField } from '../groups/teeNames';
 import { PARTICIPANT_ORDERS } from '../participants/participantOrder';
 import {
   MAX_AMOUNT,
@@ -19,8 +20,9 @@ import {
   MAX_TEE_INTERVAL_MIN,
   MAX_TITLE_LENGTH,
 } from '../rules/limits';
+import { SIDES } from './group';
 
-export const START_FORMATS = ['one_tee', 'out_in', 'shotgun'];
+export const START_FORMATS = ['one_tee', 'out_in', 'named_tees', 'shotgun'];
 
 export const competitionSchema = object({
   name: createTextField(MAX_TITLE_LENGTH).required(REQUIRED),
@@ -31,6 +33,8 @@ export const competitionSchema = object({
   firstTeeTime: createTimeField(),
   teeIntervalMin: createIntegerField(1, MAX_TEE_INTERVAL_MIN).required(REQUIRED).default(8),
   startFormat: createEnumField(START_FORMATS),
+  oneTeeSide: createEnumField(SIDES),
+  teeNames: teeNamesField,
   currency: createEnumField(CURRENCIES),
   feeAmount: createAmountField(),
   // Null means feeAmount.

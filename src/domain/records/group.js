@@ -1,17 +1,22 @@
 import { object } from 'yup';
 import {
   createBooleanField,
-  createEnumField,
+  createIntegerField,
+  createTextField,
   createTimeField,
   idField,
   recordNumberField,
+  REQUIRED,
 } from '../fields/fieldSchemas';
+import { MAX_TEE_NAME_LENGTH } from '../groups/teeNames';
 
 export const SIDES = ['OUT', 'IN'];
+export const HOLE_COUNT = 18;
 
 export const groupSchema = object({
   startTime: createTimeField(),
-  side: createEnumField(SIDES),
+  // One of SIDES, or one of the competition's tee names.
+  side: createTextField(MAX_TEE_NAME_LENGTH).required(REQUIRED),
 });
 
 export const groupTable = {
@@ -21,7 +26,10 @@ export const groupTable = {
   schema: groupSchema.shape({
     id: idField,
     number: recordNumberField.required(),
+    // Null unless the start format is shotgun.
+    hole: createIntegerField(1, HOLE_COUNT),
     isStartTimeOverridden: createBooleanField(),
+    isTeeOverridden: createBooleanField(),
   }),
   uniqueKeys: [['number']],
 };

@@ -4,6 +4,7 @@ import { groupBy } from 'es-toolkit/array';
 import { toSearchKey } from '../../utils/text';
 import { buildCarViews } from '../cars/carViews';
 import { MAX_SHOTGUN_GROUP_COUNT } from '../groups/startTimes';
+import { hasUnknownTee } from '../groups/tees';
 import { isAttending, isPartyOnly, isWaiting } from '../participants/attendance';
 import { listUnknownValueKeys } from '../participants/customValues';
 import { hasMoreWinnersThanItems } from '../prizes/prizes';
@@ -98,7 +99,10 @@ const VIOLATION_CHECKS = {
   tooManyRecords: hasTooManyRecords,
   tooManyCustomFields: data => data.customFields.length > MAX_CUSTOM_FIELD_COUNT,
   brokenLink: data =>
-    hasForeignRecord(data) || hasMissingLinkTarget(data) || hasValueWithoutField(data),
+    hasForeignRecord(data) ||
+    hasMissingLinkTarget(data) ||
+    hasValueWithoutField(data) ||
+    hasUnknownTee(data),
   notAttending: hasAbsentAssignee,
   partyGuestInGroup: hasGroupedPartyGuest,
   waitingButDecided: hasDecidedWaitingPerson,

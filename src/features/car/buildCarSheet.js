@@ -53,7 +53,7 @@ export const buildCarSheet = (data, { t, language, formatList }) => {
 
   return {
     title: t('car.sheet.title'),
-    facts: [...listTimeFacts(t, data.competition), t('hub.carCount', { count: cars.length })],
+    facts: [...listTimeFacts(t, data), t('hub.carCount', { count: cars.length })],
     tables: [carTable, ...nameTables],
     notes: [
       t('car.sheet.footnote'),

@@ -1,6 +1,14 @@
 import { createWriteThunk } from '../core/createWriteThunk';
+import { selectGroups } from '../core/selectors';
 
 export const createCompetition = createWriteThunk('createCompetition');
-export const updateCompetition = createWriteThunk('updateCompetition');
+
 export const duplicateCompetition = createWriteThunk('duplicateCompetition');
 export const deleteCompetition = createWriteThunk('deleteCompetition');
+
+export const updateCompetition = createWriteThunk('updateCompetition', {
+  isUndoable: true,
+  isForNextScreen: true,
+  getMessage: ({ t, previousState, state }) =>
+    selectGroups(state) === selectGroups(previousState) ? null : t('startTimes.updated'),
+});

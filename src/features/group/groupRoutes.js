@@ -1,4 +1,4 @@
-import GroupFormScreen from './screens/GroupFormScreen';
 import GroupsScreen from './screens/GroupsScreen';
+import StartTimesScreen from './screens/StartTimesScreen';
 
-export default { Groups: GroupsScreen, GroupForm: GroupFormScreen };
+export default { Groups: GroupsScreen, StartTimes: StartTimesScreen };

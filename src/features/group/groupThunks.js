@@ -1,26 +1,53 @@
 import { findNextNumber } from '../../utils/collections';
 import { createDeleteThunk, createWriteThunk } from '../core/createWriteThunk';
 import { getGroupName } from '../core/labels';
-import { selectGroups } from '../core/selectors';
-
-/** A group with a higher number is added outside the viewport, so a toast confirms it. */
-const VISIBLE_CARD_COUNT = 2;
+import { selectGroups, selectParticipantsById } from '../core/selectors';
+import { selectIsLocked } from './groupSelectors';
 
 export const addGroup = createWriteThunk('addGroup', {
-  getMessage: ({ t, previousState }) => {
-    const number = findNextNumber(selectGroups(previousState));
-    return number > VISIBLE_CARD_COUNT
-      ? t('group.added', { name: getGroupName(t, { number }) })
-      : null;
+  isUndoable: true,
+  getMessage: ({ t, previousState }) =>
+    t('group.added', {
+      name: getGroupName(t, { number: findNextNumber(selectGroups(previousState)) }),
+    }),
+});
+
+export const moveToGroup = createWriteThunk('moveToGroup');
+export const reorderGroupMember = createWriteThunk('reorderGroupMember');
+export const deleteGroup = createDeleteThunk('deleteGroup', (group, t) => getGroupName(t, group));
+
+export const saveStartPlan = createWriteThunk('saveStartPlan', {
+  isUndoable: true,
+  isForNextScreen: true,
+  getMessage: ({ t }) => t('startTimes.saved'),
+});
+
+export const swapGroupStarts = createWriteThunk('swapGroupStarts', {
+  isUndoable: true,
+  getMessage: ({ t, result: groups }) => {
+    const [first, second] = groups.map(group => getGroupName(t, group));
+    return t('startTimes.swapped', { first, second });
   },
 });
 
-export const updateGroup = createWriteThunk('updateGroup');
-export const renumberGroups = createWriteThunk('renumberGroups');
-export const moveToGroup = createWriteThunk('moveToGroup');
-export const swapGroupMembers = createWriteThunk('swapGroupMembers');
+export const renumberGroups = createWriteThunk('renumberGroups', {
+  isUndoable: true,
+  getMessage: ({ t }) => t('group.renumbered'),
+});
 
-export const deleteGroup = createDeleteThunk('deleteGroup', (group, t) => getGroupName(t, group));
+export const swapGroupMembers = createWriteThunk('swapGroupMembers', {
+  isUndoable: true,
+  getMessage: ({ t, formatList, parameters: { participantIds }, previousState }) => {
+    const getName = id => selectParticipantsById(previousState).get(id).name;
+    const [first, second] = participantIds.map(getName);
+    const unlockedNames = participantIds
+      .filter(id => selectIsLocked(previousState, id))
+      .map(getName);
+    return unlockedNames.length === 0
+      ? t('group.swapped', { first, second })
+      : t('group.swappedAndUnlocked', { first, second, names: formatList(unlockedNames) });
+  },
+});
 
 export const autoFillGroups = createWriteThunk('autoFillGroups', {
   isUndoable: true,

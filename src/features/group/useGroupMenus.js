@@ -1,6 +1,6 @@
 import { getVacancyBadge } from '../../components/board/getVacancyBadge';
 import { GROUP_CAPACITY } from '../../domain/rules/limits';
-import { describeGroupStart, describeHandicap, getGroupName, joinDetails } from '../core/labels';
+import { describeHandicap, getGroupName } from '../core/labels';
 import { toParticipantOption } from '../core/participantOptions';
 import {
   selectGroupsByParticipantId,
@@ -11,9 +11,19 @@ import {
 import { useMenus } from '../core/useMenus';
 import { setMemberLock } from '../pairing/pairingThunks';
 import { getReplacementMenuItem } from '../replacement/getReplacementMenuItem';
-import { deleteGroup, moveToGroup, swapGroupMembers } from './groupThunks';
+import { getSwapStartsMenuItem, toGroupOption } from './groupMenuItems';
+import { selectIsLocked } from './groupSelectors';
+import {
+  deleteGroup,
+  moveToGroup,
+  reorderGroupMember,
+  swapGroupMembers,
+  swapGroupStarts,
+} from './groupThunks';
+import { getStartRowParameters } from './startTimes/startTimeFields';
 
-const createGroupMenus = ({ store, locale: { t, formatList }, navigation, showMenu }) => {
+const createGroupMenus = ({ store, locale, navigation, showMenu }) => {
+  const { t } = locale;
   const { dispatch, getState } = store;
   const findGroup = player => selectGroupsByParticipantId(getState()).get(player.id);
   const movePlayer = (player, groupId) =>
@@ -24,6 +34,7 @@ const createGroupMenus = ({ store, locale: { t, formatList }, navigation, showMe
     const groupName = group ? getGroupName(t, group) : t('group.unassigned');
     return {
       ...toParticipantOption(getState(), player, groupName, describeHandicap(t, player)),
+      badge: selectIsLocked(getState(), player.id) && { label: t('group.locked') },
       onPress,
     };
   };
@@ -35,11 +46,7 @@ const createGroupMenus = ({ store, locale: { t, formatList }, navigation, showMe
       items: selectGroupViews(getState())
         .filter(group => group !== findGroup(player))
         .map(group => ({
-          label: getGroupName(t, group),
-          detail: joinDetails(
-            describeGroupStart(t, group),
-            formatList(group.members.map(({ name }) => name)),
-          ),
+          ...toGroupOption(locale, group),
           badge: getVacancyBadge(t, GROUP_CAPACITY - group.members.length),
           onPress: () => movePlayer(player, group.id),
         })),
@@ -58,8 +65,19 @@ const createGroupMenus = ({ store, locale: { t, formatList }, navigation, showMe
         ),
     });
 
+  const showOrderMenu = player =>
+    showMenu({
+      title: t('group.orderTitle', { name: player.name }),
+      items: findGroup(player).members.map((member, index) => ({
+        label: t('group.position', { position: index + 1 }),
+        detail: member.name,
+        isSelected: member.id === player.id,
+        onPress: () => dispatch(reorderGroupMember({ participantId: player.id, index })),
+      })),
+    });
+
   const getLockItem = player => {
-    const isLocked = findGroup(player).lockedIds.includes(player.id);
+    const isLocked = selectIsLocked(getState(), player.id);
     const onPress = () =>
       dispatch(setMemberLock({ participantId: player.id, isLocked: !isLocked }));
     return isLocked
@@ -75,7 +93,13 @@ const createGroupMenus = ({ store, locale: { t, formatList }, navigation, showMe
         {
           icon: 'swap-horizontal',
           label: t('group.swapWith'),
+          detail: selectIsLocked(getState(), player.id) ? t('group.swapUnlocks') : undefined,
           onPress: () => showSwapMenu(player),
+        },
+        findGroup(player)?.members.length > 1 && {
+          icon: 'order-numeric-ascending',
+          label: t('group.changeOrder'),
+          onPress: () => showOrderMenu(player),
         },
         findGroup(player) && getLockItem(player),
         getReplacementMenuItem(player, { store, t, navigation, showMenu }),
@@ -108,20 +132,26 @@ const createGroupMenus = ({ store, locale: { t, formatList }, navigation, showMe
     });
   };
 
-  const showGroupMenu = ({ id, number }) =>
+  const showGroupMenu = group =>
     showMenu({
-      title: getGroupName(t, { number }),
+      title: getGroupName(t, group),
       items: [
         {
           icon: 'clock-edit-outline',
           label: t('group.editStart'),
-          onPress: () => navigation.navigate('GroupForm', { id }),
+          onPress: () =>
+            navigation.navigate('StartTimes', getStartRowParameters(getState(), group)),
         },
+        getSwapStartsMenuItem(group, selectGroupViews(getState()), {
+          locale,
+          showMenu,
+          onSwap: other => dispatch(swapGroupStarts({ groupIds: [group.id, other.id] })),
+        }),
         {
           icon: 'trash-can-outline',
           label: t('group.delete'),
           isDestructive: true,
-          onPress: () => dispatch(deleteGroup({ id })),
+          onPress: () => dispatch(deleteGroup({ id: group.id })),
         },
       ],
     });

@@ -1,8 +1,8 @@
 import { describeOrganizer, listTimeFacts } from '../sheet/sheetTexts';
 
-export const buildRunSheet = ({ competition, runSheetItems }, { t }) => ({
+export const buildRunSheet = (data, { t }) => ({
   title: t('hub.runSheet'),
-  facts: listTimeFacts(t, competition),
+  facts: listTimeFacts(t, data),
   tables: [
     {
       columns: [
@@ -11,13 +11,13 @@ export const buildRunSheet = ({ competition, runSheetItems }, { t }) => ({
         { label: t('runSheet.place'), isProse: true },
         { label: t('runSheet.ownerName') },
       ],
-      rows: runSheetItems.map(({ time, title, note, place, ownerName }) => ({
+      rows: data.runSheetItems.map(({ time, title, note, place, ownerName }) => ({
         cells: [{ text: time, isStrong: true }, { text: title, isStrong: true }, place, ownerName],
         note,
       })),
     },
   ],
-  notes: [describeOrganizer(t, competition)],
+  notes: [describeOrganizer(t, data.competition)],
 });
 
 export const RUN_SHEET = {

@@ -1,10 +1,15 @@
 // Facts and notes that several sheets carry. renderSheet drops the empty ones.
+import { getCompetitionStartTime } from '../../domain/groups/firstStart';
 import { joinDetails } from '../core/labels';
 
-export const listTimeFacts = (t, { meetTime, firstTeeTime }) => [
-  meetTime && t('hub.meetTime', { time: meetTime }),
-  firstTeeTime && t('hub.firstTeeTime', { time: firstTeeTime }),
-];
+export const listTimeFacts = (t, data) => {
+  const { meetTime } = data.competition;
+  const firstTeeTime = getCompetitionStartTime(data);
+  return [
+    meetTime && t('hub.meetTime', { time: meetTime }),
+    firstTeeTime && t('hub.firstTeeTime', { time: firstTeeTime }),
+  ];
+};
 
 export const describeOrganizer = (t, { organizerName, organizerContact }) => {
   const organizer = joinDetails(organizerName, organizerContact);

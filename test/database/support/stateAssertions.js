@@ -20,6 +20,11 @@ const listBrokenRules = data => {
     'no group exceeds four': data.groups.every(
       ({ id }) => countRecords('groupMembers', 'groupId', id) <= 4,
     ),
+    'every group starts from a tee of the start format': data.groups.every(({ hole, side }) =>
+      data.competition.startFormat === 'shotgun'
+        ? hole !== null
+        : hole === null && (data.competition.teeNames ?? 'OUT, IN').split(', ').includes(side),
+    ),
     'no car exceeds its capacity': data.cars.every(
       ({ id, capacity }) => countRecords('carPassengers', 'carId', id) + 1 <= capacity,
     ),

@@ -1,9 +1,10 @@
-import { listGroupWarnings } from '../../../src/domain/groups/groupWarnings';
+import { selectGroupWarnings } from '../../../src/features/group/groupSelectors';
 import { createPlayerNames, seedCompetition } from '../../support/seedCompetition';
 
 const NAMES = createPlayerNames(6);
 
-const listTypes = seed => listGroupWarnings(seed.getData()).map(warning => warning.type);
+const listWarnings = seed => selectGroupWarnings({ competitionData: seed.getData() });
+const listTypes = seed => listWarnings(seed).map(warning => warning.type);
 
 test.each([
   [
@@ -41,8 +42,32 @@ test.each([
 
 test('of two groups on one tee at one time, the one with the manual time is reported', async () => {
   const seed = await seedCompetition({ groups: [[], []] });
-  seed.write('updateGroup', { id: seed.groupIds[0], values: { startTime: '08:08', side: 'OUT' } });
-  expect(listGroupWarnings(seed.getData())).toMatchObject([
+  seed.overrideStart(1, { startTime: '08:08' });
+  expect(listWarnings(seed)).toMatchObject([
     { type: 'teeClash', record: { number: 1, otherNumber: 2 } },
   ]);
+});
+
+test('three groups on one shotgun hole are reported', async () => {
+  const seed = await seedCompetition({
+    details: { startFormat: 'shotgun' },
+    groups: Array(19).fill([]),
+  });
+  seed.overrideStart(5, { tee: 1 });
+  expect(listWarnings(seed)).toMatchObject([{ type: 'crowdedHole', record: { number: 5 } }]);
+});
+
+test.each(['07:40', '08:20'])(
+  'times kept after the first tee moves to %s are reported',
+  async firstTeeTime => {
+    const seed = await seedCompetition({ groups: [[], []] });
+    seed.updateDetails({ firstTeeTime }, false);
+    expect(listTypes(seed)).toEqual(['outdatedTimes']);
+  },
+);
+
+test('times kept after a new interval are not reported', async () => {
+  const seed = await seedCompetition({ groups: [[], []] });
+  seed.updateDetails({ teeIntervalMin: 10 }, false);
+  expect(listTypes(seed)).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit/math';
+import { recalculateStarts } from '../../../src/domain/groups/startTimes';
 import { findRuleViolation } from '../../../src/domain/rules/findRuleViolation';
 import { seedFullCompetition } from '../../support/backupFixtures';
 import { createPlayerNames, seedCompetition } from '../../support/seedCompetition';
@@ -100,6 +101,7 @@ test.each([
   const violation = await findViolationAfter(data => {
     data.competition.startFormat = startFormat;
     data.groups[1].number = number;
+    data.groups = recalculateStarts(data);
   });
 
   expect(violation).toBe(expected);

@@ -72,10 +72,10 @@ test.each([
 
 test('the warning about a group that starts before the meeting opens that group', async () => {
   const database = await seedCompetition({ details: { meetTime: '07:30' }, groups: [[], []] });
-  database.write('updateGroup', { id: database.groupIds[1], values: { startTime: '07:08' } });
+  database.overrideStart(2, { startTime: '07:08' });
   await renderApp({ database });
   await pressControls('Spring Cup', 'Group 2 starts before the meeting time');
-  expect(screen.getByRole('heading', { name: 'Group 2' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Start time of Group 2')).toHaveDisplayValue('07:08');
 });
 
 test('a change after the final details were copied is shown as unsent', async () => {

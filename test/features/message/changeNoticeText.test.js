@@ -15,8 +15,6 @@ const updatePlayer = (name, values) => {
   const player = database.getData().participants.find(participant => participant.name === name);
   database.write('updateParticipant', { id: player.id, values: { ...player, ...values } });
 };
-const updateGroup = (number, values) =>
-  database.write('updateGroup', { id: database.groupIds[number - 1], values });
 const updateCar = (number, values) => {
   const car = database.getData().cars[number - 1];
   database.write('updateCar', { id: car.id, values: { ...car, ...values } });
@@ -61,13 +59,13 @@ describe.each([
   },
   {
     change: 'a new start time',
-    applyChange: () => updateGroup(2, { startTime: '09:00' }),
+    applyChange: () => database.overrideStart(2, { startTime: '09:00' }),
     expectedBody: [HEADING, '■ Group 2\nStart: 08:08 OUT → 09:00 OUT'],
     expectedNames: ['Cat', 'Dan'],
   },
   {
     change: 'a new tee',
-    applyChange: () => updateGroup(2, { side: 'IN' }),
+    applyChange: () => database.overrideStart(2, { tee: 'IN' }),
     expectedBody: [HEADING, '■ Group 2\nStart: 08:08 OUT → 08:08 IN'],
     expectedNames: ['Cat', 'Dan'],
   },

@@ -97,7 +97,7 @@ describe('Final details', () => {
 
   test('order groups on one tee by start time', async () => {
     const database = await seedCompetition({ players: ['Ann', 'Ben'], groups: [['Ann'], ['Ben']] });
-    database.write('updateGroup', { id: database.groupIds[0], values: { startTime: '09:00' } });
+    database.overrideStart(1, { startTime: '09:00' });
     const { text } = await composeFromDatabase(database, 'final_details');
     expect(text.match(/^Group \d.*/gm)).toEqual(['Group 2 (08:08 OUT)', 'Group 1 (09:00 OUT)']);
   });

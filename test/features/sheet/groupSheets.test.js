@@ -26,8 +26,8 @@ describe('pairing sheet', () => {
   });
 
   test('orders the groups by time, not by number', async () => {
-    const { write, getData, groupIds } = await seedCompetition(THREE_GROUPS);
-    write('updateGroup', { id: groupIds[2], values: { startTime: '07:52', side: 'OUT' } });
+    const { overrideStart, getData } = await seedCompetition(THREE_GROUPS);
+    overrideStart(3, { startTime: '07:52' });
     const [table] = buildPairingSheet(getData(), createSheetLocale()).tables;
     expect(listCellTexts(table).map(([number]) => number)).toEqual([3, 1, 2]);
   });

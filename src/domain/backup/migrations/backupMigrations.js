@@ -1,4 +1,5 @@
 import { addCurrency } from './addCurrency';
+import { addGroupTees } from './addGroupTees';
 import { addGuestList } from './addGuestList';
 import { addPrizeWinners } from './addPrizeWinners';
 import { addRosterAliases } from './addRosterAliases';
@@ -9,7 +10,14 @@ import { identifyStarterTasks } from './identifyStarterTasks';
  * a parsed file, `{ competition, participants, ... }`, and returns it changed.
  */
 export const BACKUP_MIGRATIONS = [
-  [addCurrency, addGuestList, addRosterAliases, addPrizeWinners, identifyStarterTasks],
+  [
+    addCurrency,
+    addGuestList,
+    addRosterAliases,
+    addPrizeWinners,
+    identifyStarterTasks,
+    addGroupTees,
+  ],
 ];
 
 export const FORMAT_VERSION = BACKUP_MIGRATIONS.length + 1;

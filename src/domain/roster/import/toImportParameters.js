@@ -3,16 +3,13 @@ import { omit, pick, pickBy } from 'es-toolkit/object';
 import { groupByText } from '../../../utils/collections';
 import { joinWords } from '../../../utils/plainText';
 import { playsGolf } from '../../participants/attendance';
-import { SIDES } from '../../records/group';
 import { MAX_RECORD_COUNT, MAX_TEXT_LENGTH } from '../../rules/limits';
 import { REPLIES, REPLY_FIELDS } from '../replies';
-
-const TEE_PATTERNS = { OUT: /^(out|アウト|1|1st|前九)$/i, IN: /^(in|イン|10|10th|后九)$/i };
 
 const toGroupKey = ({ number, startTime, tee }) => joinWords(number, startTime, tee);
 
 /**
- * Returns the groups that `rows` name, as `{ number, startTime, side, rows }`. They keep their pasted
+ * Returns the groups that `rows` name, as `{ number, startTime, tee, rows }`. They keep their pasted
  * numbers unless those repeat, as they do on two tees.
  */
 export const planPastedGroups = rows => {
@@ -25,7 +22,7 @@ export const planPastedGroups = rows => {
   return rowLists.map((groupRows, index) => ({
     number: keepsNumbers ? numbers[index] : index + 1,
     startTime: groupRows[0].group.startTime,
-    side: SIDES.find(side => TEE_PATTERNS[side].test(groupRows[0].group.tee)),
+    tee: groupRows[0].group.tee,
     rows: groupRows,
   }));
 };

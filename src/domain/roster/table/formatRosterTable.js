@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit/array';
 import Papa from 'papaparse';
 import { collapseWhitespace } from '../../../utils/text';
 import { formatHandicap, isEmailAddress } from '../../fields/fieldValues';
+import { formatPastedTee } from '../../groups/pastedTees';
 import { getCustomValue } from '../../participants/customValues';
 import { listWaitingPeople } from '../../participants/waitingList';
 import { PARTICIPATIONS } from '../../records/participant';
@@ -86,7 +87,11 @@ const listOptionalColumns = ({ participants, groupsByParticipantId }, labels) =>
     ...['pickupArea', 'note'].map(createTextColumn),
     { field: 'group', format: participant => getGroup(participant)?.number ?? ungroupedText },
     { field: 'startTime', format: participant => getGroup(participant)?.startTime },
-    { field: 'tee', format: participant => formatText(getGroup(participant)?.side) },
+    {
+      field: 'tee',
+      format: participant =>
+        getGroup(participant) && formatText(formatPastedTee(getGroup(participant))),
+    },
   ].filter(({ format }) => participants.some(format));
 };
 

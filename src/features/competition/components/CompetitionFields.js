@@ -1,17 +1,16 @@
 import { useWatch } from 'react-hook-form';
 import AmountField from '../../../components/form/AmountField';
 import MoreDetails from '../../../components/form/MoreDetails';
-import SegmentedField from '../../../components/form/SegmentedField';
 import TextField from '../../../components/form/TextField';
-import { START_FORMATS } from '../../../domain/records/competition';
 import { useLocale } from '../../../i18n/locale';
 import DateTimeField from '../../core/components/DateTimeField';
+import StartFormatFields from '../../core/components/StartFormatFields';
 import FeeField from './FeeField';
 
 const CompetitionFields = ({ storedCurrency }) => {
   const { t } = useLocale();
-  const [meetTime, firstTeeTime, startFormat, currency] = useWatch({
-    name: ['meetTime', 'firstTeeTime', 'startFormat', 'currency'],
+  const [meetTime, firstTeeTime, currency] = useWatch({
+    name: ['meetTime', 'firstTeeTime', 'currency'],
   });
   return (
     <>
@@ -46,15 +45,7 @@ const CompetitionFields = ({ storedCurrency }) => {
         type="multiline"
       />
       <MoreDetails>
-        <SegmentedField
-          name="startFormat"
-          label={t('competition.startFormat')}
-          hint={t(`competition.startFormatHints.${startFormat}`)}
-          options={START_FORMATS.map(value => ({
-            value,
-            label: t(`competition.startFormats.${value}`),
-          }))}
-        />
+        <StartFormatFields />
         <TextField
           name="playerLimit"
           label={t('competition.playerLimit')}

@@ -7,10 +7,18 @@ import PillBar from '../../../components/controls/PillBar';
 import EmptyState from '../../../components/feedback/EmptyState';
 import Screen from '../../../components/layout/Screen';
 import { useOverlay } from '../../../components/overlay/overlayContext';
+import { planRenumbering } from '../../../domain/groups/startTimes';
+import { getTee } from '../../../domain/groups/tees';
 import { getSearchText } from '../../../domain/participants/personSearch';
 import { useLocale } from '../../../i18n/locale';
+import { joinLines } from '../../../utils/plainText';
 import { selectRowDetails } from '../../core/participantOptions';
-import { selectGroupViews, selectPlayers, selectUngroupedPlayers } from '../../core/selectors';
+import {
+  selectCompetitionData,
+  selectGroupViews,
+  selectPlayers,
+  selectUngroupedPlayers,
+} from '../../core/selectors';
 import { useCompetitionPhase } from '../../core/useCompetitionPhase';
 import { useFieldVisibilityMenuItem } from '../../customField/useFieldVisibilityMenuItem';
 import { getSheetMenuItem } from '../../sheet/exportSheet';
@@ -36,9 +44,15 @@ const GroupsScreen = ({ navigation }) => {
   const isFinished = useCompetitionPhase() === 'after';
 
   const handleRenumber = async () => {
+    const teeChangeCount = planRenumbering(selectCompetitionData(store.getState())).filter(
+      (group, index) => getTee(group) !== getTee(groups[index]),
+    ).length;
     const isConfirmed = await confirmAction({
       title: t('group.renumberTitle'),
-      message: t('group.renumberMessage'),
+      message: joinLines(
+        t('group.renumberMessage'),
+        teeChangeCount > 0 && t('group.renumberChangesTees', { count: teeChangeCount }),
+      ),
       confirmLabel: t('group.renumberConfirm'),
     });
     if (isConfirmed) {
@@ -65,6 +79,11 @@ const GroupsScreen = ({ navigation }) => {
     <Screen
       title={t('hub.groups')}
       menuItems={[
+        {
+          icon: 'clock-edit-outline',
+          label: t('startTimes.title'),
+          onPress: () => navigation.navigate('StartTimes'),
+        },
         {
           icon: 'magnify',
           label: t('group.findPlayer'),

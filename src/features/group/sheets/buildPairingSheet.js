@@ -28,7 +28,7 @@ export const buildPairingSheet = (data, { t, language, formatList }) => {
 
   return {
     title: t('sheet.pairingSheet'),
-    facts: [...listTimeFacts(t, competition), ...listCountFacts(t, data)],
+    facts: [...listTimeFacts(t, data), ...listCountFacts(t, data)],
     tables: blocks.map(({ heading, groups }) => ({ heading, columns, rows: groups.map(toRow) })),
     notes: [
       ungroupedNames.length > 0 && t('sheet.ungrouped', { names: formatList(ungroupedNames) }),

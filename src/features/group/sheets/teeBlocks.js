@@ -1,5 +1,6 @@
 import { buildGroupViews } from '../../../domain/groups/groupViews';
 import { listStartingGroups } from '../../../domain/groups/startingOrder';
+import { listTees } from '../../../domain/groups/tees';
 import { countAttendees } from '../../../domain/participants/attendance';
 import { SIDES } from '../../../domain/records/group';
 import { describeHeadCounts } from '../../core/labels';
@@ -14,8 +15,10 @@ export const listTeeBlocks = (t, data) => {
   const groups = listStartingGroups(buildGroupViews(data));
   const blocks = isShotgunStart(data.competition)
     ? [{ heading: t('sheet.shotgunStart'), groups }]
-    : SIDES.map(side => ({
-        heading: t(`sheet.tees.${side}`),
+    : listTees(data.competition).map(side => ({
+        heading: SIDES.includes(side)
+          ? t(`sheet.tees.${side}`)
+          : t('startTimes.teeHeading', { tee: side }),
         groups: groups.filter(group => group.side === side),
       }));
   return blocks.filter(block => block.groups.length > 0);

@@ -6,6 +6,7 @@ import SummaryCard from '../../competition/components/SummaryCard';
 import { useCompetitionActions } from '../../competition/useCompetitionActions';
 import { selectCompetition, selectHeadCounts } from '../../core/selectors';
 import { useCompetitionPhase } from '../../core/useCompetitionPhase';
+import { selectFirstStartTime } from '../../group/groupSelectors';
 import { listHeadCountFacts } from '../../participant/listHeadCountFacts';
 import HubLinks from '../components/HubLinks';
 import HubTiles from '../components/HubTiles';
@@ -17,6 +18,7 @@ const HubScreen = () => {
   const competition = useSelector(selectCompetition);
   // On the day, check-in comes first, so that it needs no scrolling even with large text.
   const isToday = useCompetitionPhase() === 'on';
+  const firstTeeTime = useSelector(selectFirstStartTime);
   const headCounts = useSelector(selectHeadCounts, shallowEqual);
 
   // After Delete, the store is updated before this screen leaves the stack.
@@ -24,7 +26,7 @@ const HubScreen = () => {
     return null;
   }
 
-  const { meetTime, firstTeeTime, feeAmount } = competition;
+  const { meetTime, feeAmount } = competition;
   const facts = [
     meetTime && { icon: 'clock-outline', text: t('hub.meetTime', { time: meetTime }) },
     firstTeeTime && { icon: 'golf-tee', text: t('hub.firstTeeTime', { time: firstTeeTime }) },

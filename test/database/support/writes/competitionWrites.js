@@ -30,7 +30,8 @@ const details = fc.record({
   date: anyDate,
   firstTeeTime: allowNull(anyTime),
   teeIntervalMin: fc.constantFrom(1, 8, 30),
-  startFormat: fc.constantFrom('one_tee', 'out_in', 'shotgun'),
+  startFormat: fc.constantFrom('one_tee', 'out_in', 'named_tees', 'shotgun'),
+  teeNames: fc.constantFrom('East, West', 'East, South, West'),
   currency: fc.constantFrom('JPY', 'JPY', 'JPY', 'GBP'),
   feeAmount: allowNull(anyAmount),
 });

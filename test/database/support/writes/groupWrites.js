@@ -32,11 +32,40 @@ export const groupWrites = {
     getCase: () => ({}),
     arbitrary: noParameters,
   },
-  updateGroup: {
-    getCase: ({ groups }) => ({ id: groups[0].id, values: { startTime: null, side: 'IN' } }),
-    arbitrary: selectRecord('groups', {
-      values: fc.record({ startTime: allowNull(anyTime), side: fc.constantFrom('OUT', 'IN') }),
+  saveStartPlan: {
+    getCase: ({ groups }) => ({
+      values: {
+        startFormat: 'named_tees',
+        teeNames: 'East, West',
+        overrides: groups.map(({ id }) => ({ groupId: id, startTime: '0807', tee: 'West' })),
+      },
     }),
+    arbitrary: fc.record({
+      values: fc.record({
+        startFormat: fc.constantFrom('one_tee', 'out_in', 'named_tees', 'shotgun'),
+        oneTeeSide: fc.constantFrom('OUT', 'IN'),
+        teeNames: fc.constantFrom('East, West', 'East, South', 'West, South, East'),
+        firstTeeTime: allowNull(anyTime),
+        overrides: fc.array(
+          fc.record({
+            groupId: createReference('groups'),
+            startTime: allowNull(anyTime),
+            tee: fc.constantFrom(null, 'IN', 'West', 7),
+          }),
+          { maxLength: 3 },
+        ),
+      }),
+    }),
+  },
+  swapGroupStarts: {
+    getCase: ({ groups }) => ({ groupIds: listIds(groups.slice(0, 2)) }),
+    arbitrary: fc.record({
+      groupIds: fc.tuple(createReference('groups'), createReference('groups')),
+    }),
+  },
+  reorderGroupMember: {
+    getCase: ({ participants }) => ({ participantId: participants[0].id, index: 1 }),
+    arbitrary: fc.record({ participantId: anyParticipantId, index: fc.nat(3) }),
   },
   deleteGroup: {
     getCase: ({ groups }) => ({ id: groups[0].id }),

@@ -34,7 +34,8 @@ export const rosterWrites = {
       ),
       groups: fc.subarray([
         { number: 1, startTime: '09:00' },
-        { number: 3, side: 'IN' },
+        { number: 2, tee: 'West' },
+        { number: 3, tee: 'IN' },
       ]),
     }),
   },

@@ -1,9 +1,12 @@
+import { getFirstStartTime } from '../../../../domain/groups/firstStart';
+import { listStartingGroups } from '../../../../domain/groups/startingOrder';
 import { joinLines } from '../../../../utils/plainText';
 import { describeDetails, formatDetail, listPartFeeFields, VENUE_FIELDS } from '../descriptions';
 import { buildSection } from '../textLayout';
 
-export const composeDetails = (locale, { competition }) => {
-  const { name, startFormat, firstTeeTime: time } = competition;
+export const composeDetails = (locale, { competition, groups }) => {
+  const { name, startFormat } = competition;
+  const time = getFirstStartTime(competition, listStartingGroups(groups));
   return buildSection(name, [
     joinLines(
       describeDetails(locale, competition, VENUE_FIELDS),

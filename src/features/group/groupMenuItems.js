@@ -1,0 +1,25 @@
+import { hasSameStart } from '../../domain/groups/startEdits';
+import { describeGroupStart, getGroupName, joinDetails } from '../core/labels';
+
+/** Returns the `label` and `detail` of a menu item that stands for `groupView`. */
+export const toGroupOption = ({ t, formatList }, groupView) => ({
+  label: getGroupName(t, groupView),
+  detail: joinDetails(
+    describeGroupStart(t, groupView),
+    formatList(groupView.members.map(({ name }) => name)),
+  ),
+});
+
+/** The item that offers the other `groupViews`, and calls `onSwap` with the chosen one. */
+export const getSwapStartsMenuItem = (group, groupViews, { locale, showMenu, onSwap }) => ({
+  icon: 'swap-vertical',
+  label: locale.t('startTimes.swapWith'),
+  onPress: () =>
+    showMenu({
+      title: locale.t('startTimes.swapTitle', { group: getGroupName(locale.t, group) }),
+      emptyText: locale.t('startTimes.noOtherStart'),
+      items: groupViews
+        .filter(other => !hasSameStart(other, group))
+        .map(other => ({ ...toGroupOption(locale, other), onPress: () => onSwap(other) })),
+    }),
+});

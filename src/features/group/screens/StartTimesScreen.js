@@ -1,0 +1,75 @@
+import { useCallback, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import FormScreen from '../../../components/form/FormScreen';
+import SegmentedField from '../../../components/form/SegmentedField';
+import TextField from '../../../components/form/TextField';
+import { useRecordForm } from '../../../components/form/useRecordForm';
+import { startPlanSchema, toStartPlan } from '../../../domain/groups/startPlan';
+import { SIDES } from '../../../domain/records/group';
+import { useLocale } from '../../../i18n/locale';
+import { spacing } from '../../../theme/tokens';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
+import StartFormatFields from '../../core/components/StartFormatFields';
+import { selectCompetitionData } from '../../core/selectors';
+import { saveStartPlan } from '../groupThunks';
+import StartList from '../startTimes/StartList';
+
+const SIDE_OPTIONS = SIDES.map(side => ({ value: side, label: side }));
+
+const StartTimesScreen = () => {
+  const { t } = useLocale();
+  const dispatch = useDispatch();
+  const isLargeText = useIsLargeText();
+  const data = useSelector(selectCompetitionData);
+  const form = useRecordForm(startPlanSchema, toStartPlan(data));
+  const startFormat = useWatch({ control: form.control, name: 'startFormat' });
+  // The key of the time inputs, which are uncontrolled and so remount to show a replaced time.
+  const [inputKey, setInputKey] = useState(0);
+
+  const replaceStarts = useCallback(
+    ({ firstTeeTime, overrides }) => {
+      const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
+      form.setValue('firstTeeTime', firstTeeTime, options);
+      form.setValue('overrides', overrides, options);
+      setInputKey(key => key + 1);
+    },
+    [form],
+  );
+
+  return (
+    <FormScreen
+      title={t('startTimes.title')}
+      form={form}
+      onSave={values => dispatch(saveStartPlan({ values }))}
+    >
+      <StartFormatFields />
+      {startFormat === 'one_tee' && (
+        <SegmentedField name="oneTeeSide" label={t('group.side')} options={SIDE_OPTIONS} />
+      )}
+      <View style={[styles.settings, !isLargeText && styles.row]}>
+        <View style={!isLargeText && styles.column}>
+          <TextField
+            key={inputKey}
+            name="firstTeeTime"
+            label={t('competition.firstTeeTime')}
+            type="integer"
+          />
+        </View>
+        <View style={!isLargeText && styles.column}>
+          <TextField name="teeIntervalMin" label={t('competition.teeInterval')} type="integer" />
+        </View>
+      </View>
+      <StartList inputKey={inputKey} onReplace={replaceStarts} />
+    </FormScreen>
+  );
+};
+
+const styles = StyleSheet.create({
+  settings: { gap: spacing.md },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+});
+
+export default StartTimesScreen;

@@ -1,0 +1,80 @@
+import { useCallback, useState } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import AppText from '../../../components/text/AppText';
+import { buildGroupViews } from '../../../domain/groups/groupViews';
+import { previewStartPlan } from '../../../domain/groups/startPlan';
+import { useLocale } from '../../../i18n/locale';
+import { spacing } from '../../../theme/tokens';
+import { getGroupName, getTeeName } from '../../core/labels';
+import { selectCompetitionData } from '../../core/selectors';
+import { useMenus } from '../../core/useMenus';
+import { createStartMenus } from './createStartMenus';
+import ShiftDialog from './ShiftDialog';
+import StartRow from './StartRow';
+
+const describeOverrides = (t, { isStartTimeOverridden, isTeeOverridden }) => {
+  if (isStartTimeOverridden && isTeeOverridden) {
+    return t('startTimes.bothByHand');
+  }
+  if (isStartTimeOverridden) {
+    return t('startTimes.timeByHand');
+  }
+  return isTeeOverridden ? t('startTimes.teeByHand') : null;
+};
+
+/** A row for each group, with the start that saving the surrounding form would give it. */
+const StartList = ({ inputKey, onReplace }) => {
+  const { t } = useLocale();
+  const { getValues } = useFormContext();
+  const data = useSelector(selectCompetitionData);
+  const preview = previewStartPlan(data, useWatch());
+  const [firstShiftedGroup, setFirstShiftedGroup] = useState(null);
+  const { applyChanges, showTeeMenu, showRowMenu } = useMenus(
+    useCallback(
+      context =>
+        createStartMenus({ ...context, getValues, onReplace, onShift: setFirstShiftedGroup }),
+      [getValues, onReplace],
+    ),
+  );
+  const groups = buildGroupViews({ ...data, ...preview });
+
+  return (
+    <View style={styles.list}>
+      <AppText variant="detail" color="secondaryText">
+        {groups.length === 0 ? t('startTimes.noGroups') : t('startTimes.hint')}
+      </AppText>
+      {groups.map((group, index) => (
+        <StartRow
+          key={group.id}
+          index={index}
+          inputKey={inputKey}
+          groupName={getGroupName(t, group)}
+          teeName={getTeeName(t, group)}
+          startTime={group.startTime}
+          overrideText={describeOverrides(t, group)}
+          isTeeOverridden={group.isTeeOverridden}
+          isStartTimeOverridden={group.isStartTimeOverridden}
+          isLast={index === groups.length - 1}
+          onPressTee={showTeeMenu}
+          onPressMenu={showRowMenu}
+        />
+      ))}
+      {firstShiftedGroup && (
+        <ShiftDialog
+          preview={preview}
+          firstGroup={firstShiftedGroup}
+          onShift={applyChanges}
+          onDismiss={() => setFirstShiftedGroup(null)}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.xs },
+});
+
+export default StartList;
