@@ -63,7 +63,7 @@ const saveGroups = (connection, competitionId, pastedGroups, people) => {
   assignToGroups(
     connection,
     competitionId,
-    people
+    uniqBy(people, ({ id }) => id)
       .filter(
         ({ id, values }) =>
           groupsByNumber.has(values.groupNumber) && playsGolf(participantsById.get(id)),
