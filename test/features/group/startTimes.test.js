@@ -132,8 +132,10 @@ describe('"Renumber groups" under OUT and IN', () => {
   let app;
 
   beforeEach(async () => {
-    app = await renderTileScreen('Groups', { details: OUT_IN, groups: [[], [], []] });
-    await pressControls('Menu for Group 1', 'Delete group', 'Menu', 'Renumber groups');
+    const database = await seedCompetition({ details: OUT_IN, groups: [[], [], []] });
+    database.write('deleteGroup', { id: database.groupIds[0] });
+    app = await renderApp({ database });
+    await pressControls('Spring Cup', 'Groups', 'Menu', 'Renumber groups');
   });
 
   test('says that tees change', () => {
