@@ -42,11 +42,12 @@ const HALF_WIDTH_KANA = /[ｦ-ﾟ]+/g;
 const KANJI_WORDS = /[一-鿿]{2,}/g;
 const SIMPLIFIED_CHINESE = /[请们报龙时场赛队单员组]|待定|差点/;
 const LATIN_WORDS = /[A-Za-z]+/g;
-/** A club such as 若葉会, a possessive, or an initial that can be a reply. */
-const UNCERTAIN_FORM = /..会$|(CC|GC)$|.[的不]|['’]s\b| [YNX男女休仮補]$/;
+/** A lone letter, a club such as 若葉会, a possessive, or an initial that can be a reply. */
+const UNCERTAIN_FORM = /^[A-Z]$|..会$|(CC|GC)$|.[的不]|['’]s\b| [YNX男女休仮補]$/;
 
+/** Does not match the end of a nickname, such as みっちゃん, やっさん or まーくん. */
 export const JAPANESE_HONORIFIC = new RegExp(
-  `(?<=\\S)(?: (?!\\S{3}))?(?:${toAlternatives(JAPANESE_HONORIFICS)})|(?<=\\S\\S) ?[殿氏]$| 君$`,
+  `(?<=\\S)(?<!っ|[ぁ-ん]ー)(?!ちゃん)(?: (?!\\S{3}))?(?:${toAlternatives(JAPANESE_HONORIFICS)})|(?<=\\S\\S) ?[殿氏]$| 君$`,
 );
 const LATIN_HONORIFIC = new RegExp(`(?<=^|, )(?:${toAlternatives(LATIN_HONORIFICS)})\\.? `, 'i');
 const CHINESE_HONORIFIC = new RegExp(`(?<=\\S\\S) ?(?:${toAlternatives(CHINESE_HONORIFICS)})$`);
@@ -54,7 +55,9 @@ const TRAILING_TITLE = new RegExp(
   `(?<=\\S) ?(?:${toAlternatives(JAPANESE_HONORIFICS, CHINESE_HONORIFICS, JOB_TITLES)}|[总總哥姐])$`,
 );
 
-export const isNameParticle = word => splitWordList(NAME_PARTICLES).includes(word);
+const PARTICLES = splitWordList(NAME_PARTICLES);
+
+export const isNameParticle = word => PARTICLES.includes(word);
 
 // A single kanji of these lists, such as 男 or 部, is also part of many names.
 const REMARK_WORDS = [

@@ -1,5 +1,6 @@
 import { compact, differenceBy, sortBy } from 'es-toolkit/array';
 import RefusalError from '../rules/RefusalError';
+import { parseChatLines } from './list/parseChatLines';
 import { parseList } from './list/parseList';
 import { hasCjkLetter, isChineseText } from './names';
 import { mayHaveJapaneseNumbers } from './parseFields';
@@ -10,7 +11,9 @@ import { findTable } from './table/findTable';
 import { mergeResponses } from './table/mergeResponses';
 import { parseTable } from './table/parseTable';
 
-const INVISIBLE_CHARACTERS = /[\0\ufeff\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/g;
+/** The last four are Hangul fillers, which count as letters. */
+const INVISIBLE_CHARACTERS =
+  /[\0\ufeff\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\u115f\u1160\u3164\uffa0]/g;
 /** Beside start times, OUT and IN are tees in English too. */
 const TEE_AND_TIME = /\b(out|in)\s\d{1,2}:\d\d|:\d\d\t(out|in)\b/i;
 
@@ -36,10 +39,12 @@ const parseText = (text, options) => {
     hasTees: hasCjkLetter(text) || TEE_AND_TIME.test(text),
     hasJapaneseNumbers: mayHaveJapaneseNumbers(text),
   };
-  const table = findTable(restorePollTabs(text));
+  const foundTable = findTable(restorePollTabs(text));
+  const chatLines = foundTable?.headers.length > 0 ? null : parseChatLines(text, context);
+  const table = !chatLines && foundTable;
   const { entries, ignoredLines, ...details } = table
     ? parseTable(table, context)
-    : parseList(text, context);
+    : parseList(text, context, chatLines);
   const allRows = entries.map(entry => createRow(entry, context));
   const timestamps = entries.map(entry => entry.timestamp);
   const rows = table ? mergeResponses(allRows, timestamps) : allRows;

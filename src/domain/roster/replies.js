@@ -50,7 +50,7 @@ const listMentions = createLexicon({
   withdrawal: WITHDRAWAL_WORDS,
   unrelated: "can't wait, 初参加, 参加費, 报名费",
 });
-const isCompany = createPartialMatcher(COMPANY_WORDS);
+export const mentionsCompany = createPartialMatcher(COMPANY_WORDS);
 
 /** Whether `text` has a word about attendance, whatever the whole of it says. */
 export const mentionsReply = text =>
@@ -76,7 +76,8 @@ const splitClauses = text =>
     .flatMap(part => part.split(SPACE_BESIDE_NON_LATIN))
     .map(clause => ({
       text: clause.trim(),
-      meanings: isCompany(clause) && !mentionsReply(clause) ? ['attribute'] : listMeanings(clause),
+      meanings:
+        mentionsCompany(clause) && !mentionsReply(clause) ? ['attribute'] : listMeanings(clause),
     }))
     .filter(({ meanings }) => meanings.length > 0);
 

@@ -50,12 +50,12 @@ export const createPreviewItem = (row, match, context) => {
   const choice = context.getChoice(row);
   const reply = context.findReply(row);
   const unreadReply = findUnreadReply(row);
-  const lacksReply = !reply && !unreadReply && !row.values.attendance;
+  const lacksReply = reply ? reply === 'noReply' : !unreadReply && !row.values.attendance;
   const fallbackReply =
     context.defaultAttendance ?? (context.createsGroups && row.group ? 'attending' : undefined);
   const appliedReply = lacksReply ? fallbackReply : reply;
   const repliedValues = appliedReply
-    ? applyReply(row.values, appliedReply, reply && participant)
+    ? applyReply(row.values, appliedReply, !lacksReply && participant)
     : row.values;
 
   const earlierPerson = context.earlierPeople.get(row) ?? null;

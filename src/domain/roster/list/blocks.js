@@ -9,18 +9,24 @@ import { isDetailLabel, SIGN_UP_MARKER } from './parseLine';
 
 const MIN_LIST_LENGTH = 3;
 const MAX_HEADING_LENGTH = 20;
+const LIST_REFERENCE = /下記|以下|\b(following|below)\b/i;
 export const HEADING_END = /[:：】＞>]$/;
 
 const countNames = ({ lines }) => lines.flatMap(line => line.entries).filter(isCertainEntry).length;
 
 export const isLongBlock = block => countNames(block) >= MIN_LIST_LENGTH;
 
+const isMarkedBlock = ({ lines }) => isMajority(lines, line => line.isMarked);
+
+export const isUnreadLine = line =>
+  hasLetter(line.text) && !line.entries && !line.heading && !line.isAside;
+
 const canBeHeading = text => text.length <= MAX_HEADING_LENGTH || HEADING_END.test(text);
 
 /** Whether anything besides the shape of a name shows that `line` is not a title or a signature. */
 const hasEvidence = ({ isMarked, label, entries }) =>
-  Boolean(isMarked || (label && !entries[0].fieldTexts.email)) ||
-  entries.length >= MIN_LIST_LENGTH ||
+  Boolean(isMarked || (label?.text && !entries[0].fieldTexts.email)) ||
+  entries.length >= (label?.unusedText ? 2 : MIN_LIST_LENGTH) ||
   entries.some(({ reply, unreadReply = '' }) => reply || mentionsReply(unreadReply));
 
 export const listBlocks = lines => {
@@ -43,29 +49,41 @@ export const listBlocks = lines => {
   return blocks.filter(block => block.lines.length > 0);
 };
 
-/** One word above full names can be a heading, and one more word than those who reply, a reply. */
+const hasDetails = ({ entries: [{ reply, unreadReply, fieldTexts, otherTexts }] }) =>
+  [reply, unreadReply, ...Object.values(fieldTexts), ...otherTexts].some(Boolean);
+
+/**
+ * The first line can be a heading if it alone is one word, or alone has no details. A name with more
+ * words than those who reply can include a reply.
+ */
 const listOddLines = lines => {
   const wordCounts = lines.map(({ entries }) => entries[0].name.split(' ').length);
   const replyCounts = wordCounts.filter((_count, index) => lines[index].entries[0].reply);
   const maxCount = replyCounts.length > 1 ? Math.max(...replyCounts) : Infinity;
-  const hasHeading = lines.length > 2 && wordCounts.lastIndexOf(1) === 0;
+  const hasHeading =
+    lines.length > 2 &&
+    (wordCounts.lastIndexOf(1) === 0 || lines.findLastIndex(line => !hasDetails(line)) === 0);
   return lines.filter(
     (_line, index) => wordCounts[index] > maxCount || (hasHeading && index === 0),
   );
 };
 
 /** Lists the lines that only look like names: apart from the list, or not written like the rest. */
-export const listStrayLines = blocks => {
+export const listStrayLines = (blocks, allLines) => {
   const longestBlock = maxBy(blocks, countNames);
-  return blocks.flatMap(({ lead, lines }, index) => {
+  const hasMarkedList = blocks.some(block => block.lines.length > 1 && isMarkedBlock(block));
+  const unreadLineCount = allLines.filter(isUnreadLine).length;
+  return blocks.flatMap((block, index) => {
+    const { lead, lines } = block;
     if (isDetailLabel(lead?.text ?? '')) {
       return lines.filter(line => !line.isNumbered);
     }
     const canBeSignature = index > 0 && index === blocks.length - 1 && lead;
-    const isLong = isLongBlock(blocks[index]) && !canBeSignature;
+    const isLong = isLongBlock(block) && !canBeSignature;
+    const isMainText = block === longestBlock && countNames(block) >= unreadLineCount;
     const isAnnounced = lead?.heading || HEADING_END.test(lead?.text);
-    const isList = isAnnounced || isLong || blocks[index] === longestBlock;
-    const isPlainList = isList && !isMajority(lines, line => line.isMarked);
+    const isList = isAnnounced || (!hasMarkedList && (isLong || isMainText));
+    const isPlainList = isList && !isMarkedBlock(block);
     return (isPlainList ? listOddLines(lines) : lines).filter(line => !hasEvidence(line));
   });
 };
@@ -95,11 +113,12 @@ export const listSections = (blocks, lines, { isSignUp, strayLines }) => {
     if (isChat || block.lead?.heading) {
       return isChat ? { unreadReply: getLineBelow(block) } : block.lead.heading;
     }
-    const mayIntroduce =
-      isDivided && !isSignUp && text && (canBeHeading(text) || mentionsReply(text));
+    const mayIntroduce = mentionsReply(text)
+      ? isDivided || LIST_REFERENCE.test(text)
+      : isDivided && text && canBeHeading(text);
     const mayDecline =
       canBeHeading(text) && (mentionsWithdrawal(text) || SIGN_UP_MARKER.test(text));
-    const asks = index > 0 ? isDivided || isSignUp : mayIntroduce || mayDecline;
+    const asks = index > 0 ? isDivided || isSignUp : (mayIntroduce && !isSignUp) || mayDecline;
     return asks ? { unreadReply: text || block.lines[0].text } : {};
   });
 };

@@ -15,7 +15,8 @@ const SEPARATORS = [
 /** Outlook writes "Lee, Ann <…>" without quotes, so a comma separates only after an address. */
 const RECIPIENT_SEPARATOR = /;|,(?<=@[\w.-]{1,100}>?\s?,)/;
 const SPACED_FULL_NAMES = /^\S+ \S+(?:(?:\u3000| {2,})\S+ \S+)+$/;
-const INVERTED_NAME = /^(?:[a-z]+ ){0,2}[A-ZÀ-ɏ][^\s,\d]+, ?[A-ZÀ-ɏ][^,]*$/;
+const INVERTED_NAME =
+  /^(?:(?:[a-z]+|D[aeiu]l?|L[ae]|V[ao]n) ){0,2}[A-ZÀ-ɏ][^\s,\d]+, ?[A-ZÀ-ɏ][^,]*$/;
 const NAME_SUFFIX = /^([JS]r\.?|III?)$/;
 
 const splitText = (text, separator) => compact(text.split(separator).map(part => part.trim()));

@@ -23,7 +23,7 @@ const BULLET = /^(?:[・･•·‣▪◦*＊■□◆◇▼▶►★☆>＞–�
 const CIRCLE = /^[○◯〇◎●]\s*/;
 /** The sample entry of a sign-up list, a hashtag, a footnote or a link. */
 const ASIDE = /^(例如?[\s:：)）]|示例|e\.g\.|example\b|[#＃]\D|※|https?:|www\.)/i;
-const HEADING_SHAPE = /[:：]$|^[【[<＜《〈].{0,40}[】\]>＞》〉]$/;
+const HEADING_SHAPE = /[:：]$|^[【[<＜《〈][^@]{0,40}[】\]>＞》〉]$/;
 const BRACKETED_LABEL = /^[【[<＜《(（]([^】\]>＞》)）]{1,30})[】\]>＞》)）][\s:：]*(.+)$/;
 const PUNCTUATED_LABEL = /^(.{1,60}?)(?:(?<!\d)[:：]|[:：](?!\d)|\s[-–—]\s|[…→])\s*(.+)$/;
 const SPACED_LABEL = /^([^\sa-z]{1,12}?)(?:\s+|は、?)(.+)$/i;
@@ -49,7 +49,7 @@ export const isPossiblePerson = ({
 }) => {
   const commonWords = isNameUncertain ? listCommonWords(name) : [];
   if (!isNameUncertain || reply || mentionsReply(unreadReply) || / (and|&) /.test(name)) {
-    return !commonWords[0];
+    return !commonWords[0] && !(isNameUncertain && name.length === 1);
   }
   const isPhrase = commonWords.every(Boolean) || (commonWords[0] && /[ぁ-ー]/.test(name));
   const isLongName = !hasCjkLetter(name) && !commonWords.some(Boolean);

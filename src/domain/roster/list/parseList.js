@@ -5,7 +5,14 @@ import { isOtherDate } from '../poll/pollDates';
 import { mentionsOtherSubject, mentionsReply, REPLIES } from '../replies';
 import { assertEntryLimit, SAMPLE_SIZE } from '../rosterLimits';
 import { createEntry, inheritReply, isCertainEntry, toIgnoredLine } from '../rows';
-import { HEADING_END, isLongBlock, listBlocks, listSections, listStrayLines } from './blocks';
+import {
+  HEADING_END,
+  isLongBlock,
+  isUnreadLine,
+  listBlocks,
+  listSections,
+  listStrayLines,
+} from './blocks';
 import { isInvertedName } from './parseEntries';
 import { parseLine, removeMarker, SIGN_UP_MARKER } from './parseLine';
 
@@ -48,10 +55,17 @@ const parseLines = (text, context) => {
     : lines;
 };
 
+const toNameLine = (line, properties) => ({
+  ...line,
+  label: {},
+  entries: [createEntry({ name: removeMarker(line.text, {}).body, ...properties })],
+});
+
 /** Above a numbered list stands the invitation, unless a heading or a reply shows a person there. */
 const ignorePreamble = lines => {
-  const listIndex = lines.findIndex(line => line.entries && line.isNumbered);
-  const preambleLines = listBlocks(lines.slice(0, Math.max(0, listIndex)))
+  const isListLine = line => line.entries && line.isNumbered;
+  const endIndex = lines.findIndex(line => isListLine(line) || line.heading?.reply);
+  const preambleLines = listBlocks(lines.some(isListLine) ? lines.slice(0, endIndex) : [])
     .filter(block => !block.lead?.heading && !isLongBlock(block))
     .flatMap(block => block.lines)
     .filter(
@@ -59,6 +73,17 @@ const ignorePreamble = lines => {
     );
   return lines.map(line => (preambleLines.includes(line) ? omit(line, ['entries']) : line));
 };
+
+/** Makes a doubtful person of an unread line that has the same bullet as a person beside it. */
+const questionUnreadItems = lines =>
+  lines.map((line, index) => {
+    const hasSameBullet = other => other?.entries && other.text[0] === line.text[0];
+    const isUnreadItem =
+      line.isMarked &&
+      isUnreadLine(line) &&
+      [lines[index - 1], lines[index + 1]].some(hasSameBullet);
+    return isUnreadItem ? toNameLine(line, { isNameUncertain: true }) : line;
+  });
 
 const applySection = ({ lines }, blockSection, { isSignUp, strayLines }) => {
   let section = blockSection;
@@ -110,16 +135,15 @@ const questionOverruledReplies = (entries, lines, { competitionDate }) => {
   });
 };
 
-/** Reads a chat message, a sign-up list, a recipient line or plain names. */
-export const parseList = (text, rosterContext) => {
+/** Reads a message, a sign-up list, a recipient line, plain names, or the `chatLines` of `text`. */
+export const parseList = (text, rosterContext, chatLines) => {
   const context = describeList(text, rosterContext);
-  const lines = ignorePreamble(parseLines(text, context)).map(line => {
-    const isAdded = !line.entries && context.nameLineNumbers.includes(line.lineNumber);
-    const name = isAdded && removeMarker(line.text, context).body;
-    return isAdded ? { ...line, label: {}, entries: [createEntry({ name })] } : line;
-  });
+  const parsedLines = chatLines ?? questionUnreadItems(ignorePreamble(parseLines(text, context)));
+  const lines = parsedLines.map(line =>
+    !line.entries && context.nameLineNumbers.includes(line.lineNumber) ? toNameLine(line) : line,
+  );
   const blocks = listBlocks(lines);
-  const layout = { isSignUp: context.isSignUp, strayLines: listStrayLines(blocks) };
+  const layout = { isSignUp: context.isSignUp, strayLines: listStrayLines(blocks, lines) };
   const sections = listSections(blocks, lines, layout);
   const entries = blocks.flatMap((block, index) => applySection(block, sections[index], layout));
 

@@ -12,7 +12,7 @@ import {
   listCommonWords,
   removeHonorific,
 } from '../names';
-import { mentionsReply, parseRemark, parseReply } from '../replies';
+import { mentionsCompany, mentionsReply, parseRemark, parseReply } from '../replies';
 import { createWholeMatcher } from '../vocabulary/createLexicon';
 import { AMBIGUOUS_NAMES, REPLY_MODIFIERS } from '../vocabulary/nameWords';
 
@@ -23,7 +23,7 @@ const LETTERS = "(?:[\\p{L}\\p{M}.'’・·& ]|(?<=[a-zà-ÿ\\p{M}])-(?=[a-zà-�
 const SUFFIX = '(?:, ?(?:jr|sr|ii|iii)\\b\\.?)?';
 const LEADING_WORDS = new RegExp(`^${LETTERS}${SUFFIX}`, 'iu');
 const INVERTED_WORDS = new RegExp(`^${LETTERS}(?:,${LETTERS})?${SUFFIX}`, 'iu');
-const TRAILING_PUNCTUATION = /(?<=[^\s.]{3})\.+$|[,・]+$/;
+const TRAILING_PUNCTUATION = /(?<=[^\s.]{3})\.+$|[,・'’]+$/;
 const INITIAL = /^[A-Z]\.?$/;
 
 const isAmbiguousName = createWholeMatcher(AMBIGUOUS_NAMES);
@@ -73,10 +73,11 @@ export const splitName = (text, context) => {
   const endIndex = name.length + (honorific?.index === name.length ? honorific[0].length : 0);
   // An honorific also ends words such as みなさん.
   const isCommonPhrase = endIndex > name.length && hasCommonWord(text.slice(0, endIndex));
+  const isCompany = mentionsCompany(hasCjkLetter(words[0]) ? words[0] : leadingText);
   const bareName = name.replace(TRAILING_PUNCTUATION, '');
   return {
     name: removeHonorific(bareName),
     rest: text.slice(endIndex),
-    isCertain: !isUncertain && !isCommonPhrase && isCertainName(bareName, context),
+    isCertain: !isUncertain && !isCommonPhrase && !isCompany && isCertainName(bareName, context),
   };
 };

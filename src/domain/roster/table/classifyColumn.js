@@ -14,6 +14,7 @@ import { findHeaderMeaning, parseHeader } from './headers';
 const SELF_EVIDENT_MEANINGS = ['email', 'phone', 'handicap', 'reading'];
 const GROUP_CELL =
   /^(?:第|group|flight)? ?(\d{1,3}|[a-z]|[一二三四五六七八九十]) ?(?:[組组]目?)?$/i;
+const STARTING_TEE = /^(\d{1,2}[a-z]{0,2}|out|in)$/i;
 const CHINESE_NUMERALS = '〇一二三四五六七八九十';
 
 const isRowNumberHeader = createWholeMatcher(ROW_NUMBER_WORDS);
@@ -100,6 +101,10 @@ export const classifyColumn = (column, context) => {
   }
   if (isRowNumberHeader(header) && isMajority(numbers, isRowNumber) && !hasLetter(samples[0])) {
     return { meaning: 'ignored', isRowNumber: true };
+  }
+  // "Tee" also heads the colours of tee markers.
+  if (/^tee$/i.test(header) && isMajority(samples, cell => STARTING_TEE.test(cell))) {
+    return { meaning: 'tee' };
   }
   if (fitsCells(column, 'timestamp') && findHeaderMeaning(header) !== 'note') {
     return { meaning: 'timestamp' };

@@ -1,15 +1,17 @@
 import { compact, partition, uniq, without } from 'es-toolkit/array';
 import { inRange } from 'es-toolkit/math';
 import { isMajority } from '../../../utils/collections';
+import { joinWords } from '../../../utils/plainText';
 import { parseHeading } from '../headings';
 import { parseEntry } from '../list/parseEntry';
 import { SIGN_UP_MARKER } from '../list/parseLine';
 import { isDateLabel } from '../poll/pollDates';
 import { transposePoll } from '../poll/pollLayouts';
-import { parseReply } from '../replies';
+import { parseRemark, parseReply } from '../replies';
 import { MAX_COLUMN_COUNT, SAMPLE_SIZE } from '../rosterLimits';
 import { isCertainEntry } from '../rows';
-import { findHeaderMeaning } from './headers';
+import { fitsCells } from './classifyColumn';
+import { findHeaderMeaning, parseHeader } from './headers';
 import { hasSeveralCells, splitCells } from './splitCells';
 
 const DELIMITERS = ['\t', ',', ';', '|', '，'];
@@ -17,19 +19,30 @@ const NAME_MEANINGS = ['name', 'familyName', 'givenName'];
 const VALUE = /@|^[\d\s().+-]+$/;
 const TAB_AFTER_MARKER = /^(\d+[.)、]?|[•・*-])\t[^\t]*$/;
 
+/** Whether a header that only suggests a name, such as "Guest" or 嘉宾姓名, has names under it. */
+const headsNames = (label, columnIndex, linesBelow) =>
+  parseHeader(label).meaning === 'name' &&
+  fitsCells({ samples: compact(linesBelow.map(({ cells }) => cells[columnIndex])) }, 'name');
+
 /** Returns 0 unless a line can be the header, and more the more fields it names. */
-const scoreHeader = ({ cells }) => {
+const scoreHeader = ({ cells }, lineIndex, lines) => {
   const labels = compact(cells.slice(0, MAX_COLUMN_COUNT));
   if (cells.length < 2 || labels.some(label => VALUE.test(label) && !isDateLabel(label))) {
     return 0;
   }
+  const linesBelow = lines.slice(lineIndex + 1);
+  const hasNameColumn = labels.some(label => headsNames(label, cells.indexOf(label), linesBelow));
+  // "Guest" and "Member" are also the values of a column.
   const isKnown = label =>
-    findHeaderMeaning(label) || isDateLabel(label) || parseHeading(label)?.reply;
+    (findHeaderMeaning(label) && (hasNameColumn || parseRemark(label)?.reply !== null)) ||
+    isDateLabel(label) ||
+    parseHeading(label)?.reply;
   const [knownLabels, otherLabels] = partition(labels, isKnown);
   const meanings = without(compact(knownLabels.map(findHeaderMeaning)), 'attendance', 'group');
   const isHeader =
     meanings.length > 1 ||
     NAME_MEANINGS.includes(meanings[0]) ||
+    (hasNameColumn && knownLabels.some(label => findHeaderMeaning(label) && !parseReply(label))) ||
     (knownLabels.length > 1 && !otherLabels.some(label => isCertainEntry(parseEntry(label, {}))));
   return isHeader ? uniq(meanings).length + Math.min(labels.length, 2) : 0;
 };
@@ -59,13 +72,31 @@ const isHeaderlessTable = (lines, delimiter) => {
   );
 };
 
-/** Spaces also occur inside cells, so every line must have as many cells as the header. */
+/**
+ * Spaces also occur inside cells, so most lines must have as many cells as the header. In any other
+ * line the columns are unknown, so all the text from the name on stays in the name cell.
+ */
 const findSpacedTable = (text, spaces) => {
   const table = findHeadedTable(splitCells(text.replace(spaces, '\t'), '\t'));
   const isAligned = ({ cells }) => compact(cells).length === compact(table.headers).length;
-  return (
-    table?.headers.filter(findHeaderMeaning).length > 1 && table.bodyLines.every(isAligned) && table
+  const meanings = table?.headers.map(findHeaderMeaning) ?? [];
+  if (compact(meanings).length < 2 || !isMajority(table.bodyLines, isAligned)) {
+    return null;
+  }
+  const nameIndex = Math.max(
+    0,
+    meanings.findIndex(meaning => NAME_MEANINGS.includes(meaning)),
   );
+  const joinCells = ({ cells }) => [
+    ...cells.slice(0, nameIndex),
+    joinWords(...cells.slice(nameIndex)),
+  ];
+  return {
+    ...table,
+    bodyLines: table.bodyLines.map(line =>
+      isAligned(line) ? line : { ...line, cells: joinCells(line) },
+    ),
+  };
 };
 
 /**

@@ -1,9 +1,11 @@
 import { compact } from 'es-toolkit/array';
 import Papa from 'papaparse';
+import { isInvisibleText } from '../../fields/fieldValues';
 // Papa Parse leaves the quotes of ="007", and of a cell with a space before its opening quote.
 const REMAINING_QUOTES = /^(?:=| +)"(.*)" *$/;
 
-const cleanCell = cell => cell.replace(REMAINING_QUOTES, '$1').trim();
+const cleanCell = cell =>
+  isInvisibleText(cell) ? '' : cell.replace(REMAINING_QUOTES, '$1').trim();
 
 /**
  * Splits `text` into the non-empty lines `{ lineNumber, text, cells }` of a table, without the empty

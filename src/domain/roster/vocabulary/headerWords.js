@@ -23,7 +23,7 @@ export const HEADER_WORDS = {
   attendance: `attendance, attending, attend, rsvp, status, response, reply, answer, coming, come, going
     playing, play, joining, join, available, availability, confirmed, make it, in/out, in or out
     participating, participate, 出欠, 参加, 參加, 参否, 出席, 都合, 回答, 返事, 返信, 可否, 状況, ステータス
-    报名, 参赛, 状态, 回复, 能来, 到场`,
+    返答, 报名, 参赛, 状态, 回复, 意向, 能来, 到场`,
   party: `party, dinner, banquet, 懇親会, パーティー, パーティ, 表彰式, 宴会, 聚餐, 晚宴, 晚餐`,
   participation: 'joins, participation, 参加区分, 参加内容, 参加形態, 参加项目',
   waiting: 'waiting list, wait list, waitlist, reserve, キャンセル待ち, 補欠, 候补, 候补名单, 替补',
@@ -43,7 +43,7 @@ export const HEADER_WORDS = {
 
 /** Words that leave the meaning of a header as it is. */
 export const HEADER_FILLERS = `0, #, ?, a, b, c, d, no, number, your, you, are, will, be, can, do, able, to
-  the, of, is, in, for, on, what, please, enter, us, this, our, best, current, exact, required, needed
+  the, of, is, in, for, on, what, what's, please, enter, us, this, our, best, current, exact, required, needed
   need, needs, optional, y/n, yes/no, golf, day, outing, event, competition, tournament, staying, any
   お, ご, の, を, に, へ, は, 入力, 記入, 選択, 教えて, して, ください, しますか, されますか, できますか, 番号, 必須
   任意, 漢字, 確認, 希望, 要否, 有無, あなた, 今回, コンペ, ゴルフ, プレー, 您, 你, 的, 请, 填写, 输入, 是否, 能否

@@ -5,7 +5,8 @@ export const REPLY_PHRASES = {
     can come, can make it, will play, will come, put me down, love to, see you there, definitely
     参加, 參加, 出席, 出場, 参加予定, 参加希望, 出席予定, 参加可, 参加可能, 参加できます, 出席できます
     行きます, いきます, 行けます, いけます, 行ける, 確定, 参赛, 參賽, 报名, 報名, 确认, 确定, 确认参加
-    確認參加, 确定参加, 报名参加, 能参加, 可以参加, 会参加, 能来, 能去, 我来, 我去, 准时到, 准时参加, 一定到`,
+    確認參加, 确定参加, 报名参加, 能参加, 可以参加, 会参加, 能来, 能去, 我来, 我去, 准时到, 准时参加, 一定到
+    确认出席, 算我一个`,
   declined: `declined, decline, declines, absent, regrets, apologies, unavailable, cancelled, canceled
     withdrawn, withdrew, dropped out, pulled out, I'm out, count me out, not this time, no can do
     not attending, not coming, not going, not playing, not available, not joining, no longer playing
@@ -15,11 +16,11 @@ export const REPLY_PHRASES = {
     不参加, 不參加, 欠席, 欠場, 辞退, キャンセル, 見送り, 見送ります, 参加不可, 参加しません, 参加しない
     参加できません, 参加出来ません, 参加できない, 出席しません, 出席しない, 出席できません, 行けません
     いけません, 行けない, 不出席, 不参赛, 不能参加, 不能參加, 无法参加, 無法參加, 没法参加, 不方便参加
-    参加不了, 来不了, 去不了, 打不了, 不来, 不去, 不能来, 缺席, 请假, 請假, 取消, 退出, 退赛, 没空`,
+    参加不了, 来不了, 去不了, 打不了, 不来, 不去, 不能来, 缺席, 请假, 請假, 取消, 退出, 退赛, 没空, 婉拒`,
   undecided: `maybe, maybes, undecided, unsure, not sure, tentative, tbc, tbd, pending, unconfirmed
     to be confirmed, not confirmed, if need be, ifneedbe, don't know, possibly, possibles
     未定, 保留, 調整中, 検討中, 確認中, 未確定, わかりません, 分かりません, わからない, 待定, 暂定, 不确定
-    不確定, 未确定, 待确认, 待確認, 不一定, 看情况, 再看`,
+    不確定, 未确定, 待确认, 待確認, 不一定, 看情况, 再看, 考虑中`,
   waiting: `waiting list, wait list, waitlist, waitlisted, reserve, reserves, standby, alternates
     キャンセル待ち, 補欠, 候补, 候補, 替补`,
   partyOnly: `party only, dinner only, lunch only, meal only, banquet only, social only, just dinner
@@ -39,7 +40,7 @@ export const REPLY_PHRASES = {
 export const SHORT_ANSWERS = {
   attending: `○, ◯, 〇, ◎, ●, ⭕, ✓, ✔, ✅, ☑, √, 👍, y, yes, yep, yeah, yup, in, ok, true
     はい, 出, 参, 可, 是, 来, 去, 能, 可以`,
-  declined: '×, ✕, ✖, ✗, ✘, ☓, ❌, ❎, 👎, n, no, nope, out, ng, false, いいえ, 欠, 否, 不可',
+  declined: '×, ✕, ✖, ✗, ✘, ☓, ❌, ❎, 👎, n, no, nope, out, ng, false, いいえ, 欠, 否, 不可, 不行',
   undecided: '△, ▲, 🔺, ?, ❓, ❔, 🤔',
   noReply: '未',
 };
@@ -55,7 +56,7 @@ export const COURTESY_WORDS = `I, I'm, I'll, I'd, am, is, are, will, would, be, 
   thank you, this time, still, yet, can't wait, looking forward to it
   は, も, で, です, します, する, いたします, 致します, させていただきます, させて頂きます, お願いします
   よろしくお願いします, よろしくお願いいたします, 今回は, ぜひ, 是非, 喜んで, まだ, 私, ご, 我, 已, 了, 也
-  这次, 本次, 还, 暂, 谢谢, ⛳, 🏌, 😀, 😃, 😄, 😁, 😊, 🙂, 😎, 🎉, ✨, 💪, 🌹, 🌸, ⭐, ★, ☆, ♪`;
+  这次, 本次, 还, 暂, 谢谢, 先生, 女士, ⛳, 🏌, 😀, 😃, 😄, 😁, 😊, 🙂, 😎, 🎉, ✨, 💪, 🌹, 🌸, ⭐, ★, ☆, ♪`;
 
 /** Words that fit any reply except attending. */
 export const APOLOGY_WORDS = `sorry, sadly, unfortunately, afraid, regretfully, 残念ながら, 残念ですが
@@ -71,7 +72,7 @@ export const ATTRIBUTE_WORDS = `0, +0, 0 r, 0 m, 0 am, 0 pm, 0 名, 0 人, 0 位
   average, score, sales, marketing, finance, engineering, accounts, hr, legal, operations
   幹事, ゲスト, ビジター, 会員, 初参加, 初心者, シニア, レディース, 男, 女, 男性, 女性, 平均, スコア, 本社, 部
   課, 営業, 総務, 経理, 開発, 人事, 製造, 企画, 技術, 管理, 財務, 法務, 広報, 業務, 購買, システム, 会员
-  嘉宾, 新手, 销售, 市场, 财务, 技术, 研发, 行政, 运营, 采购`;
+  嘉宾, 访客, 新手, 销售, 市场, 财务, 技术, 研发, 行政, 运营, 采购`;
 
 /** Any text with one of these names a company or an office. */
 export const COMPANY_WORDS = `inc, ltd, llc, corp, plc, 株式会社, 株, 有限会社, 商事, 工業, 建設, 銀行, 物産

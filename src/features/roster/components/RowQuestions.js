@@ -5,6 +5,7 @@ import Pill from '../../../components/controls/Pill';
 import SegmentedControl from '../../../components/controls/SegmentedControl';
 import IconText from '../../../components/text/IconText';
 import { NEW_PERSON } from '../../../domain/roster/import/matchParticipants';
+import { MAX_TEXT_LENGTH } from '../../../domain/rules/limits';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
 import { getAttendanceOptions } from '../../participant/attendanceOptions';
@@ -81,15 +82,24 @@ const RowQuestions = ({ item, onChoose, onRename, onShowParticipants }) => {
       )}
       {unreadReply !== undefined && (
         <>
-          {renderPrompt('reply', { text: toExcerpt(unreadReply) })}
+          {renderPrompt('reply', { text: toExcerpt(unreadReply, MAX_TEXT_LENGTH) })}
           <SegmentedControl
             options={getAttendanceOptions(t).map(option => ({
               ...option,
               accessibilityLabel: `${name}: ${option.label}`,
             }))}
-            value={item.values.attendance}
+            value={item.lacksReply ? undefined : item.values.attendance}
             onChange={reply => onChoose({ reply })}
           />
+          <View style={styles.pills}>
+            <Pill
+              role="radio"
+              label={t('roster.notAReply')}
+              aria-label={`${name}: ${t('roster.notAReply')}`}
+              isSelected={item.lacksReply}
+              onPress={() => onChoose({ reply: 'noReply' })}
+            />
+          </View>
         </>
       )}
     </>
