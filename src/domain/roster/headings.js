@@ -8,7 +8,7 @@ const GROUP =
 const TIME =
   '[\\d０-９]{1,2}(?:[:：時点.][\\d０-９]{2}分?(?: ?[ap]m\\b)?| ?[ap]m\\b)(?:スタート|开球)?';
 const TEE =
-  '(?:out|in|アウト|イン|[東西南北中东a-d]) ?(?:start\\b|course\\b|スタート|コース|场)|(?:1st|10th) tee';
+  '(?:out|in|アウト|イン|[東西南北中东a-d]) ?(?:start\\b|course\\b|スタート|コース|场)|(?:1st|10th) tee|hole \\d\\d?[ab]?\\b';
 const COURSE_ORDER = '\\p{L} ?[→⇒] ?\\p{L}(?!\\p{L})';
 const BARE_TEE = '(?:out|in|アウト|イン)(?![\\p{L}-])';
 

@@ -42,8 +42,13 @@ const HALF_WIDTH_KANA = /[ｦ-ﾟ]+/g;
 const KANJI_WORDS = /[一-鿿]{2,}/g;
 const SIMPLIFIED_CHINESE = /[请们报龙时场赛队单员组]|待定|差点/;
 const LATIN_WORDS = /[A-Za-z]+/g;
-/** A lone letter, a club such as 若葉会, a possessive, or an initial that can be a reply. */
-const UNCERTAIN_FORM = /^[A-Z]$|..会$|(CC|GC)$|.[的不]|['’]s\b| [YNX男女休仮補]$/;
+const UNCERTAIN_FORMS = [
+  /^[A-Z]$/, // The start of a member number.
+  /^[A-Za-z]+ [一-鿿]+ /, // A label before a full name, as in "BB 奥田 将".
+  /..会$|(CC|GC)$/, // A club, such as 若葉会.
+  /.[的不]|['’]s\b/, // A possessive or a negation.
+  / [YNX男女休仮補]$/, // An initial that can be a reply or a remark.
+];
 
 /** Does not match the end of a nickname, such as みっちゃん, やっさん or まーくん. */
 export const JAPANESE_HONORIFIC = new RegExp(
@@ -140,5 +145,5 @@ export const hasNameShape = (text, { isChinese } = {}) => {
 export const isCertainName = (text, context) =>
   hasNameShape(text, context) &&
   !hasCommonWord(removeTitles(text)) &&
-  !UNCERTAIN_FORM.test(text) &&
+  !UNCERTAIN_FORMS.some(pattern => pattern.test(text)) &&
   !(context.isChinese && CHINESE_FUNCTION_WORDS.test(text));

@@ -8,6 +8,7 @@ import { restorePollTabs } from './poll/pollLayouts';
 import { assertRowLimit, assertTextLimits, LINE_END } from './rosterLimits';
 import { createRow, questionRepeatedNames, toIgnoredLine } from './rows';
 import { findTable } from './table/findTable';
+import { findHeaderMeaning } from './table/headers';
 import { mergeResponses } from './table/mergeResponses';
 import { parseTable } from './table/parseTable';
 
@@ -40,7 +41,9 @@ const parseText = (text, options) => {
     hasJapaneseNumbers: mayHaveJapaneseNumbers(text),
   };
   const foundTable = findTable(restorePollTabs(text));
-  const chatLines = foundTable?.headers.length > 0 ? null : parseChatLines(text, context);
+  const chatLines = foundTable?.headers.some(findHeaderMeaning)
+    ? null
+    : parseChatLines(text, context);
   const table = !chatLines && foundTable;
   const { entries, ignoredLines, ...details } = table
     ? parseTable(table, context)

@@ -6,6 +6,8 @@ import { parseNames, parseRows, parseUnusedTexts, parseValues } from './parsedVa
 test.each([
   ['numbers', '①青木\n２．石井\n(3) 江口\n4.'],
   ['numbers without punctuation', '1 青木\n2 石井\n3 江口'],
+  ['an invisible name', '1. 青木\n2. \u3164\n3. 石井\n4. 江口'],
+  ['courses and holes before names', '第一组 A场：青木、石井\nHole 1B 江口'],
   ['inline numbers', '1.青木 2.石井 3.江口'],
   ['bullets', '・青木さん\n- 石井 様\n○江口（初参加）'],
   ['department labels', '営業部：青木、石井\n総務部 江口'],
@@ -30,6 +32,8 @@ test.each([
   '来栖 未来',
   '勅使河原 太郎',
   '欧阳若岚',
+  'みっちゃん',
+  'やっさん',
   'J.R. Smith',
   'Colm Reid, Jr.',
   "Zoë O'Brien",
@@ -152,6 +156,13 @@ describe('recipients', () => {
       { name: 'Hale, Tom', email: 'tom@example.com' },
       { name: 'Lee, Ann', email: 'ann@example.com' },
     ]);
+  });
+
+  test.each([
+    ['single quotes', "'青木' <aoki@example.com>; '石井' <ishii@example.com>"],
+    ['a full-width semicolon', '青木 <aoki@example.com>；石井 <ishii@example.com>'],
+  ])('can have %s', (_description, text) => {
+    expect(parseNames(text)).toEqual(['青木', '石井']);
   });
 
   test('have an error for an address without a name', () => {

@@ -29,6 +29,20 @@ test('one tap answers an unread reply', async () => {
   expect(app.getData().participants).toMatchObject([{ name: '林修', attendance: 'declined' }]);
 });
 
+test('a remark that is not a reply leaves the attendance as it is', async () => {
+  const app = await pasteRoster('Ann - Finance Director', { players: ['Ann'] });
+
+  await pressControls('Ann: Not a reply', 'Close without changes');
+
+  expect(listAttendance(app)).toEqual(['attending']);
+});
+
+test('a long unread sentence does not hide a later unread line', async () => {
+  await pasteRoster(`${'Please read this first. '.repeat(5)}\n1. Ann\n2. Ben\nAnd the new lad too`);
+
+  expect(screen.getByText(/No name found in: .*And the new lad too/)).toBeOnTheScreen();
+});
+
 test('one tap says who a name is, and the next paste does not ask again', async () => {
   const app = await pasteRoster('佐藤 欠席', SATOS);
   await pressControls('佐藤 美咲', 'Import 1 person');

@@ -2,14 +2,15 @@
 // was not understood. A heading holds for its own block only.
 import { isSubset, maxBy } from 'es-toolkit/array';
 import { isMajority } from '../../../utils/collections';
-import { hasLetter } from '../names';
+import { hasLetter, isKana } from '../names';
 import { mentionsReply, mentionsWithdrawal, parseRemark, parseReply } from '../replies';
 import { isCertainEntry } from '../rows';
 import { isDetailLabel, SIGN_UP_MARKER } from './parseLine';
 
 const MIN_LIST_LENGTH = 3;
 const MAX_HEADING_LENGTH = 20;
-const LIST_REFERENCE = /下記|以下|\b(following|below)\b/i;
+const MIN_READING_LENGTH = 5;
+const LIST_REFERENCE = /下記|以下|如下|\b(following|below)\b|[:：]$/i;
 export const HEADING_END = /[:：】＞>]$/;
 
 const countNames = ({ lines }) => lines.flatMap(line => line.entries).filter(isCertainEntry).length;
@@ -54,17 +55,23 @@ const hasDetails = ({ entries: [{ reply, unreadReply, fieldTexts, otherTexts }] 
 
 /**
  * The first line can be a heading if it alone is one word, or alone has no details. A name with more
- * words than those who reply can include a reply.
+ * words than those who reply can include a reply, and kana among kanji names can be a reading.
  */
 const listOddLines = lines => {
-  const wordCounts = lines.map(({ entries }) => entries[0].name.split(' ').length);
+  const names = lines.map(({ entries }) => entries[0].name);
+  const readings = names.filter(name => isKana(name) && name.length >= MIN_READING_LENGTH);
+  const hasReadings = readings.length > 1 && !names.every(isKana);
+  const wordCounts = names.map(name => name.split(' ').length);
   const replyCounts = wordCounts.filter((_count, index) => lines[index].entries[0].reply);
   const maxCount = replyCounts.length > 1 ? Math.max(...replyCounts) : Infinity;
   const hasHeading =
     lines.length > 2 &&
     (wordCounts.lastIndexOf(1) === 0 || lines.findLastIndex(line => !hasDetails(line)) === 0);
   return lines.filter(
-    (_line, index) => wordCounts[index] > maxCount || (hasHeading && index === 0),
+    (_line, index) =>
+      wordCounts[index] > maxCount ||
+      (hasHeading && index === 0) ||
+      (hasReadings && readings.includes(names[index])),
   );
 };
 

@@ -13,7 +13,7 @@ const SEPARATORS = [
 ].map(({ source }) => new RegExp(`(?:${source})(?![^(（]{0,40}[)）])`));
 
 /** Outlook writes "Lee, Ann <…>" without quotes, so a comma separates only after an address. */
-const RECIPIENT_SEPARATOR = /;|,(?<=@[\w.-]{1,100}>?\s?,)/;
+const RECIPIENT_SEPARATOR = /[;；]|[,，、](?<=@[\w.-]{1,100}>?\s?.)/;
 const SPACED_FULL_NAMES = /^\S+ \S+(?:(?:\u3000| {2,})\S+ \S+)+$/;
 const INVERTED_NAME =
   /^(?:(?:[a-z]+|D[aeiu]l?|L[ae]|V[ao]n) ){0,2}[A-ZÀ-ɏ][^\s,\d]+, ?[A-ZÀ-ɏ][^,]*$/;
@@ -23,6 +23,9 @@ const splitText = (text, separator) => compact(text.split(separator).map(part =>
 
 const parsePart = (part, context) =>
   parseRemark(part) || NAME_SUFFIX.test(part) ? null : parseEntry(part, context);
+
+/** An unknown remark that no bracket closes can continue after the next comma. */
+const startsSentence = (entry, text) => Boolean(entry.unreadReply) && !/[)）]$/.test(text);
 
 /** Whether `text` can be one person written as "Hale, Tom". */
 export const isInvertedName = text =>
@@ -39,7 +42,9 @@ const joinPartsByPerson = (parts, context) => {
   );
   // A change to lower case or to kana, as in "Tom, bad knee", starts a remark or a reading.
   const getStyle = ([letter]) => `${isLowerCase(letter)} ${isKana(letter)}`;
-  const names = entries.filter(isCertainEntry).map(({ name }) => name);
+  const names = entries
+    .filter((entry, index) => isCertainEntry(entry) && !startsSentence(entry, parts[index]))
+    .map(({ name }) => name);
   const nameCount = Math.max(0, ...Object.values(countBy(names, getStyle)));
   return nameCount > Math.max(1, texts.length / 2) ? texts : null;
 };
@@ -92,9 +97,13 @@ export const parseEntries = (text, context) => {
   const unreadReply = replyCount === 1 && !/[)）]/.test(text) ? text : undefined;
   const isUnevenPair =
     entries.length === 2 && !context.isLabelled && /^[^,]+ [^,]+, ?\w+$/.test(text);
+  const sentenceIndex = entries.findIndex((entry, index) => startsSentence(entry, texts[index]));
+  const isDoubtful = index =>
+    (isUnevenPair && index === 1) ||
+    (sentenceIndex >= 0 && index > sentenceIndex && !entries[index].fieldTexts.email);
   return entries.map((entry, index) => ({
     ...inheritReply(entry, { unreadReply }),
     ...(isAmbiguous && { ambiguousNames: text }),
-    ...(isUnevenPair && index === 1 && { isNameUncertain: true }),
+    ...(isDoubtful(index) && { isNameUncertain: true }),
   }));
 };

@@ -85,14 +85,17 @@ const questionUnreadItems = lines =>
     return isUnreadItem ? toNameLine(line, { isNameUncertain: true }) : line;
   });
 
-const applySection = ({ lines }, blockSection, { isSignUp, strayLines }) => {
+const applySection = (block, blockSection, { isSignUp, strayLines }) => {
+  const hasNumbers = isMajority(block.lines, line => line.isNumbered);
   let section = blockSection;
-  return lines.flatMap(line => {
+  return block.lines.flatMap(line => {
     const { lineNumber, text, label = {}, entries, isMarked, isNumbered } = line;
     const source = label.reply || label.unreadReply ? label : section;
-    // The next lines may or may not continue "Out: Tom", and a doubtful name may be a heading.
-    const isDoubtful = section.reply && !entries.some(isCertainEntry);
-    section = !isMarked && (label.reply || isDoubtful) ? { unreadReply: text } : section;
+    // The next lines may or may not continue "Out: Tom", and a doubtful line may be a heading.
+    const isDoubtful = !entries.some(isCertainEntry) || (hasNumbers && entries[0].unreadReply);
+    const isItem = hasNumbers ? isNumbered : isMarked;
+    const mayEndSection = label.reply || (isDoubtful && (section.reply || isSignUp));
+    section = !isItem && mayEndSection ? { unreadReply: text } : section;
 
     return entries.map(entry => {
       const result = inheritReply({ ...entry, lineNumber, text }, source);

@@ -8,16 +8,19 @@ import { isDateLabel } from '../poll/pollDates';
 import { mentionsOtherSubject, mentionsReply, mentionsWithdrawal, parseReply } from '../replies';
 import { isCertainEntry } from '../rows';
 import { createPartialMatcher, createWholeMatcher } from '../vocabulary/createLexicon';
-import { OTHER_OWNER_WORDS, ROW_NUMBER_WORDS } from '../vocabulary/headerWords';
+import { OTHER_OWNER_WORDS, ROUND_WORDS, ROW_NUMBER_WORDS } from '../vocabulary/headerWords';
 import { findHeaderMeaning, parseHeader } from './headers';
 
 const SELF_EVIDENT_MEANINGS = ['email', 'phone', 'handicap', 'reading'];
 const GROUP_CELL =
   /^(?:第|group|flight)? ?(\d{1,3}|[a-z]|[一二三四五六七八九十]) ?(?:[組组]目?)?$/i;
 const STARTING_TEE = /^(\d{1,2}[a-z]{0,2}|out|in)$/i;
+/** A form can export its answers as 1, 2 and 3. */
+const MAX_REPLY_CODE = 3;
 const CHINESE_NUMERALS = '〇一二三四五六七八九十';
 
 const isRowNumberHeader = createWholeMatcher(ROW_NUMBER_WORDS);
+const mentionsRound = createPartialMatcher(ROUND_WORDS);
 export const mentionsOtherOwner = createPartialMatcher(OTHER_OWNER_WORDS);
 
 /** Reads a cell such as "3", "C", "Group 3" or 第三组. Returns 0 for any other text. */
@@ -60,9 +63,29 @@ const inferFromCells = (column, { hasTees }) => {
     'attendance',
     'email',
     'phone',
-    ...(isVague ? [] : ['group', 'handicap', 'startTime']),
+    ...(isVague ? [] : ['handicap', 'group', 'startTime']),
   ];
   return meanings.find(meaning => fitsCells(column, meaning)) ?? 'ignored';
+};
+
+const classifyReplyColumn = ({ samples }, hasReplyHeader) => {
+  // "Playing" also heads a handicap, and "IN" a score.
+  const hasQuantities = isMajority(samples, cell => Number(cell) > MAX_REPLY_CODE);
+  return hasReplyHeader && !hasQuantities
+    ? { meaning: 'attendance' }
+    : { meaning: 'custom', proposedMeaning: samples.some(CELL_TESTS.attendance) && 'attendance' };
+};
+
+/** Whether a column has the `meaning` that parseHeader found in its header. */
+const fitsHeader = (column, { meaning, isCertain, isSecondary }) => {
+  if (!SELF_EVIDENT_MEANINGS.includes(meaning)) {
+    const hasCellTest = meaning in CELL_TESTS && !['name', 'timestamp'].includes(meaning);
+    return isCertain && (!hasCellTest || fitsCells(column, meaning));
+  }
+  if (mentionsOtherOwner(column.header)) {
+    return false;
+  }
+  return isCertain ? !(isSecondary && fitsCells(column, 'name')) : fitsCells(column, meaning);
 };
 
 const classifyByHeader = column => {
@@ -73,18 +96,16 @@ const classifyByHeader = column => {
   if (isDateLabel(header) && isAboutRound && (samples.length === 0 || samples.some(parseReply))) {
     return { meaning: 'ignored', isPollDate: true };
   }
-  if (meaning === 'attendance' || (!meaning && isMajority(samples, mentionsReply))) {
-    const proposedMeaning = isAboutRound && samples.some(CELL_TESTS.attendance) && 'attendance';
-    return isCertain && isAboutRound ? { meaning } : { meaning: 'custom', proposedMeaning };
+  const isAboutBoth = meaning === 'party' && mentionsRound(header);
+  if (meaning !== 'attendance' && fitsHeader(column, { meaning, isCertain, isSecondary })) {
+    const proposedMeaning = isAboutBoth && 'attendance';
+    return { meaning, proposedMeaning, isSecondary: isSecondary || !isCertain };
   }
-  const isMatch = SELF_EVIDENT_MEANINGS.includes(meaning)
-    ? !mentionsOtherOwner(header) &&
-      (isCertain ? !(isSecondary && fitsCells(column, 'name')) : fitsCells(column, meaning))
-    : isCertain &&
-      (['name', 'timestamp'].includes(meaning) ||
-        !CELL_TESTS[meaning] ||
-        fitsCells(column, meaning));
-  return isMatch ? { meaning, isSecondary: isSecondary || !isCertain } : { meaning: 'custom' };
+  const mayHaveReplies =
+    ['attendance', 'participation'].includes(meaning) || isMajority(samples, mentionsReply);
+  return mayHaveReplies && (isAboutRound || isAboutBoth)
+    ? classifyReplyColumn(column, meaning === 'attendance' && isCertain)
+    : { meaning: 'custom' };
 };
 
 /**

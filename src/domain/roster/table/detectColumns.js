@@ -13,6 +13,8 @@ import { hasSeveralCells } from './splitCells';
 
 const COMPANION_HEADER = /^(代表者|同伴者|captain|player ?\d)/i;
 
+const PLAYER_ORDINALS = /[\d①-④１-４一二三四]|\b[A-D]\b/g;
+
 const filterByMeaning = (columns, ...meanings) =>
   columns.filter(({ meaning }) => meanings.includes(meaning));
 
@@ -83,9 +85,13 @@ const findNameColumn = columns => {
 const findFurtherNames = columns => {
   const [first] = sortBy(filterByMeaning(columns, 'name'), [column => !!column.isSecondary]);
   const toStem = ({ header }) =>
-    COMPANION_HEADER.test(header) || header.replace(/[\d①-④１-４]/g, '');
+    COMPANION_HEADER.test(header) || header.replace(PLAYER_ORDINALS, '');
   const isPairingSheet =
     hasMeaning(columns, 'group', 'startTime') && !hasMeaning(columns, 'attendance');
+
+  const hasLinePerGroup = filterByMeaning(columns, 'group', 'startTime').some(
+    ({ samples }) => samples.length > 1 && uniq(samples).length === first?.samples.length,
+  );
 
   for (const column of first ? without(columns, first) : []) {
     const isUnnamed = !column.header && column.meaning === 'ignored' && fitsCells(column, 'name');
@@ -96,6 +102,8 @@ const findFurtherNames = columns => {
     } else if (isUnnamed) {
       const part = hasCjkLetter(column.samples[0]) ? 'givenName' : 'familyName';
       column.proposedMeaning = [column, first].every(hasSingleWords) ? part : 'name';
+    } else if (isPairingSheet && hasLinePerGroup && hasMeaning([column], 'name', 'custom')) {
+      column.proposedMeaning = fitsCells(column, 'name') && 'name';
     }
   }
 };

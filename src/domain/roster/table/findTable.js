@@ -15,6 +15,7 @@ import { findHeaderMeaning, parseHeader } from './headers';
 import { hasSeveralCells, splitCells } from './splitCells';
 
 const DELIMITERS = ['\t', ',', ';', '|', '，'];
+const SPACE_DELIMITERS = [/[ \u3000]{2,}/g, /\u3000+/g, /[ \u3000]+/g];
 const NAME_MEANINGS = ['name', 'familyName', 'givenName'];
 const VALUE = /@|^[\d\s().+-]+$/;
 const TAB_AFTER_MARKER = /^(\d+[.)、]?|[•・*-])\t[^\t]*$/;
@@ -121,7 +122,7 @@ export const findTable = text => {
       bodyLines: lines,
     };
   }
-  const spacePatterns = isSignUp || headerlessTable ? [] : [/[ \u3000]{2,}/g, /[ \u3000]+/g];
+  const spacePatterns = isSignUp || headerlessTable ? [] : SPACE_DELIMITERS;
   return (
     headerlessTable || spacePatterns.map(spaces => findSpacedTable(text, spaces)).find(Boolean)
   );

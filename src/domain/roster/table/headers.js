@@ -1,4 +1,5 @@
 import { uniq, without } from 'es-toolkit/array';
+import { joinLines } from '../../../utils/plainText';
 import { hasLetter } from '../names';
 import { isLiteral } from '../parseFields';
 import { createLexicon, createWholeMatcher } from '../vocabulary/createLexicon';
@@ -36,7 +37,7 @@ const COMBINED_MEANINGS = {
 };
 
 const listMeanings = createLexicon({ ...HEADER_WORDS, filler: HEADER_FILLERS });
-const namesOnlyTheRound = createWholeMatcher(ROUND_WORDS);
+const namesOnlyTheRound = createWholeMatcher(joinLines(ROUND_WORDS, 'in, ?, 是否'));
 
 const combineMeanings = meanings => {
   const fields = uniq(meanings.filter(meaning => meaning && meaning !== 'filler')).sort();

@@ -87,11 +87,12 @@ const parseReplyCells = (texts, { isPoll }) => {
   const isDeclined = reply?.attendance === 'declined';
   const isWaiting = !isBlankText(waiting) && parseReply(waiting)?.attendance !== 'declined';
   const isContradicted = !isDeclined && !isPoll && !isLiteral(note) && mentionsWithdrawal(note);
+  const replyText = attendance || participation;
   const isUnread = text => !isBlankText(text) && !parseReply(text);
 
   return {
     reply: isWaiting && !isDeclined ? { ...reply, ...REPLIES.waiting } : reply,
-    unreadReply: compact([isUnread(attendance) && attendance, isContradicted && note])[0],
+    unreadReply: compact([isUnread(replyText) && replyText, isContradicted && note])[0],
     otherTexts: [attendance, party, participation]
       .filter(isUnread)
       .concat(remark?.reply ? remark.otherTexts : []),

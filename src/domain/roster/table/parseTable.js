@@ -21,6 +21,8 @@ import { detectColumns, hasMeaning } from './detectColumns';
 import { parsePersonCells, readTexts } from './parseCells';
 import { hasSeveralCells } from './splitCells';
 
+const SIDE = /\b(out|in)\b/i;
+
 const listTotalMeanings = createLexicon({
   total: TOTAL_WORDS,
   other: joinLines(
@@ -85,13 +87,14 @@ const listGroups = textsList => {
   const labels = textsList.map(({ group, startTime }) => group ?? startTime);
   const hasMergedCells = !labels.some((label, index) => label && label === labels[index - 1]);
   let group = {};
-  return textsList.map(({ group: label = '', startTime = '', tee }, index) => {
+  return textsList.map((texts, index) => {
+    const { group: label = '', startTime = '', tee = SIDE.exec(startTime)?.[0] } = texts;
     const stated = pickBy(
       { number: parseGroupNumber(label), startTime: parseTime(startTime), tee },
       Boolean,
     );
     const isContinued = labels[index] ? labels[index] === labels[index - 1] : hasMergedCells;
-    group = isContinued && textsList[index].name ? { ...group, ...stated } : stated;
+    group = isContinued && texts.name ? { ...group, ...stated } : stated;
     return group;
   });
 };

@@ -3,7 +3,7 @@ export const HEADER_WORDS = {
   name: `name, names, full name, fullname, first and last name, first & last name, player, players
     golfer, golfers, participant, participants, attendee, invitee, member name, who
     氏名, 名前, なまえ, 芳名, フルネーム, 参加者, 参加者名, 出席者, 申込者, 選手, 選手名, メンバー, プレーヤー
-    プレイヤー, プレーヤー名, 会員名, 社員名, 姓名, 名字, 中文名, 怎么称呼, 球员, 球友, 选手, 队员, 成员, 人员
+    プレイヤー, プレーヤー名, 会員名, 社員名, 競技者名, 姓名, 名字, 中文名, 怎么称呼, 球员, 球友, 选手, 队员, 成员, 人员
     参赛者, 参赛人员, 参赛球员, 报名人, 参与者`,
   secondaryName: `nickname, display name, member, members, guest, guest name, person, ニックネーム, 表示名
     回答者, 昵称, 微信昵称, 群昵称, 微信名, 名称, 提交者, 提交人, 填写人`,
@@ -35,7 +35,7 @@ export const HEADER_WORDS = {
     留言`,
   group: 'group, grp, flight, fourball, foursome, 組, 组, 组别, 分组, 组号',
   startTime: `time, tee time, start, start time, tee off, 時間, 時刻, スタート, 时间, 开球, 出发时间`,
-  tee: `starting tee, start tee, starting hole, hole, side, out/in, コース, スタートコース, 出发台, 开球洞`,
+  tee: `starting tee, start tee, starting hole, hole, side, out/in, コース, スタートコース, 出发台, 出发洞, 开球洞`,
   timestamp: `timestamp, time stamp, submitted, submitted at, submission date, submission time
     date submitted, completion time, タイムスタンプ, 回答日時, 送信日時, 申込日時, 登録日時, 回答日, 完了時刻
     时间戳, 提交时间, 提交答卷时间, 填写时间, 报名时间`,
@@ -45,12 +45,12 @@ export const HEADER_WORDS = {
 export const HEADER_FILLERS = `0, #, ?, a, b, c, d, no, number, your, you, are, will, be, can, do, able, to
   the, of, is, in, for, on, what, what's, please, enter, us, this, our, best, current, exact, required, needed
   need, needs, optional, y/n, yes/no, golf, day, outing, event, competition, tournament, staying, any
-  お, ご, の, を, に, へ, は, 入力, 記入, 選択, 教えて, して, ください, しますか, されますか, できますか, 番号, 必須
+  お, ご, の, を, に, へ, は, 入力, 記入, 選択, 選んで, 教えて, して, ください, しますか, されますか, できますか, 番号, 必須
   任意, 漢字, 確認, 希望, 要否, 有無, あなた, 今回, コンペ, ゴルフ, プレー, 您, 你, 的, 请, 填写, 输入, 是否, 能否
   本次, 比赛, 活动, 打球, 号, 号码, 號碼, 联系, 聯絡, 需要, 必填, 选填, 真实, 情况, 确认, 当前, 一, 二, 三, 四`;
 
 /** A header that only names the round is about attending it. */
-export const ROUND_WORDS = 'golf, in, ?, コンペ, ゴルフ, プレー, 打球, 比赛, 是否';
+export const ROUND_WORDS = 'golf, コンペ, ゴルフ, プレー, 打球, 比赛';
 
 /** A contact detail or a handicap with one of these is not the participant's current one. */
 export const OTHER_OWNER_WORDS = `emergency, spouse, partner, partner's, guest, guest's, company, team

@@ -1,6 +1,6 @@
 /** Words that accompany a reply in a heading, as in "Confirmed so far (12)". */
 export const HEADING_FILLERS = `0, so far, yet, still, who's, those, the, following, are, list, from
-  currently, vote, votes, 票
+  currently, vote, votes, 票, %
   者, 名, 人, 位, 中, 計, 共, 方, の, は, ご, する, できる, 予定, 現在, 現時点, 本日, 今回, まだ, 以下
   下記, 通り, とおり, です, 敬称略, 順不同, コンペ, ゴルフ, 目前, 本次, 已, 还, 暂, 的, 为, 如下, ■, ◆, ★, #, ⛳`;
 
@@ -28,7 +28,7 @@ export const OTHER_SUBJECTS = `dinner, lunch, meal, party, paid, payment, fee, c
   集金, 費, 前回, 昨年, 去年, 次回, 聚餐, 晚宴, 吃饭, 付款, 转账, 费, 上次, 上届, 下次`;
 
 export const TOTAL_WORDS = `total, totals, grand total, subtotal, count, headcount, sum, average
-  number of, 合計, 小計, 総計, 計, 集計, 人数, 者数, の数, 平均, 以上, 合计, 小计, 总计, 共计, 共`;
+  number of, votes, 合計, 小計, 総計, 計, 集計, 人数, 者数, の数, 平均, 以上, 合计, 小计, 总计, 共计, 共`;
 
 /** What people write in a cell that has no value. */
 export const BLANK_WORDS = `n/a, #n/a, na, no, none, nil, null, nh, unknown, tba, tbc, tbd, anonymous, ?, ー, −

@@ -6,7 +6,7 @@ export const REPLY_PHRASES = {
     参加, 參加, 出席, 出場, 参加予定, 参加希望, 出席予定, 参加可, 参加可能, 参加できます, 出席できます
     行きます, いきます, 行けます, いけます, 行ける, 確定, 参赛, 參賽, 报名, 報名, 确认, 确定, 确认参加
     確認參加, 确定参加, 报名参加, 能参加, 可以参加, 会参加, 能来, 能去, 我来, 我去, 准时到, 准时参加, 一定到
-    确认出席, 算我一个`,
+    确认出席, 算我一个, 承諾`,
   declined: `declined, decline, declines, absent, regrets, apologies, unavailable, cancelled, canceled
     withdrawn, withdrew, dropped out, pulled out, I'm out, count me out, not this time, no can do
     not attending, not coming, not going, not playing, not available, not joining, no longer playing
@@ -20,7 +20,7 @@ export const REPLY_PHRASES = {
   undecided: `maybe, maybes, undecided, unsure, not sure, tentative, tbc, tbd, pending, unconfirmed
     to be confirmed, not confirmed, if need be, ifneedbe, don't know, possibly, possibles
     未定, 保留, 調整中, 検討中, 確認中, 未確定, わかりません, 分かりません, わからない, 待定, 暂定, 不确定
-    不確定, 未确定, 待确认, 待確認, 不一定, 看情况, 再看, 考虑中`,
+    不確定, 未确定, 待确认, 待確認, 不一定, 看情况, 再看, 考虑中, 仮の予定`,
   waiting: `waiting list, wait list, waitlist, waitlisted, reserve, reserves, standby, alternates
     キャンセル待ち, 補欠, 候补, 候補, 替补`,
   partyOnly: `party only, dinner only, lunch only, meal only, banquet only, social only, just dinner
@@ -63,7 +63,7 @@ export const APOLOGY_WORDS = `sorry, sadly, unfortunately, afraid, regretfully, 
   すみません, ごめんなさい, 申し訳ありません, 抱歉, 不好意思`;
 
 export const JOB_TITLES = `社長, 副社長, 会長, 専務, 常務, 取締役, 本部長, 支店長, 部長, 副部長, 次長, 課長
-  係長, 室長, 所長, 主任, 顧問, 董事长, 总经理, 经理, 总监, 会长, 秘书长, 队长, 老师, 教练`;
+  係長, 室長, 所長, 主任, 顧問, 董事长, 总经理, 经理, 总监, 会长, 秘书长, 队长, 老师, 教练, 教授, 博士`;
 
 /** Words that describe a person, and say nothing about a reply beside them. */
 export const ATTRIBUTE_WORDS = `0, +0, 0 r, 0 m, 0 am, 0 pm, 0 名, 0 人, 0 位, 0 歳, 0 岁, 0 回目, ${JOB_TITLES}
@@ -72,7 +72,7 @@ export const ATTRIBUTE_WORDS = `0, +0, 0 r, 0 m, 0 am, 0 pm, 0 名, 0 人, 0 位
   average, score, sales, marketing, finance, engineering, accounts, hr, legal, operations
   幹事, ゲスト, ビジター, 会員, 初参加, 初心者, シニア, レディース, 男, 女, 男性, 女性, 平均, スコア, 本社, 部
   課, 営業, 総務, 経理, 開発, 人事, 製造, 企画, 技術, 管理, 財務, 法務, 広報, 業務, 購買, システム, 会员
-  嘉宾, 访客, 新手, 销售, 市场, 财务, 技术, 研发, 行政, 运营, 采购`;
+  メンバー, 本部, 嘉宾, 访客, 新手, 销售, 市场, 财务, 技术, 研发, 行政, 运营, 采购`;
 
 /** Any text with one of these names a company or an office. */
 export const COMPANY_WORDS = `inc, ltd, llc, corp, plc, 株式会社, 株, 有限会社, 商事, 工業, 建設, 銀行, 物産

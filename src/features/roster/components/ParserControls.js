@@ -17,6 +17,16 @@ import IgnoredLinesPanel from './IgnoredLinesPanel';
 const MIN_REMARK_COUNT = 3;
 const WHOLE_NUMBER = /^[\d０-９]{1,2}( |$)/;
 
+const MAX_LINE_EXCERPT_LENGTH = 24;
+const MAX_SUMMARY_LENGTH = 160;
+
+/** Shortens each of `lines`, so that one sentence does not hide a name on a later line. */
+const summarizeLines = lines =>
+  toExcerpt(
+    lines.map(({ text }) => toExcerpt(text, MAX_LINE_EXCERPT_LENGTH)).join(' / '),
+    MAX_SUMMARY_LENGTH,
+  );
+
 const hasPlainRemarkQuestion = ({ questions, unusedTexts }) =>
   questions.some(({ text }) => unusedTexts[0]?.text === text && text && !mentionsReply(text));
 
@@ -102,7 +112,7 @@ const ParserControls = ({ roster, options, onChange }) => {
           icon="alert-outline"
           color="warning"
           text={t('roster.unreadLines', {
-            texts: toExcerpt(unreadLines.map(({ text }) => text).join(' / ')),
+            texts: summarizeLines(unreadLines),
           })}
         />
       )}
