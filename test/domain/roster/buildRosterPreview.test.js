@@ -93,3 +93,9 @@ test('answering with a participant withdraws that answer from another row', () =
     second: { answer: 'ann' },
   });
 });
+
+test('a row that was linked to a participant whom Undo removed is a new person', () => {
+  const [item] = buildItems('Smudge', [], { rowChoices: { '1:Smudge:1': { answer: 'Ann' } } });
+
+  expect(item).toMatchObject({ status: 'new', participant: null });
+});

@@ -8,7 +8,7 @@ import { validateName } from '../rows';
 import { findEarlierPeople } from './createCandidateFinder';
 import { createPreviewItem, findUnreadReply } from './createPreviewItem';
 import { listValueChanges } from './listValueChanges';
-import { matchParticipants } from './matchParticipants';
+import { matchParticipants, NEW_PERSON } from './matchParticipants';
 
 /**
  * @typedef {object} RowChoice What the organiser has chosen for one row.
@@ -80,9 +80,9 @@ export const buildRosterPreview = (rows, competition, choices = {}) => {
   // An excluded row is matched too, or its namesake would overwrite the participant that it is.
   const matches = matchParticipants(editedRows, {
     findCandidates,
-    answers: editedRows.map(
-      row => participantsById.get(getChoice(row).answer) ?? getChoice(row).answer,
-    ),
+    answers: editedRows
+      .map(getChoice)
+      .map(({ answer }) => (answer === NEW_PERSON ? answer : participantsById.get(answer))),
     isUnchanged: (row, participant) =>
       listValueChanges(row.values, participant, customFields).length === 0,
   });

@@ -22,6 +22,9 @@ const isMarkedBlock = ({ lines }) => isMajority(lines, line => line.isMarked);
 export const isUnreadLine = line =>
   hasLetter(line.text) && !line.entries && !line.heading && !line.isAside;
 
+/** Whether `text` can state the reply of the people under it, as "The following will play" does. */
+export const announcesReply = text => LIST_REFERENCE.test(text) && mentionsReply(text);
+
 const canBeHeading = text => text.length <= MAX_HEADING_LENGTH || HEADING_END.test(text);
 
 /** Whether anything besides the shape of a name shows that `line` is not a title or a signature. */
@@ -120,9 +123,8 @@ export const listSections = (blocks, lines, { isSignUp, strayLines }) => {
     if (isChat || block.lead?.heading) {
       return isChat ? { unreadReply: getLineBelow(block) } : block.lead.heading;
     }
-    const mayIntroduce = mentionsReply(text)
-      ? isDivided || LIST_REFERENCE.test(text)
-      : isDivided && text && canBeHeading(text);
+    const mayIntroduce =
+      announcesReply(text) || (isDivided && text && (canBeHeading(text) || mentionsReply(text)));
     const mayDecline =
       canBeHeading(text) && (mentionsWithdrawal(text) || SIGN_UP_MARKER.test(text));
     const asks = index > 0 ? isDivided || isSignUp : (mayIntroduce && !isSignUp) || mayDecline;

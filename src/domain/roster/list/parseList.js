@@ -6,6 +6,7 @@ import { mentionsOtherSubject, mentionsReply, REPLIES } from '../replies';
 import { assertEntryLimit, SAMPLE_SIZE } from '../rosterLimits';
 import { createEntry, inheritReply, isCertainEntry, toIgnoredLine } from '../rows';
 import {
+  announcesReply,
   HEADING_END,
   isLongBlock,
   isUnreadLine,
@@ -94,7 +95,8 @@ const applySection = (block, blockSection, { isSignUp, strayLines }) => {
     // The next lines may or may not continue "Out: Tom", and a doubtful line may be a heading.
     const isDoubtful = !entries.some(isCertainEntry) || (hasNumbers && entries[0].unreadReply);
     const isItem = hasNumbers ? isNumbered : isMarked;
-    const mayEndSection = label.reply || (isDoubtful && (section.reply || isSignUp));
+    const mayEndSection =
+      label.reply || (isDoubtful && (section.reply || isSignUp || announcesReply(text)));
     section = !isItem && mayEndSection ? { unreadReply: text } : section;
 
     return entries.map(entry => {

@@ -23,7 +23,7 @@ const LETTERS = "(?:[\\p{L}\\p{M}.'’・·& ]|(?<=[a-zà-ÿ\\p{M}])-(?=[a-zà-�
 const SUFFIX = '(?:, ?(?:jr|sr|ii|iii)\\b\\.?)?';
 const LEADING_WORDS = new RegExp(`^${LETTERS}${SUFFIX}`, 'iu');
 const INVERTED_WORDS = new RegExp(`^${LETTERS}(?:,${LETTERS})?${SUFFIX}`, 'iu');
-const TRAILING_PUNCTUATION = /(?<=[^\s.]{3})\.+$|[,・'’]+$/;
+const TRAILING_PUNCTUATION = /(?<=[^\s.]{3})\.+$|[ ,・'’]+$/;
 const INITIAL = /^[A-Z]\.?$/;
 
 const isAmbiguousName = createWholeMatcher(AMBIGUOUS_NAMES);

@@ -20,9 +20,9 @@ const NAME_MEANINGS = ['name', 'familyName', 'givenName'];
 const VALUE = /@|^[\d\s().+-]+$/;
 const TAB_AFTER_MARKER = /^(\d+[.)、]?|[•・*-])\t[^\t]*$/;
 
-/** Whether a header that only suggests a name, such as "Guest" or 嘉宾姓名, has names under it. */
+/** Whether `label` has a word for a name, as "Member No" and 嘉宾姓名 do, and names under it. */
 const headsNames = (label, columnIndex, linesBelow) =>
-  parseHeader(label).meaning === 'name' &&
+  NAME_MEANINGS.includes(parseHeader(label).meaning) &&
   fitsCells({ samples: compact(linesBelow.map(({ cells }) => cells[columnIndex])) }, 'name');
 
 /** Returns 0 unless a line can be the header, and more the more fields it names. */
@@ -80,13 +80,14 @@ const isHeaderlessTable = (lines, delimiter) => {
 const findSpacedTable = (text, spaces) => {
   const table = findHeadedTable(splitCells(text.replace(spaces, '\t'), '\t'));
   const isAligned = ({ cells }) => compact(cells).length === compact(table.headers).length;
-  const meanings = table?.headers.map(findHeaderMeaning) ?? [];
-  if (compact(meanings).length < 2 || !isMajority(table.bodyLines, isAligned)) {
+  const hasHeader = table?.headers.filter(findHeaderMeaning).length > 1;
+  if (!hasHeader || !isMajority(table.bodyLines, isAligned)) {
     return null;
   }
+  const sampleLines = table.bodyLines.slice(0, SAMPLE_SIZE);
   const nameIndex = Math.max(
     0,
-    meanings.findIndex(meaning => NAME_MEANINGS.includes(meaning)),
+    table.headers.findIndex((label, index) => headsNames(label, index, sampleLines)),
   );
   const joinCells = ({ cells }) => [
     ...cells.slice(0, nameIndex),

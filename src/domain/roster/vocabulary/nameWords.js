@@ -53,7 +53,7 @@ export const COMMON_WORDS = `the, is, are, was, were, be, has, have, had, not, n
   stableford, memorial, challenge, charity, annual, monthly, event, trip, tour, match, prize, prizes
   longest, nearest, dinner, lunch, breakfast, party, car, time, date, today, tomorrow, week, weekend
   morning, afternoon, evening, monday, tuesday, wednesday, thursday, friday, saturday, sunday, sat
-  boys, girls, birdie, eagles, director, manager, president, chairman, abroad, busy
+  boys, girls, birdie, eagles, director, manager, president, chairman, abroad, busy, blocked, reserved
   spring, autumn, january, february, july, september, october, november, december
   です, します, います, きます, ります, れます, ません, ました, ください, お願い, よろしく, 宜しく, お疲れ, おつかれ
   こんにち, こんばん, おはよう, ありがと, お世話, 皆, みなさ, たくさん, たぶん, 多分, 各位, 以上, 以下, 下記, 敬称
