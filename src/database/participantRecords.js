@@ -1,6 +1,7 @@
 // Steps on participants that more than one repository uses.
 import { uniq } from 'es-toolkit/array';
 import { v4 as createId } from 'uuid';
+import { resolveRideFlags } from '../domain/cars/seatDemand';
 import { isWaiting } from '../domain/participants/attendance';
 import { changeCustomValues, findFieldByName } from '../domain/participants/customValues';
 import { customValueField } from '../domain/records/customField';
@@ -10,6 +11,7 @@ import { indexBy } from '../utils/collections';
 import { releaseAbsentParticipants } from './assignmentRules';
 import { ensureCustomFields } from './customFieldRecords';
 import { validateValues } from './records';
+import { updateSeatsAfterEdit } from './seatRecords';
 import { selectRecords, upsertRecords } from './statements';
 
 const listFilledEntries = (entries = []) => entries.filter(([, value]) => value?.trim());
@@ -76,6 +78,7 @@ export const buildParticipants = (connection, competitionId, edits) => {
     return {
       ...participant,
       ...details,
+      ...resolveRideFlags(participant, details),
       personId: participant.personId ?? values.personId ?? createId(),
       waitingOrder: shouldWait ? (participant.waitingOrder ?? ++lastWaitingOrder) : null,
       customValues: changeCustomValues(participant.customValues, valueChanges[index]),
@@ -96,6 +99,8 @@ export const updateParticipants = (connection, competitionId, updates) => {
     participant: participantsById.get(id),
     values,
   }));
-  upsertRecords(connection, 'participants', buildParticipants(connection, competitionId, edits));
+  const participants = buildParticipants(connection, competitionId, edits);
+  upsertRecords(connection, 'participants', participants);
+  updateSeatsAfterEdit(connection, competitionId, participants, participantsById);
   releaseAbsentParticipants(connection, competitionId);
 };

@@ -1,3 +1,4 @@
+import { listUnseatedPlayers } from '../../src/domain/cars/seatDemand';
 import { seedCompetition } from '../support/seedCompetition';
 import { writeWithUndo } from './support/writeWithUndo';
 
@@ -65,13 +66,29 @@ test("the driver's seat of a driverless car stays reserved", async () => {
   expect(() => write('moveToCar', parameters)).toThrow('CAR_FULL');
 });
 
-test('a passenger who becomes a driver leaves the old seat', async () => {
+test('a passenger who becomes a driver leaves their seat to the former driver', async () => {
   const { write, carIds, getId, getCarNames } = await seedCars();
   write('setDriver', { id: carIds[1], participantId: getId('Ben') });
   expect(getCarNames()).toEqual([
-    { driver: 'Ann', passengers: ['Cho'] },
+    { driver: 'Ann', passengers: ['Cho', 'Dan'] },
     { driver: 'Ben', passengers: ['Eve'] },
   ]);
+});
+
+test('a former driver stays in the car when it has a free seat', async () => {
+  const { write, carIds, getId, getCarNames } = await seedCars();
+
+  write('setDriver', { id: carIds[1], participantId: getId('Fay') });
+
+  expect(getCarNames()[1]).toEqual({ driver: 'Fay', passengers: ['Eve', 'Dan'] });
+});
+
+test('the former driver of a full car needs a seat', async () => {
+  const { write, carIds, getId, getData } = await seedCars();
+
+  write('setDriver', { id: carIds[0], participantId: getId('Fay') });
+
+  expect(listUnseatedPlayers(getData())).toMatchObject([{ name: 'Ann', hasLostSeat: true }]);
 });
 
 test('a capacity below occupancy is refused', async () => {
@@ -114,7 +131,7 @@ describe('reseating two passengers when one seat is free', () => {
   test('reports one missing seat', async () => {
     const { write, carIds } = await seedDriverlessCar();
     const result = write('reseatPassengers', { id: carIds[0] });
-    expect(result).toEqual({ seatedCount: 1, missingSeatCount: 1 });
+    expect(result).toEqual({ seatedCount: 1, missingSeatCount: 1, freeSeatCount: 0 });
   });
 
   test('can be undone', async () => {

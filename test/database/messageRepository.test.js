@@ -39,6 +39,8 @@ test('the snapshot refers to people by personId, and to groups and cars by numbe
         groupNumber: 1,
         carNumber: 1,
         isDriver: false,
+        pickupPlace: null,
+        pickupTime: null,
       },
       {
         personId: ben.personId,
@@ -47,6 +49,8 @@ test('the snapshot refers to people by personId, and to groups and cars by numbe
         groupNumber: null,
         carNumber: 1,
         isDriver: true,
+        pickupPlace: null,
+        pickupTime: null,
       },
     ],
     groups: [{ number: 1, startTime: '08:00', side: 'OUT', holeLabel: null }],

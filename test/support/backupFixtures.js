@@ -48,6 +48,9 @@ const SEED = {
       departPlace: 'Station',
       departTime: '06:00',
       pickupNote: 'East exit',
+      fuelAmount: 3000,
+      tollAmount: 4300,
+      isDriverSharingCosts: true,
     },
   ],
 };
@@ -116,7 +119,7 @@ export const seedFullCompetition = async ({ details, database: sharedDatabase } 
     connection,
     'participants',
     { id: getId('Dee') },
-    { vacatedGroupNumber: 2, vacatedCarNumber: 1 },
+    { vacatedGroupNumber: 2, vacatedCarNumber: 1, hasLostSeat: true },
   );
   updateRecords(
     connection,
@@ -125,6 +128,7 @@ export const seedFullCompetition = async ({ details, database: sharedDatabase } 
     { isStartTimeOverridden: true },
   );
   updateRecords(connection, 'groupMembers', { participantId: getId('Ann') }, { isLocked: true });
+  updateRecords(connection, 'carPassengers', { competitionId }, { pickupTime: '06:20' });
   for (const [table, values] of Object.entries(buildRecords(database))) {
     insertRow(table, { ...values, id: `${competitionId}-${table}`, sortOrder: 1 });
   }

@@ -1,10 +1,19 @@
-import { useController } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 import ChoiceCard from '../controls/ChoiceCard';
 import { useFieldRef } from './useFieldScroll';
 
-const CheckboxField = ({ name, label, hint }) => {
+/** Ticking it clears the check box `excludedName`, if one is given. */
+const CheckboxField = ({ name, label, hint, excludedName }) => {
   const { field } = useController({ name });
+  const { setValue } = useFormContext();
+
+  const handlePress = () => {
+    if (excludedName && !field.value) {
+      setValue(excludedName, false, { shouldDirty: true });
+    }
+    field.onChange(!field.value);
+  };
   return (
     <View ref={useFieldRef(name)} collapsable={false}>
       <ChoiceCard
@@ -12,7 +21,7 @@ const CheckboxField = ({ name, label, hint }) => {
         label={label}
         detail={hint}
         isSelected={field.value}
-        onPress={() => field.onChange(!field.value)}
+        onPress={handlePress}
       />
     </View>
   );

@@ -5,6 +5,7 @@ import rosterAliases from './004_rosterAliases';
 import prizes from './005_prizes';
 import starterTasks from './006_starterTasks';
 import startTimes from './007_startTimes';
+import pickups from './008_pickups';
 
 /**
  * Migration N, at index N - 1, produces schema version N. A migration is an array of statements,
@@ -18,4 +19,5 @@ export const MIGRATIONS = [
   prizes,
   starterTasks,
   startTimes,
+  pickups,
 ];

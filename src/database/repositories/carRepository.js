@@ -1,23 +1,27 @@
+import { sumBy } from 'es-toolkit/math';
 import { v4 as createId } from 'uuid';
-import { countMissingSeats, planCarSeats } from '../../domain/cars/carSeats';
+import { planCarSeats } from '../../domain/cars/carSeats';
+import { buildCarViews, countPassengerSeats } from '../../domain/cars/carViews';
 import {
-  buildCarViews,
-  countPassengerSeats,
+  countMissingSeats,
+  countOfferedSeats,
+  listPlayersNeedingSeat,
   listUnseatedPlayers,
-} from '../../domain/cars/carViews';
+} from '../../domain/cars/seatDemand';
 import { carSchema } from '../../domain/records/car';
+import { carStopsSchema } from '../../domain/records/carPassenger';
 import RefusalError from '../../domain/rules/RefusalError';
-import { findNextNumber } from '../../utils/collections';
+import { findNextNumber, indexBy } from '../../utils/collections';
 import { assertCanEnterCar, assertFreeSeat } from '../assignmentRules';
 import { getCompetitionData } from '../queries/competitionQueries';
 import {
   assertRecordLimit,
   deleteRecord,
-  getNextSortOrder,
   requireRecord,
   updateRecord,
   validateValues,
 } from '../records';
+import { assignToCars, markAsSeated, markSeatsAsLost } from '../seatRecords';
 import {
   countRecords,
   deleteRecords,
@@ -27,13 +31,48 @@ import {
   upsertRecords,
 } from '../statements';
 
-/** A new driver leaves their passenger seat. A null `participantId` leaves the car driverless. */
+const readCarViews = (connection, competitionId) =>
+  buildCarViews({
+    participants: selectRecords(connection, 'participants', { competitionId }),
+    cars: selectRecords(connection, 'cars', { competitionId }),
+    carPassengers: selectRecords(connection, 'carPassengers', { competitionId }),
+  });
+
+/** Seats `participant` in the first of `carIds` that offers a seat, or records that they lost one. */
+const reseatFormerDriver = (connection, competitionId, participant, carIds) => {
+  const carsById = indexBy(readCarViews(connection, competitionId), 'id');
+  const carId = carIds.find(id => countOfferedSeats(carsById.get(id)) > 0);
+  if (carId) {
+    assignToCars(connection, competitionId, [{ participant, carId }]);
+  } else {
+    markSeatsAsLost(connection, competitionId, [participant.id]);
+  }
+};
+
+/**
+ * A new driver leaves their passenger seat, and the former driver takes it, or else a free seat in
+ * car `id`. A null `participantId` leaves the car driverless.
+ */
 export const setDriver = (connection, { competitionId, id, participantId }) => {
-  updateRecord(connection, 'cars', { competitionId, id }, { driverParticipantId: null });
-  if (participantId !== null) {
-    deleteRecords(connection, 'carPassengers', { competitionId, participantId });
-    assertCanEnterCar(connection, competitionId, participantId);
-    updateRecords(connection, 'cars', { id }, { driverParticipantId: participantId });
+  const formerId = requireRecord(connection, 'cars', { competitionId, id }).driverParticipantId;
+  if (participantId === formerId) {
+    return;
+  }
+  if (participantId === null) {
+    updateRecords(connection, 'cars', { id }, { driverParticipantId: null });
+    return;
+  }
+
+  const [freedSeat] = selectRecords(connection, 'carPassengers', { competitionId, participantId });
+  deleteRecords(connection, 'carPassengers', { competitionId, participantId });
+  assertCanEnterCar(connection, competitionId, participantId);
+  updateRecords(connection, 'cars', { id }, { driverParticipantId: participantId });
+  markAsSeated(connection, competitionId, [participantId]);
+
+  if (formerId !== null) {
+    const formerDriver = requireRecord(connection, 'participants', { id: formerId });
+    const carIds = freedSeat ? [freedSeat.carId, id] : [id];
+    reseatFormerDriver(connection, competitionId, formerDriver, carIds);
   }
 };
 
@@ -56,57 +95,109 @@ export const addCar = (connection, { competitionId, values }) => {
 
 export const updateCar = (connection, { competitionId, id, values }) => {
   const { driverParticipantId, ...details } = validateValues(carSchema, values);
+  // The new capacity decides whether a former driver can stay in the car.
+  updateRecord(connection, 'cars', { competitionId, id }, details);
   setDriver(connection, { competitionId, id, participantId: driverParticipantId });
   const passengerCount = countRecords(connection, 'carPassengers', { competitionId, carId: id });
   if (passengerCount > countPassengerSeats(details)) {
     throw new RefusalError('CAPACITY_BELOW_OCCUPANCY', { min: passengerCount + 1 });
   }
-  updateRecord(connection, 'cars', { competitionId, id }, details);
 };
 
-export const deleteCar = (connection, parameters) => deleteRecord(connection, 'cars', parameters);
+/** Stores `values.stops` for the passengers of car `id`, and ignores the stop of anyone else. */
+export const updateStops = (connection, { competitionId, id, values }) => {
+  const stopsByParticipantId = indexBy(
+    validateValues(carStopsSchema, values).stops,
+    'participantId',
+  );
+  requireRecord(connection, 'cars', { competitionId, id });
+  const seats = selectRecords(connection, 'carPassengers', { competitionId, carId: id });
+  upsertRecords(
+    connection,
+    'carPassengers',
+    seats.map(seat => ({ ...seat, ...stopsByParticipantId.get(seat.participantId) })),
+  );
+};
+
+export const releasePassengers = (connection, { competitionId, id }) => {
+  const seats = selectRecords(connection, 'carPassengers', { competitionId, carId: id });
+  markSeatsAsLost(
+    connection,
+    competitionId,
+    seats.map(seat => seat.participantId),
+  );
+  deleteRecords(connection, 'carPassengers', { competitionId, carId: id });
+};
+
+/** Returns the deleted car. Its driver and passengers then need a seat. */
+export const deleteCar = (connection, { competitionId, id }) => {
+  releasePassengers(connection, { competitionId, id });
+  const car = deleteRecord(connection, 'cars', { competitionId, id });
+  if (car.driverParticipantId !== null) {
+    markSeatsAsLost(connection, competitionId, [car.driverParticipantId]);
+  }
+  return car;
+};
+
+/** A passenger of a driverless car needs a seat, and still does after leaving it. */
+const vacateSeat = (connection, { competitionId, participantId, carId }) => {
+  deleteRecords(connection, 'carPassengers', { participantId });
+  if (requireRecord(connection, 'cars', { id: carId }).driverParticipantId === null) {
+    markSeatsAsLost(connection, competitionId, [participantId]);
+  }
+};
 
 /** Seats a participant as a passenger of `carId`, or frees their seat when it is null. */
 export const moveToCar = (connection, { competitionId, participantId, carId }) => {
-  if (countRecords(connection, 'carPassengers', { participantId, carId }) > 0) {
+  const [seat] = selectRecords(connection, 'carPassengers', { competitionId, participantId });
+  if (seat?.carId === carId) {
     return;
   }
-  deleteRecords(connection, 'carPassengers', { competitionId, participantId });
+  if (seat) {
+    vacateSeat(connection, seat);
+  }
   if (carId !== null) {
     assertCanEnterCar(connection, competitionId, participantId);
     assertFreeSeat(connection, competitionId, carId);
-    const sortOrder = getNextSortOrder(connection, 'carPassengers', competitionId);
-    insertRecords(connection, 'carPassengers', [
-      { participantId, competitionId, carId, sortOrder },
-    ]);
+    const participant = {
+      ...requireRecord(connection, 'participants', { id: participantId }),
+      pickupPlace: seat?.pickupPlace,
+    };
+    assignToCars(connection, competitionId, [{ participant, carId }]);
   }
 };
 
-export const releasePassengers = (connection, { competitionId, id }) =>
-  deleteRecords(connection, 'carPassengers', { competitionId, carId: id });
-
+/**
+ * Seats as many of `players` as fit. Returns the `seatedCount`, the `missingSeatCount` for those who
+ * need a seat, and the `freeSeatCount` that remains.
+ */
 const seatPlayers = (connection, data, players) => {
-  const competitionId = data.competition.id;
-  const firstSortOrder = getNextSortOrder(connection, 'carPassengers', competitionId);
-  const seats = planCarSeats(data, players).map((seat, index) => ({
-    ...seat,
-    competitionId,
-    sortOrder: firstSortOrder + index,
-  }));
-  upsertRecords(connection, 'carPassengers', seats);
-  // Each seated player uses up one free seat, so the shortage is the same before and after.
-  return { seatedCount: seats.length, missingSeatCount: countMissingSeats(data) };
+  const cars = buildCarViews(data);
+  const seats = planCarSeats(data, players);
+  assignToCars(connection, data.competition.id, seats);
+  return {
+    seatedCount: seats.length,
+    // Each seated player uses up one free seat, so the shortage is the same before and after.
+    missingSeatCount: countMissingSeats(cars, listUnseatedPlayers(data)),
+    freeSeatCount: sumBy(cars, countOfferedSeats) - seats.length,
+  };
 };
 
-/** Seats the players who have no seat. Returns `{ seatedCount, missingSeatCount }`. */
+/** Seats those who need a seat or, when nobody does, the rest of "No ride". See seatPlayers. */
 export const arrangeCars = (connection, { competitionId }) => {
   const data = getCompetitionData(connection, { competitionId });
-  return seatPlayers(connection, data, listUnseatedPlayers(data));
+  const unseatedPlayers = listUnseatedPlayers(data);
+  const priorityPlayers = listPlayersNeedingSeat(buildCarViews(data), unseatedPlayers);
+  return seatPlayers(
+    connection,
+    data,
+    priorityPlayers.length > 0 ? priorityPlayers : unseatedPlayers,
+  );
 };
 
 /**
- * Moves the passengers of the driverless car `id` to other cars; those who get no seat stay.
- * Returns `{ seatedCount, missingSeatCount }`.
+ * Moves the passengers of the driverless car `id` to other cars; those who get no seat stay. See
+ * seatPlayers.
  */
 export const reseatPassengers = (connection, { competitionId, id }) => {
   requireRecord(connection, 'cars', { competitionId, id });

@@ -50,13 +50,15 @@ export const moveToWaitingListFront = (connection, { competitionId, id }) => {
 export const setParticipantOrder = (connection, { competitionId, participantOrder }) =>
   updateRecords(connection, 'competitions', { id: competitionId }, { participantOrder });
 
-export const markTravelsIndependently = (connection, { competitionId, ids }) =>
+export const markTravelsIndependently = (connection, { competitionId, ids }) => {
   updateRecords(
     connection,
     'participants',
     { competitionId, id: ids },
-    { travelsIndependently: true, needsPickup: false },
+    { travelsIndependently: true, needsPickup: false, hasLostSeat: false },
   );
+  deleteRecords(connection, 'carPassengers', { competitionId, participantId: ids });
+};
 
 /** Returns the deleted participant. Their payment stays, under their latest name. */
 export const deleteParticipant = (connection, { competitionId, id }) => {

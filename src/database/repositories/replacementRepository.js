@@ -1,9 +1,11 @@
+import { getInitialStop } from '../../domain/cars/carRoute';
 import { getPlayerValues, isPartyOnly } from '../../domain/participants/attendance';
 import { findVacancy, listSubstitutes } from '../../domain/participants/replacement';
 import RefusalError from '../../domain/rules/RefusalError';
 import { updateParticipants } from '../participantRecords';
 import { getCompetitionData } from '../queries/competitionQueries';
 import { requireRecord } from '../records';
+import { markAsSeated } from '../seatRecords';
 import { updateRecords } from '../statements';
 import { moveToCar } from './carRepository';
 import { moveToGroup } from './groupRepository';
@@ -49,8 +51,9 @@ export const replaceParticipant = (connection, { competitionId, id, substituteId
       connection,
       'carPassengers',
       { participantId: id },
-      { participantId: substituteId },
+      { participantId: substituteId, ...getInitialStop(substitute) },
     );
+    markAsSeated(connection, competitionId, [substituteId]);
     moveToCar(connection, { competitionId, participantId: substituteId, carId: car.id });
   }
   if (!isPartyOnly(participant)) {

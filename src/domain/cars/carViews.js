@@ -2,12 +2,14 @@
 // that its parameter names.
 import { groupBy } from 'es-toolkit/array';
 import { indexBy } from '../../utils/collections';
-import { isAttending } from '../participants/attendance';
 
 /** The driver's seat is reserved even while the car has no driver. */
 export const countPassengerSeats = car => car.capacity - 1;
 
-/** Returns each car with `driver` (a participant or null), `passengers` and `freeSeatCount`. */
+/**
+ * Returns each car with `driver` (a participant or null), `passengers` (participants with the
+ * fields of their stop) and `freeSeatCount`.
+ */
 export const buildCarViews = ({ participants, cars, carPassengers }) => {
   const participantsById = indexBy(participants, 'id');
   const seatsByCarId = groupBy(carPassengers, seat => seat.carId);
@@ -16,7 +18,11 @@ export const buildCarViews = ({ participants, cars, carPassengers }) => {
     return {
       ...car,
       driver: participantsById.get(car.driverParticipantId) ?? null,
-      passengers: seats.map(seat => participantsById.get(seat.participantId)),
+      passengers: seats.map(({ participantId, pickupPlace, pickupTime }) => ({
+        ...participantsById.get(participantId),
+        pickupPlace,
+        pickupTime,
+      })),
       freeSeatCount: countPassengerSeats(car) - seats.length,
     };
   });
@@ -25,18 +31,13 @@ export const buildCarViews = ({ participants, cars, carPassengers }) => {
 export const listOccupants = ({ driver, passengers }) =>
   driver ? [driver, ...passengers] : passengers;
 
+/** An empty car does not travel, so messages, sheets and warnings omit it. */
+export const isOccupied = carView => listOccupants(carView).length > 0;
+
 export const indexCarsByParticipantId = carViews =>
   new Map(carViews.flatMap(car => listOccupants(car).map(({ id }) => [id, car])));
 
-/** Lists attending players who need a seat and have none; those who need a pickup come first. */
-export const listUnseatedPlayers = ({ participants, cars, carPassengers }) => {
-  const seatedIds = new Set([
-    ...cars.map(car => car.driverParticipantId),
-    ...carPassengers.map(seat => seat.participantId),
-  ]);
-  return participants
-    .filter(
-      player => isAttending(player) && !player.travelsIndependently && !seatedIds.has(player.id),
-    )
-    .sort((first, second) => second.needsPickup - first.needsPickup);
-};
+export const listCarOccupantIds = ({ cars, carPassengers }) => [
+  ...cars.map(car => car.driverParticipantId).filter(Boolean),
+  ...carPassengers.map(seat => seat.participantId),
+];

@@ -1,27 +1,43 @@
+import { partition } from 'es-toolkit/array';
 import { isLaterTime } from '../../utils/dateTime';
 import { listCountWarnings, listRecordWarnings } from '../warnings/warnings';
-import { countMissingSeats } from './carSeats';
-import { buildCarViews, listUnseatedPlayers } from './carViews';
+import { listUntimedPickups } from './carRoute';
+import { isOccupied } from './carViews';
+import { countMissingSeats, needsSeat } from './seatDemand';
 
-/** Lists what the organiser should repair in the cars of competition `data`. */
-export const listCarWarnings = data => {
-  const cars = buildCarViews(data);
-  if (cars.length === 0) {
-    return [];
-  }
+const hasStopOutsideJourney = (car, meetTime) =>
+  car.passengers.some(
+    ({ pickupTime }) =>
+      isLaterTime(car.departTime, pickupTime) || isLaterTime(pickupTime, meetTime),
+  );
+
+/** Lists what the organiser should repair in the cars. */
+export const listCarWarnings = (carViews, unseatedPlayers, meetTime) => {
+  const cars = carViews.filter(isOccupied);
+  const [drivenCars, driverlessCars] = partition(cars, car => car.driver !== null);
+  const [unseatedPickups, displacedPlayers] = partition(
+    unseatedPlayers.filter(needsSeat),
+    player => player.needsPickup,
+  );
+  // Without a car, the shortage would only repeat the two warnings before it.
+  const missingSeatCount = cars.length > 0 ? countMissingSeats(cars, unseatedPlayers) : 0;
+
   return [
-    ...listRecordWarnings(
-      'driverlessCar',
-      cars.filter(car => car.driver === null && car.passengers.length > 0),
-    ),
-    ...listCountWarnings(
-      'unseatedPickups',
-      listUnseatedPlayers(data).filter(player => player.needsPickup).length,
-    ),
-    ...listCountWarnings('missingSeats', countMissingSeats(data)),
+    ...listRecordWarnings('driverlessCar', driverlessCars),
+    ...listCountWarnings('unseatedPickups', unseatedPickups.length),
+    ...listCountWarnings('lostSeats', displacedPlayers.length),
+    ...listCountWarnings('missingSeats', missingSeatCount),
     ...listRecordWarnings(
       'lateDeparture',
-      cars.filter(car => isLaterTime(car.departTime, data.competition.meetTime)),
+      cars.filter(car => isLaterTime(car.departTime, meetTime)),
+    ),
+    ...listRecordWarnings(
+      'stopOutsideJourney',
+      cars.filter(car => hasStopOutsideJourney(car, meetTime)),
+    ),
+    ...listRecordWarnings(
+      'untimedPickups',
+      drivenCars.filter(car => listUntimedPickups(car).length > 0),
     ),
   ];
 };

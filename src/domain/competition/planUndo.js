@@ -1,9 +1,10 @@
 // Calculates the records after an Undo. An "edit" is `{ table, key, record }`, where a null
 // `record` is a deletion.
-import { groupBy } from 'es-toolkit/array';
+import { difference, groupBy } from 'es-toolkit/array';
 import { mapValues, pick } from 'es-toolkit/object';
 import isEqual from 'fast-deep-equal';
 import { indexBy } from '../../utils/collections';
+import { listCarOccupantIds } from '../cars/carViews';
 import { recalculateStarts } from '../groups/startTimes';
 import { listUnknownValueKeys, omitCustomValues } from '../participants/customValues';
 import { COLLECTION_KEYS, TABLES } from '../records/tables';
@@ -118,6 +119,24 @@ const applyEditsByTable = (data, edits) => {
   return nextData;
 };
 
+/** Someone whose lost seat `editedData` could not restore still needs one. */
+const keepLostSeats = (editedData, data) => {
+  const displacedIds = new Set(
+    difference(
+      data.participants.filter(person => person.hasLostSeat).map(({ id }) => id),
+      listCarOccupantIds(editedData),
+    ),
+  );
+  return {
+    ...editedData,
+    participants: editedData.participants.map(person =>
+      displacedIds.has(person.id) && !person.travelsIndependently
+        ? { ...person, hasLostSeat: true }
+        : person,
+    ),
+  };
+};
+
 /** Moves each record whose restored sortOrder another record has taken to the end of its list. */
 const resolveSortOrders = (records, currentRecords, keyField) => {
   const currentByKey = indexBy(currentRecords, keyField);
@@ -142,7 +161,9 @@ export const planUndo = (data, changes) => {
   const edits = listEdits(data, changes);
   const fullyEditedData = applyEdits(data, edits);
   const editedData =
-    findRuleViolation(fullyEditedData) === null ? fullyEditedData : applyEditsByTable(data, edits);
+    findRuleViolation(fullyEditedData) === null
+      ? fullyEditedData
+      : keepLostSeats(applyEditsByTable(data, edits), data);
 
   const recordIndex = indexRecords(editedData);
   return {

@@ -7,13 +7,8 @@ import { FEE_FIELDS, getStandardFee } from '../accounts/fees';
 import { getFirstStartTime } from '../groups/firstStart';
 import { includesGolf } from '../participants/attendance';
 import { SENT_DETAIL_FIELDS } from '../records/sentSnapshot';
-
-/** People are compared as a set, so their order is no change. */
-const toPeopleKey = people =>
-  people
-    .map(person => person.personId)
-    .sort()
-    .join();
+import { expandCars, getComparedCarValues } from './carSnapshot';
+import { attachPeople, toPeopleKey } from './snapshotPeople';
 
 /** The group on hole 7 still starts first when a second group turns its label into "7A". */
 const toTeeKey = ({ holeLabel, side }) => holeLabel?.replace('A', '') ?? side;
@@ -31,14 +26,6 @@ const getComparedGroupValues = group => ({
   number: group.number,
   start: [group.startTime, toTeeKey(group)].join(),
   players: toPeopleKey(group.people),
-});
-
-const getComparedCarValues = car => ({
-  name: car.label ?? car.number,
-  driver: car.driver?.personId,
-  passengers: toPeopleKey(car.passengers),
-  departure: [car.departTime, car.departPlace].join(),
-  pickupNote: car.pickupNote,
 });
 
 /** Ignores white space, letter case and character width. */
@@ -62,19 +49,7 @@ const getStatedDetails = ({ details, groups }) => ({
   firstTeeTime: getFirstStartTime(details, groups),
 });
 
-const attachPeople = (records, players, numberField) => {
-  const playersByNumber = groupBy(players, player => player[numberField]);
-  return records.map(record => ({ ...record, people: playersByNumber[record.number] ?? [] }));
-};
-
 const expandGroups = ({ groups, players }) => attachPeople(groups, players, 'groupNumber');
-
-const expandCars = ({ cars, players }) =>
-  attachPeople(cars, players, 'carNumber').map(car => ({
-    ...car,
-    driver: car.people.find(person => person.isDriver) ?? null,
-    passengers: car.people.filter(person => !person.isDriver),
-  }));
 
 /**
  * Returns a `{ before, after }` for each record, with null on the side where it is absent. Records

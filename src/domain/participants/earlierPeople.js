@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
 import { groupByText } from '../../utils/collections';
 import { toSearchKey } from '../../utils/text';
@@ -21,12 +22,19 @@ export const findEarlierPerson = (values, earlierPeopleIndex) => {
 
 const isBlankValue = value => [undefined, null, false].includes(value);
 
+/** These exclude each other, so they are one choice, which is blank only when both are. */
+const RIDE_CHOICE_FIELDS = ['needsPickup', 'travelsIndependently'];
+
+/** Returns the details of `person` that fill the blanks in `values`. */
+export const getCopiedDetails = (values, person) => {
+  const blankFields = PERSON_FIELDS.filter(field => isBlankValue(values[field]));
+  const hasRideChoice = RIDE_CHOICE_FIELDS.some(field => values[field]);
+  return pick(person, hasRideChoice ? difference(blankFields, RIDE_CHOICE_FIELDS) : blankFields);
+};
+
 /** Returns `values` with the id of `person`, whose details and custom values fill the blanks. */
 export const linkToPerson = (values, person) => ({
   ...values,
-  ...pick(person, [
-    'personId',
-    'earlierEntries',
-    ...PERSON_FIELDS.filter(field => isBlankValue(values[field])),
-  ]),
+  ...pick(person, ['personId', 'earlierEntries']),
+  ...getCopiedDetails(values, person),
 });

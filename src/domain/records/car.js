@@ -1,5 +1,7 @@
 import { object } from 'yup';
+import { createAmountField } from '../fields/amountField';
 import {
+  createBooleanField,
   createIntegerField,
   createTextField,
   createTimeField,
@@ -17,6 +19,10 @@ export const carSchema = object({
   departPlace: createTextField(),
   departTime: createTimeField(),
   pickupNote: createTextField(MAX_NOTE_LENGTH),
+  // The occupants settle these among themselves, outside the competition's accounts.
+  fuelAmount: createAmountField(),
+  tollAmount: createAmountField(),
+  isDriverSharingCosts: createBooleanField(),
 });
 
 /** carSchema for a car with `passengers`. One who is chosen as the driver frees a seat. */

@@ -49,6 +49,8 @@ export const participantTable = {
     // Null means the competition's fee.
     feeAmount: createAmountField(),
     hasArrived: createBooleanField(),
+    // Set when a change to their car unseats the participant, until they have a ride again.
+    hasLostSeat: createBooleanField(),
     // Null unless the participant is on the waiting list. The numbers can have gaps.
     waitingOrder: sortOrderField.nullable(),
     customValues: customValuesField,
@@ -63,6 +65,7 @@ export const participantTable = {
     participation: 'golf_and_party',
     waitingOrder: null,
     hasArrived: false,
+    hasLostSeat: false,
     vacatedGroupNumber: null,
     vacatedCarNumber: null,
   }),

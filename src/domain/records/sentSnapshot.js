@@ -1,7 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { array, object } from 'yup';
 import {
-  createBooleanField,
   createEnumField,
   createTextField,
   recordNumberField,
@@ -9,10 +8,10 @@ import {
   timestampField,
 } from '../fields/fieldSchemas';
 import { MAX_PERSON_NAME_LENGTH, MAX_RECORD_COUNT } from '../rules/limits';
-import { carSchema } from './car';
 import { competitionSchema } from './competition';
 import { groupSchema } from './group';
 import { PARTICIPATIONS } from './participant';
+import { sentCarSchema, sentRideSchema } from './sentCar';
 
 /** The fields of a competition whose change concerns everyone attending. */
 export const SENT_DETAIL_FIELDS = [
@@ -27,8 +26,6 @@ export const SENT_DETAIL_FIELDS = [
   'organizerContact',
   'notes',
 ];
-
-export const SENT_CAR_FIELDS = ['label', 'departPlace', 'departTime', 'pickupNote'];
 
 const createListField = itemSchema => array(itemSchema).max(MAX_RECORD_COUNT).required(REQUIRED);
 
@@ -45,8 +42,7 @@ export const sentSnapshotContentSchema = object({
       name: createTextField(MAX_PERSON_NAME_LENGTH).required(REQUIRED),
       participation: createEnumField(PARTICIPATIONS),
       groupNumber: recordNumberField,
-      carNumber: recordNumberField,
-      isDriver: createBooleanField(),
+      ...sentRideSchema.fields,
     }),
   ),
   groups: createListField(
@@ -55,9 +51,7 @@ export const sentSnapshotContentSchema = object({
       holeLabel: createTextField(),
     }),
   ),
-  cars: createListField(
-    carSchema.pick(SENT_CAR_FIELDS).shape({ number: recordNumberField.required(REQUIRED) }),
-  ),
+  cars: createListField(sentCarSchema),
 });
 
 // The text is stored as it is, so it must be valid without the schema's defaults and conversions.

@@ -2,7 +2,8 @@
 // constraints enforce the same rules one write at a time.
 import { groupBy } from 'es-toolkit/array';
 import { toSearchKey } from '../../utils/text';
-import { buildCarViews } from '../cars/carViews';
+import { buildCarViews, listCarOccupantIds } from '../cars/carViews';
+import { needsSeat } from '../cars/seatDemand';
 import { MAX_SHOTGUN_GROUP_COUNT } from '../groups/startTimes';
 import { hasUnknownTee } from '../groups/tees';
 import { isAttending, isPartyOnly, isWaiting } from '../participants/attendance';
@@ -16,11 +17,6 @@ const listValues = (records, field) =>
   records.map(record => record[field]).filter(value => value !== null);
 
 const hasDuplicates = values => new Set(values).size < values.length;
-
-const listCarOccupantIds = ({ cars, carPassengers }) => [
-  ...listValues(cars, 'driverParticipantId'),
-  ...listValues(carPassengers, 'participantId'),
-];
 
 const hasTooManyRecords = data =>
   COLLECTIONS.some(collection => data[collection].length > MAX_RECORD_COUNT);
@@ -106,6 +102,8 @@ const VIOLATION_CHECKS = {
   notAttending: hasAbsentAssignee,
   partyGuestInGroup: hasGroupedPartyGuest,
   waitingButDecided: hasDecidedWaitingPerson,
+  independentButNeedsSeat: data =>
+    data.participants.some(person => person.travelsIndependently && needsSeat(person)),
   inTwoGroups: data => hasDuplicates(listValues(data.groupMembers, 'participantId')),
   inTwoCars: data => hasDuplicates(listCarOccupantIds(data)),
   groupOverCapacity: hasOverfullGroup,

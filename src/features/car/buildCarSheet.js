@@ -1,54 +1,58 @@
-import {
-  buildCarViews,
-  indexCarsByParticipantId,
-  listUnseatedPlayers,
-} from '../../domain/cars/carViews';
-import { isAttending } from '../../domain/participants/attendance';
+import { buildRoute } from '../../domain/cars/carRoute';
+import { buildCarViews, isOccupied, listCarOccupantIds } from '../../domain/cars/carViews';
+import { listIndependentPlayers, listUnseatedPlayers } from '../../domain/cars/seatDemand';
 import { joinLines } from '../../utils/plainText';
 import { getCarName, joinDetails } from '../core/labels';
+import { getRouteTexts } from '../message/compose/descriptions';
+import { formatNames } from '../message/compose/textLayout';
 import { describeOrganizer, getHonorificsNote, listTimeFacts } from '../sheet/sheetTexts';
 
+/** The route already has the pickup of a passenger with a pickupPlace. */
 const describePassenger = (t, player) => {
   const pickup = joinDetails(player.needsPickup && t('car.sheet.needsPickup'), player.pickupArea);
-  return pickup ? t('car.sheet.passenger', { name: player.name, pickup }) : player.name;
+  return pickup && !player.pickupPlace
+    ? t('car.sheet.passenger', { name: player.name, pickup })
+    : player.name;
 };
 
-const toCarRow = (t, car) => ({
+const describeRoute = (locale, car) => {
+  const { departure, stops } = getRouteTexts(locale, car, formatNames);
+  return stops ? joinLines(departure, ...stops) : joinLines(car.departTime, car.departPlace);
+};
+
+const toCarRow = (locale, car) => ({
   cells: [
-    { text: getCarName(t, car), isStrong: true },
-    { text: car.driver?.name ?? t('car.noDriver'), isStrong: car.driver !== null },
-    joinLines(car.departTime, car.departPlace),
-    car.passengers.map(player => describePassenger(t, player)).join('\n'),
+    { text: getCarName(locale.t, car), isStrong: true },
+    { text: car.driver?.name ?? locale.t('car.noDriver'), isStrong: car.driver !== null },
+    describeRoute(locale, car),
+    car.passengers.map(player => describePassenger(locale.t, player)).join('\n'),
   ],
   note: car.pickupNote,
 });
 
 /** The car list, for exportSheet. It is handed out, so it holds no contact details. */
-export const buildCarSheet = (data, { t, language, formatList }) => {
-  const cars = buildCarViews(data);
-  const carsByParticipantId = indexCarsByParticipantId(cars);
-  const independentPlayers = data.participants.filter(
-    player =>
-      isAttending(player) && player.travelsIndependently && !carsByParticipantId.has(player.id),
-  );
+export const buildCarSheet = (data, locale) => {
+  const { t, language } = locale;
+  const cars = buildCarViews(data).filter(isOccupied);
+  const hasStops = cars.some(car => buildRoute(car).stops.length > 0);
 
   const carTable = {
     columns: [
       { label: t('car.sheet.car') },
       { label: t('car.driver') },
-      { label: t('car.sheet.departure'), isProse: true },
+      { label: hasStops ? t('car.sheet.route') : t('car.sheet.departure'), isProse: true },
       { label: t('car.sheet.passengers') },
     ],
-    rows: cars.map(car => toCarRow(t, car)),
+    rows: cars.map(car => toCarRow(locale, car)),
   };
   const nameTables = [
     { label: t('car.noRide'), players: listUnseatedPlayers(data) },
-    { label: t('participant.travelsIndependently'), players: independentPlayers },
+    { label: t('participant.travelsIndependently'), players: listIndependentPlayers(data) },
   ]
     .filter(({ players }) => players.length > 0)
     .map(({ label, players }) => ({
       columns: [{ label }],
-      rows: [{ cells: [formatList(players.map(({ name }) => name))] }],
+      rows: [{ cells: [formatNames(locale, players)] }],
     }));
 
   return {
@@ -66,5 +70,5 @@ export const buildCarSheet = (data, { t, language, formatList }) => {
 export const CAR_LIST = {
   labelKey: 'car.exportSheet',
   buildSheet: buildCarSheet,
-  hasContent: data => data.cars.length > 0,
+  hasContent: data => listCarOccupantIds(data).length > 0,
 };

@@ -1,11 +1,16 @@
 // The people that the car menus and the car form offer, as menu items with their id in `value`.
+import { needsSeat } from '../../domain/cars/seatDemand';
 import { getCarName } from '../core/labels';
 import { toParticipantOption } from '../core/participantOptions';
 import { selectAttendees, selectCarsByParticipantId } from '../core/selectors';
 
-/** Returns null for a player who needs no pickup. */
-export const getPickupBadge = (t, player) =>
-  player.needsPickup ? t('participant.needsPickup') : null;
+/** Returns why `player` needs a seat, or null. */
+export const getPickupBadge = (t, player) => {
+  if (!needsSeat(player)) {
+    return null;
+  }
+  return player.needsPickup ? t('participant.needsPickup') : t('car.lostSeat');
+};
 
 const describeRide = (t, player, car) => {
   if (car) {

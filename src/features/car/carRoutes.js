@@ -1,4 +1,5 @@
 import CarFormScreen from './screens/CarFormScreen';
 import CarsScreen from './screens/CarsScreen';
+import CarStopsScreen from './screens/CarStopsScreen';
 
-export default { Cars: CarsScreen, CarForm: CarFormScreen };
+export default { Cars: CarsScreen, CarForm: CarFormScreen, CarStops: CarStopsScreen };

@@ -1,27 +1,60 @@
+import { joinLines } from '../../utils/plainText';
 import { createDeleteThunk, createSaveThunk, createWriteThunk } from '../core/createWriteThunk';
 import { getCarName, joinDetails } from '../core/labels';
-import { selectCarView, selectParticipantsById } from '../core/selectors';
+import {
+  selectCarsByParticipantId,
+  selectCarView,
+  selectParticipantsById,
+  selectUnseatedPlayers,
+} from '../core/selectors';
 
-const describeSeating = ({ t, result: { seatedCount, missingSeatCount } }) =>
+const describeSeating = ({ t, state, result: { seatedCount, missingSeatCount } }) =>
   joinDetails(
     seatedCount > 0 && t('car.seated', { count: seatedCount }),
     missingSeatCount > 0 && t('car.seatsMissing', { count: missingSeatCount }),
-  ) || t('car.nobodyToSeat');
+  ) || (selectUnseatedPlayers(state).length > 0 ? t('car.noFreeSeats') : t('car.nobodyToSeat'));
+
+/** Says where the former driver of car `parameters.id` is now, or returns null if there is none. */
+const describeFormerDriver = ({ t, parameters: { id }, previousState, state }) => {
+  const { driver } = selectCarView(previousState, id);
+  if (driver === null || driver.id === selectCarView(state, id).driverParticipantId) {
+    return null;
+  }
+  const car = selectCarsByParticipantId(state).get(driver.id);
+  return car
+    ? t('car.nowPassenger', { name: driver.name, car: getCarName(t, car) })
+    : t('car.movedToNoRide', { name: driver.name });
+};
 
 export const addCar = createSaveThunk('addCar', ({ t, result: id, state }) =>
   getCarName(t, selectCarView(state, id)),
 );
-export const updateCar = createSaveThunk('updateCar', ({ t, parameters, state }) =>
+export const updateCar = createWriteThunk('updateCar', {
+  isForNextScreen: true,
+  getMessage: context => {
+    const { t, parameters, state } = context;
+    const name = getCarName(t, selectCarView(state, parameters.id));
+    return joinLines(t('common.saved', { name }), describeFormerDriver(context));
+  },
+});
+
+export const updateStops = createSaveThunk('updateStops', ({ t, parameters, state }) =>
   getCarName(t, selectCarView(state, parameters.id)),
 );
 export const moveToCar = createWriteThunk('moveToCar');
 
 export const setDriver = createWriteThunk('setDriver', {
   isUndoable: true,
-  getMessage: ({ t, parameters: { id, participantId }, previousState }) => {
-    const car = getCarName(t, selectCarView(previousState, id));
-    const driver = selectParticipantsById(previousState).get(participantId);
-    return driver ? t('car.driverSet', { name: driver.name, car }) : t('car.driverless', { car });
+  getMessage: context => {
+    const { t, parameters, state } = context;
+    const carView = selectCarView(state, parameters.id);
+    const car = getCarName(t, carView);
+    return carView.driver
+      ? joinLines(
+          t('car.driverSet', { name: carView.driver.name, car }),
+          describeFormerDriver(context),
+        )
+      : t('car.driverless', { car });
   },
 });
 
@@ -42,6 +75,14 @@ export const arrangeCars = createWriteThunk('arrangeCars', {
   isUndoable: true,
   getMessage: describeSeating,
 });
+
+const setRideValues = createWriteThunk('updateParticipant', {
+  isUndoable: true,
+  getMessage: ({ t, parameters, state }) =>
+    t('car.movedToNoRide', { name: selectParticipantsById(state).get(parameters.id).name }),
+});
+
+export const returnToNoRide = id => setRideValues({ id, values: { travelsIndependently: false } });
 
 export const markTravelsIndependently = createWriteThunk('markTravelsIndependently', {
   isUndoable: true,

@@ -1,10 +1,11 @@
+import { needsSeat } from '../../domain/cars/seatDemand';
 import { selectUnseatedPlayers } from '../core/selectors';
 import { markTravelsIndependently } from './carThunks';
 
-/** Returns the menu item that takes everyone who needs no pickup out of "No ride". */
+/** Returns the menu item that takes everyone who needs no seat out of "No ride". */
 export const getIndependentTravelItem = (t, { dispatch, getState }) => {
   const ids = selectUnseatedPlayers(getState())
-    .filter(player => !player.needsPickup)
+    .filter(player => !needsSeat(player))
     .map(player => player.id);
   return {
     icon: 'walk',

@@ -1,20 +1,30 @@
 import { getVacancyBadge } from '../../components/board/getVacancyBadge';
 import { getCarName, joinDetails } from '../core/labels';
+import { toParticipantOption } from '../core/participantOptions';
 import { selectCarsByParticipantId, selectCarViews } from '../core/selectors';
 import { useMenus } from '../core/useMenus';
 import { shareCarMessage } from '../message/messageThunks';
-import { listDriverOptions, listPassengerOptions } from './carOptions';
-import {
-  deleteCar,
-  markTravelsIndependently,
-  moveToCar,
-  releasePassengers,
-  reseatPassengers,
-  setDriver,
-} from './carThunks';
+import { listPassengerOptions } from './carOptions';
+import { deleteCar, markTravelsIndependently, moveToCar, returnToNoRide } from './carThunks';
+import { createDriverMenus } from './createDriverMenus';
 
-const createCarMenus = ({ store: { dispatch, getState }, locale: { t }, navigation, showMenu }) => {
+const createCarMenus = context => {
+  const { store, locale, navigation, showMenu } = context;
+  const { dispatch, getState } = store;
+  const { t } = locale;
+  const { chooseDriver, ...driverMenus } = createDriverMenus(context);
+
   const movePlayer = (participantId, carId) => dispatch(moveToCar({ participantId, carId }));
+
+  /** Returns the item that moves `player` between "No ride" and the independent travellers. */
+  const getTravelChoiceItem = (player, car) =>
+    player.travelsIndependently && !car
+      ? { label: t('car.noRide'), onPress: () => dispatch(returnToNoRide(player.id)) }
+      : {
+          label: t('participant.travelsIndependently'),
+          detail: t('participant.travelsIndependentlyHint'),
+          onPress: () => dispatch(markTravelsIndependently({ ids: [player.id] })),
+        };
 
   const showMoveMenu = player => {
     const currentCar = selectCarsByParticipantId(getState()).get(player.id);
@@ -26,27 +36,38 @@ const createCarMenus = ({ store: { dispatch, getState }, locale: { t }, navigati
         badge: getVacancyBadge(t, car.freeSeatCount),
         onPress: () => movePlayer(player.id, car.id),
       }));
-    const independentItem = {
-      label: t('participant.travelsIndependently'),
-      detail: t('participant.travelsIndependentlyHint'),
-      onPress: () => dispatch(markTravelsIndependently({ ids: [player.id] })),
-    };
     showMenu({
       title: t('car.moveTitle', { name: player.name }),
       emptyText: t('car.noOtherCar'),
-      items: [!currentCar && independentItem, ...carItems],
+      items: [!currentCar?.driver && getTravelChoiceItem(player, currentCar), ...carItems],
     });
   };
+
+  const showIndependentMenu = players =>
+    showMenu({
+      title: t('car.independentTitle', { count: players.length }),
+      items: players.map(player => ({
+        ...toParticipantOption(getState(), player),
+        onPress: () => showMoveMenu(player),
+      })),
+    });
+
+  const getStopsItem = (car, field) => ({
+    icon: 'map-marker-outline',
+    label: t('car.stops'),
+    onPress: () => navigation.navigate('CarStops', { id: car.id, field }),
+  });
 
   const showPassengerMenu = (player, car) =>
     showMenu({
       title: player.name,
       items: [
         { icon: 'arrow-right', label: t('common.moveTo'), onPress: () => showMoveMenu(player) },
+        getStopsItem(car, `stops.${car.passengers.indexOf(player)}.pickupPlace`),
         {
           icon: 'steering',
           label: t('car.makeDriver'),
-          onPress: () => dispatch(setDriver({ id: car.id, participantId: player.id })),
+          onPress: () => chooseDriver(car, player.id),
         },
         {
           icon: 'account-minus-outline',
@@ -66,59 +87,6 @@ const createCarMenus = ({ store: { dispatch, getState }, locale: { t }, navigati
       })),
     });
 
-  const showChooseDriverMenu = car =>
-    showMenu({
-      title: t('car.driverOf', { car: getCarName(t, car) }),
-      emptyText: t('car.nobodyToChoose'),
-      items: listDriverOptions(t, getState(), car.id).map(option => ({
-        ...option,
-        isSelected: option.value === car.driverParticipantId,
-        onPress: () => dispatch(setDriver({ id: car.id, participantId: option.value })),
-      })),
-    });
-
-  const showDriverMenu = car =>
-    showMenu({
-      title: car.driver.name,
-      items: [
-        {
-          icon: 'steering',
-          label: t('car.changeDriver'),
-          onPress: () => showChooseDriverMenu(car),
-        },
-        {
-          icon: 'account-minus-outline',
-          label: t('car.removeFromCar'),
-          onPress: () => dispatch(setDriver({ id: car.id, participantId: null })),
-        },
-      ],
-    });
-
-  /** The repairs for a driverless `car` that has passengers. */
-  const showRepairMenu = car =>
-    showMenu({
-      title: t('car.driverless', { car: getCarName(t, car) }),
-      items: [
-        {
-          icon: 'steering',
-          label: t('car.chooseDriver'),
-          onPress: () => showChooseDriverMenu(car),
-        },
-        {
-          icon: 'seat-passenger',
-          label: t('car.reseat'),
-          detail: t('car.reseatDetail'),
-          onPress: () => dispatch(reseatPassengers({ id: car.id })),
-        },
-        {
-          icon: 'account-multiple-minus-outline',
-          label: t('car.release'),
-          detail: t('car.releaseDetail'),
-          onPress: () => dispatch(releasePassengers({ id: car.id })),
-        },
-      ],
-    });
-
   const showCarMenu = car =>
     showMenu({
       title: getCarName(t, car),
@@ -128,6 +96,7 @@ const createCarMenus = ({ store: { dispatch, getState }, locale: { t }, navigati
           label: t('car.edit'),
           onPress: () => navigation.navigate('CarForm', { id: car.id }),
         },
+        car.passengers.length > 0 && getStopsItem(car),
         {
           icon: 'share-variant-outline',
           label: t('common.share'),
@@ -143,13 +112,12 @@ const createCarMenus = ({ store: { dispatch, getState }, locale: { t }, navigati
     });
 
   return {
+    ...driverMenus,
     showAddPassengerMenu,
     showCarMenu,
-    showChooseDriverMenu,
-    showDriverMenu,
+    showIndependentMenu,
     showMoveMenu,
     showPassengerMenu,
-    showRepairMenu,
   };
 };
 

@@ -1,21 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSelector, useStore } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { useOverlay } from '../../components/overlay/overlayContext';
-import { listCarWarnings } from '../../domain/cars/carWarnings';
 import { useLocale } from '../../i18n/locale';
-import { createListSelector } from '../core/createListSelector';
 import { getCarName } from '../core/labels';
-import { selectCompetitionData } from '../core/selectors';
-import { getIndependentTravelItem } from './getIndependentTravelItem';
+import { selectCarWarnings } from './carSelectors';
 import { useCarMenus } from './useCarMenus';
-
-const selectCarWarnings = createListSelector([selectCompetitionData], listCarWarnings);
 
 /** Returns `{ id, text, actionLabel, onPress }` for each warning; `onPress` leads to its repair. */
 export const useCarWarnings = () => {
   const { t } = useLocale();
   const { navigate } = useNavigation();
-  const store = useStore();
+
   const { showMenu } = useOverlay();
   const { showRepairMenu } = useCarMenus();
 
@@ -24,7 +19,7 @@ export const useCarWarnings = () => {
       title,
       items: [
         { icon: 'plus', label: t('car.add'), onPress: () => navigate('CarForm') },
-        getIndependentTravelItem(t, store),
+
         { icon: 'car-outline', label: t('warning.openCars'), onPress: () => navigate('Cars') },
       ],
     });
@@ -40,6 +35,11 @@ export const useCarWarnings = () => {
       actionLabel: t('warning.assign'),
       onPress: () => navigate('Cars'),
     }),
+    lostSeats: ({ count }) => ({
+      text: t('warning.lostSeats', { count }),
+      actionLabel: t('warning.assign'),
+      onPress: () => navigate('Cars'),
+    }),
     missingSeats: ({ count }) => ({
       text: t('warning.missingSeats', { count }),
       actionLabel: t('warning.fix'),
@@ -49,6 +49,16 @@ export const useCarWarnings = () => {
       text: t('warning.lateDeparture', { car: getCarName(t, car) }),
       actionLabel: t('warning.change'),
       onPress: () => navigate('CarForm', { id: car.id, field: 'departTime' }),
+    }),
+    stopOutsideJourney: ({ record: car }) => ({
+      text: t('warning.stopOutsideJourney', { car: getCarName(t, car) }),
+      actionLabel: t('warning.change'),
+      onPress: () => navigate('CarStops', { id: car.id }),
+    }),
+    untimedPickups: ({ record: car }) => ({
+      text: t('warning.untimedPickups', { car: getCarName(t, car) }),
+      actionLabel: t('warning.fix'),
+      onPress: () => navigate('CarStops', { id: car.id }),
     }),
   };
 

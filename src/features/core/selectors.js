@@ -1,9 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import {
-  buildCarViews,
-  indexCarsByParticipantId,
-  listUnseatedPlayers,
-} from '../../domain/cars/carViews';
+import { buildCarViews, indexCarsByParticipantId } from '../../domain/cars/carViews';
+import { listUnseatedPlayers } from '../../domain/cars/seatDemand';
 import {
   buildGroupViews,
   indexGroupsByParticipantId,

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { countDriverlessPassengers } from '../../domain/cars/carSeats';
+import { listDriverlessPassengers, needsSeat } from '../../domain/cars/seatDemand';
 import { isPrizeReady } from '../../domain/prizes/prizes';
 import { isTaskOverdue } from '../../domain/schedule/tasks';
 import {
@@ -10,9 +10,11 @@ import {
   selectUnseatedPlayers,
 } from '../core/selectors';
 
-/** Until a car exists, nobody counts as waiting for one. */
+/** Until a car exists, only those who need a seat count as waiting for one. */
 const countPlayersWithoutRide = (carViews, unseatedPlayers) =>
-  carViews.length === 0 ? 0 : unseatedPlayers.length + countDriverlessPassengers(carViews);
+  carViews.length === 0
+    ? unseatedPlayers.filter(needsSeat).length
+    : unseatedPlayers.length + listDriverlessPassengers(carViews).length;
 
 export const selectHubCounts = createSelector(
   [

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { listPlayersNeedingSeat } from '../../domain/cars/seatDemand';
 import { buildSnapshot } from '../../domain/messages/sentSnapshot';
 import { compareSnapshots } from '../../domain/messages/snapshotChanges';
 import { buildPrizeViews } from '../../domain/prizes/prizes';
@@ -46,7 +47,7 @@ export const selectMessageSource = createSelector(
     groups,
     ungroupedPlayers,
     cars,
-    waitingPlayers: unseatedPlayers.filter(player => player.needsPickup),
+    waitingPlayers: listPlayersNeedingSeat(cars, unseatedPlayers),
     prizes: buildPrizeViews(data),
     unsentChanges,
   }),

@@ -1,7 +1,11 @@
 import { joinLines } from '../../utils/plainText';
-import { createDeleteThunk, createWriteThunk } from '../core/createWriteThunk';
-import { getAttendanceLabel, getParticipationLabel } from '../core/labels';
-import { selectParticipantsById, selectWaitingPositions } from '../core/selectors';
+import { createWriteThunk } from '../core/createWriteThunk';
+import { getAttendanceLabel, getCarName, getParticipationLabel } from '../core/labels';
+import {
+  selectCarsByParticipantId,
+  selectParticipantsById,
+  selectWaitingPositions,
+} from '../core/selectors';
 import { describeOmittedFields } from '../customField/customFieldLabels';
 import { describeRemovals } from './assignmentLabels';
 
@@ -102,7 +106,13 @@ export const moveToWaitingListFront = createWriteThunk('moveToWaitingListFront',
 
 export const setParticipantOrder = createWriteThunk('setParticipantOrder');
 
-export const deleteParticipant = createDeleteThunk(
-  'deleteParticipant',
-  participant => participant.name,
-);
+export const deleteParticipant = createWriteThunk('deleteParticipant', {
+  isUndoable: true,
+  getMessage: ({ t, result: { id, name }, previousState }) => {
+    const car = selectCarsByParticipantId(previousState).get(id);
+    return joinLines(
+      t('common.deleted', { name }),
+      car?.driverParticipantId === id && t('car.driverless', { car: getCarName(t, car) }),
+    );
+  },
+});

@@ -4,5 +4,12 @@ import { describeHandicap, joinDetails } from '../core/labels';
 export const describePerson = (t, { reading, phone, email, handicap = null }) =>
   joinDetails(reading, describeHandicap(t, { handicap }), phone, email);
 
+export const describePickupDetails = (t, { needsPickup, travelsIndependently, pickupArea }) =>
+  joinDetails(
+    needsPickup && t('participant.needsPickup'),
+    travelsIndependently && t('participant.travelsIndependently'),
+    pickupArea,
+  );
+
 export const describeLink = (t, earlierPerson) =>
   t('participant.samePerson', { competition: earlierPerson.competitionName });

@@ -8,7 +8,7 @@ import { joinWords } from '../../utils/plainText';
 import { getAttendanceLabel, getGroupName, joinDetails } from '../core/labels';
 import { selectGroupsByParticipantId } from '../core/selectors';
 import { listAssignmentNames } from '../participant/assignmentLabels';
-import { describeLink, describePerson } from '../participant/personLabels';
+import { describeLink, describePerson, describePickupDetails } from '../participant/personLabels';
 
 const MAX_EXCERPT_LENGTH = 80;
 
@@ -79,8 +79,7 @@ export const describeItem = (t, { row, status, values }) => {
     return joinDetails(t('roster.lineNumber', { lineNumber: row.lineNumber }), toExcerpt(row.text));
   }
   const otherValues = joinDetails(
-    values.needsPickup && getFieldLabel(t, 'needsPickup'),
-    values.pickupArea,
+    describePickupDetails(t, values),
     ...(values.customEntries ?? []).map(([, value]) => value),
     row.values.note,
   );

@@ -40,6 +40,9 @@ const listBrokenRules = data => {
     'no party-only guest is in a group': data.participants.every(
       person => person.participation !== 'party_only' || countGroups(person) === 0,
     ),
+    'nobody who travels independently needs a seat': data.participants.every(
+      person => !person.travelsIndependently || !(person.needsPickup || person.hasLostSeat),
+    ),
     'only undecided people wait': data.participants.every(
       person => person.waitingOrder === null || person.attendance === 'undecided',
     ),

@@ -1,9 +1,11 @@
-import { listCarWarnings } from '../../../src/domain/cars/carWarnings';
+import { selectCarWarnings } from '../../../src/features/car/carSelectors';
 import { seedCompetition } from '../../support/seedCompetition';
+import { setStop } from '../../support/setStop';
 
 const PICKUP = { name: 'Ben', needsPickup: true };
 
-const listTypes = seed => listCarWarnings(seed.getData()).map(warning => warning.type);
+const listTypes = seed =>
+  selectCarWarnings({ competitionData: seed.getData() }).map(warning => warning.type);
 
 test.each([
   [
@@ -12,22 +14,78 @@ test.each([
     ['driverlessCar', 'missingSeats'],
   ],
   ['an empty car', { cars: [{}] }, []],
-  ['a pickup before any car exists', { players: [PICKUP] }, []],
+  ['a pickup before any car exists', { players: [PICKUP] }, ['unseatedPickups']],
   [
     'an unseated pickup and a free seat',
     { players: ['Ann', PICKUP], cars: [{ driver: 'Ann' }] },
     ['unseatedPickups'],
   ],
   [
-    'an unseated player and no free seat',
+    'an unseated player who needs no seat',
     { players: ['Ann', 'Ben'], cars: [{ driver: 'Ann', capacity: 1 }] },
-    ['missingSeats'],
+    [],
+  ],
+  [
+    'a pickup away from the departure place, without a time',
+    {
+      players: ['Ann', { ...PICKUP, pickupArea: '品川' }],
+      cars: [{ driver: 'Ann', passengers: ['Ben'], departPlace: '新木場駅' }],
+    },
+    ['untimedPickups'],
+  ],
+  [
+    'a pickup at the departure place',
+    {
+      players: ['Ann', { ...PICKUP, pickupArea: '品川' }],
+      cars: [{ driver: 'Ann', passengers: ['Ben'], departPlace: '品川駅' }],
+    },
+    [],
+  ],
+  [
+    'an empty car that leaves after the meeting time',
+    { details: { meetTime: '07:30' }, cars: [{ departTime: '07:45' }] },
+    [],
   ],
   [
     'a departure after the meeting time',
-    { details: { meetTime: '07:30' }, cars: [{ departTime: '07:31' }] },
+    {
+      details: { meetTime: '07:30' },
+      players: ['Ann'],
+      cars: [{ driver: 'Ann', departTime: '07:31' }],
+    },
     ['lateDeparture'],
   ],
 ])('the warnings for %s', async (_description, seedOptions, expected) => {
   expect(listTypes(await seedCompetition(seedOptions))).toEqual(expected);
+});
+
+test.each([
+  ['05:59', ['stopOutsideJourney']],
+  ['06:30', []],
+  ['07:31', ['stopOutsideJourney']],
+])(
+  'the warnings for a stop at %s on a journey from 06:00 to 07:30',
+  async (pickupTime, expected) => {
+    const seed = await seedCompetition({
+      details: { meetTime: '07:30' },
+      players: ['Ann', 'Ben'],
+      cars: [{ driver: 'Ann', passengers: ['Ben'], departTime: '06:00' }],
+    });
+
+    setStop(seed, 'Ben', { pickupTime });
+
+    expect(listTypes(seed)).toEqual(expected);
+  },
+);
+
+test('a change to other records does not recompute the warnings', async () => {
+  const data = (await seedCompetition({ players: [PICKUP] })).getData();
+  selectCarWarnings({ competitionData: data });
+  selectCarWarnings.resetRecomputations();
+
+  selectCarWarnings({
+    competitionData: { ...data, competition: { ...data.competition, name: 'Cup' }, tasks: [] },
+  });
+
+  expect(selectCarWarnings.recomputations()).toBe(0);
 });

@@ -19,6 +19,7 @@ const exportCarList = async () => {
         pickupNote: 'East exit',
       },
       { label: 'Van', passengers: ['Cho'] },
+      { label: 'Empty car' },
     ],
   });
   await pressControls('Cars', 'Menu', 'Car list (PDF)');
@@ -31,9 +32,9 @@ const listBodyRows = html =>
     .map(row => (row.match(/<td.*?<\/td>/gs) ?? []).map(cell => cell.replace(/<.*?>/g, '')))
     .filter(cells => cells.length > 0);
 
-test('the car list has each car, then those with no ride and the independent travellers', async () => {
+test('the car list has each occupied car, then those with no ride and the independent travellers', async () => {
   expect(listBodyRows(await exportCarList())).toEqual([
-    ['Car 1', 'Ann', '06:00\nStation', 'Ben (Pickup · North)'],
+    ['Car 1', 'Ann', '06:00 Station\nNorth, time to be confirmed (Ben)', 'Ben'],
     ['East exit'],
     ['Van', 'No driver', '', 'Cho'],
     ['Dan'],

@@ -61,7 +61,7 @@ test('deleting a car returns its driver and passengers to the tray', async () =>
 
 test.each([
   { controls: ['Menu for Car 1', 'Delete car'] },
-  { controls: ['Arrange cars'] },
+  { controls: ['Arrange cars', 'Not now'] },
   { controls: ['Ben', 'Make driver'] },
   { controls: ['Cho', 'Change driver', 'Ben'] },
   { controls: ['Ann', 'Remove from car'] },
@@ -72,9 +72,10 @@ test.each([
 });
 
 test.each([
-  { car: { capacity: 5 }, expected: 'Seated 4 players' },
-  { car: { capacity: 4 }, expected: 'Seated 3 players · 1 more seat needed' },
-  { car: { capacity: 1 }, expected: '4 more seats needed' },
+  { car: { capacity: 2 }, expected: 'Seated 1 player' },
+  { car: { capacity: 4, passengers: ['Eve'] }, expected: 'Seated 2 players' },
+  { car: { capacity: 1 }, expected: '1 more seat needed' },
+  { car: { capacity: 2, passengers: ['Eve'] }, expected: 'No car with a driver has a free seat' },
   {
     car: { capacity: 5, passengers: ['Ben', 'Cho', 'Dan', 'Eve'] },
     expected: 'Nobody is in the “No ride” list',
@@ -83,6 +84,17 @@ test.each([
   await renderCars({ cars: [{ driver: 'Ann', ...car }] });
   await pressControls('Arrange cars');
   expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Not now', ['Eve']],
+  ['Seat the rest', ['Eve', 'Ben', 'Cho']],
+])('Arrange cars seats the pickup, and after "%s" the car has %j', async (answer, expected) => {
+  const { getCarNames } = await renderCars({ cars: [{ driver: 'Ann' }] });
+
+  await pressControls('Arrange cars', answer);
+
+  expect(getCarNames()[0].passengers).toEqual(expected);
 });
 
 test("Share in a car's menu shares that car alone", async () => {

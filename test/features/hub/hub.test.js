@@ -46,7 +46,10 @@ test.each([
   ],
   [
     'The cars are 1 seat short',
-    { players: ['Ann', 'Ben'], cars: [{ driver: 'Ann', capacity: 1 }] },
+    {
+      players: ['Ann', { name: 'Ben', needsPickup: true }],
+      cars: [{ driver: 'Ann', capacity: 1 }],
+    },
     'The cars are 1 seat short',
   ],
   [
@@ -56,7 +59,11 @@ test.each([
   ],
   [
     'Car 1 leaves after the meeting time',
-    { details: { meetTime: '07:00' }, cars: [{ departTime: '07:30' }] },
+    {
+      details: { meetTime: '07:00' },
+      players: ['Ann'],
+      cars: [{ driver: 'Ann', departTime: '07:30' }],
+    },
     'Edit car',
   ],
   [

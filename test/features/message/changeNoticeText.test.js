@@ -170,7 +170,7 @@ describe.each([
     expectedBody: [
       HEADING,
       '■ Car 2\nThis car is no longer going (it was to take Dan, Eve).',
-      '■ Other changes\nLift still to be arranged: Dan\nNo longer in a car: Eve',
+      '■ Other changes\nLift still to be arranged: Dan, Eve',
     ],
     expectedNames: ['Dan', 'Eve'],
   },

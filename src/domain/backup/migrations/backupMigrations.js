@@ -1,6 +1,7 @@
 import { addCurrency } from './addCurrency';
 import { addGroupTees } from './addGroupTees';
 import { addGuestList } from './addGuestList';
+import { addPickups } from './addPickups';
 import { addPrizeWinners } from './addPrizeWinners';
 import { addRosterAliases } from './addRosterAliases';
 import { identifyStarterTasks } from './identifyStarterTasks';
@@ -17,6 +18,7 @@ export const BACKUP_MIGRATIONS = [
     addPrizeWinners,
     identifyStarterTasks,
     addGroupTees,
+    addPickups,
   ],
 ];
 

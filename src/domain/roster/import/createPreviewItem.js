@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit/math';
-import { omit } from 'es-toolkit/object';
+import { omit, pick } from 'es-toolkit/object';
 import { joinLines } from '../../../utils/plainText';
 import { linkToPerson } from '../../participants/earlierPeople';
 import { MAX_NOTE_LENGTH } from '../../rules/limits';
@@ -60,7 +60,10 @@ export const createPreviewItem = (row, match, context) => {
 
   const earlierPerson = context.earlierPeople.get(row) ?? null;
   const isLinked = earlierPerson !== null && !choice.isLinkDeclined;
-  const linkedValues = isLinked ? linkToPerson(repliedValues, earlierPerson) : repliedValues;
+  // Unlike an unticked check box, a pasted needsPickup of false is an answer, not a blank.
+  const linkedValues = isLinked
+    ? { ...linkToPerson(repliedValues, earlierPerson), ...pick(repliedValues, ['needsPickup']) }
+    : repliedValues;
   const keepsNote = row.unusedTexts.length > 0 && (choice.keepsNote ?? context.keepsNotes ?? false);
   const values = keepsNote
     ? { ...linkedValues, note: appendNote(linkedValues.note ?? participant?.note, row) }

@@ -1,32 +1,18 @@
 import { range } from 'es-toolkit/math';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import BoardCard from '../../../components/board/BoardCard';
 import EmptySlot from '../../../components/board/EmptySlot';
-import IconText from '../../../components/text/IconText';
 import { listOccupants } from '../../../domain/cars/carViews';
 import { useLocale } from '../../../i18n/locale';
-import { spacing } from '../../../theme/tokens';
-import { getCarName, joinDetails } from '../../core/labels';
+import { getCarName } from '../../core/labels';
 import { useCarMenus } from '../useCarMenus';
+import CarNotes from './CarNotes';
 import CarOccupant from './CarOccupant';
-import NoDriverNotice from './NoDriverNotice';
 
 const CarCard = ({ car }) => {
   const { t } = useLocale();
   const menus = useCarMenus();
   const carName = getCarName(t, car);
-  const departure = joinDetails(car.departTime, car.departPlace);
-
-  const notes = (departure || car.pickupNote || !car.driver) && (
-    <View style={styles.notes}>
-      {departure !== '' && <IconText icon="map-marker-outline" text={departure} />}
-      {car.pickupNote && <IconText icon="note-text-outline" text={car.pickupNote} />}
-      {!car.driver && (
-        <NoDriverNotice car={car} onChooseDriver={() => menus.showChooseDriverMenu(car)} />
-      )}
-    </View>
-  );
 
   return (
     <BoardCard
@@ -37,7 +23,7 @@ const CarCard = ({ car }) => {
         occupantCount: listOccupants(car).length,
         capacity: car.capacity,
       })}
-      notes={notes}
+      notes={<CarNotes car={car} onChooseDriver={() => menus.showChooseDriverMenu(car)} />}
       onPressMenu={() => menus.showCarMenu(car)}
     >
       {car.driver && (
@@ -62,9 +48,5 @@ const CarCard = ({ car }) => {
     </BoardCard>
   );
 };
-
-const styles = StyleSheet.create({
-  notes: { gap: spacing.xxs, paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
-});
 
 export default memo(CarCard);

@@ -3,12 +3,17 @@ import BoardPlayer from '../../../components/board/BoardPlayer';
 import { useLocale } from '../../../i18n/locale';
 import { joinDetails } from '../../core/labels';
 import { useNamesakeDetail } from '../../core/participantOptions';
-import { getPickupBadge } from '../carOptions';
 
 const CarOccupant = ({ player, isDriver = false, ...playerProps }) => {
   const { t } = useLocale();
   const namesakeDetail = useNamesakeDetail(player.id);
-  const details = isDriver ? [t('car.driver')] : [getPickupBadge(t, player), player.pickupArea];
+  // The card's route already shows a pickupPlace.
+  const details = isDriver
+    ? [t('car.driver')]
+    : [
+        player.needsPickup && t('participant.needsPickup'),
+        !player.pickupPlace && player.pickupArea,
+      ];
   return (
     <BoardPlayer
       player={player}

@@ -1,5 +1,9 @@
+import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector, useStore } from 'react-redux';
+import AmountField from '../../../components/form/AmountField';
+import CheckboxField from '../../../components/form/CheckboxField';
 import FormScreen from '../../../components/form/FormScreen';
+import MoreDetails from '../../../components/form/MoreDetails';
 import SelectField from '../../../components/form/SelectField';
 import TextField from '../../../components/form/TextField';
 import { useRecordForm } from '../../../components/form/useRecordForm';
@@ -27,6 +31,21 @@ const CarFormScreen = () => {
   const nextNumber = useSelector(selectNextCarNumber);
   const car = useEditedRecord(selectCarViews);
   const form = useRecordForm(createOccupiedCarSchema(car?.passengers ?? []), car);
+  const driverId = useWatch({ control: form.control, name: 'driverParticipantId' });
+  const hasNewDriver = car && driverId !== null && driverId !== car.driverParticipantId;
+
+  const costFields = (
+    <>
+      <AmountField name="fuelAmount" label={t('message.fields.fuelAmount')} />
+      <AmountField
+        name="tollAmount"
+        label={t('message.fields.tollAmount')}
+        hint={t('car.costsHint')}
+        isLast
+      />
+      <CheckboxField name="isDriverSharingCosts" label={t('car.isDriverSharingCosts')} />
+    </>
+  );
 
   return (
     <FormScreen
@@ -38,6 +57,7 @@ const CarFormScreen = () => {
         name="driverParticipantId"
         icon="steering"
         label={t('car.driver')}
+        hint={hasNewDriver ? t('car.newDriverHint') : undefined}
         options={listDriverOptions(t, store.getState(), car?.id)}
         emptyText={t('car.nobodyToChoose')}
       />
@@ -67,6 +87,7 @@ const CarFormScreen = () => {
         placeholder={getCarName(t, { number: car?.number ?? nextNumber })}
         isLast
       />
+      {car?.fuelAmount || car?.tollAmount ? costFields : <MoreDetails>{costFields}</MoreDetails>}
     </FormScreen>
   );
 };

@@ -6,6 +6,7 @@ import Pill from '../../../components/controls/Pill';
 import PillBar from '../../../components/controls/PillBar';
 import EmptyState from '../../../components/feedback/EmptyState';
 import Screen from '../../../components/layout/Screen';
+import { useOverlay } from '../../../components/overlay/overlayContext';
 import { getSearchText } from '../../../domain/participants/personSearch';
 import { useLocale } from '../../../i18n/locale';
 import { selectNamesakeDetails } from '../../core/participantOptions';
@@ -15,6 +16,7 @@ import { CAR_LIST } from '../buildCarSheet';
 import { getPickupBadge } from '../carOptions';
 import { arrangeCars, moveToCar } from '../carThunks';
 import CarCard from '../components/CarCard';
+import IndependentPlayersLink from '../components/IndependentPlayersLink';
 import { getIndependentTravelItem } from '../getIndependentTravelItem';
 import { useCarMenus } from '../useCarMenus';
 
@@ -24,12 +26,30 @@ const CarsScreen = ({ navigation }) => {
   const { t } = useLocale();
   const dispatch = useDispatch();
   const store = useStore();
+  const { confirmAction } = useOverlay();
   const { showMoveMenu } = useCarMenus();
   const cars = useSelector(selectCarViews);
   const unseatedPlayers = useSelector(selectUnseatedPlayers);
 
   const namesakeDetails = useSelector(selectNamesakeDetails);
   const handleAdd = () => navigation.navigate('CarForm');
+
+  const handleArrange = async () => {
+    const { isSaved, result } = dispatch(arrangeCars());
+    const restCount = selectUnseatedPlayers(store.getState()).length;
+    if (!isSaved || result.freeSeatCount === 0 || restCount === 0) {
+      return;
+    }
+    const shouldSeatRest = await confirmAction({
+      title: t('car.seatRestTitle'),
+      message: t('car.seatRestMessage', { restCount, freeSeatCount: result.freeSeatCount }),
+      confirmLabel: t('car.seatRest'),
+      cancelLabel: t('car.notNow'),
+    });
+    if (shouldSeatRest) {
+      dispatch(arrangeCars());
+    }
+  };
 
   return (
     <Screen
@@ -38,7 +58,7 @@ const CarsScreen = ({ navigation }) => {
     >
       {cars.length > 0 && (
         <PillBar>
-          <Pill isPrimary label={t('car.arrange')} onPress={() => dispatch(arrangeCars())} />
+          <Pill isPrimary label={t('car.arrange')} onPress={handleArrange} />
           <Pill icon="plus" label={t('car.add')} onPress={handleAdd} />
         </PillBar>
       )}
@@ -54,6 +74,7 @@ const CarsScreen = ({ navigation }) => {
             <Button label={t('car.add')} onPress={handleAdd} />
           </EmptyState>
         }
+        ListFooterComponent={IndependentPlayersLink}
         onDrop={(participantId, carId) => dispatch(moveToCar({ participantId, carId }))}
         tray={
           <Tray

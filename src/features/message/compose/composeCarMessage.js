@@ -1,7 +1,25 @@
+import { mapValues } from 'es-toolkit/object';
+import { calculateCostShare } from '../../../domain/cars/carCosts';
 import { joinParagraphs } from '../../../utils/plainText';
 import { getCarName } from '../../core/labels';
 import { describeCar, describeDetails, VENUE_FIELDS } from './descriptions';
-import { buildSection, formatPoliteNames } from './textLayout';
+import { buildSection, formatFields, formatPoliteNames } from './textLayout';
+
+const describeCosts = (locale, car, currency) => {
+  const shareAmount = calculateCostShare(car, currency);
+  if (shareAmount === null) {
+    return null;
+  }
+  const amounts = {
+    fuelAmount: car.fuelAmount,
+    tollAmount: car.tollAmount,
+    [car.isDriverSharingCosts ? 'occupantShare' : 'passengerShare']: shareAmount,
+  };
+  return formatFields(
+    locale,
+    mapValues(amounts, amount => amount && locale.formatAmount(amount, currency)),
+  );
+};
 
 /** Returns the `{ subject, text }` for the occupants of `car`, a car view. */
 export const composeCarMessage = (locale, competition, car) => {
@@ -13,6 +31,7 @@ export const composeCarMessage = (locale, competition, car) => {
       t('message.carMessage.opening'),
       ...buildSection(competition.name, [describeDetails(locale, competition, VENUE_FIELDS)]),
       ...buildSection(carName, [describeCar(locale, car, formatPoliteNames)]),
+      ...buildSection(t('car.costs'), [describeCosts(locale, car, competition.currency)]),
       t('message.carMessage.closing'),
     ]),
   };

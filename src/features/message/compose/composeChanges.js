@@ -14,7 +14,7 @@ import {
 import { buildSection, formatField, formatFields, formatPoliteNames } from './textLayout';
 
 /** The old and the new value of these fields are too long to share a line. */
-const LONG_FIELDS = ['courseAddress', 'notes', 'players', 'passengers', 'pickupNote'];
+const LONG_FIELDS = ['courseAddress', 'notes', 'players', 'passengers', 'stops', 'pickupNote'];
 
 const GROUP_FORMAT = {
   getName: getGroupName,
@@ -51,8 +51,11 @@ const includesPerson = (people, { personId }) =>
 const describeUpdate = (locale, { before, after, changedFields }, { getName, getTexts }) => {
   const [oldName, newName] = [before, after].map(record => getName(locale.t, record));
   const [oldTexts, newTexts] = [before, after].map(record => getTexts(locale, record));
-  // Without the unchanged fields, a person new to the group or car would not know when to be there.
-  const showsUnchangedFields = after.people.some(person => !includesPerson(before.people, person));
+  // Without the unchanged fields, a person who is new to the group or car, or who no longer has a
+  // stop, would not know when to be there.
+  const showsUnchangedFields =
+    changedFields.includes('stops') ||
+    after.people.some(person => !includesPerson(before.people, person));
   return joinLines(
     formatHeading(oldName === newName ? newName : joinOldAndNew(oldName, newName)),
     ...Object.keys(newTexts).map(field =>

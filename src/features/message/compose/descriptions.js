@@ -1,6 +1,7 @@
 // How details, starts and cars are written in every type of message. A `get…Texts` function returns
 // the text of each field, for formatFields.
 import { FEE_FIELDS } from '../../../domain/accounts/fees';
+import { buildRoute } from '../../../domain/cars/carRoute';
 import { joinWords } from '../../../utils/plainText';
 import { getTeeName } from '../../core/labels';
 import { formatFields } from './textLayout';
@@ -30,11 +31,28 @@ export const describeDetails = (locale, details, fields) =>
 
 export const formatStart = ({ t }, group) => joinWords(group.startTime, getTeeName(t, group));
 
+/** Returns the text of the `departure` of `car`, and a text for each of its `stops` or null. */
+export const getRouteTexts = (locale, car, formatPeople) => {
+  const { t } = locale;
+  const { departure, stops } = buildRoute(car);
+  const appendNames = (text, people) =>
+    text && people.length > 0
+      ? t('message.text.annotated', { text, note: formatPeople(locale, people) })
+      : text;
+  const describeStop = ({ time, place, people }) =>
+    appendNames(time ? joinWords(time, place) : t('car.message.untimedStop', { place }), people);
+
+  return {
+    departure: appendNames(joinWords(departure.time, departure.place), departure.people),
+    stops: stops.length > 0 ? stops.map(describeStop) : null,
+  };
+};
+
 /** `formatPeople` is formatNames or formatPoliteNames. */
 export const getCarTexts = (locale, car, formatPeople) => ({
   driver: car.driver ? formatPeople(locale, [car.driver]) : locale.t('message.text.undecided'),
   passengers: formatPeople(locale, car.passengers),
-  departure: joinWords(car.departTime, car.departPlace),
+  ...getRouteTexts(locale, car, formatPeople),
   pickupNote: car.pickupNote,
 });
 

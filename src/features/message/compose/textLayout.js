@@ -2,9 +2,14 @@
 // apps use proportional fonts and wrap at any width.
 import { formatHeading, joinLines } from '../../../utils/plainText';
 
-/** Returns `value` after the label of `field`, or null when `value` is empty. */
-export const formatField = ({ t }, field, value, lineKey = 'message.text.field') =>
-  value ? t(lineKey, { label: t(`message.fields.${field}`), value }) : null;
+/**
+ * Returns `content` after the label of `field`, or null when it is empty. An array gives one such
+ * line for each item.
+ */
+export const formatField = ({ t }, field, content, lineKey = 'message.text.field') => {
+  const formatLine = value => t(lineKey, { label: t(`message.fields.${field}`), value });
+  return content ? joinLines(...[content].flat().map(formatLine)) : null;
+};
 
 export const formatFields = (locale, textsByField) =>
   joinLines(

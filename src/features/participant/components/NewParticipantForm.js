@@ -4,11 +4,16 @@ import { useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import ChoiceCard from '../../../components/controls/ChoiceCard';
 import FormScreen from '../../../components/form/FormScreen';
-import { findEarlierPerson, linkToPerson } from '../../../domain/participants/earlierPeople';
+import {
+  findEarlierPerson,
+  getCopiedDetails,
+  linkToPerson,
+} from '../../../domain/participants/earlierPeople';
 import { useLocale } from '../../../i18n/locale';
+import { joinDetails } from '../../core/labels';
 import { replaceParticipant } from '../../replacement/replacementThunks';
 import { addParticipants, updateParticipant } from '../participantThunks';
-import { describeLink, describePerson } from '../personLabels';
+import { describeLink, describePerson, describePickupDetails } from '../personLabels';
 import { useEarlierPeopleIndex } from '../useEarlierPeople';
 import { useNamesakeQuestion } from '../useNamesakeQuestion';
 import { toAddedValues, useParticipantForm } from '../useParticipantForm';
@@ -24,9 +29,9 @@ const NewParticipantForm = ({ replacedId, initialValues, onAddAnother }) => {
   const isSubstitute = replacedId !== undefined;
 
   const earlierPeopleIndex = useEarlierPeopleIndex();
-  const [name, phone, email] = useWatch({
+  const [name, phone, email, needsPickup, travelsIndependently] = useWatch({
     control: form.control,
-    name: ['name', 'phone', 'email'],
+    name: ['name', 'phone', 'email', 'needsPickup', 'travelsIndependently'],
   });
   const earlierPerson = findEarlierPerson({ name, phone, email }, earlierPeopleIndex);
   const [declinedPersonId, setDeclinedPersonId] = useState(null);
@@ -57,7 +62,15 @@ const NewParticipantForm = ({ replacedId, initialValues, onAddAnother }) => {
     navigation.goBack();
   };
 
-  const details = earlierPerson && describePerson(t, earlierPerson);
+  const details =
+    earlierPerson &&
+    joinDetails(
+      describePerson(t, earlierPerson),
+      describePickupDetails(
+        t,
+        getCopiedDetails({ needsPickup, travelsIndependently }, earlierPerson),
+      ),
+    );
   const linkOffer = earlierPerson && (
     <ChoiceCard
       role="checkbox"

@@ -65,7 +65,11 @@ const ParticipantFields = ({
       {customFields.map((field, index) => (
         <CustomValueField key={field.id} name={`customTexts.${index}`} field={field} />
       ))}
-      <CheckboxField name="needsPickup" label={t('participant.needsPickup')} />
+      <CheckboxField
+        name="needsPickup"
+        excludedName="travelsIndependently"
+        label={t('participant.needsPickup')}
+      />
       <TextField
         name="note"
         label={t('participant.note')}
@@ -82,6 +86,7 @@ const ParticipantFields = ({
         />
         <CheckboxField
           name="travelsIndependently"
+          excludedName="needsPickup"
           label={t('participant.travelsIndependently')}
           hint={t('participant.travelsIndependentlyHint')}
         />

@@ -3,6 +3,8 @@ import {
   allowNull,
   anyParticipantId,
   anyText,
+  anyTime,
+  createList,
   createReference,
   noParameters,
   selectRecord,
@@ -12,6 +14,12 @@ const car = fc.record({
   label: allowNull(anyText),
   capacity: fc.integer({ min: 1, max: 5 }),
   driverParticipantId: allowNull(anyParticipantId),
+});
+
+const stop = fc.record({
+  participantId: anyParticipantId,
+  pickupPlace: allowNull(anyText),
+  pickupTime: allowNull(anyTime),
 });
 
 export const carWrites = {
@@ -29,6 +37,13 @@ export const carWrites = {
       values: { label: 'Van', driverParticipantId: participants[0].id },
     }),
     arbitrary: selectRecord('cars', { values: car }),
+  },
+  updateStops: {
+    getCase: ({ carPassengers: [{ carId, participantId }] }) => ({
+      id: carId,
+      values: { stops: [{ participantId, pickupPlace: 'North', pickupTime: '06:20' }] },
+    }),
+    arbitrary: selectRecord('cars', { values: fc.record({ stops: createList(stop) }) }),
   },
   deleteCar: {
     getCase: ({ cars }) => ({ id: cars[1].id }),

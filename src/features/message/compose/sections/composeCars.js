@@ -1,4 +1,4 @@
-import { listOccupants } from '../../../../domain/cars/carViews';
+import { isOccupied } from '../../../../domain/cars/carViews';
 import { joinLines } from '../../../../utils/plainText';
 import { getCarName } from '../../../core/labels';
 import { describeCar } from '../descriptions';
@@ -8,7 +8,7 @@ export const composeCars = (locale, { cars, waitingPlayers }) => {
   const { t } = locale;
   return buildSection(t('message.headings.cars'), [
     ...cars
-      .filter(car => listOccupants(car).length > 0)
+      .filter(isOccupied)
       .map(car => joinLines(getCarName(t, car), describeCar(locale, car, formatNames))),
     formatField(locale, 'waitingPlayers', formatNames(locale, waitingPlayers)),
   ]);
