@@ -2,7 +2,9 @@ import { buildUndo } from '../../src/database/applyWrite';
 import { buildGroupViews } from '../../src/domain/groups/groupViews';
 import { parseTeeNames } from '../../src/domain/groups/teeNames';
 import { getTee } from '../../src/domain/groups/tees';
+import { createBackupText } from '../support/backupFixtures';
 import { seedCompetition } from '../support/seedCompetition';
+import { parseBackup } from '../support/wholeBackup';
 
 const NAMED_TEES = { startFormat: 'named_tees', teeNames: '東、中、西' };
 
@@ -148,4 +150,13 @@ describe('pasted tees', () => {
     const seed = await seedGroups(0);
     expect(() => importTees(seed, [...'ABCDEFG'])).toThrow('UNREADABLE_TEES');
   });
+});
+
+test.each([
+  ['named tees without names', data => (data.competition.teeNames = null), 'teeNames'],
+  ['a group on an unknown tee', data => (data.groups[0].side = '南'), 'brokenLink'],
+])('a backup with %s is refused', async (_description, damageData, expectedText) => {
+  const file = JSON.parse(createBackupText(await seedGroups(1, NAMED_TEES)));
+  damageData(file.competitions[0]);
+  expect(() => parseBackup(JSON.stringify(file))).toThrow(expectedText);
 });

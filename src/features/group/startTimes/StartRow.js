@@ -79,8 +79,14 @@ const StartRow = ({
 
 const buildStyles = colors => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xxs },
-  fullLine: { width: '100%' },
-  title: { flex: 6 },
+  fullLine: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+  },
+  title: { flex: 7 },
   tee: {
     flex: 8,
     flexDirection: 'row',
