@@ -88,7 +88,8 @@ const listGroups = textsList => {
   const hasMergedCells = !labels.some((label, index) => label && label === labels[index - 1]);
   let group = {};
   return textsList.map((texts, index) => {
-    const { group: label = '', startTime = '', tee = SIDE.exec(startTime)?.[0] } = texts;
+    const { group: label = '', startTime = '' } = texts;
+    const tee = texts.tee ? removeLiteralPrefix(texts.tee) : SIDE.exec(startTime)?.[0];
     const stated = pickBy(
       { number: parseGroupNumber(label), startTime: parseTime(startTime), tee },
       Boolean,
