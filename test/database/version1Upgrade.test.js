@@ -32,9 +32,14 @@ const renameAmountFields = record =>
 const readVersion1Prizes = data =>
   buildPrizeViews(data).map(prize => ({ ...prize, winnerParticipantId: prize.winnerIds[0] }));
 
+const readVersion1Payments = data =>
+  data.payments.map(payment => ({ ...payment, isKept: payment.keptAmount === payment.amount }));
+
+const VERSION_1_READERS = { prizes: readVersion1Prizes, payments: readVersion1Payments };
+
 /** For each version 1 table, its records in competition `data`, with the version 1 fields. */
 const readVersion1Records = (data, table) =>
-  table === 'prizes' ? readVersion1Prizes(data) : listRecords(data, table);
+  VERSION_1_READERS[table]?.(data) ?? listRecords(data, table);
 
 describe.each([
   ['database', openDatabaseFixture],

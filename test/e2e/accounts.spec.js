@@ -95,6 +95,7 @@ test.use({ locale: 'ja-JP' });
 
 test('an organiser collects 22 fees and reports a balance of 10,200 yen', async ({ page }) => {
   test.slow();
+  await page.clock.setSystemTime(new Date(2027, 4, 15, 7, 0));
   await page.goto('/');
   await createCompetition(page);
   await addPlayers(page);

@@ -82,7 +82,13 @@ const buildRecords = ({ competitionId, getId }) => ({
     done: true,
     doneAt: TIMESTAMP,
   },
-  payments: { participantId: getId('Dee'), payerName: 'Dee', amount: 5000, isKept: true },
+  payments: {
+    participantId: getId('Dee'),
+    payerName: 'Dee',
+    amount: 5000,
+    keptAmount: 2000,
+    cancellationFeeAmount: 1000,
+  },
   accountEntries: { kind: 'income', label: 'Sponsor', unitAmount: 10000, quantity: 2 },
 });
 
@@ -101,7 +107,14 @@ export const seedFullCompetition = async ({ details, database: sharedDatabase } 
     connection,
     'competitions',
     { id: competitionId },
-    { broughtForwardAmount: -800, participantOrder: 'handicap' },
+    {
+      broughtForwardAmount: -800,
+      balanceSourceId: 'deleted-copy',
+      balanceSourceOriginId: 'deleted-original',
+      acknowledgedSourceBalance: -900,
+      receptionOrder: 'start_time',
+      participantOrder: 'handicap',
+    },
   );
   updateRecords(
     connection,

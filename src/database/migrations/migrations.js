@@ -6,6 +6,7 @@ import prizes from './005_prizes';
 import starterTasks from './006_starterTasks';
 import startTimes from './007_startTimes';
 import pickups from './008_pickups';
+import payments from './009_payments';
 
 /**
  * Migration N, at index N - 1, produces schema version N. A migration is an array of statements,
@@ -20,4 +21,5 @@ export const MIGRATIONS = [
   starterTasks,
   startTimes,
   pickups,
+  payments,
 ];

@@ -1,13 +1,8 @@
 import { findDifferences, summarizeVersion } from '../../domain/backup/competitionCopies';
-import { getCompetitionData } from './competitionQueries';
+import { getCompetitionData, listStoredVersions } from './competitionQueries';
 
 export const exportCompetitions = (connection, { competitionIds }) =>
   competitionIds.map(competitionId => getCompetitionData(connection, { competitionId }));
-
-// The version with the same id comes first, then the original, then the copies from the oldest.
-const STORED_VERSIONS_SQL = `
-  SELECT id FROM competitions WHERE id = ? OR originId = ?
-  ORDER BY id <> ?, id <> originId, rowid`;
 
 /**
  * Compares `data`, one of a backup's `competitions`, with the stored versions of the same event.
@@ -19,8 +14,7 @@ export const compareWithStored = (connection, { data, competitions }) => {
   // A stored copy that has its own entry in the backup is compared with that entry.
   const hasOtherEntry = stored =>
     stored.id !== id && competitions.some(other => other.competition.id === stored.id);
-  const comparisons = connection
-    .executeSql(STORED_VERSIONS_SQL, [id, originId, id])
+  const comparisons = listStoredVersions(connection, { id, originId })
     .filter(stored => !hasOtherEntry(stored))
     .map(stored => getCompetitionData(connection, { competitionId: stored.id }))
     .map(storedData => ({

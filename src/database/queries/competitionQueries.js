@@ -1,3 +1,4 @@
+import { toBalanceSource } from '../balanceRecords';
 import { selectCollections } from '../records';
 import { selectRecords } from '../statements';
 
@@ -20,4 +21,23 @@ export const listCompetitions = connection =>
 export const getCompetitionData = (connection, { competitionId }) => {
   const [competition] = selectRecords(connection, 'competitions', { id: competitionId });
   return competition ? { competition, ...selectCollections(connection, competitionId) } : null;
+};
+
+/** Lists the versions of one event: that with the same `id`, the original, then the oldest copy. */
+export const listStoredVersions = (connection, { id, originId }) =>
+  connection.executeSql(
+    `SELECT id FROM competitions WHERE id = ? OR originId = ?
+      ORDER BY id <> ?, id <> originId, rowid`,
+    [id, originId, id],
+  );
+
+/**
+ * Returns toBalanceSource for a competition, or null after its deletion. `originId` finds it after
+ * an import has replaced it with a version that has another `id`.
+ */
+export const findBalanceSource = (connection, { id, originId }) => {
+  const [version] = listStoredVersions(connection, { id, originId });
+  return version
+    ? toBalanceSource(getCompetitionData(connection, { competitionId: version.id }))
+    : null;
 };

@@ -1,83 +1,154 @@
-import { calculateFeeStatus } from '../../domain/accounts/fees';
+import { sumBy } from 'es-toolkit/math';
+import { isAttending } from '../../domain/participants/attendance';
 import { accountEntrySchema } from '../../domain/records/accountEntry';
 import { broughtForwardSchema } from '../../domain/records/competition';
-import { createRefundSchema, feeAndPaymentSchema } from '../../domain/records/payment';
-import { requireAttendingParticipant } from '../assignmentRules';
+import {
+  amountPerPersonSchema,
+  createRefundSchema,
+  feeAndPaymentSchema,
+} from '../../domain/records/payment';
+import { MAX_AMOUNT } from '../../domain/rules/limits';
+import RefusalError from '../../domain/rules/RefusalError';
+import { formatDecimal } from '../../utils/currencies';
+import { carryBalanceForward, linkBalanceSource } from '../balanceRecords';
+import { requireFeeStatuses, requirePaymentStatus, storeFeeStatuses } from '../paymentRecords';
 import {
   deleteRecord,
   requireCompetition,
-  requireRecord,
   saveRecord,
   updateRecord,
   validateValues,
 } from '../records';
-import { deleteRecords, selectRecords, updateRecords } from '../statements';
+import { updateRecords } from '../statements';
+import { addParticipants, setAttendance } from './participantRepository';
 
-/** Sets the total held from `participant`. A total of 0 is stored as no payment. */
-const setPaidAmount = (connection, participant, amount) => {
-  const { competitionId, id: participantId, name: payerName } = participant;
-  if (amount === 0) {
-    deleteRecords(connection, 'payments', { participantId });
-    return;
+const assertAttending = status => {
+  if (!isAttending(status)) {
+    throw new RefusalError('NOT_ATTENDING', { name: status.name });
   }
-  const [payment] = selectRecords(connection, 'payments', { participantId });
-  saveRecord(
-    connection,
-    'payments',
-    { competitionId, id: payment?.id },
-    { participantId, payerName, amount, isKept: false },
-  );
 };
 
 export const setArrival = (connection, { competitionId, id, hasArrived }) =>
   updateRecord(connection, 'participants', { competitionId, id }, { hasArrived });
 
+export const setReceptionOrder = (connection, { competitionId, receptionOrder }) =>
+  updateRecords(connection, 'competitions', { id: competitionId }, { receptionOrder });
+
 /**
- * Records that an attending participant has paid what they owed, or got back what they overpaid.
- * Returns their name and their fee status before the write.
+ * Marks participant `id`, or without one a new participant with `values`, as attending and arrived.
+ * Money kept or charged for their absence counts towards their fee again. Returns their id.
  */
-export const settleFee = (connection, { competitionId, participantId }) => {
-  const participant = requireAttendingParticipant(connection, competitionId, participantId);
-  const [payment] = selectRecords(connection, 'payments', { participantId });
-  const status = calculateFeeStatus(
-    requireCompetition(connection, competitionId),
-    participant,
-    payment?.amount ?? 0,
-  );
-  setPaidAmount(
-    connection,
-    participant,
-    status.paidAmount + status.owedAmount - status.refundAmount,
-  );
-  return { name: participant.name, ...status };
-};
-
-/** Returns the participant's name. */
-export const saveFeeAndPayment = (connection, { competitionId, participantId, values }) => {
-  const participant = requireAttendingParticipant(connection, competitionId, participantId);
-  const { feeAmount, paidAmount } = validateValues(feeAndPaymentSchema, values);
-  updateRecords(connection, 'participants', { id: participantId }, { feeAmount });
-  setPaidAmount(connection, participant, paidAmount ?? 0);
-  return participant.name;
-};
-
-export const deletePayment = (connection, parameters) =>
-  deleteRecord(connection, 'payments', parameters);
-
-/** Refunds `values.refundAmount` to a payer who does not attend, and keeps the rest as income. */
-export const settleAbsenteePayment = (connection, { competitionId, id, values }) => {
-  const payment = requireRecord(connection, 'payments', { competitionId, id });
-  const { refundAmount } = validateValues(createRefundSchema(payment), values);
-  const amount = payment.amount - refundAmount;
-  if (amount === 0) {
-    deleteRecords(connection, 'payments', { id });
-  } else {
-    updateRecords(connection, 'payments', { id }, { amount, isKept: true });
+export const addWalkIn = (connection, { competitionId, id: listedId, values }) => {
+  const id = listedId ?? addParticipants(connection, { competitionId, valuesList: [values] })[0];
+  const [status] = requireFeeStatuses(connection, competitionId, [id]);
+  if (!isAttending(status)) {
+    storeFeeStatuses(connection, competitionId, [
+      { ...status, keptAmount: 0, cancellationFeeAmount: 0 },
+    ]);
+    setAttendance(connection, { competitionId, ids: [id], attendance: 'attending' });
   }
+  setArrival(connection, { competitionId, id, hasArrived: true });
+  return id;
+};
+
+export const markNoShow = (connection, { competitionId, id }) => {
+  setArrival(connection, { competitionId, id, hasArrived: false });
+  setAttendance(connection, { competitionId, ids: [id], attendance: 'declined' });
+};
+
+/**
+ * Adds `values.amount` to what each of the participants `ids` has paid. Null adds what each still
+ * owes. Returns the total `amount` added, and the `payerCount`.
+ */
+export const recordPayments = (connection, { competitionId, ids, values }) => {
+  const { amount } = validateValues(amountPerPersonSchema, values);
+  const getAddedAmount = status => amount ?? status.owedAmount;
+  const statuses = requireFeeStatuses(connection, competitionId, ids);
+  statuses.filter(status => status.cancellationFeeAmount === 0).forEach(assertAttending);
+
+  const payers = statuses
+    .filter(status => getAddedAmount(status) > 0)
+    .map(status => ({ ...status, paidAmount: status.paidAmount + getAddedAmount(status) }));
+  const payerOverLimit = payers.find(status => status.paidAmount > MAX_AMOUNT);
+  if (payerOverLimit) {
+    throw new RefusalError('PAYMENT_TOO_LARGE', {
+      name: payerOverLimit.name,
+      max: formatDecimal(MAX_AMOUNT, requireCompetition(connection, competitionId).currency),
+    });
+  }
+  storeFeeStatuses(connection, competitionId, payers);
+  return { amount: sumBy(payers, getAddedAmount), payerCount: payers.length };
+};
+
+/** Records that a participant has paid what they owed. */
+export const settleFee = (connection, { competitionId, participantId }) =>
+  recordPayments(connection, { competitionId, ids: [participantId], values: { amount: null } });
+
+/** Gives the participants `ids` their own fee, `values.amount`. Null restores the standard fee. */
+export const setOwnFees = (connection, { competitionId, ids, values }) => {
+  const { amount: feeAmount } = validateValues(amountPerPersonSchema, values);
+  requireFeeStatuses(connection, competitionId, ids);
+  updateRecords(connection, 'participants', { competitionId, id: ids }, { feeAmount });
+};
+
+/**
+ * Charges the declined participants `ids` the cancellation fee `values.amount`, or with null none.
+ * A new fee replaces an earlier decision to keep their money.
+ */
+export const setCancellationFees = (connection, { competitionId, ids, values }) => {
+  const cancellationFeeAmount = validateValues(amountPerPersonSchema, values).amount ?? 0;
+  const statuses = requireFeeStatuses(connection, competitionId, ids);
+  const refusedStatus = statuses.find(status => status.attendance !== 'declined');
+  if (refusedStatus) {
+    throw new RefusalError('NOT_DECLINED', { name: refusedStatus.name });
+  }
+  storeFeeStatuses(
+    connection,
+    competitionId,
+    statuses
+      .filter(status => status.cancellationFeeAmount !== cancellationFeeAmount)
+      .map(status => ({ ...status, cancellationFeeAmount, keptAmount: 0 })),
+  );
+};
+
+/** Returns the participant's name. A new total cancels a decision to keep an overpayment. */
+export const saveFeeAndPayment = (connection, { competitionId, participantId, values }) => {
+  const [status] = requireFeeStatuses(connection, competitionId, [participantId]);
+  assertAttending(status);
+  const { feeAmount, paidAmount } = validateValues(feeAndPaymentSchema, values);
+  const keptAmount = paidAmount === status.paidAmount ? status.keptAmount : 0;
+  updateRecords(connection, 'participants', { id: participantId }, { feeAmount });
+  storeFeeStatuses(connection, competitionId, [
+    { ...status, paidAmount: paidAmount ?? 0, keptAmount },
+  ]);
+  return status.name;
+};
+
+/** Removes the money of the payment `id`, and returns that amount. A cancellation fee stays due. */
+export const deletePayment = (connection, { competitionId, id }) => {
+  const status = requirePaymentStatus(connection, competitionId, id);
+  storeFeeStatuses(connection, competitionId, [{ ...status, paidAmount: 0, keptAmount: 0 }]);
+  return status.paidAmount;
+};
+
+/**
+ * Refunds `values.refundAmount` of the money above the payer's fee, and keeps the rest as income.
+ * Returns the payer's `name` and the `keptAmount`.
+ */
+export const settleRefund = (connection, { competitionId, id, values }) => {
+  const status = requirePaymentStatus(connection, competitionId, id);
+  const { refundAmount } = validateValues(createRefundSchema(status), values);
+  const keptAmount = status.keptAmount + status.refundAmount - refundAmount;
+  storeFeeStatuses(connection, competitionId, [
+    { ...status, paidAmount: status.paidAmount - refundAmount, keptAmount },
+  ]);
+  return { name: status.name, keptAmount };
 };
 
 export const markPaymentForRefund = (connection, { competitionId, id }) =>
-  updateRecord(connection, 'payments', { competitionId, id }, { isKept: false });
+  storeFeeStatuses(connection, competitionId, [
+    { ...requirePaymentStatus(connection, competitionId, id), keptAmount: 0 },
+  ]);
 
 export const setBroughtForward = (connection, { competitionId, values }) => {
   requireCompetition(connection, competitionId);
@@ -88,6 +159,14 @@ export const setBroughtForward = (connection, { competitionId, values }) => {
     { ...validateValues(broughtForwardSchema, values), updatedAt: new Date().toISOString() },
   );
 };
+
+/** `source` is a result of findBalanceSource. */
+export const acceptSourceBalance = (connection, { competitionId, source }) =>
+  carryBalanceForward(connection, source, requireCompetition(connection, competitionId));
+
+/** Keeps the amount brought forward, although the balance of `source` has changed. */
+export const declineSourceBalance = (connection, { competitionId, source }) =>
+  linkBalanceSource(connection, competitionId, source);
 
 export const saveAccountEntry = (connection, { competitionId, id, values }) =>
   saveRecord(

@@ -1,14 +1,11 @@
 import { omit } from 'es-toolkit/object';
 import { v4 as createId } from 'uuid';
-import { calculateAccounts } from '../../domain/accounts/accounts';
 import { changeCurrency } from '../../domain/competition/changeCurrency';
 import { copyRecordsForDuplicate } from '../../domain/competition/copyRecords';
 import { assertStartsAllowed, recalculateStarts } from '../../domain/groups/startTimes';
 import { competitionSchema } from '../../domain/records/competition';
-import { MAX_AMOUNT } from '../../domain/rules/limits';
-import RefusalError from '../../domain/rules/RefusalError';
-import { formatDecimal } from '../../utils/currencies';
 import { toDateString } from '../../utils/dateTime';
+import { carryBalanceForward, toBalanceSource } from '../balanceRecords';
 import { requireCompetition, requireCompetitionData, validateValues } from '../records';
 import {
   deleteRecords,
@@ -74,22 +71,6 @@ export const updateCompetition = (
   upsertRecords(connection, 'groups', groups);
 };
 
-const carryBalanceForward = (connection, sourceData, { id: targetId, currency }) => {
-  if (currency !== sourceData.competition.currency) {
-    throw new RefusalError('BALANCE_IN_OTHER_CURRENCY');
-  }
-  const { balanceAmount } = calculateAccounts(sourceData);
-  if (Math.abs(balanceAmount) > MAX_AMOUNT) {
-    throw new RefusalError('BALANCE_TOO_LARGE', { max: formatDecimal(MAX_AMOUNT, currency) });
-  }
-  updateRecords(
-    connection,
-    'competitions',
-    { id: targetId },
-    { broughtForwardAmount: balanceAmount },
-  );
-};
-
 /**
  * Creates a competition with the details `values` and the reset records of `competitionId`. With
  * `shouldCarryBalance`, its accounts open with the closing balance of `competitionId`. No task is
@@ -106,7 +87,7 @@ export const duplicateCompetition = (
     insertRecords(connection, collection, records);
   }
   if (shouldCarryBalance) {
-    carryBalanceForward(connection, sourceData, duplicate);
+    carryBalanceForward(connection, toBalanceSource(sourceData), duplicate);
   }
   return duplicate.id;
 };

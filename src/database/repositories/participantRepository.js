@@ -63,6 +63,7 @@ export const markTravelsIndependently = (connection, { competitionId, ids }) => 
 /** Returns the deleted participant. Their payment stays, under their latest name. */
 export const deleteParticipant = (connection, { competitionId, id }) => {
   const participant = requireRecord(connection, 'participants', { competitionId, id });
+  deleteRecords(connection, 'payments', { participantId: id, amount: 0 });
   updateRecords(connection, 'payments', { participantId: id }, { payerName: participant.name });
   deleteRecords(connection, 'participants', { id });
   return participant;

@@ -1,16 +1,17 @@
-import { groupBy } from 'es-toolkit/array';
+import { groupBy, partition } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
-import { sumPrizeCosts } from '../prizes/prizes';
-import { listAbsenteePayments, listFeeStatuses } from './fees';
+import { isAttending } from '../participants/attendance';
+import { countUnpricedPrizes, sumPrizeCosts } from '../prizes/prizes';
+import { listFeeStatuses } from './fees';
 
 export const calculateEntryAmount = ({ unitAmount, quantity }) => unitAmount * quantity;
 
 /**
- * Totals one amount per person, without the zeros. `breakdown` has the number of people for each
- * distinct amount, highest amount first.
+ * Totals the amount `field` of `feeStatuses`, without the zeros. `breakdown` has the number of
+ * people for each distinct amount, highest amount first.
  */
-const summarizeAmounts = amounts => {
-  const positiveAmounts = amounts.filter(amount => amount > 0);
+const summarizeAmounts = (feeStatuses, field) => {
+  const positiveAmounts = feeStatuses.map(status => status[field]).filter(amount => amount > 0);
   const breakdown = Object.values(groupBy(positiveAmounts, amount => amount))
     .map(equalAmounts => ({ unitAmount: equalAmounts[0], quantity: equalAmounts.length }))
     .sort((first, second) => second.unitAmount - first.unitAmount);
@@ -28,44 +29,40 @@ const summarizeAmounts = amounts => {
 export const calculateAccounts = data => {
   const { broughtForwardAmount } = data.competition;
   const feeStatuses = listFeeStatuses(data);
-  const absenteePayments = listAbsenteePayments(data);
+  const [attendees, absentees] = partition(feeStatuses, isAttending);
   const incomeEntries = data.accountEntries.filter(entry => entry.kind === 'income');
   const expenseEntries = data.accountEntries.filter(entry => entry.kind === 'expense');
 
-  const fees = summarizeAmounts(feeStatuses.map(status => status.paidAmount - status.refundAmount));
-  const keptFees = summarizeAmounts(
-    absenteePayments.filter(payment => payment.isKept).map(payment => payment.amount),
-  );
-  const uncollectedFees = summarizeAmounts(feeStatuses.map(status => status.owedAmount));
-  const refunds = summarizeAmounts([
-    ...feeStatuses.map(status => status.refundAmount),
-    ...absenteePayments.filter(payment => !payment.isKept).map(payment => payment.amount),
-  ]);
+  const paymentIncome = {
+    fees: summarizeAmounts(attendees, 'feeIncomeAmount'),
+    cancellationFees: summarizeAmounts(absentees, 'feeIncomeAmount'),
+    keptFees: summarizeAmounts(absentees, 'keptAmount'),
+    keptOverpayments: summarizeAmounts(attendees, 'keptAmount'),
+  };
+  const uncollectedFees = summarizeAmounts(feeStatuses, 'owedAmount');
+  const refunds = summarizeAmounts(feeStatuses, 'refundAmount');
 
   const prizeAmount = sumPrizeCosts(data.prizes);
   const incomeAmount =
     broughtForwardAmount +
-    fees.amount +
-    keptFees.amount +
+    sumBy(Object.values(paymentIncome), total => total.amount) +
     sumBy(incomeEntries, calculateEntryAmount);
   const expenseAmount = prizeAmount + sumBy(expenseEntries, calculateEntryAmount);
   const balanceAmount = incomeAmount - expenseAmount;
-  const expectedBalanceAmount = balanceAmount + uncollectedFees.amount;
 
   return {
     broughtForwardAmount,
-    fees,
-    keptFees,
+    ...paymentIncome,
     uncollectedFees,
     refunds,
     incomeEntries,
     expenseEntries,
     prizeAmount,
+    unpricedPrizeCount: countUnpricedPrizes(data.prizes),
     incomeAmount,
     expenseAmount,
     balanceAmount,
     expectedIncomeAmount: incomeAmount + uncollectedFees.amount,
-    expectedBalanceAmount,
-    prizeBudgetAmount: expectedBalanceAmount + prizeAmount,
+    expectedBalanceAmount: balanceAmount + uncollectedFees.amount,
   };
 };

@@ -9,57 +9,76 @@ export const FEE_FIELDS = {
   party_only: 'partyOnlyFeeAmount',
 };
 
+const NO_PAYMENT = { id: null, amount: 0, keptAmount: 0, cancellationFeeAmount: 0 };
+
 /** Returns what `competition` charges a participant without a fee of their own, or null. */
 export const getStandardFee = (competition, { participation }) =>
   competition[FEE_FIELDS[participation]] ?? competition.feeAmount;
 
 /**
- * Compares the `paidAmount` of an attending participant with their fee. `feeAmount` is null when neither
- * they nor the competition have one; nothing is then owed or to refund.
+ * Divides `paidAmount` into `feeIncomeAmount`, `keptAmount` and `refundAmount`, in that order. With
+ * a null `feeAmount`, all of it is fee income and nothing is owed.
  */
-export const calculateFeeStatus = (competition, participant, paidAmount) => {
-  const feeAmount = participant.feeAmount ?? getStandardFee(competition, participant);
-  const differenceAmount = feeAmount === null ? 0 : paidAmount - feeAmount;
+const dividePaidAmount = (paidAmount, feeAmount, maxKeptAmount) => {
+  const dueAmount = feeAmount ?? paidAmount;
+  const feeIncomeAmount = Math.min(paidAmount, dueAmount);
+  const keptAmount = Math.min(paidAmount - feeIncomeAmount, maxKeptAmount);
   return {
     feeAmount,
     paidAmount,
-    owedAmount: Math.max(0, -differenceAmount),
-    refundAmount: Math.max(0, differenceAmount),
+    feeIncomeAmount,
+    keptAmount,
+    refundAmount: paidAmount - feeIncomeAmount - keptAmount,
+    owedAmount: dueAmount - feeIncomeAmount,
   };
 };
 
-export const isFullyPaid = ({ paidAmount, owedAmount }) => paidAmount > 0 && owedAmount === 0;
+/** The `feeAmount` of someone who does not attend is their cancellation fee, or 0. */
+const calculateFeeStatus = (competition, participant, payment = NO_PAYMENT) => {
+  const { id, name, attendance } = participant;
+  const cancellationFeeAmount = attendance === 'declined' ? payment.cancellationFeeAmount : 0;
+  const feeAmount = isAttending(participant)
+    ? (participant.feeAmount ?? getStandardFee(competition, participant))
+    : cancellationFeeAmount;
+  return {
+    id,
+    participantId: id,
+    paymentId: payment.id,
+    name,
+    attendance,
+    cancellationFeeAmount,
+    ...dividePaidAmount(payment.amount, feeAmount, payment.keptAmount),
+  };
+};
 
-export const isExempt = ({ feeAmount, paidAmount }) => feeAmount === 0 && paidAmount === 0;
+/** A deleted payer owes nothing. What they paid of a cancellation fee stays income, as money kept. */
+const calculateDeletedPayerStatus = payment => ({
+  id: payment.id,
+  participantId: null,
+  paymentId: payment.id,
+  name: payment.payerName,
+  attendance: null,
+  cancellationFeeAmount: 0,
+  ...dividePaidAmount(payment.amount, 0, payment.keptAmount + payment.cancellationFeeAmount),
+});
 
-/** Returns the `id`, `name` and fee status of each attending participant. */
+/** Returns the fee status of each participant, and then of each payer who has been deleted. */
 export const listFeeStatuses = ({ competition, participants, payments }) => {
   const paymentsByParticipantId = indexBy(payments, 'participantId');
-  return participants.filter(isAttending).map(participant => {
-    const payment = paymentsByParticipantId.get(participant.id);
-    return {
-      id: participant.id,
-      name: participant.name,
-      paymentId: payment?.id ?? null,
-      ...calculateFeeStatus(competition, participant, payment?.amount ?? 0),
-    };
-  });
+  return [
+    ...participants.map(participant =>
+      calculateFeeStatus(competition, participant, paymentsByParticipantId.get(participant.id)),
+    ),
+    ...payments.filter(payment => payment.participantId === null).map(calculateDeletedPayerStatus),
+  ];
 };
 
-/**
- * Lists the payments of people who do not attend. Each is to refund in full unless `isKept`.
- * `payerStatus` is "undecided", "declined" or "deleted".
- */
-export const listAbsenteePayments = ({ participants, payments }) => {
-  const participantsById = indexBy(participants, 'id');
-  return payments
-    .map(payment => {
-      const payer = participantsById.get(payment.participantId);
-      return {
-        ...payment,
-        payerName: payer?.name ?? payment.payerName,
-        payerStatus: payer?.attendance ?? 'deleted',
-      };
-    })
-    .filter(payment => payment.payerStatus !== 'attending');
-};
+export const owesMoney = ({ owedAmount }) => owedAmount > 0;
+
+export const isUnpaid = status => owesMoney(status) && status.paidAmount === 0;
+
+export const isPartPaid = status => owesMoney(status) && status.paidAmount > 0;
+
+export const isFullyPaid = status => !owesMoney(status) && status.paidAmount > 0;
+
+export const isExempt = ({ feeAmount, paidAmount }) => feeAmount === 0 && paidAmount === 0;

@@ -60,6 +60,12 @@ export const competitionTable = {
     id: idField,
     originId: idField,
     participantOrder: createEnumField(Object.keys(PARTICIPANT_ORDERS)),
+    receptionOrder: createEnumField(['reading', 'start_time']),
+    // The competition whose balance was brought forward. It may be deleted or on another phone.
+    balanceSourceId: createTextField(),
+    balanceSourceOriginId: createTextField(),
+    // Its balance when last accepted or declined. That is in its currency, so it is never rescaled.
+    acknowledgedSourceBalance: createIntegerField(Number.MIN_SAFE_INTEGER, Number.MAX_SAFE_INTEGER),
     createdAt: timestampField.required(),
     updatedAt: timestampField.required(),
   }),

@@ -3,7 +3,14 @@ import { LANGUAGES } from '../../utils/languages';
 import { createEnumField, createTextField, idField } from '../fields/fieldSchemas';
 import { MAX_NOTE_LENGTH } from '../rules/limits';
 
-export const MESSAGE_TYPES = ['final_details', 'invitation', 'reminder', 'change_notice', 'thanks'];
+export const MESSAGE_TYPES = [
+  'final_details',
+  'invitation',
+  'reminder',
+  'payment_reminder',
+  'change_notice',
+  'thanks',
+];
 
 /** The organiser's own opening and closing for one message type in one language. */
 export const messageTemplateSchema = object({

@@ -5,18 +5,38 @@ import { formatHeading, joinLines, joinParagraphs } from '../../utils/plainText'
 import { describeDonations, listDonations } from '../prize/prizeTexts';
 import { listBalanceNotes, listExpenseLines, listIncomeLines } from './ledgerLines';
 
-const isReported = line => line.isEntry || line.amount !== 0;
+const isReported = line => line.isEntry || line.amount !== 0 || Boolean(line.detail);
+
+/** Before the competition's date the report is a forecast, as the Accounts screen is. */
+const isProvisional = ({ competition }, today) => today < competition.date;
+
+const getExpectedTotals = (accounts, t) => ({
+  income: { label: t('accounts.expectedIncome'), amount: accounts.expectedIncomeAmount },
+  balance: { label: t('accounts.provisionalBalance'), amount: accounts.expectedBalanceAmount },
+});
+
+const getActualTotals = ({ incomeAmount, balanceAmount }, t) => ({
+  income: { label: t('accounts.totalIncome'), amount: incomeAmount },
+  balance: {
+    label: balanceAmount < 0 ? t('accounts.closingDeficit') : t('accounts.closingBalance'),
+    amount: balanceAmount,
+  },
+});
 
 const buildReport = (data, locale, today) => {
   const { t, formatDate } = locale;
   const { organizerName } = data.competition;
   const accounts = calculateAccounts(data);
+  const isForecast = isProvisional(data, today);
+  const { income, balance } = isForecast
+    ? getExpectedTotals(accounts, t)
+    : getActualTotals(accounts, t);
   return {
     sections: [
       {
         heading: t('accounts.income'),
-        lines: listIncomeLines(accounts, locale).filter(isReported),
-        total: { label: t('accounts.totalIncome'), amount: accounts.incomeAmount },
+        lines: listIncomeLines(accounts, locale, isForecast).filter(isReported),
+        total: income,
       },
       {
         heading: t('accounts.expenses'),
@@ -24,12 +44,8 @@ const buildReport = (data, locale, today) => {
         total: { label: t('accounts.totalExpenses'), amount: accounts.expenseAmount },
       },
     ],
-    balance: {
-      label:
-        accounts.balanceAmount < 0 ? t('accounts.closingDeficit') : t('accounts.closingBalance'),
-      amount: accounts.balanceAmount,
-    },
-    notes: listBalanceNotes(accounts, locale),
+    balance,
+    notes: listBalanceNotes(accounts, locale, isForecast),
     signature: [
       formatDate(today),
       organizerName && t('accounts.treasurer', { name: organizerName }),
@@ -37,10 +53,15 @@ const buildReport = (data, locale, today) => {
   };
 };
 
+export const composeReportSubject = (data, { t }, today) =>
+  t(isProvisional(data, today) ? 'accounts.text.provisionalSubject' : 'accounts.text.subject', {
+    name: data.competition.name,
+  });
+
 /** Returns text without space-aligned columns, which a chat app's font would misalign. */
 export const composeReportText = (data, locale, today) => {
   const { t, formatDate, formatAmount } = locale;
-  const { name, date, courseName } = data.competition;
+  const { date, courseName } = data.competition;
   const { sections, balance, notes, signature } = buildReport(data, locale, today);
   const formatLine = ({ label, detail, amount }) =>
     t(detail ? 'accounts.text.detailedLine' : 'accounts.text.line', {
@@ -51,7 +72,7 @@ export const composeReportText = (data, locale, today) => {
 
   const donations = describeDonations(locale, data.prizes);
   return joinParagraphs([
-    joinLines(t('accounts.text.subject', { name }), formatDate(date), courseName),
+    joinLines(composeReportSubject(data, locale, today), formatDate(date), courseName),
     ...sections.map(({ heading, lines, total }) =>
       joinLines(formatHeading(heading), ...[...lines, total].map(formatLine)),
     ),
@@ -80,7 +101,7 @@ export const buildReportSheet = (data, locale, today) => {
   const donations = listDonations(locale, data.prizes);
 
   return {
-    title: t('accounts.report'),
+    title: isProvisional(data, today) ? t('accounts.provisionalReport') : t('accounts.report'),
     tables: [
       {
         columns: [

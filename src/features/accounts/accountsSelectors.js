@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { calculateAccounts } from '../../domain/accounts/accounts';
-import { listAbsenteePayments, listFeeStatuses } from '../../domain/accounts/fees';
+import { listFeeStatuses } from '../../domain/accounts/fees';
+import { indexBy } from '../../utils/collections';
 import { createListSelector } from '../core/createListSelector';
 import { selectCompetitionData } from '../core/selectors';
 
@@ -13,11 +14,15 @@ export const selectAccounts = createSelector([selectCompetitionData], data =>
 
 export const selectFeeStatuses = createSelector([selectCompetitionData], listFeeStatuses);
 
-export const selectOverpaidStatuses = createListSelector([selectFeeStatuses], statuses =>
-  statuses.filter(status => status.refundAmount > 0),
+export const selectFeeStatusesById = createSelector([selectFeeStatuses], statuses =>
+  indexBy(statuses, 'id'),
 );
 
-export const selectAbsenteePayments = createListSelector(
-  [selectCompetitionData],
-  listAbsenteePayments,
+export const selectFeeStatus = (state, id) => selectFeeStatusesById(state).get(id);
+
+/** The fee statuses with money to refund, money kept or a cancellation fee. */
+export const selectExceptionalStatuses = createListSelector([selectFeeStatuses], statuses =>
+  statuses.filter(
+    status => status.refundAmount + status.keptAmount + status.cancellationFeeAmount > 0,
+  ),
 );

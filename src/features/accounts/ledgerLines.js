@@ -1,5 +1,6 @@
 // The lines of the accounts, for both the screen and the report. A line is
 // `{ id, label, detail?, amount }`. A derived line also has the `routeName` where it is changed.
+import { compact } from 'es-toolkit/array';
 import { calculateEntryAmount } from '../../domain/accounts/accounts';
 
 const describeBreakdown = ({ breakdown }, { t, formatAmount, formatList }) =>
@@ -10,7 +11,7 @@ const describeBreakdown = ({ breakdown }, { t, formatAmount, formatList }) =>
   );
 
 /** `id` is the key of a per-person total in `accounts`. */
-export const buildFeeLine = (id, accounts, locale) => ({
+const buildFeeLine = (id, accounts, locale) => ({
   id,
   label: locale.t(`accounts.lines.${id}`),
   detail: describeBreakdown(accounts[id], locale),
@@ -25,7 +26,8 @@ const buildEntryLine = (entry, { formatAmount }) => ({
   amount: calculateEntryAmount(entry),
 });
 
-export const listIncomeLines = (accounts, locale) =>
+/** With `isForecast`, the fees still to collect are a line too. */
+export const listIncomeLines = (accounts, locale, isForecast) =>
   [
     {
       id: 'broughtForward',
@@ -34,7 +36,14 @@ export const listIncomeLines = (accounts, locale) =>
       amount: accounts.broughtForwardAmount,
     },
     { ...buildFeeLine('fees', accounts, locale), routeName: 'Reception' },
-    accounts.keptFees.amount > 0 && buildFeeLine('keptFees', accounts, locale),
+    isForecast &&
+      accounts.uncollectedFees.amount > 0 && {
+        ...buildFeeLine('uncollectedFees', accounts, locale),
+        routeName: 'Reception',
+      },
+    ...['cancellationFees', 'keptFees', 'keptOverpayments']
+      .filter(id => accounts[id].amount > 0)
+      .map(id => buildFeeLine(id, accounts, locale)),
     ...accounts.incomeEntries.map(entry => buildEntryLine(entry, locale)),
   ].filter(Boolean);
 
@@ -43,6 +52,10 @@ export const listExpenseLines = (accounts, locale) => [
     id: 'prizes',
     routeName: 'Prizes',
     label: locale.t('accounts.lines.prizes'),
+    detail:
+      accounts.unpricedPrizeCount > 0
+        ? locale.t('prize.unknownCostCount', { count: accounts.unpricedPrizeCount })
+        : '',
     amount: accounts.prizeAmount,
   },
   ...accounts.expenseEntries.map(entry => buildEntryLine(entry, locale)),
@@ -55,8 +68,15 @@ export const describeExcludedAmount = (key, accounts, { t, formatAmount }) =>
     count: accounts[key].personCount,
   });
 
-/** Describes, without names, the money that the balance excludes. */
-export const listBalanceNotes = (accounts, locale) =>
-  ['uncollectedFees', 'refunds']
-    .filter(key => accounts[key].amount > 0)
-    .map(key => describeExcludedAmount(key, accounts, locale));
+/** Returns null when every prize has a cost. */
+export const describeUnpricedPrizes = ({ unpricedPrizeCount: count }, { t }) =>
+  count > 0 ? t('accounts.balanceNotes.unpricedPrizes', { count }) : null;
+
+/** Describes, without names, what the balance or, with `isForecast`, the expected balance excludes. */
+export const listBalanceNotes = (accounts, locale, isForecast = false) =>
+  compact([
+    ...(isForecast ? ['refunds'] : ['uncollectedFees', 'refunds'])
+      .filter(key => accounts[key].amount > 0)
+      .map(key => describeExcludedAmount(key, accounts, locale)),
+    describeUnpricedPrizes(accounts, locale),
+  ]);

@@ -14,6 +14,7 @@ const FIELD_LABEL_KEYS = {
   currency: 'backup.differences.fee',
   feeAmount: 'backup.differences.fee',
   broughtForwardAmount: 'backup.differences.accounts',
+  acknowledgedSourceBalance: 'backup.differences.accounts',
 };
 
 const COLLECTION_LABEL_KEYS = {

@@ -1,8 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { listFeeStatuses } from '../../domain/accounts/fees';
 import { listPlayersNeedingSeat } from '../../domain/cars/seatDemand';
 import { buildSnapshot } from '../../domain/messages/sentSnapshot';
 import { compareSnapshots } from '../../domain/messages/snapshotChanges';
 import { buildPrizeViews } from '../../domain/prizes/prizes';
+import { indexBy } from '../../utils/collections';
 import {
   selectCarViews,
   selectCompetitionData,
@@ -49,6 +51,7 @@ export const selectMessageSource = createSelector(
     cars,
     waitingPlayers: listPlayersNeedingSeat(cars, unseatedPlayers),
     prizes: buildPrizeViews(data),
+    feeStatusesById: indexBy(listFeeStatuses(data), 'id'),
     unsentChanges,
   }),
 );

@@ -1,4 +1,6 @@
+import { owesMoney } from '../../domain/accounts/fees';
 import { isAttending, owesReply } from '../../domain/participants/attendance';
+import { MESSAGE_TYPES } from '../../domain/records/messageTemplate';
 
 /**
  * For each message type: the `optionalSections` that the organiser can switch off, the
@@ -24,6 +26,13 @@ export const MESSAGE_DEFINITIONS = {
     fixedSections: ['details', 'replyDeadline'],
     isRecipient: owesReply,
   },
+  payment_reminder: {
+    icon: 'email-alert-outline',
+    optionalSections: ['details', 'fee'],
+    fixedSections: ['feeExceptions'],
+    isRecipient: ({ id }, { feeStatusesById }) => owesMoney(feeStatusesById.get(id)),
+    isHiddenWithoutRecipients: true,
+  },
   change_notice: {
     icon: 'swap-horizontal',
     optionalSections: [],
@@ -43,4 +52,11 @@ export const MESSAGE_DEFINITIONS = {
 export const listRecipients = (source, messageType) =>
   source.participants.filter(participant =>
     MESSAGE_DEFINITIONS[messageType].isRecipient(participant, source),
+  );
+
+export const listOfferedTypes = source =>
+  MESSAGE_TYPES.filter(
+    type =>
+      !MESSAGE_DEFINITIONS[type].isHiddenWithoutRecipients ||
+      listRecipients(source, type).length > 0,
   );

@@ -1,5 +1,6 @@
 import { isAttending } from '../../domain/participants/attendance';
 import { PARTICIPATIONS } from '../../domain/records/participant';
+import { selectFeeStatus } from '../accounts/accountsSelectors';
 import { getParticipationLabel } from '../core/labels';
 import { selectCustomFields } from '../core/selectors';
 import { listWaitingListItems } from './listWaitingListItems';
@@ -24,9 +25,36 @@ const listCustomFieldItems = ({ t, ids, state, navigation }) =>
     onPress: () => navigation.navigate('CustomValueForm', { id, participantIds: ids }),
   }));
 
+/** Someone who does not attend can pay only a cancellation fee. */
+export const listPaymentItems = ({ t, people, ids, state, navigation }) => {
+  const canPay = person =>
+    isAttending(person) || selectFeeStatus(state, person.id).cancellationFeeAmount > 0;
+  const toItem = (kind, icon) => ({
+    icon,
+    label: t(`accounts.amountForms.${kind}.action`),
+    onPress: () => navigation.navigate('AmountForm', { kind, ids, closedScreenCount: 2 }),
+  });
+  const refusedPerson = people.find(person => !canPay(person));
+  return [
+    toItem('fee', 'tag-outline'),
+    {
+      ...toItem('payment', 'cash-plus'),
+      isDisabled: refusedPerson !== undefined,
+      detail: refusedPerson && t('refusal.NOT_ATTENDING', { name: refusedPerson.name }),
+    },
+    people.every(({ attendance }) => attendance === 'declined') &&
+      toItem('cancellationFee', 'cash-clock'),
+  ];
+};
+
 /**
  * The selection screen's "More actions". Each function returns menu items, given the locale and
  * `{ people, ids, state, navigation, saveAndReturn }`. An item either passes a createSelectionThunk
  * write to `saveAndReturn`, or opens a form that closes both screens, as CustomValueForm does.
  */
-export const SELECTION_ACTIONS = [listParticipationItems, listWaitingItems, listCustomFieldItems];
+export const SELECTION_ACTIONS = [
+  listPaymentItems,
+  listParticipationItems,
+  listWaitingItems,
+  listCustomFieldItems,
+];

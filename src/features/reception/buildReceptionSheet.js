@@ -2,9 +2,9 @@ import { sumBy } from 'es-toolkit/math';
 import { isExempt, isFullyPaid } from '../../domain/accounts/fees';
 import { countAttendees, isAttending, joinsOnePart } from '../../domain/participants/attendance';
 import { canSortByReading } from '../../domain/participants/participantOrder';
+import { describePaymentDifference } from '../accounts/paymentLabels';
 import { describeHeadCounts, getParticipationLabel, getTeeName, joinDetails } from '../core/labels';
 import { getCustomFieldLayout } from '../sheet/customFieldLayout';
-import { describePaymentDifference } from './describePaymentDifference';
 import { selectReceptionRows } from './receptionSelectors';
 
 const CHECK_MARK = '✓';

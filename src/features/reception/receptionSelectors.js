@@ -1,6 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { sumBy } from 'es-toolkit/math';
 import { pick } from 'es-toolkit/object';
+import { isPartPaid, isUnpaid } from '../../domain/accounts/fees';
+import { isAttending } from '../../domain/participants/attendance';
 import { sortByReading } from '../../domain/participants/participantOrder';
 import { indexBy } from '../../utils/collections';
 import { selectFeeStatuses } from '../accounts/accountsSelectors';
@@ -15,11 +17,11 @@ import {
 const GROUP_FIELDS = ['number', 'startTime', 'side', 'holeLabel'];
 
 const selectPlayerNames = createListSelector([selectAttendees], players =>
-  players.map(({ id, name, reading, customValues }) => ({ id, name, reading, customValues })),
+  players.map(({ id, name, reading }) => ({ id, name, reading })),
 );
 
-/** Depends on the searched texts alone, so a check-in neither sorts nor searches the list again. */
-export const selectSortedPlayerNames = createSelector(
+/** Depends on the names alone, so a check-in does not collate them again. */
+const selectSortedPlayerNames = createSelector(
   [selectPlayerNames, (_state, language) => language],
   sortByReading,
 );
@@ -42,13 +44,24 @@ export const selectReceptionRows = createListSelector(
   },
 );
 
+/**
+ * A row for everyone who does not attend, including deleted payers. Its `id` differs from that of
+ * their row as a walk-in, so that a filter shows the latter as new.
+ */
+export const selectAbsenteeRows = createListSelector([selectFeeStatuses], feeStatuses =>
+  feeStatuses
+    .filter(status => !isAttending(status))
+    .map(feeStatus => ({ id: `absent:${feeStatus.id}`, feeStatus })),
+);
+
 /** `paidAmount` is the cash held, so it includes what is not yet refunded to those who declined. */
 export const selectReceptionTotals = createSelector(
   [selectAttendees, selectFeeStatuses, selectCompetitionData],
   (players, feeStatuses, { payments }) => ({
     playerCount: players.length,
     arrivedCount: players.filter(player => player.hasArrived).length,
-    unpaidCount: feeStatuses.filter(status => status.owedAmount > 0).length,
+    unpaidCount: feeStatuses.filter(isUnpaid).length,
+    partPaidCount: feeStatuses.filter(isPartPaid).length,
     paidAmount: sumBy(payments, payment => payment.amount),
     owedAmount: sumBy(feeStatuses, status => status.owedAmount),
   }),

@@ -23,7 +23,7 @@ export const seedPreparedCompetition = async playerCount => {
   });
   write('settleFee', { participantId: ids.at(-1) });
   write('setAttendance', { ids: [ids.at(-1)], attendance: 'declined' });
-  write('settleAbsenteePayment', { id: getData().payments[0].id, values: { refundAmount: 0 } });
+  write('settleRefund', { id: getData().payments[0].id, values: { refundAmount: 0 } });
 
   const firstGroupId = write('addGroup');
   for (const pairIndex of range(playerCount / 6)) {

@@ -110,7 +110,7 @@ test.each([
   ['tasks', 'doneAt', '2027-13-01T00:00:00.000Z'],
   ['sentSnapshots', 'content', '{"details":'],
   ['sentSnapshots', 'content', '{"players":[],"groups":[],"cars":[]}'],
-  ['payments', 'amount', 0],
+  ['payments', 'amount', -1],
 ])('a record of %s whose %s is %j is refused with its path', (collection, field, value) => {
   expect(() =>
     parseEditedBackup(file =>

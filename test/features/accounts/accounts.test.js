@@ -18,10 +18,26 @@ const renderAccounts = async (seed, now = COMPETITION_DAY) => {
   return app;
 };
 
-test('before the day it shows the expected balance and the prize budget', async () => {
+test('before the day the expected balance is the one figure left for prizes', async () => {
   await renderAccounts({ prizeCosts: [3000] }, PREVIOUS_DAY);
   expect(screen.getByLabelText('Expected balance: ¥7,000')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Prize budget: ¥10,000')).toBeOnTheScreen();
+  expect(screen.getByText(/for prizes|Prize budget/)).toHaveTextContent(
+    'Left for prizes once everyone has paid',
+  );
+});
+
+test('prizes without a cost are noted on the balance and on their line', async () => {
+  await renderAccounts({ prizeCosts: [3000, null, null] });
+  expect(screen.getByText('Not in the balance: 2 prizes not priced')).toBeOnTheScreen();
+  expect(screen.getByText('2 not priced')).toBeOnTheScreen();
+});
+
+test('saving the amount brought forward names it in a toast', async () => {
+  await renderAccounts();
+  await pressControls('Brought forward');
+  await fillField('Amount (yen)', '8400');
+  await pressControls('Save');
+  expect(screen.getByText('Saved ¥8,400 as brought forward')).toBeOnTheScreen();
 });
 
 test('from the day it shows the actual balance apart from uncollected fees', async () => {
@@ -114,7 +130,7 @@ describe('refunds', () => {
     await swipeRow('Ann');
     await pressControls('Back', 'Accounts');
     expect(screen.getByRole('button', { name: 'Ann' })).toHaveTextContent(
-      /Deleted from participants¥5,000/,
+      /Deleted from participants ¥5,000 to refund/,
     );
   });
 });
@@ -152,6 +168,34 @@ Not in the balance: ¥5,000 to refund to 1 person
 
 Sat 15 May 2027
 Organiser: Kengo`);
+  });
+
+  const copyReport = async (seed, now) => {
+    const app = await renderAccounts(seed, now);
+    await pressControls('Accounts report', 'Copy');
+    return app.services.clipboard.readText();
+  };
+
+  test('before the day it has the expected balance, marked provisional', async () => {
+    expect(await copyReport({ prizeCosts: [3000] }, PREVIOUS_DAY))
+      .toBe(`Spring Cup: accounts report (provisional)
+Sat 15 May 2027
+
+■ Income
+Fees to collect: ¥10,000 (¥5,000 × 2)
+Expected income: ¥10,000
+
+■ Expenses
+Prizes: ¥3,000
+Total expenses: ¥3,000
+
+■ Expected balance (provisional): ¥7,000
+
+Fri 14 May 2027`);
+  });
+
+  test('it lists the prizes when none has a cost', async () => {
+    expect(await copyReport({ prizeCosts: [null, null] })).toContain('Prizes: ¥0 (2 not priced)');
   });
 
   test('the PDF gives the uncollected total without names', async () => {

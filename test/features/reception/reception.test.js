@@ -1,18 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { selectReceptionRows } from '../../../src/features/reception/receptionSelectors';
-import { fillField, getControl, pressControls, renderApp } from '../../support/renderApp';
+import { fillField, getControl, pressControls } from '../../support/renderApp';
 import { seedAccounts } from '../../support/seedAccounts';
-
-const renderReception = async seed => {
-  const app = await renderApp({ database: await seedAccounts(seed) });
-  await pressControls('Spring Cup', 'Check-in');
-  return app;
-};
-
-const listNames = () =>
-  screen
-    .queryAllByRole('checkbox', { name: /: Arrived$/ })
-    .map(checkbox => checkbox.props.accessibilityLabel.split(':')[0]);
+import { listNames, renderReception } from './renderReception';
 
 test('lists attending players in reading order', async () => {
   await renderReception({
@@ -97,15 +87,44 @@ test('Undo restores a removed payment to its payer', async () => {
 
 test('a partial payment shows what is still owed', async () => {
   await renderReception();
-  await pressControls('Ann');
+  await pressControls('Ann', 'Change fee or amount received');
   await fillField('Amount received (yen)', '３，０００円');
   await pressControls('Save');
-  expect(screen.getByText('¥2,000 still owed')).toBeOnTheScreen();
+  expect(screen.getByText('Part paid, ¥2,000 owed')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Unpaid 1', ['Ben']],
+  ['Part paid 1', ['Ann']],
+])('the filter %s lists %j', async (filter, expectedNames) => {
+  await renderReception({ payments: { Ann: 3000 } });
+  await pressControls(filter);
+  expect(listNames()).toEqual(expectedNames);
+});
+
+test('there is no Part paid filter until someone has paid part', async () => {
+  await renderReception();
+  expect(screen.queryByText('Part paid')).not.toBeOnTheScreen();
+});
+
+test('the money of someone who has declined has a row', async () => {
+  await renderReception({ payments: { Ben: 3000 }, declinedNames: ['Ben'] });
+  expect(getControl('Ben')).toHaveTextContent(/Declined ¥3,000 to refund¥3,000/);
+});
+
+test('by start time, the groups come first and party-only guests last', async () => {
+  const app = await renderReception({
+    players: [{ name: 'Ann', participation: 'party_only' }, 'Ben', 'Cy', 'Dee', 'Eve'],
+    groups: [['Eve', 'Dee'], ['Cy']],
+  });
+  await pressControls('Menu', 'Order by start time');
+  expect(listNames()).toEqual(['Dee', 'Eve', 'Cy', 'Ben', 'Ann']);
+  expect(app.getData().competition.receptionOrder).toBe('start_time');
 });
 
 test('a guest with a fee of 0 is not listed as unpaid', async () => {
   await renderReception();
-  await pressControls('Ann');
+  await pressControls('Ann', 'Change fee or amount received');
   await fillField('This person’s fee (yen)', '0');
   await pressControls('Save', 'Unpaid 1');
   expect(listNames()).toEqual(['Ben']);

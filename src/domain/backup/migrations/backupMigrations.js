@@ -1,6 +1,7 @@
 import { addCurrency } from './addCurrency';
 import { addGroupTees } from './addGroupTees';
 import { addGuestList } from './addGuestList';
+import { addKeptAmounts } from './addKeptAmounts';
 import { addPickups } from './addPickups';
 import { addPrizeWinners } from './addPrizeWinners';
 import { addRosterAliases } from './addRosterAliases';
@@ -19,6 +20,7 @@ export const BACKUP_MIGRATIONS = [
     identifyStarterTasks,
     addGroupTees,
     addPickups,
+    addKeptAmounts,
   ],
 ];
 

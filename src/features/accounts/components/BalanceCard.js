@@ -6,7 +6,7 @@ import IconText from '../../../components/text/IconText';
 import { useLocale } from '../../../i18n/locale';
 import { useStyles } from '../../../theme/theme';
 import { radius, spacing } from '../../../theme/tokens';
-import { describeExcludedAmount } from '../ledgerLines';
+import { describeExcludedAmount, describeUnpricedPrizes } from '../ledgerLines';
 
 const describeForecast = (accounts, { t, formatAmount }) => ({
   title: t('accounts.expectedBalance'),
@@ -18,7 +18,7 @@ const describeForecast = (accounts, { t, formatAmount }) => ({
   statistics: [
     { label: t('accounts.expectedIncome'), value: formatAmount(accounts.expectedIncomeAmount) },
     { label: t('accounts.expenses'), value: formatAmount(accounts.expenseAmount) },
-    { label: t('accounts.prizeBudget'), value: formatAmount(accounts.prizeBudgetAmount) },
+    { label: t('accounts.uncollected'), value: formatAmount(accounts.uncollectedFees.amount) },
   ],
 });
 
@@ -44,6 +44,7 @@ const BalanceCard = ({ accounts, isForecast }) => {
   const describeAccounts = isForecast ? describeForecast : describeActuals;
   const { title, balanceAmount, hint, statistics } = describeAccounts(accounts, locale);
   const { refunds } = accounts;
+  const unpricedNote = describeUnpricedPrizes(accounts, locale);
 
   return (
     <Card style={styles.card}>
@@ -67,6 +68,7 @@ const BalanceCard = ({ accounts, isForecast }) => {
           text={describeExcludedAmount('refunds', accounts, locale)}
         />
       )}
+      {unpricedNote && <IconText icon="tag-off-outline" color="warning" text={unpricedNote} />}
       <View style={styles.divider} />
       <StatisticRow statistics={statistics} />
     </Card>

@@ -12,7 +12,8 @@ import { copyText, shareText } from '../../core/deviceActions';
 import { selectCompetitionData } from '../../core/selectors';
 import { useToday } from '../../core/useClock';
 import { exportSheet } from '../../sheet/exportSheet';
-import { ACCOUNTS_REPORT, composeReportText } from '../accountsReport';
+import { ACCOUNTS_REPORT, composeReportSubject, composeReportText } from '../accountsReport';
+import SourceBalanceOffer from '../components/SourceBalanceOffer';
 
 const AccountsReportScreen = () => {
   const locale = useLocale();
@@ -22,13 +23,14 @@ const AccountsReportScreen = () => {
   const today = useToday();
   const data = useSelector(selectCompetitionData);
   const text = composeReportText(data, locale, today);
-  const subject = t('accounts.text.subject', { name: data.competition.name });
+  const subject = composeReportSubject(data, locale, today);
 
   const handleExport = () => dispatch(exportSheet(ACCOUNTS_REPORT.buildSheet));
 
   return (
     <Screen title={t('accounts.report')}>
       <ScrollArea>
+        <SourceBalanceOffer />
         <Card style={styles.preview}>
           <AppText selectable>{text}</AppText>
         </Card>

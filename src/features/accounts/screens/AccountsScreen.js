@@ -1,3 +1,5 @@
+import { groupBy } from 'es-toolkit/array';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Button from '../../../components/controls/Button';
 import ButtonRow from '../../../components/controls/ButtonRow';
@@ -6,70 +8,60 @@ import Screen from '../../../components/layout/Screen';
 import DividedList from '../../../components/list/DividedList';
 import { buildListSection } from '../../../components/list/listSections';
 import { useLocale } from '../../../i18n/locale';
+import { spacing } from '../../../theme/tokens';
 import { useCompetitionPhase } from '../../core/useCompetitionPhase';
-import {
-  selectAbsenteePayments,
-  selectAccounts,
-  selectOverpaidStatuses,
-} from '../accountsSelectors';
-import AbsenteePaymentRow from '../components/AbsenteePaymentRow';
+import { selectAccounts, selectExceptionalStatuses } from '../accountsSelectors';
 import BalanceCard from '../components/BalanceCard';
 import LedgerRow from '../components/LedgerRow';
-import OverpaymentRow from '../components/OverpaymentRow';
-import { buildFeeLine, listExpenseLines, listIncomeLines } from '../ledgerLines';
+import PayerRow from '../components/PayerRow';
+import SourceBalanceOffer from '../components/SourceBalanceOffer';
+import { listExpenseLines, listIncomeLines } from '../ledgerLines';
+import { useCollectionMenuItems } from '../useCollectionMenuItems';
+import { usePaymentMenus } from '../usePaymentMenus';
 
-// The list mixes three kinds of row, so each item names its component.
-const renderItem = ({ item: { Component, props } }) => <Component {...props} />;
-
-const toLineItem = line => ({ id: line.id, Component: LedgerRow, props: line });
-
-const toAbsenteeItem = payment => ({
-  id: payment.id,
-  Component: AbsenteePaymentRow,
-  props: { payment },
-});
-
-const toOverpaymentItem = feeStatus => ({
-  id: feeStatus.id,
-  Component: OverpaymentRow,
-  props: { feeStatus },
-});
+/** Each person is listed once, under the first of these headings that applies. */
+const getSection = status => {
+  if (status.refundAmount > 0) {
+    return 'refunds';
+  }
+  return status.cancellationFeeAmount > 0 ? 'cancellations' : 'kept';
+};
 
 const AccountsScreen = ({ navigation }) => {
   const locale = useLocale();
   const { t } = locale;
   const accounts = useSelector(selectAccounts);
-  const absenteePayments = useSelector(selectAbsenteePayments);
-  const overpaidStatuses = useSelector(selectOverpaidStatuses);
+  const statuses = useSelector(selectExceptionalStatuses);
   const isForecast = useCompetitionPhase() === 'before';
+  const menuItems = useCollectionMenuItems();
+  const { showPaymentMenu } = usePaymentMenus();
 
-  const expectedLines =
-    isForecast && accounts.uncollectedFees.amount > 0
-      ? [{ ...buildFeeLine('uncollectedFees', accounts, locale), routeName: 'Reception' }]
-      : [];
+  const { refunds = [], cancellations = [], kept = [] } = groupBy(statuses, getSection);
   const items = [
-    ...buildListSection(t('accounts.toRefund'), [
-      ...absenteePayments.filter(payment => !payment.isKept).map(toAbsenteeItem),
-      ...overpaidStatuses.map(toOverpaymentItem),
-    ]),
-    ...buildListSection(
-      t('accounts.income'),
-      [...listIncomeLines(accounts, locale), ...expectedLines].map(toLineItem),
-    ),
-    ...buildListSection(t('accounts.expenses'), listExpenseLines(accounts, locale).map(toLineItem)),
-    ...buildListSection(
-      t('accounts.keptPayments'),
-      absenteePayments.filter(payment => payment.isKept).map(toAbsenteeItem),
-    ),
+    ...buildListSection(t('accounts.toRefund'), refunds),
+    ...buildListSection(t('accounts.income'), listIncomeLines(accounts, locale, isForecast)),
+    ...buildListSection(t('accounts.expenses'), listExpenseLines(accounts, locale)),
+    ...buildListSection(t('accounts.cancellations'), cancellations),
+    ...buildListSection(t('accounts.keptPayments'), kept),
   ];
 
+  const renderItem = ({ item }) =>
+    item.paymentId ? (
+      <PayerRow feeStatus={item} onPress={showPaymentMenu} />
+    ) : (
+      <LedgerRow {...item} />
+    );
+
+  const header = (
+    <View style={styles.header}>
+      <SourceBalanceOffer />
+      <BalanceCard accounts={accounts} isForecast={isForecast} />
+    </View>
+  );
+
   return (
-    <Screen title={t('accounts.title')}>
-      <DividedList
-        data={items}
-        renderItem={renderItem}
-        ListHeaderComponent={<BalanceCard accounts={accounts} isForecast={isForecast} />}
-      />
+    <Screen title={t('accounts.title')} menuItems={menuItems}>
+      <DividedList data={items} renderItem={renderItem} ListHeaderComponent={header} />
       <Footer>
         <ButtonRow>
           <Button
@@ -86,5 +78,9 @@ const AccountsScreen = ({ navigation }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+});
 
 export default AccountsScreen;

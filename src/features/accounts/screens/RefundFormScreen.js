@@ -5,25 +5,28 @@ import { useRecordForm } from '../../../components/form/useRecordForm';
 import { createRefundSchema } from '../../../domain/records/payment';
 import { useLocale } from '../../../i18n/locale';
 import { useEditedRecord } from '../../core/useEditedRecord';
-import { selectAbsenteePayments } from '../accountsSelectors';
-import { settleAbsenteePayment } from '../accountsThunks';
+import { selectFeeStatuses } from '../accountsSelectors';
+import { settleRefund } from '../accountsThunks';
 
-/** Records a partial refund of the absentee's payment `route.params.id`. */
+/** Records a partial refund for the fee status `route.params.id`. */
 const RefundFormScreen = () => {
   const { t, formatAmount } = useLocale();
   const dispatch = useDispatch();
-  const payment = useEditedRecord(selectAbsenteePayments);
-  const form = useRecordForm(createRefundSchema(payment));
+  const status = useEditedRecord(selectFeeStatuses);
+  const form = useRecordForm(createRefundSchema(status));
+
   return (
     <FormScreen
-      title={payment.payerName}
+      title={status.name}
       form={form}
-      onSave={values => dispatch(settleAbsenteePayment({ id: payment.id, values }))}
+      onSave={values => dispatch(settleRefund({ id: status.paymentId, values }))}
     >
       <AmountField
         name="refundAmount"
         label={t('accounts.refundAmount')}
-        hint={t('accounts.refundAmountHint', { amount: formatAmount(payment.amount) })}
+        hint={t('accounts.refundAmountHint', {
+          amount: formatAmount(status.keptAmount + status.refundAmount),
+        })}
         isRequired
         isLast
         autoFocus

@@ -4,6 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import Toast from '../../../components/feedback/Toast';
+import { useOverlay } from '../../../components/overlay/overlayContext';
 import { spacing } from '../../../theme/tokens';
 import { undoWrite } from '../createWriteThunk';
 import { dismissToast, selectToasts } from '../toastSlice';
@@ -14,6 +15,7 @@ const MAX_VISIBLE_TOASTS = 2;
 /** A hidden toast keeps its timer, and returns if a newer one closes before the timeout. */
 const TimedToast = ({ id, message, undo, newerToastCount }) => {
   const dispatch = useDispatch();
+  const { dismissOverlays } = useOverlay();
 
   useEffect(() => {
     const timer = setTimeout(() => dispatch(dismissToast(id)), TOAST_DURATION_MS);
@@ -23,6 +25,8 @@ const TimedToast = ({ id, message, undo, newerToastCount }) => {
   const handleDismiss = () => dispatch(dismissToast(id));
   const handleUndo = () => {
     handleDismiss();
+    // An open menu lists actions for the state before the Undo.
+    dismissOverlays();
     dispatch(undoWrite(undo));
   };
 

@@ -4,6 +4,7 @@ import DividedCard from '../../../components/list/DividedCard';
 import LinkRow from '../../../components/list/LinkRow';
 import { useLocale } from '../../../i18n/locale';
 import { selectAccounts } from '../../accounts/accountsSelectors';
+import { useChangedBalanceSource } from '../../accounts/useChangedBalanceSource';
 import { joinDetails } from '../../core/labels';
 import { useCompetitionPhase } from '../../core/useCompetitionPhase';
 import { selectReceptionTotals } from '../../reception/receptionSelectors';
@@ -15,6 +16,7 @@ const HubLinks = () => {
   const totals = useSelector(selectReceptionTotals);
   const accounts = useSelector(selectAccounts);
   const isForecast = useCompetitionPhase() === 'before';
+  const changedBalanceSource = useChangedBalanceSource();
   const showPrintMenu = usePrintMenu();
 
   if (accounts === null) {
@@ -30,6 +32,7 @@ const HubLinks = () => {
         detail={joinDetails(
           t('reception.arrivedSummary', totals),
           totals.unpaidCount > 0 && t('reception.unpaidSummary', totals),
+          totals.partPaidCount > 0 && t('reception.partPaidSummary', totals),
         )}
         onPress={() => navigation.navigate('Reception')}
       />
@@ -40,7 +43,9 @@ const HubLinks = () => {
           isForecast
             ? t('accounts.expectedBalanceSummary', { amount: formatAmount(expectedBalanceAmount) })
             : t('accounts.balanceSummary', { amount: formatAmount(balanceAmount) }),
-          refunds.amount > 0 && t('reception.toRefund', { amount: formatAmount(refunds.amount) }),
+          refunds.amount > 0 &&
+            t('accounts.facts.toRefund', { amount: formatAmount(refunds.amount) }),
+          changedBalanceSource && t('accounts.sourceBalance.title'),
         )}
         onPress={() => navigation.navigate('Accounts')}
       />

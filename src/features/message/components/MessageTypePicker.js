@@ -2,13 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import LinkCard from '../../../components/list/LinkCard';
 import { useOverlay } from '../../../components/overlay/overlayContext';
-import { MESSAGE_TYPES } from '../../../domain/records/messageTemplate';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
 import { selectMessageSource } from '../messageSelectors';
-import { listRecipients, MESSAGE_DEFINITIONS } from '../messageTypes';
+import { listOfferedTypes, listRecipients, MESSAGE_DEFINITIONS } from '../messageTypes';
 
-/** Shows the current `messageType` with its recipients, and opens a menu of all the types. */
+/** Shows the current `messageType` with its recipients, and opens a menu of the types. */
 const MessageTypePicker = ({ messageType, onChange }) => {
   const { t } = useLocale();
   const { showMenu } = useOverlay();
@@ -23,7 +22,7 @@ const MessageTypePicker = ({ messageType, onChange }) => {
   const handlePress = () =>
     showMenu({
       title: t('message.type'),
-      items: MESSAGE_TYPES.map(type => ({
+      items: listOfferedTypes(source).map(type => ({
         ...describeType(type),
         isSelected: type === messageType,
         onPress: () => onChange(type),

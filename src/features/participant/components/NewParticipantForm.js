@@ -1,20 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
-import ChoiceCard from '../../../components/controls/ChoiceCard';
 import FormScreen from '../../../components/form/FormScreen';
-import {
-  findEarlierPerson,
-  getCopiedDetails,
-  linkToPerson,
-} from '../../../domain/participants/earlierPeople';
 import { useLocale } from '../../../i18n/locale';
-import { joinDetails } from '../../core/labels';
 import { replaceParticipant } from '../../replacement/replacementThunks';
 import { addParticipants, updateParticipant } from '../participantThunks';
-import { describeLink, describePerson, describePickupDetails } from '../personLabels';
-import { useEarlierPeopleIndex } from '../useEarlierPeople';
+import { useEarlierPersonLink } from '../useEarlierPersonLink';
 import { useNamesakeQuestion } from '../useNamesakeQuestion';
 import { toAddedValues, useParticipantForm } from '../useParticipantForm';
 import ParticipantFields from './ParticipantFields';
@@ -28,14 +19,17 @@ const NewParticipantForm = ({ replacedId, initialValues, onAddAnother }) => {
   const { form, customFields, toValues } = useParticipantForm(initialValues);
   const isSubstitute = replacedId !== undefined;
 
-  const earlierPeopleIndex = useEarlierPeopleIndex();
   const [name, phone, email, needsPickup, travelsIndependently] = useWatch({
     control: form.control,
     name: ['name', 'phone', 'email', 'needsPickup', 'travelsIndependently'],
   });
-  const earlierPerson = findEarlierPerson({ name, phone, email }, earlierPeopleIndex);
-  const [declinedPersonId, setDeclinedPersonId] = useState(null);
-  const isLinked = earlierPerson !== null && earlierPerson.personId !== declinedPersonId;
+  const { linkOffer, linkValues } = useEarlierPersonLink({
+    name,
+    phone,
+    email,
+    needsPickup,
+    travelsIndependently,
+  });
 
   const handleSave = async formValues => {
     const values = toValues(formValues);
@@ -44,9 +38,7 @@ const NewParticipantForm = ({ replacedId, initialValues, onAddAnother }) => {
       return { isSaved: false };
     }
     if (!answer.participant) {
-      return dispatch(
-        addParticipants({ valuesList: [isLinked ? linkToPerson(values, earlierPerson) : values] }),
-      );
+      return dispatch(addParticipants({ valuesList: [linkValues(values)] }));
     }
     const { id } = answer.participant;
     const { isSaved } = dispatch(
@@ -61,25 +53,6 @@ const NewParticipantForm = ({ replacedId, initialValues, onAddAnother }) => {
     }
     navigation.goBack();
   };
-
-  const details =
-    earlierPerson &&
-    joinDetails(
-      describePerson(t, earlierPerson),
-      describePickupDetails(
-        t,
-        getCopiedDetails({ needsPickup, travelsIndependently }, earlierPerson),
-      ),
-    );
-  const linkOffer = earlierPerson && (
-    <ChoiceCard
-      role="checkbox"
-      label={describeLink(t, earlierPerson)}
-      detail={details && t('participant.samePersonHint', { details })}
-      isSelected={isLinked}
-      onPress={() => setDeclinedPersonId(isLinked ? earlierPerson.personId : null)}
-    />
-  );
 
   return (
     <FormScreen

@@ -10,12 +10,12 @@ import { joinsOnePart, playsGolf } from '../../../domain/participants/attendance
 import { useLocale } from '../../../i18n/locale';
 import { size, spacing } from '../../../theme/tokens';
 import { useIsLargeText } from '../../../theme/useIsLargeText';
-import { usePaymentMenus } from '../../accounts/usePaymentMenus';
+import { describePaymentDifference } from '../../accounts/paymentLabels';
 import CallButton from '../../core/components/CallButton';
 import { getGroupName, getParticipationLabel, joinDetails } from '../../core/labels';
 import { useNamesakeDetail } from '../../core/participantOptions';
-import { describePaymentDifference } from '../describePaymentDifference';
 import { collectFee, setArrival } from '../receptionThunks';
+import { useReceptionMenus } from '../useReceptionMenus';
 import CheckButton from './CheckButton';
 
 const ReceptionRow = ({ row: { id, player, group, feeStatus }, showsCallButton }) => {
@@ -23,7 +23,7 @@ const ReceptionRow = ({ row: { id, player, group, feeStatus }, showsCallButton }
   const { t, formatAmount } = locale;
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const { showAttendeeMenu } = usePaymentMenus();
+  const { showAttendeeMenu } = useReceptionMenus();
   const isLargeText = useIsLargeText();
   const namesakeDetail = useNamesakeDetail(id);
   const { name, phone, hasArrived } = player;
@@ -38,15 +38,13 @@ const ReceptionRow = ({ row: { id, player, group, feeStatus }, showsCallButton }
   const fee = feeAmount === null && paidAmount === 0 ? '' : formatAmount(feeAmount ?? paidAmount);
   const difference = describePaymentDifference(feeStatus, locale);
 
-  const handleEdit = () => navigation.navigate('PaymentForm', { id });
-
   const handlePaid = () => {
     if (paidAmount > 0) {
       showAttendeeMenu(feeStatus);
     } else if (owedAmount > 0) {
       dispatch(collectFee({ participantId: id }));
     } else {
-      handleEdit();
+      navigation.navigate('PaymentForm', { id });
     }
   };
 
@@ -54,14 +52,8 @@ const ReceptionRow = ({ row: { id, player, group, feeStatus }, showsCallButton }
     <View style={!isLargeText && styles.row}>
       <Touchable
         label={name}
-        accessibilityHint={joinDetails(
-          namesakeDetail,
-          start,
-          fee,
-          difference,
-          t('accounts.editPayment'),
-        )}
-        onPress={handleEdit}
+        accessibilityHint={joinDetails(namesakeDetail, start, fee, difference)}
+        onPress={() => showAttendeeMenu(feeStatus)}
         style={[styles.details, !isLargeText && styles.fill]}
       >
         <View style={styles.row}>

@@ -1,37 +1,65 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSelector, useStore } from 'react-redux';
 import Button from '../../../components/controls/Button';
-import Pill from '../../../components/controls/Pill';
-import PillBar from '../../../components/controls/PillBar';
+import FilterBar from '../../../components/controls/FilterBar';
 import EmptyState from '../../../components/feedback/EmptyState';
 import SearchInput from '../../../components/form/SearchInput';
 import Screen from '../../../components/layout/Screen';
 import DividedList from '../../../components/list/DividedList';
+import LinkCard from '../../../components/list/LinkCard';
+import { buildListSection } from '../../../components/list/listSections';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
-import { useFieldVisibilityMenuItem } from '../../customField/useFieldVisibilityMenuItem';
-import { getSheetMenuItem } from '../../sheet/exportSheet';
-import { RECEPTION_LIST } from '../buildReceptionSheet';
+import AbsenteeRow from '../components/AbsenteeRow';
 import ColumnHeadings from '../components/ColumnHeadings';
 import ReceptionRow from '../components/ReceptionRow';
 import ReceptionTotals from '../components/ReceptionTotals';
-import { selectReceptionRows } from '../receptionSelectors';
-import { FILTER_PREDICATES, useReceptionFilter } from '../useReceptionFilter';
-
-const renderRow = ({ item }) => <ReceptionRow row={item} />;
-
-const renderRowWithCallButton = ({ item }) => <ReceptionRow row={item} showsCallButton />;
+import WalkInDialog from '../components/WalkInDialog';
+import { useReceptionList } from '../useReceptionList';
+import { useReceptionMenuItems } from '../useReceptionMenuItems';
 
 const ReceptionScreen = ({ navigation }) => {
-  const { t, language } = useLocale();
-  const store = useStore();
-  const rows = useSelector(state => selectReceptionRows(state, language));
-  const fieldVisibilityItem = useFieldVisibilityMenuItem();
-  const { visibleRows, filter, selectFilter, query, setQuery } = useReceptionFilter(rows);
+  const { t } = useLocale();
+  const [query, setQuery] = useState('');
+  // The search input is uncontrolled, so it is remounted to show a walk-in's name.
+  const [walkInCount, setWalkInCount] = useState(0);
+  const [isAddingWalkIn, setIsAddingWalkIn] = useState(false);
+  const searchedName = query.trim();
+  const { isEmpty, attendeeRows, absenteeRows, filterProps } = useReceptionList(searchedName);
+  const menuItems = useReceptionMenuItems();
 
-  if (rows.length === 0) {
+  const walkInAction = {
+    icon: 'account-plus-outline',
+    label: t('reception.addWalkIn'),
+    onPress: () => setIsAddingWalkIn(true),
+  };
+
+  /** Brings the walk-in's row into view, because their fee is collected next. */
+  const handleWalkInAdded = name => {
+    setIsAddingWalkIn(false);
+    setQuery(name);
+    setWalkInCount(walkInCount + 1);
+  };
+
+  const walkInDialog = isAddingWalkIn && (
+    <WalkInDialog
+      initialName={attendeeRows.length === 0 ? searchedName : null}
+      onAdded={handleWalkInAdded}
+      onDismiss={() => setIsAddingWalkIn(false)}
+    />
+  );
+
+  const renderRow = ({ item: row }) =>
+    row.player ? (
+      <ReceptionRow row={row} showsCallButton={filterProps.filter === 'notArrived'} />
+    ) : (
+      <AbsenteeRow feeStatus={row.feeStatus} offersWalkIn={searchedName !== ''} />
+    );
+
+  if (isEmpty) {
     return (
-      <Screen title={t('reception.title')}>
+      <Screen title={t('reception.title')} action={walkInAction}>
+        {walkInDialog}
         <EmptyState
           icon="clipboard-check-outline"
           title={t('reception.emptyTitle')}
@@ -46,36 +74,33 @@ const ReceptionScreen = ({ navigation }) => {
     );
   }
 
+  const noMatches =
+    searchedName === '' ? (
+      <EmptyState icon="account-search-outline" title={t('common.noMatches')} />
+    ) : (
+      <LinkCard
+        {...walkInAction}
+        label={t('reception.addNamedWalkIn', { name: searchedName })}
+        detail={t('common.noMatches')}
+      />
+    );
+
   return (
-    <Screen
-      title={t('reception.title')}
-      menuItems={[getSheetMenuItem(RECEPTION_LIST, t, store), fieldVisibilityItem]}
-    >
+    <Screen title={t('reception.title')} action={walkInAction} menuItems={menuItems}>
+      {walkInDialog}
       <SearchInput
+        key={walkInCount}
         label={t('common.search')}
         query={query}
         onChangeQuery={setQuery}
         style={styles.search}
       />
-      <PillBar>
-        {Object.entries(FILTER_PREDICATES).map(([value, predicate]) => (
-          <Pill
-            key={value}
-            role="radio"
-            label={t(`reception.filters.${value}`)}
-            count={rows.filter(predicate).length}
-            isSelected={value === filter}
-            onPress={() => selectFilter(value)}
-          />
-        ))}
-      </PillBar>
+      <FilterBar {...filterProps} />
       <ColumnHeadings />
       <DividedList
-        data={visibleRows}
-        renderItem={filter === 'notArrived' ? renderRowWithCallButton : renderRow}
-        ListEmptyComponent={
-          <EmptyState icon="account-search-outline" title={t('common.noMatches')} />
-        }
+        data={[...attendeeRows, ...buildListSection(t('reception.notAttending'), absenteeRows)]}
+        renderItem={renderRow}
+        ListEmptyComponent={noMatches}
       />
       <ReceptionTotals />
     </Screen>

@@ -1,5 +1,6 @@
 import { composeChanges } from '../composeChanges';
 import { composeCars } from './composeCars';
+import { composeFeeExceptions } from './composeFeeExceptions';
 import { composeGroups } from './composeGroups';
 import { composeHeadCounts } from './composeHeadCounts';
 import { composeWinners } from './composeWinners';
@@ -15,6 +16,7 @@ export const SECTION_COMPOSERS = {
   headCounts: composeHeadCounts,
   cars: composeCars,
   fee: composeFee,
+  feeExceptions: composeFeeExceptions,
   notes: composeNotes,
   replyDeadline: composeReplyDeadline,
   changes: composeChanges,

@@ -1,0 +1,14 @@
+import { screen } from '@testing-library/react-native';
+import { pressControls, renderApp } from '../../support/renderApp';
+import { seedAccounts } from '../../support/seedAccounts';
+
+export const renderReception = async seed => {
+  const app = await renderApp({ database: await seedAccounts(seed) });
+  await pressControls('Spring Cup', 'Check-in');
+  return app;
+};
+
+export const listNames = () =>
+  screen
+    .queryAllByRole('checkbox', { name: /: Arrived$/ })
+    .map(checkbox => checkbox.props.accessibilityLabel.split(':')[0]);
