@@ -1,7 +1,9 @@
 import { expect } from '@playwright/test';
+import { chunk } from 'es-toolkit/array';
+import { seedAccounts } from '../support/seedAccounts';
 import { createPlayerNames } from '../support/seedCompetition';
 import { getControl, getText, tapButtons } from './support/actions';
-import { openSeededApp } from './support/openSeededApp';
+import { openDatabaseInApp, openSeededApp } from './support/openSeededApp';
 import { test } from './support/test';
 import { createTouch } from './support/touch';
 
@@ -36,6 +38,21 @@ for (const [screenName, minCount, getControls] of PERSON_CONTROLS) {
       .toBeGreaterThanOrEqual(minCount);
   });
 }
+
+test('Check-in shows at least 6 people who have paid a deposit', async ({ page }) => {
+  const players = createPlayerNames(8);
+  const database = await seedAccounts({
+    details: { feeAmount: 15000 },
+    players,
+    groups: chunk(players, 4),
+    payments: Object.fromEntries(players.map(name => [name, 5000])),
+  });
+  await openDatabaseInApp(page, database);
+  await tapButtons(page, 'Spring Cup', 'Check-in');
+  await expect
+    .poll(() => countReachableControls(getControl(page, /: Arrived$/, 'checkbox')))
+    .toBeGreaterThanOrEqual(6);
+});
 
 test('on the day, check-in is visible on the hub without scrolling', async ({ page }) => {
   await openSeededApp(page, { players: ['Ann'] }, new Date(2027, 4, 15, 6));

@@ -130,7 +130,7 @@ describe('refunds', () => {
     await swipeRow('Ann');
     await pressControls('Back', 'Accounts');
     expect(screen.getByRole('button', { name: 'Ann' })).toHaveTextContent(
-      /Deleted from participants ¥5,000 to refund/,
+      /Deleted from participants¥5,000/,
     );
   });
 });

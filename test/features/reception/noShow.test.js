@@ -31,7 +31,7 @@ test('a cancellation fee leaves the rest to refund', async () => {
   await pressControls('Charge a cancellation fee');
   await fillField('Amount (yen)', '3000');
   await pressControls('Save');
-  expect(getControl('Ann')).toHaveTextContent(/Cancellation fee ¥3,000 ¥2,000 to refund/);
+  expect(getControl('Ann')).toHaveTextContent(/¥2,000 to refund Cancellation fee ¥3,000/);
 });
 
 test('an unpaid party-only guest can be charged nothing', async () => {

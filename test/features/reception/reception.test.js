@@ -90,7 +90,12 @@ test('a partial payment shows what is still owed', async () => {
   await pressControls('Ann', 'Change fee or amount received');
   await fillField('Amount received (yen)', '３，０００円');
   await pressControls('Save');
-  expect(screen.getByText('Part paid, ¥2,000 owed')).toBeOnTheScreen();
+  expect(screen.getByText('¥2,000 left')).toBeOnTheScreen();
+});
+
+test('the Paid box of a partial payment is partly checked', async () => {
+  await renderReception({ payments: { Ann: 3000 } });
+  expect(getControl('Ann: Paid')).toBePartiallyChecked();
 });
 
 test.each([
@@ -109,7 +114,7 @@ test('there is no Part paid filter until someone has paid part', async () => {
 
 test('the money of someone who has declined has a row', async () => {
   await renderReception({ payments: { Ben: 3000 }, declinedNames: ['Ben'] });
-  expect(getControl('Ben')).toHaveTextContent(/Declined ¥3,000 to refund¥3,000/);
+  expect(getControl('Ben')).toHaveTextContent(/Declined · ¥3,000 to refund¥3,000/);
 });
 
 test('by start time, the groups come first and party-only guests last', async () => {

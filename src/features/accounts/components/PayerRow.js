@@ -7,23 +7,26 @@ import { joinDetails } from '../../core/labels';
 import { describePayer, describePaymentState } from '../paymentLabels';
 import AmountRow from './AmountRow';
 
-/** Shows the money held from the person of `feeStatus`, and what it is for. */
-const PayerRow = ({ feeStatus, onPress }) => {
+/** Shows the amount `amountField` of `feeStatus`, and the figures that explain it. */
+const PayerRow = ({ feeStatus, amountField, onPress }) => {
   const locale = useLocale();
   const { t, formatAmount } = locale;
   const payerDetail = useSelector(state => describePayer(t, state, feeStatus));
-  const { name, feeAmount, paidAmount, refundAmount } = feeStatus;
+  const { name, feeAmount, paidAmount, [amountField]: amount } = feeStatus;
+
   const feeKey = isAttending(feeStatus) ? 'accounts.facts.fee' : 'accounts.facts.cancellationFee';
+  const feeDetail =
+    amountField !== 'feeAmount' && feeAmount > 0 && t(feeKey, { amount: formatAmount(feeAmount) });
+  const paymentDetail = ['refundAmount', 'keptAmount'].includes(amountField)
+    ? amount < paidAmount && t('accounts.facts.received', { amount: formatAmount(paidAmount) })
+    : describePaymentState(feeStatus, locale);
 
   return (
     <AmountRow
       label={name}
-      detail={joinLines(
-        joinDetails(payerDetail, feeAmount > 0 && t(feeKey, { amount: formatAmount(feeAmount) })),
-        describePaymentState(feeStatus, locale),
-      )}
-      amount={paidAmount > 0 ? formatAmount(paidAmount) : null}
-      amountColor={refundAmount > 0 ? 'warning' : 'secondaryText'}
+      detail={joinLines(joinDetails(payerDetail, paymentDetail), feeDetail)}
+      amount={amount > 0 ? formatAmount(amount) : null}
+      amountColor={amountField === 'refundAmount' ? 'warning' : 'secondaryText'}
       onPress={() => onPress(feeStatus)}
     />
   );

@@ -1,4 +1,3 @@
-import { groupBy } from 'es-toolkit/array';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Button from '../../../components/controls/Button';
@@ -19,12 +18,12 @@ import { listExpenseLines, listIncomeLines } from '../ledgerLines';
 import { useCollectionMenuItems } from '../useCollectionMenuItems';
 import { usePaymentMenus } from '../usePaymentMenus';
 
-/** Each person is listed once, under the first of these headings that applies. */
-const getSection = status => {
+/** Each person is listed once, with the first of these amounts that applies. */
+const getAmountField = status => {
   if (status.refundAmount > 0) {
-    return 'refunds';
+    return 'refundAmount';
   }
-  return status.cancellationFeeAmount > 0 ? 'cancellations' : 'kept';
+  return status.cancellationFeeAmount > 0 ? 'feeAmount' : 'keptAmount';
 };
 
 const AccountsScreen = ({ navigation }) => {
@@ -36,18 +35,18 @@ const AccountsScreen = ({ navigation }) => {
   const menuItems = useCollectionMenuItems();
   const { showPaymentMenu } = usePaymentMenus();
 
-  const { refunds = [], cancellations = [], kept = [] } = groupBy(statuses, getSection);
+  const listPayers = field => statuses.filter(status => getAmountField(status) === field);
   const items = [
-    ...buildListSection(t('accounts.toRefund'), refunds),
+    ...buildListSection(t('accounts.toRefund'), listPayers('refundAmount')),
     ...buildListSection(t('accounts.income'), listIncomeLines(accounts, locale, isForecast)),
     ...buildListSection(t('accounts.expenses'), listExpenseLines(accounts, locale)),
-    ...buildListSection(t('accounts.cancellations'), cancellations),
-    ...buildListSection(t('accounts.keptPayments'), kept),
+    ...buildListSection(t('accounts.cancellations'), listPayers('feeAmount')),
+    ...buildListSection(t('accounts.keptPayments'), listPayers('keptAmount')),
   ];
 
   const renderItem = ({ item }) =>
     item.paymentId ? (
-      <PayerRow feeStatus={item} onPress={showPaymentMenu} />
+      <PayerRow feeStatus={item} amountField={getAmountField(item)} onPress={showPaymentMenu} />
     ) : (
       <LedgerRow {...item} />
     );

@@ -14,7 +14,7 @@ const AbsenteeRow = ({ feeStatus, offersWalkIn }) => {
 
   return (
     <>
-      <PayerRow feeStatus={feeStatus} onPress={showAbsenteeMenu} />
+      <PayerRow feeStatus={feeStatus} amountField="paidAmount" onPress={showAbsenteeMenu} />
       {offersWalkIn && (
         <Button
           icon="account-plus-outline"

@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux';
 import Touchable from '../../../components/controls/Touchable';
 import AmountLine from '../../../components/text/AmountLine';
 import AppText from '../../../components/text/AppText';
-import { isExempt, isFullyPaid } from '../../../domain/accounts/fees';
+import { isExempt, isFullyPaid, isPartPaid } from '../../../domain/accounts/fees';
 import { joinsOnePart, playsGolf } from '../../../domain/participants/attendance';
 import { useLocale } from '../../../i18n/locale';
 import { size, spacing } from '../../../theme/tokens';
@@ -36,7 +36,10 @@ const ReceptionRow = ({ row: { id, player, group, feeStatus }, showsCallButton }
     joinsOnePart(player) && getParticipationLabel(t, player.participation),
   );
   const fee = feeAmount === null && paidAmount === 0 ? '' : formatAmount(feeAmount ?? paidAmount);
-  const difference = describePaymentDifference(feeStatus, locale);
+  // After deposits every row is part paid, so that text is short enough to share the second line.
+  const difference = isPartPaid(feeStatus)
+    ? t('reception.remainingAmount', { amount: formatAmount(owedAmount) })
+    : describePaymentDifference(feeStatus, locale);
 
   const handlePaid = () => {
     if (paidAmount > 0) {
@@ -57,17 +60,18 @@ const ReceptionRow = ({ row: { id, player, group, feeStatus }, showsCallButton }
         style={[styles.details, !isLargeText && styles.fill]}
       >
         <View style={styles.row}>
-          <AmountLine
-            label={name}
-            detail={joinDetails(namesakeDetail, start, showsCallButton && fee)}
-            amount={showsCallButton ? null : fee}
-          />
+          <AmountLine label={name} amount={showsCallButton ? null : fee} />
         </View>
-        {difference && (
-          <AppText variant="labelStrong" color="warning">
-            {difference}
+        <View style={styles.secondLine}>
+          <AppText variant="detail" color="secondaryText">
+            {joinDetails(namesakeDetail, start, showsCallButton && difference === '' && fee)}
           </AppText>
-        )}
+          {difference !== '' && (
+            <AppText variant="labelStrong" color="warning">
+              {difference}
+            </AppText>
+          )}
+        </View>
       </Touchable>
       <View style={[styles.row, isLargeText && styles.wrappedControls]}>
         {showsCallButton && <CallButton name={name} phone={phone} />}
@@ -81,6 +85,7 @@ const ReceptionRow = ({ row: { id, player, group, feeStatus }, showsCallButton }
           name={name}
           label={isExempt(feeStatus) ? t('reception.noFee') : t('reception.paid')}
           isChecked={isFullyPaid(feeStatus)}
+          isPartial={isPartPaid(feeStatus)}
           isDisabled={isExempt(feeStatus)}
           onPress={handlePaid}
         />
@@ -98,6 +103,12 @@ const styles = StyleSheet.create({
     padding: spacing.xxs,
   },
   fill: { flex: 1 },
+  secondLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
   wrappedControls: { flexWrap: 'wrap', justifyContent: 'flex-end' },
 });
 

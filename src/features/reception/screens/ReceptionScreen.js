@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/controls/Button';
 import FilterBar from '../../../components/controls/FilterBar';
 import EmptyState from '../../../components/feedback/EmptyState';
@@ -78,11 +78,14 @@ const ReceptionScreen = ({ navigation }) => {
     searchedName === '' ? (
       <EmptyState icon="account-search-outline" title={t('common.noMatches')} />
     ) : (
-      <LinkCard
-        {...walkInAction}
-        label={t('reception.addNamedWalkIn', { name: searchedName })}
-        detail={t('common.noMatches')}
-      />
+      // FlatList replaces the style of this element.
+      <View>
+        <LinkCard
+          {...walkInAction}
+          label={t('reception.addNamedWalkIn', { name: searchedName })}
+          detail={t('common.noMatches')}
+        />
+      </View>
     );
 
   return (
