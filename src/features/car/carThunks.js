@@ -21,9 +21,12 @@ const describeFormerDriver = ({ t, parameters: { id }, previousState, state }) =
     return null;
   }
   const car = selectCarsByParticipantId(state).get(driver.id);
-  return car
-    ? t('car.nowPassenger', { name: driver.name, car: getCarName(t, car) })
-    : t('car.movedToNoRide', { name: driver.name });
+  if (!car) {
+    return t('car.movedToNoRide', { name: driver.name });
+  }
+  return car.id === id
+    ? t('car.nowPassenger', { name: driver.name })
+    : t('car.nowPassengerIn', { name: driver.name, car: getCarName(t, car) });
 };
 
 export const addCar = createSaveThunk('addCar', ({ t, result: id, state }) =>
@@ -49,12 +52,14 @@ export const setDriver = createWriteThunk('setDriver', {
     const { t, parameters, state } = context;
     const carView = selectCarView(state, parameters.id);
     const car = getCarName(t, carView);
-    return carView.driver
-      ? joinLines(
-          t('car.driverSet', { name: carView.driver.name, car }),
-          describeFormerDriver(context),
-        )
-      : t('car.driverless', { car });
+    if (!carView.driver) {
+      return t('car.driverless', { car });
+    }
+    const { name } = carView.driver;
+    const formerDriverText = describeFormerDriver(context);
+    return formerDriverText
+      ? joinLines(t('car.nowDriver', { name }), formerDriverText)
+      : t('car.driverSet', { name, car });
   },
 });
 

@@ -85,7 +85,7 @@ describe('making a passenger the driver', () => {
   test('says where the former driver sits', async () => {
     await pressControls('Keep as it is');
 
-    expect(screen.getByText(/Ann is now a passenger in Car 1/)).toBeOnTheScreen();
+    expect(screen.getByText('Cho now drives\nAnn is now a passenger')).toBeOnTheScreen();
   });
 
   test('offers to correct the note', async () => {

@@ -45,3 +45,11 @@ test('Undo returns released passengers to their seats', async () => {
   await pressControls('Cars', 'Release passengers', 'Undo');
   expect(getCarNames()[0].passengers).toEqual(['Ben', 'Cho']);
 });
+
+test('released passengers are in a hub warning', async () => {
+  await renderAfterDriverDeclines();
+
+  await pressControls('Cars', 'Release passengers', 'Back');
+
+  expect(getControl('2 players lost their seats and need new ones')).toBeOnTheScreen();
+});
