@@ -6,6 +6,7 @@ import { seedTraversalDatabase, TRAVERSAL_TIME } from '../support/traversals/tra
 import { listTraversalSteps, TRAVERSALS } from '../support/traversals/traversals';
 
 const CONTROL_ROLES = ['button', 'radio', 'checkbox'];
+const CHECKED_STATES = [true, false, 'mixed'];
 
 // Pressable gives its host view an onClick handler.
 const isControl = ({ type, props }) =>
@@ -14,7 +15,7 @@ const isControl = ({ type, props }) =>
 const isAccessible = ({ type, props }) => {
   const role = props.role ?? props.accessibilityRole;
   const hasLabel = Boolean(props['aria-label'] ?? props.accessibilityLabel);
-  const hasState = role === 'button' || typeof props.accessibilityState?.checked === 'boolean';
+  const hasState = role === 'button' || CHECKED_STATES.includes(props.accessibilityState?.checked);
   return hasLabel && (type === 'TextInput' || (CONTROL_ROLES.includes(role) && hasState));
 };
 

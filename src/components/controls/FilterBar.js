@@ -44,7 +44,7 @@ const buildStyles = colors => ({
     flexWrap: 'wrap',
     gap: spacing.xxs,
     paddingHorizontal: spacing.md,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.xxs,
   },
   wideBar: { paddingHorizontal: spacing.xs },

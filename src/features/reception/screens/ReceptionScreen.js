@@ -7,9 +7,11 @@ import SearchInput from '../../../components/form/SearchInput';
 import Screen from '../../../components/layout/Screen';
 import DividedList from '../../../components/list/DividedList';
 import LinkCard from '../../../components/list/LinkCard';
+import ListControls from '../../../components/list/ListControls';
 import { buildListSection } from '../../../components/list/listSections';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
 import AbsenteeRow from '../components/AbsenteeRow';
 import ColumnHeadings from '../components/ColumnHeadings';
 import ReceptionRow from '../components/ReceptionRow';
@@ -27,6 +29,7 @@ const ReceptionScreen = ({ navigation }) => {
   const searchedName = query.trim();
   const { isEmpty, attendeeRows, absenteeRows, filterProps } = useReceptionList(searchedName);
   const menuItems = useReceptionMenuItems();
+  const isLargeText = useIsLargeText();
 
   const walkInAction = {
     icon: 'account-plus-outline',
@@ -74,6 +77,7 @@ const ReceptionScreen = ({ navigation }) => {
     );
   }
 
+  const filterBar = <FilterBar {...filterProps} />;
   const noMatches =
     searchedName === '' ? (
       <EmptyState icon="account-search-outline" title={t('common.noMatches')} />
@@ -98,11 +102,12 @@ const ReceptionScreen = ({ navigation }) => {
         onChangeQuery={setQuery}
         style={styles.search}
       />
-      <FilterBar {...filterProps} />
+      {!isLargeText && filterBar}
       <ColumnHeadings />
       <DividedList
         data={[...attendeeRows, ...buildListSection(t('reception.notAttending'), absenteeRows)]}
         renderItem={renderRow}
+        ListHeaderComponent={isLargeText ? <ListControls>{filterBar}</ListControls> : null}
         ListEmptyComponent={noMatches}
       />
       <ReceptionTotals />
