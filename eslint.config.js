@@ -2,6 +2,7 @@ const eslint = require('@eslint/js');
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 const importPlugin = require('eslint-plugin-import');
 const globals = require('globals');
+const { readdirSync } = require('node:fs');
 
 /** For each directory of src/, the other directories of src/ that it may import. */
 const ALLOWED_IMPORTS = {
@@ -17,7 +18,41 @@ const ALLOWED_IMPORTS = {
   utils: [],
 };
 
+/** A feature may import only those listed before it, so features cannot form a cycle. */
+const FEATURE_ORDER = [
+  'core',
+  'backup',
+  'customField',
+  'pairing',
+  'replacement',
+  'sheet',
+  'task',
+  'runSheet',
+  'prize',
+  'accounts',
+  'message',
+  'car',
+  'competition',
+  'settings',
+  'group',
+  'participant',
+  'roster',
+  'reception',
+  'hub',
+];
+
+const featureZones = readdirSync(`${__dirname}/src/features`).map(feature => ({
+  target: `./src/features/${feature}`,
+  from: './src/features',
+  except: [
+    feature,
+    ...FEATURE_ORDER.filter((_name, index) => index < FEATURE_ORDER.indexOf(feature)),
+  ].map(name => `./${name}`),
+  message: 'A feature imports only those before it in FEATURE_ORDER.',
+}));
+
 const importZones = [
+  ...featureZones,
   ...Object.entries(ALLOWED_IMPORTS).map(([directory, allowed]) => ({
     target: `./src/${directory}`,
     from: './src',
@@ -93,6 +128,11 @@ module.exports = [
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE },
+        {
+          selector:
+            'Property[key.name=/^(fontSize|borderRadius|(row|column)?[gG]ap|(margin|padding)[A-Za-z]*)$/] > Literal[value>0]',
+          message: 'Use a value from src/theme/tokens.js.',
+        },
         {
           selector: 'JSXAttribute[name.name="maxLength"]',
           message: 'maxLength interrupts Japanese and Chinese composition. Validate in the schema.',

@@ -50,7 +50,7 @@ const buildStyles = colors => ({
     ...StyleSheet.absoluteFill,
     alignItems: 'flex-end',
     justifyContent: 'center',
-    margin: 1,
+    margin: StyleSheet.hairlineWidth,
     paddingRight: spacing.xl,
     backgroundColor: colors.danger,
   },

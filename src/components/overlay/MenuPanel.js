@@ -10,8 +10,6 @@ import BottomPanel from './BottomPanel';
 import MenuItem from './MenuItem';
 
 const MAX_ITEMS_WITHOUT_SEARCH = 12;
-/** The number of items that fill the panel under its search input. */
-const INITIAL_ITEMS_WITH_SEARCH = 10;
 
 /**
  * A panel of actions or options. Each of `items` has the props of MenuItem, and optionally
@@ -48,7 +46,7 @@ const MenuPanel = ({ title, items, emptyText, onDismiss }) => {
           item.keywords,
         ])}
         renderItem={renderItem}
-        initialNumToRender={hasSearch ? INITIAL_ITEMS_WITH_SEARCH : MAX_ITEMS_WITHOUT_SEARCH}
+        initialNumToRender={MAX_ITEMS_WITHOUT_SEARCH}
         ListEmptyComponent={
           <AppText color="secondaryText" align="center" style={styles.emptyText}>
             {query === '' ? emptyText : t('common.noMatches')}

@@ -1,6 +1,6 @@
 import { describeOrganizer, listTimeFacts } from '../sheet/sheetTexts';
 
-export const buildRunSheet = (data, { t }) => ({
+export const buildRunSheet = (data, { t, formatTime }) => ({
   title: t('hub.runSheet'),
   facts: listTimeFacts(t, data),
   tables: [
@@ -12,7 +12,12 @@ export const buildRunSheet = (data, { t }) => ({
         { label: t('runSheet.ownerName') },
       ],
       rows: data.runSheetItems.map(({ time, title, note, place, ownerName }) => ({
-        cells: [{ text: time, isStrong: true }, { text: title, isStrong: true }, place, ownerName],
+        cells: [
+          { text: formatTime(time), isStrong: true },
+          { text: title, isStrong: true },
+          place,
+          ownerName,
+        ],
         note,
       })),
     },

@@ -24,14 +24,17 @@ const MAX_SHORT_NOTES_LINE_COUNT = 5;
  * - `hasDivider` draws a heavy rule above the row. The rows up to the next rule share a page.
  * - `items` are printed side by side, or in two columns if the type would otherwise be small.
  */
-export const renderSheet = (sheet, competition, { t, languageTag, formatDate }) => {
+export const renderSheet = (sheet, competition, { t, languageTag, formatDate, formatTime }) => {
   const now = new Date();
   const noteLines = (sheet.notes ?? []).filter(Boolean).flatMap(note => note.split('\n'));
   return Mustache.render(SHEET_TEMPLATE, {
     languageTag,
     title: sheet.title,
     typeSize: sheet.isLargeType ? 'large' : 'normal',
-    revision: t('sheet.revision', { date: formatDate(toDateString(now)), time: toTimeString(now) }),
+    revision: t('sheet.revision', {
+      date: formatDate(toDateString(now)),
+      time: formatTime(toTimeString(now)),
+    }),
     competitionName: competition.name,
     subtitle: joinDetails(formatDate(competition.date), competition.courseName),
     facts: joinDetails(...(sheet.facts ?? [])),

@@ -54,7 +54,7 @@ const buildStyles = colors => ({
     top: 0,
     left: 0,
     right: 0,
-    height: 3,
+    height: spacing.xxs,
     backgroundColor: colors.accent,
   },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },

@@ -6,6 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import Toast from '../../../components/feedback/Toast';
 import { useOverlay } from '../../../components/overlay/overlayContext';
 import { spacing } from '../../../theme/tokens';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
 import { undoWrite } from '../createWriteThunk';
 import { dismissToast, selectToasts } from '../toastSlice';
 
@@ -15,6 +16,8 @@ const MAX_VISIBLE_TOASTS = 2;
 /** A hidden toast keeps its timer, and returns if a newer one closes before the timeout. */
 const TimedToast = ({ id, message, undo, newerToastCount }) => {
   const dispatch = useDispatch();
+  // With large text, two toasts would cover the screen.
+  const maxVisibleCount = useIsLargeText() ? 1 : MAX_VISIBLE_TOASTS;
   const { dismissOverlays } = useOverlay();
 
   useEffect(() => {
@@ -30,7 +33,7 @@ const TimedToast = ({ id, message, undo, newerToastCount }) => {
     dispatch(undoWrite(undo));
   };
 
-  if (newerToastCount >= MAX_VISIBLE_TOASTS) {
+  if (newerToastCount >= maxVisibleCount) {
     return null;
   }
   return (

@@ -14,19 +14,22 @@ import { joinDetails } from '../../core/labels';
 import { deleteRunSheetItem } from '../runSheetThunks';
 
 const TIME_COLUMN_WIDTH = 50;
+const TWELVE_HOUR_COLUMN_WIDTH = 78;
 const RAIL_WIDTH = 2;
 const MARKER_SIZE = 12;
 /** Above this font scale a time column leaves no room for the card, so the time goes on top. */
 const MAX_COLUMN_FONT_SCALE = 1.4;
 
 const TimelineRow = ({ item, isNext, isPast }) => {
-  const { t } = useLocale();
+  const { t, formatTime, uses24HourClock } = useLocale();
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const styles = useStyles(buildStyles);
   const { fontScale } = useWindowDimensions();
   const hasTimeColumn = fontScale <= MAX_COLUMN_FONT_SCALE;
-  const { id, time, title, place, ownerName, note } = item;
+  const { id, title, place, ownerName, note } = item;
+  const time = formatTime(item.time);
+  const columnWidth = uses24HourClock ? TIME_COLUMN_WIDTH : TWELVE_HOUR_COLUMN_WIDTH;
   const textColor = isPast ? 'tertiaryText' : 'text';
 
   return (
@@ -34,7 +37,7 @@ const TimelineRow = ({ item, isNext, isPast }) => {
       <AppText
         variant="bodyStrong"
         color={textColor}
-        style={hasTimeColumn && [styles.time, { minWidth: TIME_COLUMN_WIDTH * fontScale }]}
+        style={hasTimeColumn && [styles.time, { minWidth: columnWidth * fontScale }]}
       >
         {time}
       </AppText>

@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit/object';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -20,7 +21,7 @@ import { addTypicalDay } from '../runSheetThunks';
 import { useScrollToItem } from '../useScrollToItem';
 
 const RunSheetScreen = ({ navigation }) => {
-  const { t } = useLocale();
+  const { t, formatTime } = useLocale();
   const dispatch = useDispatch();
   const competition = useSelector(selectCompetition);
   const items = useSelector(selectRunSheetItems);
@@ -54,7 +55,7 @@ const RunSheetScreen = ({ navigation }) => {
     <EmptyState
       icon="timeline-clock-outline"
       title={t('runSheet.emptyTitle')}
-      message={t('runSheet.emptyMessage', getTypicalDayTimes(competition))}
+      message={t('runSheet.emptyMessage', mapValues(getTypicalDayTimes(competition), formatTime))}
     >
       <Button label={t('runSheet.addTypicalDay')} onPress={() => dispatch(addTypicalDay())} />
       <Button label={t('runSheet.add')} variant="secondary" onPress={handleAdd} />
