@@ -130,7 +130,7 @@ module.exports = [
         { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE },
         {
           selector:
-            'Property[key.name=/^(fontSize|borderRadius|(row|column)?[gG]ap|(margin|padding)[A-Za-z]*)$/] > Literal[value>0]',
+            'Property[key.name=/^(fontSize|borderRadius|(row|column)?[gG]ap|(margin|padding)[A-Za-z]*)$/] > Literal[value>0]:not([id.name="typography"] *)',
           message: 'Use a value from src/theme/tokens.js.',
         },
         {
