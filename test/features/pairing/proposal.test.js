@@ -62,6 +62,11 @@ describe('custom fields', () => {
     expect(screen.getByTestId('preview:Group 1')).toHaveTextContent(/Red.*Red.*Blue.*Blue/);
   });
 
+  test('the cards omit the values of a field without a rule', async () => {
+    await renderProposal({ players: PLAYERS });
+    expect(screen.getByTestId('preview:Group 1')).not.toHaveTextContent(/Red|Blue/);
+  });
+
   test('the choice is kept after a visit to the pair rules', async () => {
     await renderProposal({ players: PLAYERS });
     await pressControls('Spread out by…', 'Team', 'Keep together or apart', 'Back');

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import BoardCell from '../../../components/board/BoardCell';
 import IconText from '../../../components/text/IconText';
 import LabelWithDetail from '../../../components/text/LabelWithDetail';
-import { listCustomValues } from '../../../domain/participants/customValues';
+import { getCustomValue } from '../../../domain/participants/customValues';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
 import { describeHandicap, joinDetails } from '../../core/labels';
@@ -14,7 +14,7 @@ const PreviewMember = ({ player, fields, isLocked }) => {
   const namesakeDetail = useNamesakeDetail(player.id);
   const detail = joinDetails(
     namesakeDetail,
-    ...listCustomValues(player, fields),
+    ...fields.map(field => getCustomValue(player, field)),
     describeHandicap(t, player),
   );
   return (
