@@ -11,14 +11,22 @@ const readFirstGroup = async page => {
   return buttons.evaluateAll(elements => elements.slice(1).map(element => element.ariaLabel));
 };
 
-test('eight teams in a custom field become eight groups in at most 6 actions', async ({ page }) => {
-  const teamNames = [...'ABCDEFGH'];
-  // Teammates are not neighbours in the list.
-  const players = [1, 2, 3, 4].flatMap(number =>
-    teamNames.map(team => ({ name: `Player ${team}${number}`, customEntries: [['Team', team]] })),
+test('eight teams from a pasted column become eight groups in at most 6 actions', async ({
+  page,
+}) => {
+  const givenNames = ['Ann', 'Ben', 'Cara', 'Dan'];
+  const familyNames = ['Adams', 'Baker', 'Clark', 'Davies', 'Evans', 'Foster', 'Green', 'Hill'];
+  // Each family is a team, and teammates are not neighbours in the list.
+  const rows = givenNames.flatMap(givenName =>
+    familyNames.map((familyName, index) => `${givenName} ${familyName}\tYes\t${'ABCDEFGH'[index]}`),
   );
-  await openSeededApp(page, { players });
-  await tapButtons(page, 'Spring Cup');
+  await openSeededApp(page, { players: [] });
+  await page.evaluate(
+    text => navigator.clipboard.writeText(text),
+    ['Name\tAttending?\tTeam', ...rows].join('\n'),
+  );
+  await tapButtons(page, 'Spring Cup', 'Participants', 'Paste a list', 'Paste from clipboard');
+  await tapButtons(page, 'Import 32 people', 'Back');
   const getCounts = await startActionCounter(page);
 
   await tapButtons(page, 'Groups', 'Arrange', 'Keep together by…', 'Team', 'Apply');
@@ -26,9 +34,11 @@ test('eight teams in a custom field become eight groups in at most 6 actions', a
   expect((await getCounts()).actionCount).toBeLessThanOrEqual(6);
   await tapButtons(page, 'Back', 'E-mail summary', 'Copy');
   await expect
-    .poll(async () => (await readClipboard(page)).match(/^Player .*$/gm))
+    .poll(async () => (await readClipboard(page)).match(/^Ann .*$/gm))
     .toEqual(
-      teamNames.map(team => `Player ${team}1, Player ${team}2, Player ${team}3, Player ${team}4`),
+      familyNames.map(familyName =>
+        givenNames.map(givenName => `${givenName} ${familyName}`).join(', '),
+      ),
     );
 });
 
