@@ -4,23 +4,17 @@ import { pick } from 'es-toolkit/object';
 import { array, mixed, object } from 'yup';
 import { indexBy } from '../../utils/collections';
 import { isTimeString } from '../../utils/dateTime';
-import { toHalfWidth } from '../../utils/text';
 import { createTextField, idField } from '../fields/fieldSchemas';
 import { competitionSchema } from '../records/competition';
 import { hasNewSchedule, recalculateStarts } from './startTimes';
 import { findRenamedTee, getTee, listTees, toTeeFields } from './tees';
 
-const TYPED_TIME = /^(\d{1,2})[:. 時点]?(\d{2})分?$/;
-
-/** Turns "0807", "807" and "8:07" into "08:07". Returns other text unchanged. */
-const normalizeTypedTime = text => {
-  const [, hour, minute] = TYPED_TIME.exec(toHalfWidth(text)) ?? [];
-  return hour ? `${hour.padStart(2, '0')}:${minute}` : text;
-};
-
-const typedTimeField = createTextField()
-  .transform(text => text && normalizeTypedTime(text))
-  .test('time', { code: 'typedTime' }, text => text === null || isTimeString(text));
+/** Refuses the text that an input holds when parseTypedTime cannot read it. */
+const typedTimeField = createTextField().test(
+  'time',
+  { code: 'typedTime' },
+  text => text === null || isTimeString(text),
+);
 
 const settingsSchema = competitionSchema
   .pick(['startFormat', 'oneTeeSide', 'teeNames', 'teeIntervalMin'])

@@ -57,7 +57,7 @@ export const buildCarSheet = (data, locale) => {
 
   return {
     title: t('car.sheet.title'),
-    facts: [...listTimeFacts(t, data), t('hub.carCount', { count: cars.length })],
+    facts: [...listTimeFacts(locale, data), t('hub.carCount', { count: cars.length })],
     tables: [carTable, ...nameTables],
     notes: [
       t('car.sheet.footnote'),

@@ -9,12 +9,12 @@ export const getGroupName = (t, group) => t('common.groupName', { number: group.
 
 export const getCarName = (t, car) => car.label ?? t('common.carName', { number: car.number });
 
-/** Returns "OUT", "IN" or, in a shotgun start, the hole. */
+/** Returns "OUT", "IN", a tee name or, in a shotgun start, the hole. */
 export const getTeeName = (t, { holeLabel, side }) =>
   holeLabel ? t('common.hole', { hole: holeLabel }) : side;
 
-export const describeGroupStart = (t, groupView) =>
-  joinDetails(groupView.startTime ?? t('common.timeNotSet'), getTeeName(t, groupView));
+export const describeGroupStart = ({ t, formatTime }, groupView) =>
+  joinDetails(formatTime(groupView.startTime) ?? t('common.timeNotSet'), getTeeName(t, groupView));
 
 /** Returns null for a participant without a handicap. */
 export const describeHandicap = (t, { handicap }) =>

@@ -2,11 +2,11 @@ import { hasSameStart } from '../../domain/groups/startEdits';
 import { describeGroupStart, getGroupName, joinDetails } from '../core/labels';
 
 /** Returns the `label` and `detail` of a menu item that stands for `groupView`. */
-export const toGroupOption = ({ t, formatList }, groupView) => ({
-  label: getGroupName(t, groupView),
+export const toGroupOption = (locale, groupView) => ({
+  label: getGroupName(locale.t, groupView),
   detail: joinDetails(
-    describeGroupStart(t, groupView),
-    formatList(groupView.members.map(({ name }) => name)),
+    describeGroupStart(locale, groupView),
+    locale.formatList(groupView.members.map(({ name }) => name)),
   ),
 });
 

@@ -10,7 +10,7 @@ import { getStartRowParameters } from './startTimes/startTimeFields';
 
 /** Returns `{ id, text, actionLabel, onPress }` for each warning; `onPress` leads to its repair. */
 export const useGroupWarnings = () => {
-  const { t } = useLocale();
+  const { t, formatTime } = useLocale();
   const { navigate } = useNavigation();
   const store = useStore();
 
@@ -43,7 +43,7 @@ export const useGroupWarnings = () => {
           group: getGroupName(t, group),
           otherGroup: getGroupName(t, { number: group.otherNumber }),
           side: group.side,
-          time: group.startTime,
+          time: formatTime(group.startTime),
         }),
       ),
     crowdedHole: ({ record: group }) =>
@@ -55,9 +55,9 @@ export const useGroupWarnings = () => {
       toStartRow(group, t('warning.earlyStart', { group: getGroupName(t, group) })),
     outdatedTimes: ({ record: group, firstTeeTime }) => ({
       text: t('warning.outdatedTimes', {
-        firstTeeTime,
+        firstTeeTime: formatTime(firstTeeTime),
         group: getGroupName(t, group),
-        time: group.startTime,
+        time: formatTime(group.startTime),
       }),
       actionLabel: t('competition.recalculate'),
       onPress: () =>

@@ -34,7 +34,7 @@ const createReceptionMenus = context => {
           icon: 'golf',
           label: getGroupName(t, group),
           detail: joinDetails(
-            describeGroupStart(t, group),
+            describeGroupStart(locale, group),
             formatList(group.members.map(member => member.name)),
           ),
           badge: getVacancyBadge(t, GROUP_CAPACITY - group.members.length),

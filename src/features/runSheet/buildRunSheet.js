@@ -1,29 +1,32 @@
 import { describeOrganizer, listTimeFacts } from '../sheet/sheetTexts';
 
-export const buildRunSheet = (data, { t, formatTime }) => ({
-  title: t('hub.runSheet'),
-  facts: listTimeFacts(t, data),
-  tables: [
-    {
-      columns: [
-        { label: t('runSheet.time'), align: 'center' },
-        { label: t('runSheet.programme'), isProse: true },
-        { label: t('runSheet.place'), isProse: true },
-        { label: t('runSheet.ownerName') },
-      ],
-      rows: data.runSheetItems.map(({ time, title, note, place, ownerName }) => ({
-        cells: [
-          { text: formatTime(time), isStrong: true },
-          { text: title, isStrong: true },
-          place,
-          ownerName,
+export const buildRunSheet = (data, locale) => {
+  const { t, formatTime } = locale;
+  return {
+    title: t('hub.runSheet'),
+    facts: listTimeFacts(locale, data),
+    tables: [
+      {
+        columns: [
+          { label: t('runSheet.time'), align: 'center' },
+          { label: t('runSheet.programme'), isProse: true },
+          { label: t('runSheet.place'), isProse: true },
+          { label: t('runSheet.ownerName') },
         ],
-        note,
-      })),
-    },
-  ],
-  notes: [describeOrganizer(t, data.competition)],
-});
+        rows: data.runSheetItems.map(({ time, title, note, place, ownerName }) => ({
+          cells: [
+            { text: formatTime(time), isStrong: true },
+            { text: title, isStrong: true },
+            place,
+            ownerName,
+          ],
+          note,
+        })),
+      },
+    ],
+    notes: [describeOrganizer(t, data.competition)],
+  };
+};
 
 export const RUN_SHEET = {
   labelKey: 'runSheet.exportSheet',

@@ -2,12 +2,12 @@
 import { getCompetitionStartTime } from '../../domain/groups/firstStart';
 import { joinDetails } from '../core/labels';
 
-export const listTimeFacts = (t, data) => {
+export const listTimeFacts = ({ t, formatTime }, data) => {
   const { meetTime } = data.competition;
   const firstTeeTime = getCompetitionStartTime(data);
   return [
-    meetTime && t('hub.meetTime', { time: meetTime }),
-    firstTeeTime && t('hub.firstTeeTime', { time: firstTeeTime }),
+    meetTime && t('hub.meetTime', { time: formatTime(meetTime) }),
+    firstTeeTime && t('hub.firstTeeTime', { time: formatTime(firstTeeTime) }),
   ];
 };
 

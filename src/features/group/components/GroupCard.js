@@ -13,7 +13,8 @@ import GroupMember from './GroupMember';
 /** With `offersEvenOut`, that action takes the last empty slot, where it moves no other control. */
 const GroupCard = ({ group, offersEvenOut }) => {
   const dispatch = useDispatch();
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const { showGroupMenu, showPlayerMenu, showMoveMenu, showAddPlayerMenu } = useGroupMenus();
   const groupName = getGroupName(t, group);
   return (
@@ -21,7 +22,7 @@ const GroupCard = ({ group, offersEvenOut }) => {
       targetId={group.id}
       isFull={group.members.length === GROUP_CAPACITY}
       title={groupName}
-      detail={describeGroupStart(t, group)}
+      detail={describeGroupStart(locale, group)}
       onPressMenu={() => showGroupMenu(group)}
     >
       {group.members.map(player => (

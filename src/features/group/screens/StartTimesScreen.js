@@ -14,6 +14,7 @@ import { useIsLargeText } from '../../../theme/useIsLargeText';
 import StartFormatFields from '../../core/components/StartFormatFields';
 import { selectCompetitionData } from '../../core/selectors';
 import { saveStartPlan } from '../groupThunks';
+import FirstTeeTimeField from '../startTimes/FirstTeeTimeField';
 import StartList from '../startTimes/StartList';
 
 const SIDE_OPTIONS = SIDES.map(side => ({ value: side, label: side }));
@@ -50,12 +51,7 @@ const StartTimesScreen = () => {
       )}
       <View style={[styles.settings, !isLargeText && styles.row]}>
         <View style={!isLargeText && styles.column}>
-          <TextField
-            key={inputKey}
-            name="firstTeeTime"
-            label={t('competition.firstTeeTime')}
-            type="integer"
-          />
+          <FirstTeeTimeField key={inputKey} />
         </View>
         <View style={!isLargeText && styles.column}>
           <TextField name="teeIntervalMin" label={t('competition.teeInterval')} type="integer" />

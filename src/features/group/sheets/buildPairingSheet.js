@@ -9,7 +9,8 @@ import { listCountFacts, listStartCells, listStartColumns, listTeeBlocks } from 
 const listPrintedFields = data => data.customFields.filter(field => field.isOnPairingSheet);
 
 /** The participants' copy of the groups: a block per tee and a row per group. */
-export const buildPairingSheet = (data, { t, language, formatList }) => {
+export const buildPairingSheet = (data, locale) => {
+  const { t, language, formatList } = locale;
   const { competition } = data;
   const ungroupedNames = listUngroupedPlayers(data).map(player => player.name);
   const blocks = listTeeBlocks(t, data);
@@ -24,11 +25,13 @@ export const buildPairingSheet = (data, { t, language, formatList }) => {
   // Empty items keep the names of a smaller group under those of the others.
   const listItems = ({ members }) =>
     memberIndexes.map(index => (index < members.length ? toMemberCell(members[index]) : null));
-  const toRow = group => ({ cells: [...listStartCells(group), { items: listItems(group) }] });
+  const toRow = group => ({
+    cells: [...listStartCells(locale, group), { items: listItems(group) }],
+  });
 
   return {
     title: t('sheet.pairingSheet'),
-    facts: [...listTimeFacts(t, data), ...listCountFacts(t, data)],
+    facts: [...listTimeFacts(locale, data), ...listCountFacts(t, data)],
     tables: blocks.map(({ heading, groups }) => ({ heading, columns, rows: groups.map(toRow) })),
     notes: [
       ungroupedNames.length > 0 && t('sheet.ungrouped', { names: formatList(ungroupedNames) }),

@@ -11,7 +11,8 @@ const CUSTOM_COLUMNS_LENGTH = 68;
 const listPrintedFields = data => data.customFields.filter(field => field.isOnPlayerList);
 
 /** The course's copy: a row per player, without contact details or private notes. */
-export const buildPlayerList = (data, { t }) => {
+export const buildPlayerList = (data, locale) => {
+  const { t } = locale;
   const customFields = getCustomFieldLayout(t, {
     fields: listPrintedFields(data),
     participants: data.participants.filter(playsGolf),
@@ -35,7 +36,7 @@ export const buildPlayerList = (data, { t }) => {
   });
   const listMemberRows = group =>
     group.members.map((member, index) => ({
-      ...toRow(member, listStartCells(group)),
+      ...toRow(member, listStartCells(locale, group)),
       hasDivider: index === 0,
     }));
   const teeTables = listTeeBlocks(t, data).map(({ heading, groups }) => ({

@@ -31,10 +31,10 @@ export const listStartColumns = (t, competition) => [
   { label: t('sheet.startTime'), align: 'center' },
 ];
 
-export const listStartCells = ({ holeLabel, number, startTime }) => [
+export const listStartCells = ({ formatTime }, { holeLabel, number, startTime }) => [
   ...(holeLabel ? [{ text: holeLabel, isStrong: true }] : []),
   number,
-  { text: startTime, isStrong: true },
+  { text: formatTime(startTime), isStrong: true },
 ];
 
 export const listCountFacts = (t, { participants, groupMembers }) => {

@@ -24,7 +24,7 @@ const shiftSchema = object({
 
 /** Asks how far to move `firstGroup` and the later groups. `onShift` gets a result of shiftStarts. */
 const ShiftDialog = ({ preview, firstGroup, onShift, onDismiss }) => {
-  const { t } = useLocale();
+  const { t, formatTime } = useLocale();
   const form = useRecordForm(shiftSchema);
   const listShiftedGroups = isOneTee => listLaterGroups(preview.groups, firstGroup, isOneTee);
   const groupCount = listShiftedGroups(
@@ -46,7 +46,10 @@ const ShiftDialog = ({ preview, firstGroup, onShift, onDismiss }) => {
   return (
     <Dialog
       title={t('startTimes.shift')}
-      message={t('startTimes.shiftMessage', { count: groupCount, time: firstGroup.startTime })}
+      message={t('startTimes.shiftMessage', {
+        count: groupCount,
+        time: formatTime(firstGroup.startTime),
+      })}
       onDismiss={onDismiss}
     >
       <FormProvider {...form}>

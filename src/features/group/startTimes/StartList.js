@@ -26,7 +26,7 @@ const describeOverrides = (t, { isStartTimeOverridden, isTeeOverridden }) => {
 
 /** A row for each group, with the start that saving the surrounding form would give it. */
 const StartList = ({ inputKey, onReplace }) => {
-  const { t } = useLocale();
+  const { t, uses24HourClock } = useLocale();
   const { getValues } = useFormContext();
   const data = useSelector(selectCompetitionData);
   const preview = previewStartPlan(data, useWatch());
@@ -39,11 +39,12 @@ const StartList = ({ inputKey, onReplace }) => {
     ),
   );
   const groups = buildGroupViews({ ...data, ...preview });
+  const hint = uses24HourClock ? t('startTimes.hint') : t('startTimes.twelveHourHint');
 
   return (
     <View style={styles.list}>
       <AppText variant="detail" color="secondaryText">
-        {groups.length === 0 ? t('startTimes.noGroups') : t('startTimes.hint')}
+        {groups.length === 0 ? t('startTimes.noGroups') : hint}
       </AppText>
       {groups.map((group, index) => (
         <StartRow
@@ -53,6 +54,7 @@ const StartList = ({ inputKey, onReplace }) => {
           groupName={getGroupName(t, group)}
           teeName={getTeeName(t, group)}
           startTime={group.startTime}
+          firstTeeTime={preview.competition.firstTeeTime}
           overrideText={describeOverrides(t, group)}
           isTeeOverridden={group.isTeeOverridden}
           isStartTimeOverridden={group.isStartTimeOverridden}

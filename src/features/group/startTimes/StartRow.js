@@ -5,14 +5,14 @@ import IconButton from '../../../components/controls/IconButton';
 import Touchable from '../../../components/controls/Touchable';
 import Icon from '../../../components/display/Icon';
 import FieldFrame from '../../../components/form/FieldFrame';
-import Input, { buildInputStyles } from '../../../components/form/Input';
-import { getKeyboardProps } from '../../../components/form/TextField';
+import { buildInputStyles } from '../../../components/form/Input';
 import AppText from '../../../components/text/AppText';
 import { useLocale } from '../../../i18n/locale';
 import { useStyles } from '../../../theme/theme';
 import { size, spacing } from '../../../theme/tokens';
 import { useIsLargeText } from '../../../theme/useIsLargeText';
 import { getStartTimeFieldName } from './startTimeFields';
+import TimeInput from './TimeInput';
 
 /** The time input holds only an override. While it is empty, it shows the calculated time. */
 const StartRow = ({
@@ -21,6 +21,7 @@ const StartRow = ({
   groupName,
   teeName,
   startTime,
+  firstTeeTime,
   overrideText,
   isTeeOverridden,
   isStartTimeOverridden,
@@ -28,7 +29,7 @@ const StartRow = ({
   onPressTee,
   onPressMenu,
 }) => {
-  const { t } = useLocale();
+  const { t, formatTime, uses24HourClock } = useLocale();
   const styles = useStyles(buildStyles);
   const inputStyles = useStyles(buildInputStyles);
   const isLargeText = useIsLargeText();
@@ -55,16 +56,19 @@ const StartRow = ({
           <AppText variant="label">{teeName}</AppText>
           <Icon name="chevron-down" size={size.iconSmall} color="secondaryText" />
         </Touchable>
-        <Input
+        <TimeInput
           key={inputKey}
+          field={field}
+          firstTeeTime={firstTeeTime}
           label={t('startTimes.timeOf', { group: groupName })}
-          initialText={field.value ?? ''}
-          placeholder={startTime ?? '--:--'}
-          selectTextOnFocus
+          placeholder={formatTime(startTime) ?? '--:--'}
           hasError={fieldState.invalid}
-          onChangeText={text => field.onChange(text === '' ? null : text)}
-          style={[styles.time, isStartTimeOverridden && styles.overridden]}
-          {...getKeyboardProps(t, 'integer', isLast)}
+          isLast={isLast}
+          style={[
+            styles.time,
+            !uses24HourClock && (isLargeText ? styles.largeTwelveHourTime : styles.twelveHourTime),
+            isStartTimeOverridden && styles.overridden,
+          ]}
         />
         <IconButton
           icon="dots-vertical"
@@ -95,6 +99,8 @@ const buildStyles = colors => ({
     paddingHorizontal: spacing.xs,
   },
   time: { flex: 6, paddingHorizontal: spacing.xxs, textAlign: 'center' },
+  twelveHourTime: { flex: 7 },
+  largeTwelveHourTime: { flex: 12 },
   overridden: { borderColor: colors.accentText, backgroundColor: colors.accentTint },
 });
 

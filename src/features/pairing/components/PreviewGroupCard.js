@@ -12,7 +12,8 @@ import PreviewMember from './PreviewMember';
 
 /** One group of a proposal. It shows the values of the `fields` that have a rule. */
 const PreviewGroupCard = ({ group, fields }) => {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const styles = useStyles(buildStyles);
   const { members, lockedIds, meanHandicap, handicapCount, repeatedPairs } = group;
   const shownFields = fields.filter(field => field.groupingRule !== 'none');
@@ -37,7 +38,7 @@ const PreviewGroupCard = ({ group, fields }) => {
           {groupName}
         </AppText>
         <AppText variant="bodyStrong" color="accentText">
-          {describeGroupStart(t, group)}
+          {describeGroupStart(locale, group)}
         </AppText>
       </View>
       <View style={styles.grid}>
