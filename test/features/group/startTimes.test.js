@@ -70,6 +70,14 @@ describe('rows', () => {
     expect(screen.getByText('Enter a time such as 0807 or 8:07')).toBeOnTheScreen();
   });
 
+  test('belong to the right groups after a deletion is undone on this screen', async () => {
+    const app = await renderTileScreen('Groups', { groups: [[], []] });
+    await pressControls(/^Menu for Group 1/, 'Delete group', 'Menu', 'Start times', 'Undo');
+    await fillField('Start time of Group 1', '0750');
+    await pressControls('Save');
+    expect(app.getGroupStarts()).toEqual(['1 07:50 OUT', '2 08:08 OUT']);
+  });
+
   test('Undo reverts the format and the starts together', async () => {
     const app = await renderStartTimes(2);
     await pressControls('Shotgun', 'Save', 'Undo');

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { getControl, pressControls, renderApp } from '../../support/renderApp';
+import { getControl, pressControls, renderApp, renderTileScreen } from '../../support/renderApp';
 import { createPlayerNames, seedCompetition } from '../../support/seedCompetition';
 import { addPairRule, listPartners } from '../../support/seedPairing';
 
@@ -35,6 +35,12 @@ describe('figures', () => {
     await renderProposal({ players: createRatedPlayers(6, [0, 1, 29, 5, 10, 15]) });
     expect(screen.getByText('Every group averages 10')).toBeOnTheScreen();
     expect(screen.queryByRole('radio')).toBeNull();
+  });
+
+  test('counts the groups again when a new group is undone on this screen', async () => {
+    await renderTileScreen('Groups', { players: createPlayerNames(8), groups: [[]] });
+    await pressControls('Add group', 'Arrange', 'Undo');
+    expect(screen.getByText(/^Needs 1 more group, 2 in all\./)).toBeOnTheScreen();
   });
 
   test('says when it needs more groups than exist', async () => {

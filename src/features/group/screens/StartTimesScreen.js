@@ -12,14 +12,14 @@ import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
 import { useIsLargeText } from '../../../theme/useIsLargeText';
 import StartFormatFields from '../../core/components/StartFormatFields';
-import { selectCompetitionData } from '../../core/selectors';
+import { selectCompetitionData, selectGroups } from '../../core/selectors';
 import { saveStartPlan } from '../groupThunks';
 import FirstTeeTimeField from '../startTimes/FirstTeeTimeField';
 import StartList from '../startTimes/StartList';
 
 const SIDE_OPTIONS = SIDES.map(side => ({ value: side, label: side }));
 
-const StartTimesScreen = () => {
+const StartTimesForm = () => {
   const { t } = useLocale();
   const dispatch = useDispatch();
   const isLargeText = useIsLargeText();
@@ -60,6 +60,12 @@ const StartTimesScreen = () => {
       <StartList inputKey={inputKey} onReplace={replaceStarts} />
     </FormScreen>
   );
+};
+
+/** The form has an override at each group's index, so it restarts if Undo adds or removes a group. */
+const StartTimesScreen = () => {
+  const groupIds = useSelector(selectGroups).map(group => group.id);
+  return <StartTimesForm key={groupIds.join()} />;
 };
 
 const styles = StyleSheet.create({
