@@ -55,6 +55,8 @@ test('the snapshot refers to people by personId, and to groups and cars by numbe
     ],
     groups: [{ number: 1, startTime: '08:00', side: 'OUT', holeLabel: null }],
     cars: [{ number: 1, label: null, departPlace: null, departTime: '06:00', pickupNote: null }],
+    sections: ['details', 'groups', 'headCounts', 'cars', 'fee', 'notes', 'signature'],
+    newcomerIds: [],
   });
 });
 
@@ -71,10 +73,24 @@ test.each(['details', 'players', 'groups', 'cars'])(
   },
 );
 
-test('no first snapshot is taken while no group has a player', async () => {
-  const { write, getData } = await seedCompetition({ players: ['Ann'], groups: [[]] });
-  write('saveFirstSentSnapshot');
-  expect(getData().sentSnapshots).toEqual([]);
+test('a version that is marked as sent deletes the versions that it replaces', async () => {
+  const { write, getData, updateDetails } = await seedCompetition(SEED);
+  write('saveSentSnapshot');
+  write('saveUnconfirmedSnapshot', { messageType: 'final_details', channel: 'copy' });
+  updateDetails({ meetTime: '07:00' });
+  const { id } = write('saveUnconfirmedSnapshot', {
+    messageType: 'final_details',
+    channel: 'mail',
+  });
+  write('confirmSnapshot', { id });
+  expect(getData().sentSnapshots).toMatchObject([{ id, isConfirmed: true }]);
+});
+
+test('one text that is copied and then mailed is one version', async () => {
+  const { write, getData } = await seedCompetition(SEED);
+  write('saveUnconfirmedSnapshot', { messageType: 'final_details', channel: 'copy' });
+  write('saveUnconfirmedSnapshot', { messageType: 'final_details', channel: 'mail' });
+  expect(getData().sentSnapshots).toMatchObject([{ channel: 'mail', isConfirmed: false }]);
 });
 
 test('saving a template again replaces the earlier wording', async () => {

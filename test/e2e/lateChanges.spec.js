@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { range } from 'es-toolkit/math';
-import { getControl, readClipboard, tapButtons, tapControl } from './support/actions';
+import { getControl, pickDateTime, readClipboard, tapButtons, tapControl } from './support/actions';
 import { openSeededApp } from './support/openSeededApp';
 import { test } from './support/test';
 
@@ -57,7 +57,7 @@ test('two late cancellations are repaired, and exactly the people affected are t
   await openSeededApp(page, SEED);
 
   await test.step('the final details are sent', async () => {
-    await tapButtons(page, 'Spring Cup', 'E-mail summary', 'Copy', 'Back');
+    await tapButtons(page, 'Spring Cup', 'E-mail summary', 'Copy', 'Mark as sent', 'Back');
     await expect(notices.getByRole('button')).toHaveText([/Add starter tasks/]);
   });
 
@@ -97,4 +97,55 @@ test('two late cancellations are repaired, and exactly the people affected are t
     await expect(getControl(page, 'Participants')).toBeVisible();
     await expect(getControl(page, 'Unsent changes')).toBeHidden();
   });
+});
+
+const mailFinalDetails = page => tapButtons(page, 'E-mail summary', 'Open mail', 'Close stand-in');
+
+const setMeetingTime = async (page, time) => {
+  await tapButtons(page, 'Edit details');
+  await pickDateTime(page, 'Meeting time', time);
+  await tapButtons(page, 'Save');
+};
+
+test('a change that is reverted after a second send needs a notice', async ({ page }) => {
+  await openSeededApp(page, SEED);
+  await tapButtons(page, 'Spring Cup');
+  await mailFinalDetails(page);
+  await tapButtons(page, 'Mark as sent', 'Back');
+  await setMeetingTime(page, '07:50');
+  await mailFinalDetails(page);
+  await tapButtons(page, 'Back');
+  await setMeetingTime(page, '07:30');
+
+  await expect(page.getByTestId('notices')).toContainText(
+    /Did you send the final details\?.*edited since/,
+  );
+  await tapButtons(page, 'Mark as sent', 'Unsent changes', 'Copy');
+
+  await expect.poll(() => readClipboard(page)).toContain('Meeting time: 07:50 → 07:30');
+});
+
+test('a copy that was not sent is no part of a later notice', async ({ page }) => {
+  await openSeededApp(page, SEED);
+  await tapButtons(page, 'Spring Cup');
+  await mailFinalDetails(page);
+  await tapButtons(page, 'Mark as sent', 'Back');
+  await setMeetingTime(page, '07:50');
+  await tapButtons(page, 'E-mail summary', 'Copy', 'Not sent', 'Back');
+  await setMeetingTime(page, '07:15');
+
+  await tapButtons(page, 'Unsent changes', 'Copy');
+
+  await expect.poll(() => readClipboard(page)).toContain('Meeting time: 07:30 → 07:15');
+});
+
+test('nothing is unsent after a copy to proofread, an edit and a mail', async ({ page }) => {
+  await openSeededApp(page, SEED);
+  await tapButtons(page, 'Spring Cup', 'E-mail summary', 'Copy', 'Back');
+  await setMeetingTime(page, '07:15');
+  await mailFinalDetails(page);
+
+  await tapButtons(page, 'Mark as sent', 'Back');
+
+  await expect(page.getByTestId('notices').getByRole('button')).toHaveText([/Add starter tasks/]);
 });

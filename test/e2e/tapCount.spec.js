@@ -52,7 +52,7 @@ test('final details for 24 pasted players in balanced groups take at most 12 tap
 test('a change notice for one cancellation takes at most 5 taps from the hub', async ({ page }) => {
   const groups = range(6).map(index => NAMES.slice(4 * index, 4 * index + 4));
   await openSeededApp(page, { players: NAMES, groups });
-  await tapButtons(page, 'Spring Cup', 'E-mail summary', 'Copy', 'Back');
+  await tapButtons(page, 'Spring Cup', 'E-mail summary', 'Copy', 'Mark as sent', 'Back');
   const getCounts = await startActionCounter(page);
 
   await tapButtons(page, 'Participants');

@@ -159,10 +159,31 @@ export const seedFullCompetition = async ({ details, database: sharedDatabase } 
     closing: 'Regards',
   });
   const content = sentSnapshotContentSchema.cast(
-    { details: getData().competition, players: [], groups: [], cars: [] },
+    {
+      details: getData().competition,
+      players: [],
+      groups: [],
+      cars: [],
+      sections: ['details', 'signature'],
+      newcomerIds: [],
+    },
     { stripUnknown: true },
   );
-  insertRow('sentSnapshots', { content: JSON.stringify(content), sentAt: TIMESTAMP });
+  insertRow('sentSnapshots', {
+    id: `${competitionId}-version`,
+    messageType: 'personal_details',
+    recipientPersonId: getData().participants[0].personId,
+    content: JSON.stringify(content),
+    channel: 'mail',
+    isConfirmed: true,
+    sentAt: TIMESTAMP,
+    sortOrder: 1,
+  });
+  insertRow('hiddenSections', {
+    id: `${competitionId}-section`,
+    messageType: 'invitation',
+    section: 'fee',
+  });
   return database;
 };
 

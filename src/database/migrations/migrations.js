@@ -7,6 +7,7 @@ import starterTasks from './006_starterTasks';
 import startTimes from './007_startTimes';
 import pickups from './008_pickups';
 import payments from './009_payments';
+import sentVersions from './010_sentVersions';
 
 /**
  * Migration N, at index N - 1, produces schema version N. A migration is an array of statements,
@@ -22,4 +23,5 @@ export const MIGRATIONS = [
   startTimes,
   pickups,
   payments,
+  sentVersions,
 ];

@@ -6,7 +6,7 @@ import { owesReply, playsGolf } from '../participants/attendance';
 const getPreparationStep = data => {
   const { participants, groupMembers, sentSnapshots, tasks } = data;
   const hasGroups = groupMembers.length > 0;
-  const isSent = sentSnapshots.length > 0;
+  const isSent = sentSnapshots.some(version => version.isConfirmed);
   if (participants.length === 0) {
     return 'addParticipants';
   }
@@ -17,7 +17,8 @@ const getPreparationStep = data => {
     return 'arrangeGroups';
   }
   if (!isSent) {
-    return 'sendFinalDetails';
+    // While a version is unconfirmed, the hub asks whether it was sent instead.
+    return sentSnapshots.length > 0 ? null : 'sendFinalDetails';
   }
   if (tasks.length === 0) {
     return 'addStarterTasks';

@@ -4,7 +4,7 @@ import { isPartyOnly } from '../participants/attendance';
 import { SENT_DETAIL_FIELDS } from '../records/sentSnapshot';
 import { buildCarSnapshot } from './carSnapshot';
 
-/** Returns what Final details say about competition `data`, as sentSnapshotContentSchema defines. */
+/** Returns the details, players, groups and cars of `data`; see sentSnapshotContentSchema. */
 export const buildSnapshot = data => {
   const groups = buildGroupViews(data).filter(group => group.members.length > 0);
   const { cars, getRide } = buildCarSnapshot(data);

@@ -1,12 +1,13 @@
 // Compares two results of buildSnapshot. Groups and cars are compared in the same way, as records
 // with a `number` and `people`.
-import { difference, groupBy, intersection } from 'es-toolkit/array';
+import { differenceBy, groupBy, intersectionBy, unionBy, without } from 'es-toolkit/array';
+import { pick } from 'es-toolkit/object';
 import { indexBy } from '../../utils/collections';
 import { toSearchKey } from '../../utils/text';
 import { FEE_FIELDS, getStandardFee } from '../accounts/fees';
 import { getFirstStartTime } from '../groups/firstStart';
 import { includesGolf } from '../participants/attendance';
-import { SENT_DETAIL_FIELDS } from '../records/sentSnapshot';
+import { SENT_DETAIL_FIELDS, SENT_SECTIONS } from '../records/sentSnapshot';
 import { expandCars, getComparedCarValues } from './carSnapshot';
 import { attachPeople, toPeopleKey } from './snapshotPeople';
 
@@ -80,79 +81,107 @@ const listRecordChanges = (sentRecords, currentRecords, getComparedValues) =>
     }))
     .filter(({ before, after, changedFields }) => !before || !after || changedFields.length > 0);
 
-const isAssigned = player => player.groupNumber !== null || player.carNumber !== null;
-
 /** Whether `playersByPersonId` has `player` under the same name. */
-const includesPlayer = (playersByPersonId, { personId, name }) =>
+export const includesPlayer = (playersByPersonId, { personId, name }) =>
   isSameValue(playersByPersonId.get(personId)?.name, name);
 
+const compareDetails = (sent, current) => {
+  const before = {
+    ...getStatedDetails(sent.details),
+    ...pick(sent.fee.details, [...Object.values(FEE_FIELDS), 'currency']),
+    notes: sent.notes.details.notes,
+    organizerContact: sent.signature.details.organizerContact,
+  };
+  const after = getStatedDetails(current);
+  const changedFields = listChangedDetails(before, after);
+  // Players who received the groups with the details go by the time of their own group.
+  const isFirstStartInGroups =
+    sent.groups === sent.details &&
+    sent.details.details.firstTeeTime === current.details.firstTeeTime;
+  return {
+    before,
+    after,
+    changedFields: isFirstStartInGroups ? without(changedFields, 'firstTeeTime') : changedFields,
+  };
+};
+
+const listSwitchedPlayers = (sent, current) => {
+  const sentPlayers = indexBy(sent.players, 'personId');
+  return current.players.filter(
+    ({ personId, participation }) =>
+      sentPlayers.has(personId) && sentPlayers.get(personId).participation !== participation,
+  );
+};
+
+const getPersonId = player => player.personId;
+
 /**
- * Returns null when nothing that concerns a player differs between the snapshots `sent` and
- * `current`. Otherwise `details`, and each entry of `groups` and `cars`, is
- * `{ before, after, changedFields }`, `affectedPersonIds` holds the players still attending whom a
- * change concerns, `uninformedPlayers` are those whom `sent` does not name, and `switchedPlayers`
- * have another participation than in `sent`. A snapshot's players include party-only guests.
+ * `sentBySection` maps each section that was sent to the snapshot that it was sent from. Returns
+ * null when nothing in them that concerns a recipient differs in the snapshot `current`. Otherwise
+ * `details`, and each entry of `groups` and `cars`, is `{ before, after, changedFields }`,
+ * `affectedPersonIds` holds the players still attending whom a change concerns, and
+ * `switchedPlayers` have another participation. A snapshot's players include party-only guests.
  *
  * A changed name can be a spelling correction or another person. It is reported as a change to
  * the player's group and car, and not as a withdrawal, which would be wrong for a correction.
  */
-export const compareSnapshots = (sent, current) => {
-  const sentPlayers = indexBy(sent.players, 'personId');
+export const compareSnapshots = (sentBySection, current) => {
+  const sent = Object.fromEntries(
+    SENT_SECTIONS.map(section => [section, sentBySection[section] ?? current]),
+  );
   const currentPlayers = indexBy(current.players, 'personId');
-  const previous = {
-    ...sent,
-    players: sent.players.map(player =>
+  const markFormerPlayers = snapshot => ({
+    ...snapshot,
+    players: snapshot.players.map(player =>
       includesPlayer(currentPlayers, player)
         ? player
         : { ...player, personId: `former:${player.personId}` },
     ),
-  };
+  });
 
-  const [sentDetails, currentDetails] = [sent, current].map(getStatedDetails);
-  const changedFields = intersection(
-    listChangedDetails(sent.details, current.details),
-    listChangedDetails(sentDetails, currentDetails),
-  );
+  const details = compareDetails(sent, current);
   const groups = listRecordChanges(
-    expandGroups(previous),
+    expandGroups(markFormerPlayers(sent.groups)),
     expandGroups(current),
     getComparedGroupValues,
   );
-  const cars = listRecordChanges(expandCars(previous), expandCars(current), getComparedCarValues);
-  const joinedPlayers = current.players.filter(player => !sentPlayers.has(player.personId));
-  const switchedPlayers = difference(current.players, joinedPlayers).filter(
-    player => player.participation !== sentPlayers.get(player.personId).participation,
+  const cars = listRecordChanges(
+    expandCars(markFormerPlayers(sent.cars)),
+    expandCars(current),
+    getComparedCarValues,
   );
-  if ([changedFields, groups, cars, joinedPlayers, switchedPlayers].flat().length === 0) {
+  const switchedPlayers = listSwitchedPlayers(sent.headCounts, current);
+  if ([details.changedFields, groups, cars, switchedPlayers].flat().length === 0) {
     return null;
   }
 
   const involvedPlayers = [
-    ...(changedFields.length > 0 ? current.players : [...joinedPlayers, ...switchedPlayers]),
+    ...(details.changedFields.length > 0 ? current.players : switchedPlayers),
     ...[...groups, ...cars].flatMap(({ before, after }) => [
       ...(before?.people ?? []),
       ...(after?.people ?? []),
     ]),
   ];
-  const listReleasedPlayers = numberField =>
-    current.players.filter(
-      player => player[numberField] === null && sentPlayers.get(player.personId)?.[numberField],
+  const sentMembers = sent.groups.players.filter(player => player.groupNumber !== null);
+  const sentOccupants = sent.cars.players.filter(player => player.carNumber !== null);
+  const listReleasedPlayers = (sentPlayers, numberField) =>
+    intersectionBy(current.players, sentPlayers, getPersonId).filter(
+      player => player[numberField] === null,
     );
 
   return {
-    details: { before: sentDetails, after: currentDetails, changedFields },
+    details,
     groups,
     cars,
-    withdrawnPlayers: sent.players.filter(
-      player => isAssigned(player) && !currentPlayers.has(player.personId),
+    withdrawnPlayers: unionBy(sentMembers, sentOccupants, getPersonId).filter(
+      player => !currentPlayers.has(player.personId),
     ),
-    joinedPlayers,
+    joinedPlayers: differenceBy(current.players, sent.groups.players, getPersonId),
     switchedPlayers,
-    uninformedPlayers: current.players.filter(player => !includesPlayer(sentPlayers, player)),
-    ungroupedPlayers: listReleasedPlayers('groupNumber').filter(includesGolf),
-    unseatedPlayers: listReleasedPlayers('carNumber'),
+    ungroupedPlayers: listReleasedPlayers(sentMembers, 'groupNumber').filter(includesGolf),
+    unseatedPlayers: listReleasedPlayers(sentOccupants, 'carNumber'),
     affectedPersonIds: new Set(
-      involvedPlayers.map(player => player.personId).filter(id => currentPlayers.has(id)),
+      involvedPlayers.map(getPersonId).filter(id => currentPlayers.has(id)),
     ),
   };
 };

@@ -1,15 +1,19 @@
 import isEqual from 'fast-deep-equal';
 import { array, object } from 'yup';
 import {
+  createBooleanField,
   createEnumField,
   createTextField,
+  idField,
   recordNumberField,
   REQUIRED,
+  sortOrderField,
   timestampField,
 } from '../fields/fieldSchemas';
 import { MAX_PERSON_NAME_LENGTH, MAX_RECORD_COUNT } from '../rules/limits';
 import { competitionSchema } from './competition';
 import { groupSchema } from './group';
+import { OPTIONAL_SECTIONS } from './hiddenSection';
 import { PARTICIPATIONS } from './participant';
 import { sentCarSchema, sentRideSchema } from './sentCar';
 
@@ -27,12 +31,18 @@ export const SENT_DETAIL_FIELDS = [
   'notes',
 ];
 
+/** The signature, with the organiser's contact, ends every message. */
+export const SENT_SECTIONS = [...OPTIONAL_SECTIONS, 'signature'];
+
+/** The messages of which a version is kept. */
+export const TRACKED_MESSAGE_TYPES = ['final_details', 'change_notice', 'personal_details'];
+
 const createListField = itemSchema => array(itemSchema).max(MAX_RECORD_COUNT).required(REQUIRED);
 
 /**
  * The stored format of `sentSnapshots.content`, after JSON.parse: the details, the attending players,
  * and the groups and cars that had people in them. It holds no record id, so a backup copies it
- * unchanged.
+ * unchanged. Only its `sections` were in the message, which did not go to the people `newcomerIds`.
  */
 export const sentSnapshotContentSchema = object({
   details: competitionSchema.pick([...SENT_DETAIL_FIELDS, 'currency']),
@@ -52,6 +62,8 @@ export const sentSnapshotContentSchema = object({
     }),
   ),
   cars: createListField(sentCarSchema),
+  sections: createListField(createEnumField(SENT_SECTIONS)),
+  newcomerIds: createListField(idField),
 });
 
 // The text is stored as it is, so it must be valid without the schema's defaults and conversions.
@@ -64,11 +76,23 @@ const isSnapshotJson = text => {
   }
 };
 
+/** One version of a message that left the app. It is unconfirmed until it is marked as sent. */
 export const sentSnapshotTable = {
   name: 'sentSnapshots',
-  key: 'competitionId',
-  order: ['sentAt'],
+  key: 'id',
+  order: ['sortOrder'],
   schema: object({
+    id: idField,
+    messageType: createEnumField(TRACKED_MESSAGE_TYPES),
+    recipientPersonId: createTextField().test(
+      'recipient',
+      (personId, { parent }) => (personId !== null) === (parent.messageType === 'personal_details'),
+    ),
+    channel: createTextField()
+      .oneOf(['copy', 'share', 'mail'])
+      .when('isConfirmed', { is: false, then: field => field.required() }),
+    isConfirmed: createBooleanField(),
+    sortOrder: sortOrderField,
     content: createTextField(Infinity).required().test('snapshot', isSnapshotJson),
     sentAt: timestampField.required(),
   }),

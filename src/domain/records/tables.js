@@ -7,6 +7,7 @@ import { competitionTable } from './competition';
 import { customFieldTable } from './customField';
 import { groupTable } from './group';
 import { groupMemberTable } from './groupMember';
+import { hiddenSectionTable } from './hiddenSection';
 import { messageTemplateTable } from './messageTemplate';
 import { pairRuleTable } from './pairRule';
 import { participantTable } from './participant';
@@ -45,6 +46,7 @@ const TABLE_LIST = [
   runSheetItemTable,
   taskTable,
   messageTemplateTable,
+  hiddenSectionTable,
   sentSnapshotTable,
   paymentTable,
   accountEntryTable,

@@ -30,6 +30,7 @@ const COLLECTION_LABEL_KEYS = {
   runSheetItems: 'hub.runSheet',
   tasks: 'hub.tasks',
   messageTemplates: 'hub.message',
+  hiddenSections: 'hub.message',
   sentSnapshots: 'hub.message',
   payments: 'backup.differences.accounts',
   accountEntries: 'backup.differences.accounts',

@@ -1,17 +1,21 @@
-import { createWriteThunk } from '../core/createWriteThunk';
+import { createSaveThunk, createWriteThunk } from '../core/createWriteThunk';
 import { shareText } from '../core/deviceActions';
 import { selectLocale } from '../core/regionalFormatsSlice';
 import { selectCarView, selectCompetition } from '../core/selectors';
 import { composeCarMessage } from './compose/composeCarMessage';
 
-export const saveMessageTemplate = createWriteThunk('saveMessageTemplate');
-export const deleteMessageTemplate = createWriteThunk('deleteMessageTemplate');
-export const saveFirstSentSnapshot = createWriteThunk('saveFirstSentSnapshot');
+const getTemplateName = (t, { messageType }) =>
+  t('message.template.name', { type: t(`message.types.${messageType}.name`) });
 
-export const markChangesAsSent = createWriteThunk('saveSentSnapshot', {
-  isUndoable: true,
-  getMessage: ({ t }) => t('message.changes.markedAsSent'),
-});
+export const saveMessageTemplate = createSaveThunk('saveMessageTemplate', ({ t, parameters }) =>
+  getTemplateName(t, parameters.values),
+);
+
+export const deleteMessageTemplate = createSaveThunk('deleteMessageTemplate', ({ t, parameters }) =>
+  getTemplateName(t, parameters),
+);
+
+export const setHiddenSections = createWriteThunk('setHiddenSections');
 
 /**
  * Opens `mail`, the result of prepareMail for `message`, or the share dialog when there is no mail
@@ -20,8 +24,8 @@ export const markChangesAsSent = createWriteThunk('saveSentSnapshot', {
 export const openMail =
   (message, mail) =>
   async (dispatch, _getState, { services }) => {
-    if (mail.isBodyOmitted) {
-      services.clipboard.writeText(message.text);
+    if (mail.clipboardText) {
+      services.clipboard.writeText(mail.clipboardText);
     }
     return (await services.openUrl(mail.url)) || dispatch(shareText(message));
   };

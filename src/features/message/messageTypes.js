@@ -1,16 +1,17 @@
 import { owesMoney } from '../../domain/accounts/fees';
 import { isAttending, owesReply } from '../../domain/participants/attendance';
+import { OPTIONAL_SECTIONS } from '../../domain/records/hiddenSection';
 import { MESSAGE_TYPES } from '../../domain/records/messageTemplate';
 
 /**
  * For each message type: the `optionalSections` that the organiser can switch off, the
  * `fixedSections` that follow them, and `isRecipient(participant, source)`, where `source` is the
- * result of selectMessageSource.
+ * result of selectMessageSource. Each recipient of personal_details gets a message of their own.
  */
 export const MESSAGE_DEFINITIONS = {
   final_details: {
     icon: 'email-outline',
-    optionalSections: ['details', 'groups', 'headCounts', 'cars', 'fee', 'notes'],
+    optionalSections: OPTIONAL_SECTIONS,
     fixedSections: [],
     isRecipient: isAttending,
   },
@@ -37,8 +38,15 @@ export const MESSAGE_DEFINITIONS = {
     icon: 'swap-horizontal',
     optionalSections: [],
     fixedSections: ['changes'],
-    isRecipient: ({ personId }, { unsentChanges }) =>
-      unsentChanges?.affectedPersonIds.has(personId),
+    isRecipient: ({ personId }, { sendStatus: { changes, newcomerIds } }) =>
+      changes?.affectedPersonIds.has(personId) && !newcomerIds.includes(personId),
+  },
+  personal_details: {
+    icon: 'account-arrow-right-outline',
+    optionalSections: OPTIONAL_SECTIONS,
+    fixedSections: [],
+    isRecipient: ({ personId }, { sendStatus }) =>
+      sendStatus.uninformedPlayers.some(player => player.personId === personId),
   },
   thanks: {
     icon: 'trophy-outline',
@@ -48,6 +56,9 @@ export const MESSAGE_DEFINITIONS = {
       isAttending(participant) || prizes.some(prize => prize.winnerIds.includes(participant.id)),
   },
 };
+
+export const asksForReply = messageType =>
+  MESSAGE_DEFINITIONS[messageType].fixedSections.includes('replyDeadline');
 
 export const listRecipients = (source, messageType) =>
   source.participants.filter(participant =>

@@ -4,21 +4,26 @@ import { buildMailtoUrl } from '../../utils/contactUrls';
 /** A cautious choice: neither platform documents a limit, and a mail app may truncate silently. */
 const MAX_MAILTO_URL_LENGTH = 8000;
 
+const isTooLong = fields => buildMailtoUrl(fields).length > MAX_MAILTO_URL_LENGTH;
+
 /** Keeps the first of the addresses that differ only in letter case. */
 const listUniqueAddresses = recipients => {
   const addresses = recipients.map(({ email }) => email).filter(Boolean);
   return uniqBy(addresses, address => address.toLowerCase());
 };
 
-/** Returns the `url` that mails `recipients` as BCC. With `isBodyOmitted`, `text` did not fit in it. */
-export const prepareMail = ({ subject, text, recipients }) => {
+/**
+ * Returns the `url` that mails `recipients` as BCC. When not everything fits in it, `omittedPart` is
+ * "body", "addresses" or "both", and `clipboardText` is what to paste into the mail first.
+ */
+export const prepareMail = ({ subject, text: body, recipients }) => {
   const bcc = listUniqueAddresses(recipients);
-  const completeUrl = buildMailtoUrl({ bcc, subject, body: text });
-  const isBodyOmitted = completeUrl.length > MAX_MAILTO_URL_LENGTH;
-  return {
-    url: isBodyOmitted ? buildMailtoUrl({ bcc, subject }) : completeUrl,
-    isBodyOmitted,
-    hasAddresses: bcc.length > 0,
-    recipientsWithoutAddress: recipients.filter(({ email }) => email === null),
-  };
+  const addressList = bcc.join(', ');
+  const { fields, ...fallback } = [
+    { fields: { bcc, subject, body } },
+    { fields: { bcc, subject }, omittedPart: 'body', clipboardText: body },
+    { fields: { subject, body }, omittedPart: 'addresses', clipboardText: addressList },
+    { fields: { subject }, omittedPart: 'both', clipboardText: addressList },
+  ].find(candidate => !isTooLong(candidate.fields));
+  return { ...fallback, url: buildMailtoUrl(fields) };
 };

@@ -1,8 +1,9 @@
 import { isAttending } from '../../domain/participants/attendance';
 import { buildPrizeViews } from '../../domain/prizes/prizes';
+import { formatPoliteName } from '../core/formatPoliteName';
 import { joinDetails } from '../core/labels';
 import { getHonorificsNote } from '../sheet/sheetTexts';
-import { describeItem, formatDonorName } from './prizeTexts';
+import { describeItem } from './prizeTexts';
 
 /** Returns a cell for each winner of `prize`, then an empty one for each name to write in. */
 const listWinnerCells = (t, { winners, quantity, isGift, isWonByEveryone }) => {
@@ -22,7 +23,7 @@ const buildPrizeRows = (t, prize, number) => {
   const [firstCell, ...otherCells] = listWinnerCells(t, prize);
   const itemCell = {
     text: describeItem(prize),
-    detail: prize.donorName && t('prize.donatedBy', { name: formatDonorName(t, prize.donorName) }),
+    detail: prize.donorName && t('prize.donatedBy', { name: formatPoliteName(t, prize.donorName) }),
   };
   return [
     {

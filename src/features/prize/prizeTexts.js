@@ -5,9 +5,8 @@ import { GROUP_CAPACITY } from '../../domain/rules/limits';
 import { groupByText } from '../../utils/collections';
 import { joinLines, joinWords } from '../../utils/plainText';
 import { toSearchKey } from '../../utils/text';
+import { formatPoliteName } from '../core/formatPoliteName';
 import { joinDetails } from '../core/labels';
-
-const JAPANESE_HONORIFIC = /(様|さま|さん|殿|御中|先生)$/;
 
 const appendQuantity = (text, quantity) => joinWords(text, quantity > 1 && `× ${quantity}`);
 
@@ -33,16 +32,12 @@ export const summarizePeople = ({ t, formatList }, people) =>
 export const summarizeWinners = (locale, { winners, isWonByEveryone }) =>
   isWonByEveryone ? locale.t('prize.everyone') : summarizePeople(locale, winners);
 
-/** Adds an honorific to `name`, unless it was typed with one. */
-export const formatDonorName = (t, name) =>
-  JAPANESE_HONORIFIC.test(name) ? name : t('prize.donors.politeName', { name });
-
 /** Returns `{ name, items }`, both text, once for each donor of `prizes`. */
 export const listDonations = ({ t, formatList }, prizes) => {
   const donatedPrizes = sortByRank(prizes.filter(isDonated));
   const prizesByDonor = groupByText(donatedPrizes, prize => toSearchKey(prize.donorName));
   return Array.from(prizesByDonor.values(), donorPrizes => ({
-    name: formatDonorName(t, donorPrizes[0].donorName),
+    name: formatPoliteName(t, donorPrizes[0].donorName),
     items: formatList(
       donorPrizes.map(prize => appendQuantity(prize.itemName ?? prize.rankLabel, prize.quantity)),
     ),

@@ -46,5 +46,6 @@ export const seedPreparedCompetition = async playerCount => {
   write('saveTask', { values: { title: 'Book the course', dueDate: '2027-04-15' } });
   write('saveAccountEntry', { values: { label: 'Lunch', unitAmount: 1500 } });
   write('saveMessageTemplate', { values: { messageType: 'thanks', language: 'en' } });
+  write('saveUnconfirmedSnapshot', { messageType: 'final_details', channel: 'copy' });
   return database;
 };

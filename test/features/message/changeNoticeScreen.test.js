@@ -47,13 +47,13 @@ test('an affected player can be called from the list', async () => {
   expect(services.openUrl).toHaveBeenCalledWith('tel:09011112222');
 });
 
-test('the change notice says that a substitute needs the final details too', async () => {
+test('the change notice leads to the full details for a substitute', async () => {
   await renderAfterCancellation('Ben', ({ write, getId }) => {
     write('setAttendance', { ids: [getId('Dan')], attendance: 'attending' });
     write('autoFillGroups');
   });
-  await pressControls(...OPEN_CHANGE_NOTICE);
-  expect(screen.getByText('Dan may not have received them yet.')).toBeOnTheScreen();
+  await pressControls(...OPEN_CHANGE_NOTICE, 'Send Dan the full details');
+  expect(screen.getByText('Dear Dan,')).toBeOnTheScreen();
 });
 
 test.each([

@@ -9,10 +9,20 @@ const i18n = createI18n();
  * Composes a message for `database`, a result of seedCompetition, and adds `recipientNames` and
  * `body`: the paragraphs between the first and the last.
  */
-export const composeFromDatabase = async (database, messageType, language = 'en') => {
+export const composeFromDatabase = async (
+  database,
+  messageType,
+  language = 'en',
+  recipientPersonId = null,
+) => {
   await i18n.changeLanguage(language);
   const source = selectMessageSource({ competitionData: database.getData() });
-  const message = composeMessage(getLocale(i18n, source.competition.currency), source, messageType);
+  const message = composeMessage(
+    getLocale(i18n, source.competition.currency),
+    source,
+    messageType,
+    recipientPersonId,
+  );
   return {
     ...message,
     body: message.paragraphs.slice(1, -1),

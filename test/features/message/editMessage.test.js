@@ -57,3 +57,8 @@ test('an invitation with deadline and organiser does not ask for them', async ()
   await pressControls('E-mail summary', 'Message type', 'Invitation');
   expect(screen.queryByText('Add reply deadline and organiser')).toBeNull();
 });
+
+test('saving an edited opening names it in a toast', async () => {
+  await renderWithOpening('Morning, golfers!');
+  expect(screen.getByText('Saved the opening and closing of Final details')).toBeOnTheScreen();
+});

@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit/math';
+import { prepareMail } from '../../../src/features/message/prepareMail';
 import { pressControls, renderHub } from '../../support/renderApp';
 
 test('a long body that fits in a mail URL of 8,000 characters is passed whole', async () => {
@@ -11,4 +13,26 @@ test('a long body that fits in a mail URL of 8,000 characters is passed whole', 
   await pressControls('E-mail summary', 'Open mail');
 
   expect(decodeURIComponent(services.openUrl.mock.lastCall[0])).toContain(notes);
+});
+
+describe('addresses that alone are too long for a mail URL', () => {
+  const emails = range(200).map(index => `player.number.${index}@a-long-company-name.example.com`);
+  const prepareLongMail = text =>
+    prepareMail({ subject: 'Cup', text, recipients: emails.map(email => ({ email })) });
+
+  test('go to the clipboard, while the mail keeps its body', () => {
+    expect(prepareLongMail('Hello')).toEqual({
+      url: 'mailto:?subject=Cup&body=Hello',
+      omittedPart: 'addresses',
+      clipboardText: emails.join(', '),
+    });
+  });
+
+  test('go to the clipboard first when the body is too long as well', () => {
+    expect(prepareLongMail('あ'.repeat(1000))).toEqual({
+      url: 'mailto:?subject=Cup',
+      omittedPart: 'both',
+      clipboardText: emails.join(', '),
+    });
+  });
 });

@@ -87,7 +87,7 @@ describe('Final details', () => {
       players: ['Ann', 'Ben', { name: 'Cat', needsPickup: true }],
       cars: [{ driver: 'Ann' }],
     });
-    expect(body).toContain('Lift still to be arranged: Cat');
+    expect(body).toContain('Ride still to be arranged: Cat');
   });
 
   test('say that a car’s driver is to be confirmed', async () => {

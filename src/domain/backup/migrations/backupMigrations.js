@@ -5,6 +5,7 @@ import { addKeptAmounts } from './addKeptAmounts';
 import { addPickups } from './addPickups';
 import { addPrizeWinners } from './addPrizeWinners';
 import { addRosterAliases } from './addRosterAliases';
+import { addSentVersions } from './addSentVersions';
 import { identifyStarterTasks } from './identifyStarterTasks';
 
 /**
@@ -21,6 +22,7 @@ export const BACKUP_MIGRATIONS = [
     addGroupTees,
     addPickups,
     addKeptAmounts,
+    addSentVersions,
   ],
 ];
 

@@ -4,6 +4,7 @@ import MoreDetails from '../../../components/form/MoreDetails';
 import TextField from '../../../components/form/TextField';
 import { useLocale } from '../../../i18n/locale';
 import DateTimeField from '../../core/components/DateTimeField';
+import NotesField from '../../core/components/NotesField';
 import StartFormatFields from '../../core/components/StartFormatFields';
 import FeeField from './FeeField';
 
@@ -38,12 +39,7 @@ const CompetitionFields = ({ storedCurrency }) => {
       />
       <TextField name="teeIntervalMin" label={t('competition.teeInterval')} type="integer" />
       <FeeField storedCurrency={storedCurrency} />
-      <TextField
-        name="notes"
-        label={t('competition.notes')}
-        hint={t('competition.notesHint')}
-        type="multiline"
-      />
+      <NotesField />
       <MoreDetails>
         <StartFormatFields />
         <TextField

@@ -1,12 +1,17 @@
+import { compact } from 'es-toolkit/array';
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 import Button from '../../../components/controls/Button';
 import DividedCard from '../../../components/list/DividedCard';
 import LinkRow from '../../../components/list/LinkRow';
 import { useLocale } from '../../../i18n/locale';
 import { useStyles } from '../../../theme/theme';
+import { spacing } from '../../../theme/tokens';
 import { useCarWarnings } from '../../car/useCarWarnings';
 import { useCompetitionPhase } from '../../core/useCompetitionPhase';
 import { useGroupWarnings } from '../../group/useGroupWarnings';
+import SentQuestion from '../../message/components/SentQuestion';
+import { selectLatestUnconfirmedVersion } from '../../message/messageSelectors';
 import { useMessageNotices } from '../../message/useMessageNotices';
 import { useParticipantWarnings } from '../../participant/useParticipantWarnings';
 import { useNextStepNotices } from '../useNextStepNotices';
@@ -18,7 +23,10 @@ const renderLink = ({ id, ...rowProps }) => <LinkRow key={id} {...rowProps} />;
 
 const renderWarning = ({ id, ...rowProps }) => <WarningRow key={id} {...rowProps} />;
 
-/** The next step, the unsent changes and the warnings. After the day, only the steps remain. */
+/**
+ * The next step, the question about an unconfirmed message, the unsent changes and the warnings.
+ * After the day, only the question and the steps remain.
+ */
 const NoticeCard = () => {
   const { t } = useLocale();
   const styles = useStyles(buildStyles);
@@ -30,7 +38,13 @@ const NoticeCard = () => {
   );
   const [isExpanded, setIsExpanded] = useState(false);
 
-  const rows = isFinished ? stepRows : [...stepRows, ...messageRows, ...warningRows];
+  const version = useSelector(selectLatestUnconfirmedVersion);
+  const question = version && (
+    <SentQuestion key="sentQuestion" version={version} style={styles.question} />
+  );
+  const rows = compact(
+    isFinished ? [question, ...stepRows] : [...stepRows, question, ...messageRows, ...warningRows],
+  );
   if (rows.length === 0) {
     return null;
   }
@@ -54,6 +68,7 @@ const NoticeCard = () => {
 
 const buildStyles = colors => ({
   card: { borderColor: colors.accent },
+  question: { padding: spacing.sm },
 });
 
 export default NoticeCard;

@@ -13,7 +13,7 @@ import HubTiles from '../components/HubTiles';
 import NoticeCard from '../components/NoticeCard';
 
 const HubScreen = () => {
-  const { t, formatAmount } = useLocale();
+  const { t, formatAmount, formatTime } = useLocale();
   const { getMenuItems } = useCompetitionActions();
   const competition = useSelector(selectCompetition);
   // On the day, check-in comes first, so that it needs no scrolling even with large text.
@@ -28,8 +28,11 @@ const HubScreen = () => {
 
   const { meetTime, feeAmount } = competition;
   const facts = [
-    meetTime && { icon: 'clock-outline', text: t('hub.meetTime', { time: meetTime }) },
-    firstTeeTime && { icon: 'golf-tee', text: t('hub.firstTeeTime', { time: firstTeeTime }) },
+    meetTime && { icon: 'clock-outline', text: t('hub.meetTime', { time: formatTime(meetTime) }) },
+    firstTeeTime && {
+      icon: 'golf-tee',
+      text: t('hub.firstTeeTime', { time: formatTime(firstTeeTime) }),
+    },
     feeAmount !== null && { icon: 'wallet-outline', text: formatAmount(feeAmount) },
     ...listHeadCountFacts(t, competition, headCounts),
   ].filter(Boolean);

@@ -1,23 +1,20 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
-import Button from '../../../components/controls/Button';
 import SegmentedControl from '../../../components/controls/SegmentedControl';
-import Footer from '../../../components/layout/Footer';
 import ListControls from '../../../components/list/ListControls';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
-import { markChangesAsSent } from '../messageThunks';
 import { useMessage } from '../useMessage';
 import AffectedPlayerList from './AffectedPlayerList';
+import MarkAsSentButton from './MarkAsSentButton';
+import MessageFooter from './MessageFooter';
 import MessageSuggestion from './MessageSuggestion';
 import MessageText from './MessageText';
-import SendButtons from './SendButtons';
 
 /** The body and footer of the screen while there are unsent changes. */
 const ChangeNotice = ({ typePicker }) => {
   const { t } = useLocale();
-  const dispatch = useDispatch();
+
   const [tab, setTab] = useState('text');
   const message = useMessage('change_notice');
 
@@ -48,23 +45,16 @@ const ChangeNotice = ({ typePicker }) => {
           header={
             <>
               {controls}
-              <MessageSuggestion messageType="change_notice" />
+              <MessageSuggestion message={message} />
             </>
           }
         />
       ) : (
         <AffectedPlayerList header={controls} players={message.recipients} />
       )}
-      <Footer>
-        <SendButtons message={message} />
-        <Button
-          icon="check"
-          label={t('message.changes.markAsSent')}
-          variant="text"
-          isCompact
-          onPress={() => dispatch(markChangesAsSent())}
-        />
-      </Footer>
+      <MessageFooter message={message}>
+        <MarkAsSentButton message={message} />
+      </MessageFooter>
     </>
   );
 };

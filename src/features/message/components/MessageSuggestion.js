@@ -1,45 +1,58 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
+import Card from '../../../components/display/Card';
 import LinkCard from '../../../components/list/LinkCard';
+import AppText from '../../../components/text/AppText';
 import { useLocale } from '../../../i18n/locale';
 import { selectCompetition, selectHasAttendees } from '../../core/selectors';
-import { formatPoliteNames } from '../compose/textLayout';
-import { selectUnsentChanges } from '../messageSelectors';
-import { MESSAGE_DEFINITIONS } from '../messageTypes';
+import { selectFirstStartTime } from '../../group/groupSelectors';
+import { selectSendStatus } from '../messageSelectors';
+import { asksForReply, MESSAGE_DEFINITIONS } from '../messageTypes';
+import { useMessageFaults } from '../useMessageFaults';
 
-/** A link to the step that should precede sending `messageType`, or nothing when there is none. */
-const MessageSuggestion = ({ messageType }) => {
-  const locale = useLocale();
-  const { t } = locale;
+/** What to correct or do before sending `message`, or nothing when it is ready. */
+const MessageSuggestion = ({ message }) => {
+  const { messageType, recipients } = message;
+  const { t } = useLocale();
   const navigation = useNavigation();
-  const { replyDeadline, organizerName } = useSelector(selectCompetition);
-  const unsentChanges = useSelector(selectUnsentChanges);
+  const { replyDeadline, organizerName, meetTime } = useSelector(selectCompetition);
+  const { changes, uninformedPlayers } = useSelector(selectSendStatus);
   const hasAttendees = useSelector(selectHasAttendees);
-  const asksForReply = MESSAGE_DEFINITIONS[messageType].fixedSections.includes('replyDeadline');
+  const firstStartTime = useSelector(selectFirstStartTime);
+  const { faults } = useMessageFaults(message);
 
   const renderMessageLink = (targetType, label, detail) => (
     <LinkCard
       icon={MESSAGE_DEFINITIONS[targetType].icon}
       label={label}
       detail={detail}
-      onPress={() => navigation.setParams({ messageType: targetType })}
+      onPress={() => navigation.setParams({ messageType: targetType, personId: undefined })}
     />
   );
 
-  if (asksForReply && (replyDeadline === null || organizerName === null)) {
+  const renderFieldLink = (field, icon, label) => (
+    <LinkCard
+      icon={icon}
+      label={label}
+      onPress={() => navigation.navigate('EditCompetition', { field })}
+    />
+  );
+
+  if (messageType === 'reminder' && recipients.length === 0) {
     return (
-      <LinkCard
-        icon="calendar-edit"
-        label={t('message.addReplyDetails')}
-        onPress={() =>
-          navigation.navigate('EditCompetition', {
-            field: replyDeadline === null ? 'replyDeadline' : 'organizerName',
-          })
-        }
-      />
+      <Card>
+        <AppText>{t('message.nobodyUndecided')}</AppText>
+      </Card>
     );
   }
-  if (messageType === 'final_details' && unsentChanges) {
+  if (faults.length > 0) {
+    return faults.map(fault => <LinkCard key={fault.label} {...fault} />);
+  }
+  if (asksForReply(messageType) && (replyDeadline === null || organizerName === null)) {
+    const field = replyDeadline === null ? 'replyDeadline' : 'organizerName';
+    return renderFieldLink(field, 'calendar-edit', t('message.addReplyDetails'));
+  }
+  if (messageType === 'final_details' && changes) {
     return renderMessageLink(
       'change_notice',
       t('message.changes.open'),
@@ -53,12 +66,15 @@ const MessageSuggestion = ({ messageType }) => {
       t('message.openInvitationHint'),
     );
   }
-  if (messageType === 'change_notice' && unsentChanges.uninformedPlayers.length > 0) {
-    const names = formatPoliteNames(locale, unsentChanges.uninformedPlayers);
+  if (messageType === 'final_details' && !meetTime && !firstStartTime) {
+    return renderFieldLink('meetTime', 'clock-edit-outline', t('message.addTime'));
+  }
+  if (['final_details', 'change_notice'].includes(messageType) && uninformedPlayers.length > 0) {
+    const [{ name }] = uninformedPlayers;
     return renderMessageLink(
-      'final_details',
-      t('message.changes.openFinalDetails'),
-      t('message.changes.needsFinalDetails', { names }),
+      'personal_details',
+      t('message.newcomer.send', { name }),
+      t('message.newcomer.hint'),
     );
   }
   return null;

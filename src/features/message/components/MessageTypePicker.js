@@ -7,36 +7,52 @@ import { spacing } from '../../../theme/tokens';
 import { selectMessageSource } from '../messageSelectors';
 import { listOfferedTypes, listRecipients, MESSAGE_DEFINITIONS } from '../messageTypes';
 
-/** Shows the current `messageType` with its recipients, and opens a menu of the types. */
-const MessageTypePicker = ({ messageType, onChange }) => {
+/**
+ * Shows the current `messageType` with its recipients, and opens a menu of the types. It has
+ * personal_details once for each `personId`. `onChange` receives `{ messageType, personId }`.
+ */
+const MessageTypePicker = ({ messageType, personId, onChange }) => {
   const { t } = useLocale();
   const { showMenu } = useOverlay();
   const source = useSelector(selectMessageSource);
+  const { uninformedPlayers } = source.sendStatus;
 
-  const describeType = type => ({
-    icon: MESSAGE_DEFINITIONS[type].icon,
-    label: t(`message.types.${type}.name`),
-    detail: t(`message.types.${type}.recipients`, { count: listRecipients(source, type).length }),
+  const describeChoice = choice => ({
+    icon: MESSAGE_DEFINITIONS[choice.messageType].icon,
+    label: t(`message.types.${choice.messageType}.name`, {
+      name: uninformedPlayers.find(player => player.personId === choice.personId)?.name,
+    }),
+    detail: t(`message.types.${choice.messageType}.recipients`, {
+      count: choice.personId ? 1 : listRecipients(source, choice.messageType).length,
+    }),
   });
 
-  const handlePress = () =>
+  const handlePress = () => {
+    const choices = [
+      ...listOfferedTypes(source).map(type => ({ messageType: type, personId: undefined })),
+      ...uninformedPlayers.map(player => ({
+        messageType: 'personal_details',
+        personId: player.personId,
+      })),
+    ];
     showMenu({
       title: t('message.type'),
-      items: listOfferedTypes(source).map(type => ({
-        ...describeType(type),
-        isSelected: type === messageType,
-        onPress: () => onChange(type),
+      items: choices.map(choice => ({
+        ...describeChoice(choice),
+        isSelected: choice.messageType === messageType && choice.personId === personId,
+        onPress: () => onChange(choice),
       })),
     });
+  };
 
-  const currentType = describeType(messageType);
+  const currentChoice = describeChoice({ messageType, personId });
   return (
     <View style={styles.picker}>
       <LinkCard
-        {...currentType}
+        {...currentChoice}
         trailingIcon="chevron-down"
         aria-label={t('message.type')}
-        aria-valuetext={currentType.label}
+        aria-valuetext={currentChoice.label}
         onPress={handlePress}
       />
     </View>

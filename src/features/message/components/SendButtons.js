@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array';
 import { useDispatch } from 'react-redux';
 import Button from '../../../components/controls/Button';
 import ButtonRow from '../../../components/controls/ButtonRow';
@@ -5,42 +6,51 @@ import { useOverlay } from '../../../components/overlay/overlayContext';
 import { useLocale } from '../../../i18n/locale';
 import { joinParagraphs } from '../../../utils/plainText';
 import { copyText, shareText } from '../../core/deviceActions';
-import { formatPoliteNames } from '../compose/textLayout';
+import { formatNames } from '../compose/textLayout';
 import { openMail } from '../messageThunks';
 import { prepareMail } from '../prepareMail';
+import { useMessageFaults } from '../useMessageFaults';
+import { trackMessage } from '../versionThunks';
 
-const describeMissingAddresses = (locale, { hasAddresses, recipientsWithoutAddress }) => {
-  if (!hasAddresses) {
+const hasAddress = ({ email }) => email !== null;
+
+const describeMissingAddresses = (locale, { messageType, recipients }) => {
+  if (recipients.length === 0) {
+    return locale.t(
+      messageType === 'reminder' ? 'message.nobodyUndecided' : 'message.mail.noRecipients',
+    );
+  }
+  if (!recipients.some(hasAddress)) {
     return locale.t('message.mail.noAddresses');
   }
-  const names = formatPoliteNames(locale, recipientsWithoutAddress);
+  const names = formatNames(
+    locale,
+    recipients.filter(recipient => !hasAddress(recipient)),
+  );
   return names && locale.t('message.mail.missingAddresses', { names });
 };
 
-/** `message` is a result of composeMessage. `onSent` is called once it has left the app. */
-const SendButtons = ({ message, onSent }) => {
+/** `message` is a result of composeMessage. */
+const SendButtons = ({ message, hasPrimaryButton }) => {
   const locale = useLocale();
   const { t } = locale;
   const dispatch = useDispatch();
   const { confirmAction } = useOverlay();
+  const { confirmFaults } = useMessageFaults(message);
 
-  const handleCopy = () => {
+  const copyMessage = () => {
     dispatch(copyText(message.text));
-    onSent?.();
+    dispatch(trackMessage(message, 'copy'));
   };
 
-  const handleShare = async () => {
-    if (await dispatch(shareText(message))) {
-      onSent?.();
-    }
-  };
+  const shareMessage = () => dispatch(trackMessage(message, 'share', dispatch(shareText(message))));
 
   // A dialog, because the mail app would cover a toast.
-  const confirmNotices = mail => {
-    const notices = [
-      mail.isBodyOmitted && t('message.mail.bodyTooLong'),
-      describeMissingAddresses(locale, mail),
-    ].filter(Boolean);
+  const confirmNotices = ({ omittedPart }) => {
+    const notices = compact([
+      omittedPart && t(`message.mail.tooLong.${omittedPart}`),
+      describeMissingAddresses(locale, message),
+    ]);
     return (
       notices.length === 0 ||
       confirmAction({
@@ -51,18 +61,27 @@ const SendButtons = ({ message, onSent }) => {
     );
   };
 
-  const handleOpenMail = async () => {
+  const mailMessage = async () => {
     const mail = prepareMail(message);
-    if ((await confirmNotices(mail)) && (await dispatch(openMail(message, mail)))) {
-      onSent?.();
+    if (await confirmNotices(mail)) {
+      dispatch(trackMessage(message, 'mail', dispatch(openMail(message, mail))));
     }
   };
 
+  const renderButton = (label, sendMessage, isPreferred) => (
+    <Button
+      label={label}
+      variant={isPreferred && hasPrimaryButton ? 'primary' : 'secondary'}
+      onPress={async () => (await confirmFaults()) && sendMessage()}
+    />
+  );
+
+  const canMail = message.recipients.some(hasAddress);
   return (
     <ButtonRow>
-      <Button label={t('common.copy')} variant="secondary" onPress={handleCopy} />
-      <Button label={t('common.share')} variant="secondary" onPress={handleShare} />
-      <Button label={t('message.mail.open')} onPress={handleOpenMail} />
+      {renderButton(t('common.copy'), copyMessage, false)}
+      {renderButton(t('common.share'), shareMessage, !canMail)}
+      {renderButton(t('message.mail.open'), mailMessage, canMail)}
     </ButtonRow>
   );
 };

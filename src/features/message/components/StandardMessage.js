@@ -1,25 +1,17 @@
-import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import Footer from '../../../components/layout/Footer';
 import ListControls from '../../../components/list/ListControls';
-import { saveFirstSentSnapshot } from '../messageThunks';
+import { setHiddenSections } from '../messageThunks';
 import { useMessage } from '../useMessage';
+import MessageFooter from './MessageFooter';
 import MessageSuggestion from './MessageSuggestion';
 import MessageText from './MessageText';
 import SectionToggles from './SectionToggles';
-import SendButtons from './SendButtons';
+import SignUpListButton from './SignUpListButton';
 
-/** The body and footer of the screen for every `messageType` except the change notice. */
+/** The body and footer of the screen for a `messageType` that does not depend on earlier sends. */
 const StandardMessage = ({ messageType, typePicker }) => {
   const dispatch = useDispatch();
-  const [hiddenSections, setHiddenSections] = useState([]);
-  const message = useMessage(messageType, hiddenSections);
-
-  const handleSent = () => {
-    if (messageType === 'final_details') {
-      dispatch(saveFirstSentSnapshot());
-    }
-  };
+  const message = useMessage(messageType);
 
   const header = (
     <>
@@ -28,21 +20,21 @@ const StandardMessage = ({ messageType, typePicker }) => {
         {message.availableSections.length > 0 && (
           <SectionToggles
             sections={message.availableSections}
-            hiddenSections={hiddenSections}
-            onChange={setHiddenSections}
+            hiddenSections={message.hiddenSections}
+            onChange={sections => dispatch(setHiddenSections({ messageType, sections }))}
           />
         )}
       </ListControls>
-      <MessageSuggestion messageType={messageType} />
+      <MessageSuggestion message={message} />
     </>
   );
 
   return (
     <>
       <MessageText message={message} header={header} />
-      <Footer>
-        <SendButtons message={message} onSent={handleSent} />
-      </Footer>
+      <MessageFooter message={message}>
+        {messageType === 'invitation' && <SignUpListButton invitation={message} />}
+      </MessageFooter>
     </>
   );
 };

@@ -1,8 +1,10 @@
+import { compact } from 'es-toolkit/array';
 import { mapValues } from 'es-toolkit/object';
 import { calculateCostShare } from '../../../domain/cars/carCosts';
 import { joinParagraphs } from '../../../utils/plainText';
 import { getCarName } from '../../core/labels';
-import { describeCar, describeDetails, VENUE_FIELDS } from './descriptions';
+import { describeCar, describeDetails, describeSignature, VENUE_FIELDS } from './descriptions';
+import { introduceOrganizer } from './introduceOrganizer';
 import { buildSection, formatFields, formatPoliteNames } from './textLayout';
 
 const describeCosts = (locale, car, currency) => {
@@ -27,12 +29,15 @@ export const composeCarMessage = (locale, competition, car) => {
   const carName = getCarName(t, car);
   return {
     subject: t('message.carMessage.subject', { name: competition.name, car: carName }),
-    text: joinParagraphs([
-      t('message.carMessage.opening'),
-      ...buildSection(competition.name, [describeDetails(locale, competition, VENUE_FIELDS)]),
-      ...buildSection(carName, [describeCar(locale, car, formatPoliteNames)]),
-      ...buildSection(t('car.costs'), [describeCosts(locale, car, competition.currency)]),
-      t('message.carMessage.closing'),
-    ]),
+    text: joinParagraphs(
+      compact([
+        introduceOrganizer(t('message.carMessage.opening'), competition),
+        ...buildSection(competition.name, [describeDetails(locale, competition, VENUE_FIELDS)]),
+        ...buildSection(carName, [describeCar(locale, car, formatPoliteNames)]),
+        ...buildSection(t('car.costs'), [describeCosts(locale, car, competition.currency)]),
+        t('message.carMessage.closing'),
+        describeSignature(locale, competition),
+      ]),
+    ),
   };
 };

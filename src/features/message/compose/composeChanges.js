@@ -109,7 +109,7 @@ const describeParticipations = (locale, competition, people) =>
 /** Returns the paragraphs of the change notice for `unsentChanges`, a result of compareSnapshots. */
 export const composeChanges = (
   locale,
-  { competition, participants, unsentChanges, waitingPlayers },
+  { competition, participants, sendStatus: { changes: unsentChanges }, waitingPlayers },
 ) => {
   const { t } = locale;
   const { details, groups, cars, unseatedPlayers } = unsentChanges;

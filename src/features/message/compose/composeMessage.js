@@ -1,9 +1,12 @@
+import { difference } from 'es-toolkit/array';
+import { listPersonalSections } from '../../../domain/messages/sendStatus';
+import { listHiddenSections, OPTIONAL_SECTIONS } from '../../../domain/records/hiddenSection';
 import { joinParagraphs } from '../../../utils/plainText';
 import { listRecipients, MESSAGE_DEFINITIONS } from '../messageTypes';
-import { describeDetails } from './descriptions';
+import { describeSignature } from './descriptions';
+import { introduceOrganizer } from './introduceOrganizer';
 import { SECTION_COMPOSERS } from './sections/sectionComposers';
-
-const SIGNATURE_FIELDS = ['organizerName', 'organizerContact'];
+import { formatPoliteNames } from './textLayout';
 
 /** The defaults hold no detail of the competition, so an edited copy stays true in a duplicate. */
 export const getDefaultTemplate = ({ t, language }, messageType) => ({
@@ -27,11 +30,21 @@ const composeSubject = ({ t, formatShortDate }, { name, date, replyDeadline }, m
       })
     : t(`message.types.${messageType}.subject`, { name, date: formatShortDate(date) });
 
+const listOmittedSections = (source, messageType) =>
+  messageType === 'personal_details'
+    ? difference(OPTIONAL_SECTIONS, listPersonalSections(source.sendStatus.announcedSections))
+    : listHiddenSections(source, messageType);
+
 /**
- * Composes the message `messageType` from `source`, the result of selectMessageSource, without its
- * `hiddenSections`. The returned `availableSections` are the optional ones that have any content.
+ * Composes the message `messageType` from `source`, the result of selectMessageSource. With
+ * `recipientPersonId`, it addresses that recipient alone. The returned `availableSections` are the
+ * optional ones that have any content.
  */
-export const composeMessage = (locale, source, messageType, hiddenSections = []) => {
+export const composeMessage = (locale, source, messageType, recipientPersonId = null) => {
+  const hiddenSections = listOmittedSections(source, messageType);
+  const recipients = listRecipients(source, messageType).filter(
+    ({ personId }) => recipientPersonId === null || personId === recipientPersonId,
+  );
   const { optionalSections, fixedSections } = MESSAGE_DEFINITIONS[messageType];
   const { opening, closing } = getTemplate(locale, source.templates, messageType);
   const composeSection = section => SECTION_COMPOSERS[section](locale, source);
@@ -39,20 +52,29 @@ export const composeMessage = (locale, source, messageType, hiddenSections = [])
     .map(section => ({ section, paragraphs: composeSection(section) }))
     .filter(part => part.paragraphs.length > 0);
   const paragraphs = [
-    opening,
+    recipientPersonId &&
+      locale.t('message.text.salutation', { name: formatPoliteNames(locale, recipients) }),
+    introduceOrganizer(opening, source.competition),
     ...optionalParts.flatMap(part =>
       hiddenSections.includes(part.section) ? [] : part.paragraphs,
     ),
     ...fixedSections.flatMap(composeSection),
     closing,
-    describeDetails(locale, source.competition, SIGNATURE_FIELDS),
+    describeSignature(locale, source.competition),
   ].filter(Boolean);
 
   return {
-    recipients: listRecipients(source, messageType),
+    messageType,
+    recipientPersonId,
+    recipients,
     subject: composeSubject(locale, source.competition, messageType),
     paragraphs,
     text: joinParagraphs(paragraphs),
     availableSections: optionalParts.map(({ section }) => section),
+    hiddenSections,
+    includesNotes:
+      messageType === 'change_notice'
+        ? source.sendStatus.changes?.details.changedFields.includes('notes')
+        : difference(optionalSections, hiddenSections).includes('notes'),
   };
 };

@@ -14,12 +14,13 @@ export const listPartFeeFields = details =>
   [FEE_FIELDS.golf_only, FEE_FIELDS.party_only].filter(field => details[field] !== null);
 
 /** Returns null when the `field` of `details` is empty. An empty fee falls back to feeAmount. */
-export const formatDetail = ({ formatDate, formatAmount }, details, field) => {
+export const formatDetail = ({ formatDate, formatTime, formatAmount }, details, field) => {
   if (Object.values(FEE_FIELDS).includes(field)) {
     const amount = details[field] ?? details.feeAmount;
     return amount === null ? null : formatAmount(amount, details.currency);
   }
-  const formatValue = field === 'date' ? formatDate : String;
+  const formatValue =
+    { date: formatDate, meetTime: formatTime, firstTeeTime: formatTime }[field] ?? String;
   return details[field] === null ? null : formatValue(details[field]);
 };
 
@@ -29,21 +30,31 @@ export const getDetailTexts = (locale, details, fields) =>
 export const describeDetails = (locale, details, fields) =>
   formatFields(locale, getDetailTexts(locale, details, fields));
 
-export const formatStart = ({ t }, group) => joinWords(group.startTime, getTeeName(t, group));
+export const describeSignature = (locale, competition) =>
+  describeDetails(locale, competition, ['organizerName', 'organizerContact']);
+
+export const formatStart = ({ t, formatTime }, group) =>
+  joinWords(formatTime(group.startTime), getTeeName(t, group));
 
 /** Returns the text of the `departure` of `car`, and a text for each of its `stops` or null. */
 export const getRouteTexts = (locale, car, formatPeople) => {
-  const { t } = locale;
+  const { t, formatTime } = locale;
   const { departure, stops } = buildRoute(car);
   const appendNames = (text, people) =>
     text && people.length > 0
       ? t('message.text.annotated', { text, note: formatPeople(locale, people) })
       : text;
   const describeStop = ({ time, place, people }) =>
-    appendNames(time ? joinWords(time, place) : t('car.message.untimedStop', { place }), people);
+    appendNames(
+      time ? joinWords(formatTime(time), place) : t('car.message.untimedStop', { place }),
+      people,
+    );
 
   return {
-    departure: appendNames(joinWords(departure.time, departure.place), departure.people),
+    departure: appendNames(
+      joinWords(formatTime(departure.time), departure.place),
+      departure.people,
+    ),
     stops: stops.length > 0 ? stops.map(describeStop) : null,
   };
 };

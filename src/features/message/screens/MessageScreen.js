@@ -3,43 +3,64 @@ import Screen from '../../../components/layout/Screen';
 import { useLocale } from '../../../i18n/locale';
 import ChangeNotice from '../components/ChangeNotice';
 import MessageTypePicker from '../components/MessageTypePicker';
-import NoChanges from '../components/NoChanges';
+import NoChangeNotice from '../components/NoChangeNotice';
+import PersonalDetails from '../components/PersonalDetails';
 import StandardMessage from '../components/StandardMessage';
-import { selectHasUnsentChanges } from '../messageSelectors';
+import { selectSendStatus, selectUnconfirmedVersions } from '../messageSelectors';
 
-/** The route parameter `messageType` is one of MESSAGE_TYPES. */
+/**
+ * The route parameter `messageType` is a key of MESSAGE_DEFINITIONS. The type personal_details is for
+ * `personId`, then for the next person who lacks the details, and then gives way to the change notice.
+ */
 const MessageScreen = ({ navigation, route }) => {
   const { t } = useLocale();
-  const hasUnsentChanges = useSelector(selectHasUnsentChanges);
-  const messageType = route.params?.messageType ?? 'final_details';
-  const setMessageType = type => navigation.setParams({ messageType: type });
+  const { changes, uninformedPlayers } = useSelector(selectSendStatus);
+  // What the players hold is then unknown, so no notice could say truthfully what has changed.
+  const hasOutdatedVersion = useSelector(selectUnconfirmedVersions).some(
+    version => version.isOutdated,
+  );
+
+  const { messageType: requestedType = 'final_details', personId: requestedId } =
+    route.params ?? {};
+  const isPersonal = requestedType === 'personal_details';
+  const personIds = isPersonal ? uninformedPlayers.map(player => player.personId) : [];
+  const personId = personIds.includes(requestedId) ? requestedId : personIds[0];
+  const messageType = isPersonal && !personId ? 'change_notice' : requestedType;
 
   const renderBody = () => {
-    const typePicker = <MessageTypePicker messageType={messageType} onChange={setMessageType} />;
+    const typePicker = (
+      <MessageTypePicker
+        messageType={messageType}
+        personId={personId}
+        onChange={navigation.setParams}
+      />
+    );
+    if (personId) {
+      return <PersonalDetails key={personId} personId={personId} typePicker={typePicker} />;
+    }
     if (messageType !== 'change_notice') {
       return (
         <StandardMessage key={messageType} messageType={messageType} typePicker={typePicker} />
       );
     }
-    return hasUnsentChanges ? (
+    return changes && !hasOutdatedVersion ? (
       <ChangeNotice typePicker={typePicker} />
     ) : (
       <>
         {typePicker}
-        <NoChanges onOpenFinalDetails={() => setMessageType('final_details')} />
+        <NoChangeNotice />
       </>
     );
   };
 
+  const editAction = {
+    icon: 'pencil-outline',
+    label: t('message.template.edit'),
+    onPress: () => navigation.navigate('MessageTemplate', { messageType }),
+  };
+
   return (
-    <Screen
-      title={t('hub.message')}
-      action={{
-        icon: 'pencil-outline',
-        label: t('message.template.edit'),
-        onPress: () => navigation.navigate('MessageTemplate', { messageType }),
-      }}
-    >
+    <Screen title={t('hub.message')} action={personId ? null : editAction}>
       {renderBody()}
     </Screen>
   );

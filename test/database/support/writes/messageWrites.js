@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { anyText, noParameters } from './parameters';
+import { anyText, noParameters, selectRecord } from './parameters';
 
 const templateKey = {
   messageType: fc.constantFrom('thanks', 'invitation'),
@@ -19,8 +19,26 @@ export const messageWrites = {
     getCase: () => ({}),
     arbitrary: noParameters,
   },
-  saveFirstSentSnapshot: {
-    getCase: () => ({}),
-    arbitrary: noParameters,
+  saveUnconfirmedSnapshot: {
+    getCase: () => ({ messageType: 'change_notice', channel: 'mail' }),
+    arbitrary: fc.record({
+      messageType: fc.constantFrom('final_details', 'change_notice'),
+      channel: fc.constantFrom('copy', 'share', 'mail'),
+    }),
+  },
+  confirmSnapshot: {
+    getCase: ({ sentSnapshots }) => ({ id: sentSnapshots[0].id }),
+    arbitrary: selectRecord('sentSnapshots'),
+  },
+  deleteUnconfirmedSnapshot: {
+    getCase: ({ sentSnapshots }) => ({ id: sentSnapshots[0].id }),
+    arbitrary: selectRecord('sentSnapshots'),
+  },
+  setHiddenSections: {
+    getCase: () => ({ messageType: 'final_details', sections: ['groups', 'cars'] }),
+    arbitrary: fc.record({
+      messageType: fc.constantFrom('final_details', 'invitation'),
+      sections: fc.subarray(['details', 'groups', 'fee']),
+    }),
   },
 };

@@ -10,7 +10,7 @@ export const composeDetails = (locale, { competition, groups }) => {
   return buildSection(name, [
     joinLines(
       describeDetails(locale, competition, VENUE_FIELDS),
-      time && locale.t(`message.firstStarts.${startFormat}`, { time }),
+      time && locale.t(`message.firstStarts.${startFormat}`, { time: locale.formatTime(time) }),
     ),
   ]);
 };

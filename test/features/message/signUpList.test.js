@@ -1,0 +1,63 @@
+import { parseRoster } from '../../../src/domain/roster/parseRoster';
+import { composeSignUpList } from '../../../src/features/message/compose/composeSignUpList';
+import { createI18n } from '../../../src/i18n/createI18n';
+import { pressControls, renderTileScreen } from '../../support/renderApp';
+import { seedCompetition } from '../../support/seedCompetition';
+import { composeFromDatabase } from './composeFromDatabase';
+
+const NAMES = {
+  en: ['Tom Hale', 'Mary-Ann O’Neill', 'Will May', 'José de la Cruz'],
+  ja: ['佐藤 健一', '鈴木一郎', '林 修', 'ジョン・スミス'],
+  zh: ['张伟', '欧阳娜娜', '何平', 'Tony 王'],
+};
+
+const NOTES = {
+  en: 'Format: Stableford\nGreen fee: 45.50\n1. Bring a jacket\n2) No denim\n- Soft spikes\nLunch included',
+  ja: '競技方法：新ペリア\n①ジャケット着用\n２．昼食付き\n・雨天決行',
+  zh: '赛制：新新贝利亚\n1、自带球杆\n（2）含午餐\n风雨无阻',
+};
+
+const composeList = async (language, names) => {
+  const database = await seedCompetition({
+    details: {
+      courseName: 'Royal Oak',
+      courseAddress: '1 Lake Road',
+      meetTime: '07:30',
+      feeAmount: 5000,
+      notes: NOTES[language],
+      replyDeadline: '2027-04-15',
+      organizerName: 'Dave Smith',
+      organizerContact: '090-1111-2222',
+    },
+  });
+  const { text } = await composeFromDatabase(database, 'invitation', language);
+  return composeSignUpList(
+    { t: createI18n().getFixedT(language) },
+    text,
+    names.map(name => ({ name })),
+  );
+};
+
+const parseNames = text => parseRoster(text).rows.map(row => row.values.name);
+
+describe.each(['en', 'ja', 'zh'])('a sign-up list in %s', language => {
+  const names = NAMES[language];
+
+  test.each([0, 1, 4])('with %i names pastes back as exactly those', async count => {
+    const expectedNames = names.slice(0, count);
+    expect(parseNames(await composeList(language, expectedNames))).toEqual(expectedNames);
+  });
+
+  test('pastes back with a name that was added at its end', async () => {
+    const text = await composeList(language, names.slice(0, -1));
+    expect(parseNames(text + names.at(-1))).toEqual(names);
+  });
+});
+
+test('the copied sign-up list numbers those who attend, and leaves the next number open', async () => {
+  const { services } = await renderTileScreen('E-mail summary', {
+    players: ['Ann', { name: 'Ben', attendance: 'undecided' }, 'Cat'],
+  });
+  await pressControls('Message type', 'Invitation', 'Copy as sign-up list');
+  expect(await services.clipboard.readText()).toMatch(/\n1\. Ann\n2\. Cat\n3\. $/);
+});
