@@ -48,7 +48,7 @@ test('pasted pickup columns lead to messages with every place and time', async (
   });
 
   await test.step('the final details have both routes', async () => {
-    await tapButtons(page, 'E-mail summary', 'Copy', 'Back');
+    await tapButtons(page, 'E-mail summary', 'Copy', 'Mark as sent', 'Back');
     const text = await readClipboard(page);
     expect(text).toContain(FIRST_CAR_ROUTE);
     expect(text).toContain(SECOND_CAR_ROUTE);

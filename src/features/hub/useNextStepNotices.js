@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { listNextSteps } from '../../domain/competition/nextSteps';
-import { isTaskOverdue, listOpenTasks } from '../../domain/schedule/tasks';
+import { isTaskOverdue, listOpenTasks, STARTER_KEYS } from '../../domain/schedule/tasks';
 import { useLocale } from '../../i18n/locale';
 import { useFullBackup } from '../backup/useFullBackup';
 import { joinDetails } from '../core/labels';
@@ -39,7 +39,10 @@ export const useNextStepNotices = () => {
       onPress: () => navigate(hasGroupedPlayers ? 'Groups' : 'ArrangementPreview'),
     },
     sendFinalDetails: linkToMessage('final_details'),
-    addStarterTasks: { icon: 'playlist-plus', onPress: () => dispatch(addStarterTasks(today)) },
+    addStarterTasks: {
+      icon: 'playlist-plus',
+      onPress: () => dispatch(addStarterTasks(STARTER_KEYS, today)),
+    },
     checkIn: { icon: 'clipboard-check-outline', onPress: () => navigate('Reception') },
     sendThanks: linkToMessage('thanks'),
     reportAccounts: { icon: 'cash-multiple', onPress: () => navigate('Accounts') },

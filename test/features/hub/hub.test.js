@@ -85,9 +85,9 @@ test('the warning about a group that starts before the meeting opens that group'
   expect(screen.getByLabelText('Start time of Group 2')).toHaveDisplayValue('07:08');
 });
 
-test('a change after the final details were copied is shown as unsent', async () => {
+test('a change after the final details were sent is shown as unsent', async () => {
   await renderHub({ players: NAMES.slice(0, 4), groups: [NAMES.slice(0, 4)] });
-  await pressControls('E-mail summary', 'Copy', 'Back');
+  await pressControls('E-mail summary', 'Copy', 'Mark as sent', 'Back');
   expect(screen.queryByText('Unsent changes')).toBeNull();
 
   await pressControls('Participants', 'Player 1: Declined', 'Back');

@@ -26,6 +26,14 @@ beforeEach(async () => {
 const setValues = (name, values) =>
   database.write('setParticipantValues', { ids: [database.getId(name)], values });
 
+test('a new party-only guest gets the full details, with their fee', async () => {
+  setValues('Una', { attendance: 'attending', participation: 'party_only' });
+  const { text, recipientNames } = await composeFromDatabase(database, 'personal_details');
+
+  expect(recipientNames).toEqual(['Una']);
+  expect(text).toContain('Fee for party only: ¥4,000');
+});
+
 test('the final details go to a party-only guest too', async () => {
   const { recipientNames } = await composeFromDatabase(database, 'final_details');
 
@@ -76,14 +84,7 @@ test.each([
     body: [`${HEADING}\nNow joining both golf and party: Pat\nFee: ¥10,000`],
     recipientNames: ['Pat'],
   },
-  {
-    change: 'a new party-only guest',
-    applyChange: () => setValues('Una', { attendance: 'attending', participation: 'party_only' }),
-    body: [
-      `${HEADING}\nNow joining the party only: Una\nFee for party only: ¥4,000\n3 playing, 5 at the party`,
-    ],
-    recipientNames: ['Una'],
-  },
+
   {
     change: 'a guest who declines',
     applyChange: () => setValues('Pat', { attendance: 'declined' }),

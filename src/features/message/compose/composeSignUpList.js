@@ -7,9 +7,8 @@ const ITEM_NUMBER = /^[^\S\n]*(?:[(（]?[\d０-９]{1,3}[.．、)）](?![\d０-�
 export const composeSignUpList = ({ t }, invitationText, attendees) =>
   joinParagraphs([
     invitationText.replace(ITEM_NUMBER, '※ '),
+    joinLines(formatHeading(t('message.signUp.heading')), t('message.signUp.instruction')),
     joinLines(
-      formatHeading(t('message.signUp.heading')),
-      t('message.signUp.instruction'),
       ...attendees.map(({ name }, index) => `${index + 1}. ${name}`),
       `${attendees.length + 1}. `,
     ),

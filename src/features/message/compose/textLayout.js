@@ -1,6 +1,7 @@
 // A message is an array of paragraphs of plain text. Nothing is aligned with spaces, because chat
 // apps use proportional fonts and wrap at any width.
 import { formatHeading, joinLines } from '../../../utils/plainText';
+import { formatPoliteName } from '../../core/formatPoliteName';
 
 /**
  * Returns `content` after the label of `field`, or null when it is empty. An array gives one such
@@ -20,7 +21,7 @@ export const formatNames = ({ formatList }, people) => formatList(people.map(({ 
 
 /** formatNames with an honorific, for text that has no heading to excuse its omission. */
 export const formatPoliteNames = ({ t, formatList }, people) =>
-  formatList(people.map(({ name }) => t('message.text.politeName', { name })));
+  formatList(people.map(({ name }) => formatPoliteName(t, name)));
 
 /** Returns the non-empty `paragraphs`, with `title` as a heading in the first. */
 export const buildSection = (title, paragraphs) =>
