@@ -130,6 +130,6 @@ describe('a lost seat', () => {
   test('is not carried into a duplicate', () => {
     database.write('deleteCar', { id: database.carIds[0] });
 
-    expect(participantTable.duplicateRecord(getPlayer('Cho')).hasLostSeat).toBe(false);
+    expect(participantTable.duplicateRecord(getPlayer('Cho'), {}).hasLostSeat).toBe(false);
   });
 });

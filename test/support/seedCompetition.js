@@ -71,7 +71,7 @@ export const seedCompetition = async ({
     updateDetails: (changes, shouldRecalculate) =>
       write('updateCompetition', {
         values: { ...getData().competition, ...changes },
-        shouldRecalculate,
+        dependentKeys: shouldRecalculate ? ['groups'] : [],
       }),
     /** Overrides `startTime` or `tee` of the group `number`. Null returns to the calculated value. */
     overrideStart: (number, start) => {

@@ -2,18 +2,13 @@ import { omit } from 'es-toolkit/object';
 import { v4 as createId } from 'uuid';
 import { changeCurrency } from '../../domain/competition/changeCurrency';
 import { copyRecordsForDuplicate } from '../../domain/competition/copyRecords';
-import { assertStartsAllowed, recalculateStarts } from '../../domain/groups/startTimes';
+import { applyDependents } from '../../domain/competition/dependents';
+import { planDetailsChange, planDuplicateChange } from '../../domain/competition/scheduleChange';
 import { competitionSchema } from '../../domain/records/competition';
 import { toDateString } from '../../utils/dateTime';
 import { carryBalanceForward, toBalanceSource } from '../balanceRecords';
 import { requireCompetition, requireCompetitionData, validateValues } from '../records';
-import {
-  deleteRecords,
-  insertRecords,
-  selectRecords,
-  updateRecords,
-  upsertRecords,
-} from '../statements';
+import { deleteRecords, insertRecords } from '../statements';
 import { storeChanges } from '../storeChanges';
 
 export const createCompetition = (connection, { values }) => {
@@ -31,58 +26,59 @@ export const createCompetition = (connection, { values }) => {
   return id;
 };
 
-/** Rescales the stored amounts to `details.currency`. Those in `details` are already in it. */
-const rescaleStoredAmounts = (connection, competitionId, details) => {
-  const data = requireCompetitionData(connection, competitionId);
-  const { currency, ...otherDetails } = details;
+/** Returns `data` in `details.currency`, except for the amounts that `details` will replace. */
+const rescaleKeptAmounts = (data, { currency, ...otherDetails }) => {
   const keptValues = omit(data.competition, Object.keys(otherDetails));
-  const nextData = changeCurrency({ ...data, competition: keptValues }, currency);
-  storeChanges(connection, data, {
-    ...nextData,
-    competition: { ...nextData.competition, ...details },
-  });
+  const rescaledData = changeCurrency({ ...data, competition: keptValues }, currency);
+  return { ...rescaledData, competition: { ...data.competition, ...rescaledData.competition } };
 };
 
-/**
- * With `shouldRecalculate`, every start time that was not overridden is calculated again. The tees
- * and the missing times follow the new details in either case.
- */
+/** The dependents `dependentKeys` (see dependents.js) follow the new details `values`. */
 export const updateCompetition = (
   connection,
-  { competitionId, values, shouldRecalculate = false },
+  { competitionId, values, dependentKeys, today = toDateString(new Date()) },
 ) => {
-  const previous = requireCompetition(connection, competitionId);
-  const details = validateValues(competitionSchema, values);
-  if (details.currency !== previous.currency) {
-    rescaleStoredAmounts(connection, competitionId, details);
-  }
-  updateRecords(
-    connection,
-    'competitions',
-    { id: competitionId },
-    { ...details, updatedAt: new Date().toISOString() },
-  );
-
-  const groups = recalculateStarts(
-    { competition: previous, groups: selectRecords(connection, 'groups', { competitionId }) },
-    { nextCompetition: details, keepsTimes: !shouldRecalculate },
-  );
-  assertStartsAllowed(details, groups);
-  upsertRecords(connection, 'groups', groups);
+  const storedData = requireCompetitionData(connection, competitionId);
+  const details = {
+    ...validateValues(competitionSchema, values),
+    updatedAt: new Date().toISOString(),
+  };
+  const data =
+    details.currency === storedData.competition.currency
+      ? storedData
+      : rescaleKeptAmounts(storedData, details);
+  const change = planDetailsChange(data, details, today);
+  storeChanges(connection, storedData, applyDependents(change, dependentKeys));
 };
 
 /**
- * Creates a competition with the details `values` and the reset records of `competitionId`. With
- * `shouldCarryBalance`, its accounts open with the closing balance of `competitionId`. No task is
- * due before `today`.
+ * Creates a competition with the details `values` and the reset records of `competitionId`, of
+ * which the dependents `dependentKeys` follow those details. With `shouldCarryBalance`, its accounts
+ * open with the closing balance of `competitionId`. No task is due before `today`.
  */
 export const duplicateCompetition = (
   connection,
-  { competitionId, values, shouldCarryBalance = false, today = toDateString(new Date()) },
+  {
+    competitionId,
+    values,
+    dependentKeys,
+    shouldCarryBalance = false,
+    shouldKeepPersonalFees = false,
+    today = toDateString(new Date()),
+  },
 ) => {
   const sourceData = requireCompetitionData(connection, competitionId);
-  const duplicate = requireCompetition(connection, createCompetition(connection, { values }));
-  const collections = copyRecordsForDuplicate(sourceData, duplicate, { createId, today });
+  const change = planDuplicateChange(sourceData, validateValues(competitionSchema, values), today);
+  const { competition, runSheetItems } = applyDependents(change, dependentKeys);
+  const duplicate = requireCompetition(
+    connection,
+    createCompetition(connection, { values: competition }),
+  );
+  const collections = copyRecordsForDuplicate({ ...sourceData, runSheetItems }, duplicate, {
+    createId,
+    today,
+    shouldKeepPersonalFees,
+  });
   for (const [collection, records] of Object.entries(collections)) {
     insertRecords(connection, collection, records);
   }

@@ -1,12 +1,20 @@
 import { groupBy } from 'es-toolkit/array';
+import { applyDependents } from '../../domain/competition/dependents';
+import { planStartsChange } from '../../domain/competition/scheduleChange';
 import { listUngroupedPlayers } from '../../domain/groups/groupViews';
 import { swapStarts } from '../../domain/groups/startEdits';
-import { applyStartPlan, startPlanSchema } from '../../domain/groups/startPlan';
+import { startPlanSchema } from '../../domain/groups/startPlan';
 import { planRenumbering } from '../../domain/groups/startTimes';
 import { GROUP_CAPACITY } from '../../domain/rules/limits';
 import { requirePlayer } from '../assignmentRules';
 import { assignToGroups, createGroups, readStartData, storeStarts } from '../groupRecords';
-import { deleteRecord, requireCompetition, requireRecord, validateValues } from '../records';
+import {
+  deleteRecord,
+  requireCompetition,
+  requireCompetitionData,
+  requireRecord,
+  validateValues,
+} from '../records';
 import {
   deleteRecords,
   insertRecords,
@@ -14,19 +22,17 @@ import {
   updateRecords,
   upsertRecords,
 } from '../statements';
+import { storeChanges } from '../storeChanges';
 
 export const addGroup = (connection, { competitionId }) =>
   createGroups(connection, competitionId, 1)[0].id;
 
-/** `values` is a start plan; see startPlan.js. */
-export const saveStartPlan = (connection, { competitionId, values }) =>
-  storeStarts(
-    connection,
-    applyStartPlan(
-      readStartData(connection, competitionId),
-      validateValues(startPlanSchema, values),
-    ),
-  );
+/** `values` is a start plan (see startPlan.js), which the dependents `dependentKeys` follow. */
+export const saveStartPlan = (connection, { competitionId, values, dependentKeys }) => {
+  const data = requireCompetitionData(connection, competitionId);
+  const change = planStartsChange(data, validateValues(startPlanSchema, values));
+  storeChanges(connection, data, applyDependents(change, dependentKeys));
+};
 
 /** Exchanges the times and tees of the two `groupIds`. Returns those groups as they were. */
 export const swapGroupStarts = (connection, { competitionId, groupIds }) => {

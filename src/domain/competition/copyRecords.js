@@ -30,8 +30,8 @@ export const copyRecords = (data, competitionId, getNewId) => {
 };
 
 /** Returns the collections that the competition `duplicate` takes over from `sourceData`. */
-export const copyRecordsForDuplicate = (sourceData, duplicate, { createId, today }) => {
-  const context = { source: sourceData.competition, duplicate, today };
+export const copyRecordsForDuplicate = (sourceData, duplicate, { createId, ...options }) => {
+  const context = { source: sourceData.competition, duplicate, ...options };
   const collections = mapCollections(collection => {
     const { duplicateRecord } = TABLES[collection];
     return duplicateRecord

@@ -83,11 +83,6 @@ export const hasNewSchedule = (competition, nextCompetition) =>
     field => competition[field] !== nextCompetition[field],
   ) || listTees(competition).length !== listTees(nextCompetition).length;
 
-/** Whether saving `values` over `competition` outdates a calculated start time in `groups`. */
-export const hasOutdatedStartTimes = (competition, values, groups) =>
-  hasNewSchedule(competition, values) &&
-  groups.some(group => group.startTime !== null && !group.isStartTimeOverridden);
-
 /**
  * Returns the number and start of the next `groupCount` groups, which take the lowest free numbers.
  * Refuses what assertStartsAllowed does.

@@ -47,6 +47,25 @@ export const competitionSchema = object({
   organizerContact: createTextField(),
 });
 
+export const hasLateDeadline = ({ date, replyDeadline }) =>
+  date !== null && replyDeadline !== null && replyDeadline > date;
+
+/**
+ * competitionSchema for a form, which refuses a reply deadline after the date. Stored data may have
+ * one. A deadline that is still that of the edited `competition` passes with a new date, because it
+ * then moves with that date.
+ */
+export const createCompetitionFormSchema = competition =>
+  competitionSchema.shape({
+    replyDeadline: createDateField().test(
+      'deadline',
+      { code: 'lateDeadline' },
+      (replyDeadline, { parent }) =>
+        !hasLateDeadline(parent) ||
+        (replyDeadline === competition?.replyDeadline && parent.date !== competition.date),
+    ),
+  });
+
 /** The field that Accounts writes. A negative value is a deficit. */
 export const broughtForwardSchema = object({
   broughtForwardAmount: createAmountField(-MAX_AMOUNT).required(REQUIRED).default(0),

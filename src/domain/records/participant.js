@@ -59,8 +59,9 @@ export const participantTable = {
     sortOrder: sortOrderField,
   }),
   uniqueKeys: [['personId']],
-  duplicateRecord: participant => ({
+  duplicateRecord: (participant, { shouldKeepPersonalFees }) => ({
     ...participant,
+    feeAmount: shouldKeepPersonalFees ? participant.feeAmount : null,
     attendance: 'undecided',
     participation: 'golf_and_party',
     waitingOrder: null,

@@ -9,6 +9,10 @@ export const deleteCompetition = createWriteThunk('deleteCompetition');
 export const updateCompetition = createWriteThunk('updateCompetition', {
   isUndoable: true,
   isForNextScreen: true,
-  getMessage: ({ t, previousState, state }) =>
-    selectGroups(state) === selectGroups(previousState) ? null : t('startTimes.updated'),
+  getMessage: ({ t, parameters, previousState, state }) => {
+    if (parameters.dependentKeys.some(key => key !== 'groups')) {
+      return t('reschedule.saved');
+    }
+    return selectGroups(state) === selectGroups(previousState) ? null : t('startTimes.updated');
+  },
 });

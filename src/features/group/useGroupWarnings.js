@@ -64,7 +64,7 @@ export const useGroupWarnings = () => {
         store.dispatch(
           updateCompetition({
             values: selectCompetition(store.getState()),
-            shouldRecalculate: true,
+            dependentKeys: ['groups'],
           }),
         ),
     }),

@@ -213,10 +213,10 @@ describe('Duplicate', () => {
     await pressControls('Back', 'Menu', 'Duplicate');
   };
 
-  test('brings the closing balance forward on request', async () => {
+  test('brings the closing balance forward by default', async () => {
     await openDuplicateForm();
     await pickDateTime('Date', '2027-10-16');
-    await pressControls('Bring the balance of ¥5,000 forward', 'Save');
+    await pressControls('Save');
     expect(screen.getByText('Expected balance ¥5,000')).toBeOnTheScreen();
   });
 

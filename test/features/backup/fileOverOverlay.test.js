@@ -21,7 +21,7 @@ test('a form can still be saved after an opened file interrupts its question', a
   await pressControls('Save');
 
   await openFile(FILE_URL);
-  await pressControls('Keep editing', 'Save', 'Keep times');
+  await pressControls('Keep editing', 'Save changes');
 
   expect(getData().competition.teeIntervalMin).toBe(10);
   expectLoggedErrors('readBackup');

@@ -74,7 +74,7 @@ test('a change of the interval alone offers to recalculate the groups', async ()
   const app = await renderHub({ groups: [[], []] });
   await pressControls('Edit details');
   await fillField('Tee interval (minutes)', '10');
-  await pressControls('Save', 'Recalculate');
+  await pressControls('Save', 'Save changes');
   expect(listStartTimes(app)).toEqual(['08:00', '08:10']);
 });
 
@@ -82,7 +82,7 @@ test('a change of the first tee time alone offers to recalculate the groups', as
   const app = await renderHub({ groups: [[], []] });
   await pressControls('Edit details');
   await pickDateTime('First tee time', '09:00');
-  await pressControls('Save', 'Recalculate');
+  await pressControls('Save', 'Save changes');
   expect(listStartTimes(app)).toEqual(['09:00', '09:08']);
 });
 
@@ -91,7 +91,7 @@ test('a recalculation past 23:59 is refused with a message about the first tee t
   await pressControls('Edit details');
   await pickDateTime('First tee time', '23:55');
 
-  await pressControls('Save', 'Recalculate');
+  await pressControls('Save', 'Save changes');
 
   expect(screen.getByText(/23:59.*first tee time/)).toBeOnTheScreen();
   expect(listStartTimes(app)).toEqual(['08:00', '08:08']);

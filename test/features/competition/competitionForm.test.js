@@ -75,15 +75,15 @@ describe('the recalculation question', () => {
   const listStartTimes = app => app.getData().groups.map(group => group.startTime);
 
   test.each([
-    ['Recalculate', ['09:00', '09:10']],
-    ['Keep times', ['08:00', '08:08']],
-  ])('is asked once for both changes, and %s gives %j', async (answer, expected) => {
+    [[], ['09:00', '09:10']],
+    [['Groups’ start times'], ['08:00', '08:08']],
+  ])('is asked once for both changes, and unticking %j gives %j', async (labels, expected) => {
     const app = await renderHub({ groups: [[], []] });
     await pressControls('Edit details');
     await fillField('Tee interval (minutes)', '10');
     await pickDateTime('First tee time', '09:00');
 
-    await pressControls('Save', answer);
+    await pressControls('Save', ...labels, 'Save changes');
 
     expect(screen.getByText('Tee 09:00')).toBeOnTheScreen();
     expect(listStartTimes(app)).toEqual(expected);

@@ -160,7 +160,7 @@ test('a recalculation from the competition form has Undo', async () => {
   const app = await renderHub(createSeed(2));
   await pressControls('Edit details');
   await fillField('Tee interval (minutes)', '10');
-  await pressControls('Save', 'Recalculate', 'Undo');
+  await pressControls('Save', 'Save changes', 'Undo');
   expect(app.getGroupStarts()).toEqual(['1 08:00 OUT', '2 08:08 OUT']);
 });
 

@@ -7,7 +7,8 @@ const createChangedBackup = database =>
   });
 
 export const competitionTraversal = {
-  seed: ({ write }) => {
+  seed: ({ write, getId }) => {
+    write('setOwnFees', { ids: [getId(DRIVER)], values: { amount: 0 } });
     write('saveRunSheetItem', {
       values: { time: '07:00', title: LONG_TEXT, place: LONG_TEXT, ownerName: DRIVER },
     });
@@ -16,7 +17,19 @@ export const competitionTraversal = {
   listSteps: (t, database) => [
     ['print menu', t('hub.print')],
     ['EditCompetition', t('common.close'), t('competition.editTitle')],
-    ['DuplicateCompetition', t('common.cancel'), t('common.menu'), t('competition.duplicate')],
+    [
+      'dependents panel',
+      t('common.clearField', { field: t('competition.firstTeeTime') }),
+      t('common.save'),
+    ],
+    [
+      'DuplicateCompetition',
+      t('common.close'),
+      t('common.cancel'),
+      t('common.discard'),
+      t('common.menu'),
+      t('competition.duplicate'),
+    ],
     ['Handover', t('common.cancel'), t('common.menu'), t('backup.handOver')],
     ['RunSheet', t('common.back'), t('hub.runSheet')],
     ['RunSheetItemForm', t('runSheet.add')],

@@ -2,42 +2,69 @@ import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 import FormScreen from '../../../components/form/FormScreen';
 import AppText from '../../../components/text/AppText';
+import {
+  getInitialDuplicateValues,
+  planDuplicateChange,
+} from '../../../domain/competition/scheduleChange';
 import { createBooleanField } from '../../../domain/fields/fieldSchemas';
-import { competitionSchema } from '../../../domain/records/competition';
+import { createCompetitionFormSchema } from '../../../domain/records/competition';
 import { useLocale } from '../../../i18n/locale';
+import { selectAccounts } from '../../accounts/accountsSelectors';
 import CarryBalanceField from '../../accounts/components/CarryBalanceField';
-import { selectCompetition } from '../../core/selectors';
+import { selectCompetitionData } from '../../core/selectors';
+import { useToday } from '../../core/useClock';
 import { duplicateCompetition } from '../competitionThunks';
 import CompetitionFields from '../components/CompetitionFields';
+import PersonalFeesField from '../components/PersonalFeesField';
 import { useCompetitionActions } from '../useCompetitionActions';
 import { useCompetitionForm } from '../useCompetitionForm';
+import { useDependentsQuestion } from '../useDependentsQuestion';
 
-const duplicateSchema = competitionSchema.shape({ shouldCarryBalance: createBooleanField() });
+const duplicateSchema = createCompetitionFormSchema().shape({
+  shouldCarryBalance: createBooleanField(),
+  shouldKeepPersonalFees: createBooleanField(),
+});
 
 const DuplicateCompetitionScreen = () => {
   const { t } = useLocale();
   const dispatch = useDispatch();
+  const today = useToday();
   const { openNewCompetition } = useCompetitionActions();
-  const source = useSelector(selectCompetition);
-  const form = useCompetitionForm(duplicateSchema, { ...source, date: null, replyDeadline: null });
+  const { saveChange, dependentsPanel } = useDependentsQuestion();
+  const sourceData = useSelector(selectCompetitionData);
+  const { balanceAmount } = useSelector(selectAccounts);
+  const source = sourceData.competition;
+  const form = useCompetitionForm(duplicateSchema, {
+    ...getInitialDuplicateValues(source),
+    shouldCarryBalance: balanceAmount !== 0,
+  });
   const isSameCurrency = useWatch({ control: form.control, name: 'currency' }) === source.currency;
+
+  const handleSave = ({ shouldCarryBalance, shouldKeepPersonalFees, ...values }) =>
+    saveChange(planDuplicateChange(sourceData, values, today), dependentKeys =>
+      dispatch(
+        duplicateCompetition({
+          values,
+          dependentKeys,
+          today,
+          shouldCarryBalance: shouldCarryBalance && isSameCurrency,
+          shouldKeepPersonalFees: shouldKeepPersonalFees && isSameCurrency,
+        }),
+      ),
+    );
+
   return (
     <FormScreen
       title={t('competition.duplicateTitle')}
       form={form}
-      onSave={({ shouldCarryBalance, ...values }) =>
-        dispatch(
-          duplicateCompetition({
-            values,
-            shouldCarryBalance: shouldCarryBalance && isSameCurrency,
-          }),
-        )
-      }
+      onSave={handleSave}
       onSaved={openNewCompetition}
     >
       <AppText color="secondaryText">{t('competition.duplicateHint')}</AppText>
       {isSameCurrency && <CarryBalanceField name="shouldCarryBalance" />}
+      {isSameCurrency && <PersonalFeesField name="shouldKeepPersonalFees" />}
       <CompetitionFields storedCurrency={source.currency} />
+      {dependentsPanel}
     </FormScreen>
   );
 };

@@ -1,44 +1,33 @@
 import { useDispatch, useSelector } from 'react-redux';
 import FormScreen from '../../../components/form/FormScreen';
-import { useOverlay } from '../../../components/overlay/overlayContext';
-import { hasOutdatedStartTimes } from '../../../domain/groups/startTimes';
-import { competitionSchema } from '../../../domain/records/competition';
+import { planDetailsChange } from '../../../domain/competition/scheduleChange';
+import { createCompetitionFormSchema } from '../../../domain/records/competition';
 import { useLocale } from '../../../i18n/locale';
-import { selectCompetition, selectGroups } from '../../core/selectors';
+import { selectCompetitionData } from '../../core/selectors';
+import { useToday } from '../../core/useClock';
 import { updateCompetition } from '../competitionThunks';
 import CompetitionFields from '../components/CompetitionFields';
 import { useCompetitionForm } from '../useCompetitionForm';
+import { useDependentsQuestion } from '../useDependentsQuestion';
 
 const EditCompetitionScreen = () => {
   const { t } = useLocale();
   const dispatch = useDispatch();
-  const { showDialog } = useOverlay();
-  const competition = useSelector(selectCompetition);
-  const groups = useSelector(selectGroups);
-  const form = useCompetitionForm(competitionSchema, competition);
+  const today = useToday();
+  const { saveChange, dependentsPanel } = useDependentsQuestion();
+  const data = useSelector(selectCompetitionData);
+  const { competition } = data;
+  const form = useCompetitionForm(createCompetitionFormSchema(competition), competition);
 
-  const askToRecalculate = () =>
-    showDialog({
-      title: t('competition.recalculateTitle'),
-      message: t('competition.recalculateMessage'),
-      choices: [
-        { value: false, label: t('competition.keepTimes'), variant: 'secondary' },
-        { value: true, label: t('competition.recalculate') },
-      ],
-    });
-
-  const handleSave = async values => {
-    const shouldRecalculate =
-      hasOutdatedStartTimes(competition, values, groups) && (await askToRecalculate());
-    const isDismissed = shouldRecalculate === null;
-    return isDismissed
-      ? { isSaved: false }
-      : dispatch(updateCompetition({ values, shouldRecalculate }));
-  };
+  const handleSave = values =>
+    saveChange(planDetailsChange(data, values, today), dependentKeys =>
+      dispatch(updateCompetition({ values, dependentKeys, today })),
+    );
 
   return (
     <FormScreen title={t('competition.editTitle')} form={form} onSave={handleSave}>
       <CompetitionFields storedCurrency={competition.currency} />
+      {dependentsPanel}
     </FormScreen>
   );
 };

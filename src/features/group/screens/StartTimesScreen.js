@@ -6,11 +6,13 @@ import FormScreen from '../../../components/form/FormScreen';
 import SegmentedField from '../../../components/form/SegmentedField';
 import TextField from '../../../components/form/TextField';
 import { useRecordForm } from '../../../components/form/useRecordForm';
+import { planStartsChange } from '../../../domain/competition/scheduleChange';
 import { startPlanSchema, toStartPlan } from '../../../domain/groups/startPlan';
 import { SIDES } from '../../../domain/records/group';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
 import { useIsLargeText } from '../../../theme/useIsLargeText';
+import { useDependentsQuestion } from '../../competition/useDependentsQuestion';
 import StartFormatFields from '../../core/components/StartFormatFields';
 import { selectCompetitionData, selectGroups } from '../../core/selectors';
 import { saveStartPlan } from '../groupThunks';
@@ -23,6 +25,7 @@ const StartTimesForm = () => {
   const { t } = useLocale();
   const dispatch = useDispatch();
   const isLargeText = useIsLargeText();
+  const { saveChange, dependentsPanel } = useDependentsQuestion();
   const data = useSelector(selectCompetitionData);
   const form = useRecordForm(startPlanSchema, toStartPlan(data));
   const startFormat = useWatch({ control: form.control, name: 'startFormat' });
@@ -43,7 +46,11 @@ const StartTimesForm = () => {
     <FormScreen
       title={t('startTimes.title')}
       form={form}
-      onSave={values => dispatch(saveStartPlan({ values }))}
+      onSave={values =>
+        saveChange(planStartsChange(data, values), dependentKeys =>
+          dispatch(saveStartPlan({ values, dependentKeys })),
+        )
+      }
     >
       <StartFormatFields />
       {startFormat === 'one_tee' && (
@@ -58,6 +65,7 @@ const StartTimesForm = () => {
         </View>
       </View>
       <StartList inputKey={inputKey} onReplace={replaceStarts} />
+      {dependentsPanel}
     </FormScreen>
   );
 };

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { listChanges } from '../../../../src/domain/competition/competitionData';
+import { DEPENDENT_KEYS } from '../../../../src/domain/competition/dependents';
 import {
   allowNull,
   anyAmount,
@@ -28,6 +29,8 @@ const listMixedChanges = data => {
 const details = fc.record({
   name: anyText,
   date: anyDate,
+  replyDeadline: allowNull(anyDate),
+  meetTime: allowNull(anyTime),
   firstTeeTime: allowNull(anyTime),
   teeIntervalMin: fc.constantFrom(1, 8, 30),
   startFormat: fc.constantFrom('one_tee', 'out_in', 'named_tees', 'shotgun'),
@@ -36,18 +39,25 @@ const details = fc.record({
   feeAmount: allowNull(anyAmount),
 });
 
+const dependentKeys = fc.subarray(DEPENDENT_KEYS);
+
 export const competitionWrites = {
   createCompetition: {
     getCase: () => ({ values: DETAILS }),
     arbitrary: fc.record({ values: details }),
   },
   updateCompetition: {
-    getCase: () => ({ values: DETAILS, shouldRecalculate: true }),
-    arbitrary: fc.record({ values: details, shouldRecalculate: anyFlag }),
+    getCase: () => ({ values: DETAILS, dependentKeys: DEPENDENT_KEYS }),
+    arbitrary: fc.record({ values: details, dependentKeys }),
   },
   duplicateCompetition: {
     getCase: () => ({ values: DETAILS, shouldCarryBalance: true }),
-    arbitrary: fc.record({ values: details, shouldCarryBalance: anyFlag }),
+    arbitrary: fc.record({
+      values: details,
+      dependentKeys,
+      shouldCarryBalance: anyFlag,
+      shouldKeepPersonalFees: anyFlag,
+    }),
   },
   deleteCompetition: {
     getCase: () => ({}),

@@ -1,0 +1,60 @@
+import { getCarName, getGroupName } from '../core/labels';
+
+const MAX_LINE_COUNT = 2;
+
+const DATE_KEYS = ['replyDeadline', 'tasks'];
+
+/** The name of a record, for each dependent that can have several. */
+const NAME_GETTERS = {
+  tasks: task => task.title,
+  groups: (group, t) => getGroupName(t, group),
+  runSheet: item => item.title,
+  departures: (car, t) => getCarName(t, car),
+  stops: (seat, _t, { participants }) =>
+    participants.find(({ id }) => id === seat.participantId).name,
+};
+
+const formatShift = (locale, key, { before, after }, { firstTeeTime }) => {
+  const { t, formatDate, formatShortDate, formatTime } = locale;
+  if (DATE_KEYS.includes(key)) {
+    const isSameYear = before.slice(0, 4) === after.slice(0, 4);
+    return [before, after].map(isSameYear ? formatShortDate : formatDate).join(' → ');
+  }
+  const missingTimeText = firstTeeTime === null ? t('common.timeNotSet') : t('reschedule.nextDay');
+  return `${formatTime(before)} → ${formatTime(after) ?? missingTimeText}`;
+};
+
+/** Returns the line `formatItem(item)` for the first `items`, and a line that counts the rest. */
+export const formatFirstLines = (t, items, maxLineCount, formatItem) => {
+  const shownCount = items.length > maxLineCount ? maxLineCount - 1 : items.length;
+  const lines = items.slice(0, shownCount).map(formatItem);
+  if (shownCount < items.length) {
+    lines.push(t('reschedule.moreCount', { count: items.length - shownCount }));
+  }
+  return lines.join('\n');
+};
+
+/** Returns the old and new values of a result of listDependents. */
+export const describeShifts = (locale, { key, shifts }, data) => {
+  const { t } = locale;
+  return formatFirstLines(t, shifts, MAX_LINE_COUNT, shift => {
+    const name = NAME_GETTERS[key]?.(shift.record, t, data);
+    const value = formatShift(locale, key, shift, data.competition);
+    if (key === 'tasks') {
+      // A title and two dates do not fit on one line.
+      return `${name}\n${value}`;
+    }
+    return name ? t('reschedule.namedValue', { name, value }) : value;
+  });
+};
+
+/** Returns a line for each time of `dependents` that cannot move. */
+export const listSkippedLines = ({ t, formatTime }, dependents, data) =>
+  dependents.flatMap(({ key, skippedShifts }) =>
+    skippedShifts.map(({ record, before }) =>
+      t('reschedule.namedValue', {
+        name: NAME_GETTERS[key]?.(record, t, data) ?? t(`reschedule.dependents.${key}`),
+        value: formatTime(before),
+      }),
+    ),
+  );
