@@ -1,9 +1,10 @@
 import { parseRoster } from '../../../src/domain/roster/parseRoster';
 import { composeSignUpList } from '../../../src/features/message/compose/composeSignUpList';
+import { selectMessageSource } from '../../../src/features/message/messageSelectors';
 import { createI18n } from '../../../src/i18n/createI18n';
+import { getLocale } from '../../../src/i18n/locale';
 import { pressControls, renderTileScreen } from '../../support/renderApp';
 import { seedCompetition } from '../../support/seedCompetition';
-import { composeFromDatabase } from './composeFromDatabase';
 
 const NAMES = {
   en: ['Tom Hale', 'Mary-Ann O’Neill', 'Will May', 'José de la Cruz'],
@@ -19,7 +20,10 @@ const NOTES = {
 
 const composeList = async (language, names) => {
   const database = await seedCompetition({
+    players: names,
     details: {
+      name: 'Pine Ridge',
+      partyOnlyFeeAmount: 3000,
       courseName: 'Royal Oak',
       courseAddress: '1 Lake Road',
       meetTime: '07:30',
@@ -30,11 +34,11 @@ const composeList = async (language, names) => {
       organizerContact: '090-1111-2222',
     },
   });
-  const { text } = await composeFromDatabase(database, 'invitation', language);
+  const i18n = createI18n();
+  await i18n.changeLanguage(language);
   return composeSignUpList(
-    { t: createI18n().getFixedT(language) },
-    text,
-    names.map(name => ({ name })),
+    getLocale(i18n, 'JPY'),
+    selectMessageSource({ competitionData: database.getData() }),
   );
 };
 

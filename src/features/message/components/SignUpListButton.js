@@ -2,19 +2,19 @@ import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../../components/controls/Button';
 import { useLocale } from '../../../i18n/locale';
 import { copyText } from '../../core/deviceActions';
-import { selectAttendees } from '../../core/selectors';
 import { composeSignUpList } from '../compose/composeSignUpList';
+import { selectMessageSource } from '../messageSelectors';
 import { useMessageFaults } from '../useMessageFaults';
 
 const SignUpListButton = ({ invitation }) => {
   const locale = useLocale();
   const dispatch = useDispatch();
-  const attendees = useSelector(selectAttendees);
+  const source = useSelector(selectMessageSource);
   const { confirmFaults } = useMessageFaults(invitation);
 
   const handlePress = async () => {
     if (await confirmFaults()) {
-      dispatch(copyText(composeSignUpList(locale, invitation.text, attendees)));
+      dispatch(copyText(composeSignUpList(locale, source)));
     }
   };
 

@@ -1,15 +1,41 @@
-import { formatHeading, joinLines, joinParagraphs } from '../../../utils/plainText';
+import { omit } from 'es-toolkit/object';
+import { isAttending } from '../../../domain/participants/attendance';
+import { listHiddenSections } from '../../../domain/records/hiddenSection';
+import { joinLines, joinParagraphs } from '../../../utils/plainText';
+import { describeDetails, describeSignature, listPartFeeFields } from './descriptions';
+import { describeDay } from './sections/detailSections';
+import { formatField } from './textLayout';
 
-/** The number of a list item in the organiser's own text, which would read as a sign-up. */
-const ITEM_NUMBER = /^[^\S\n]*(?:[(（]?[\d０-９]{1,3}[.．、)）](?![\d０-９])|[①-⑳])[^\S\n]*/gm;
+/** As footnotes, short or numbered lines of the notes cannot be taken for sign-ups. */
+const formatFootnotes = notes =>
+  joinLines(...notes.split('\n').map(line => line.trim() && `※ ${line.trim()}`));
 
-/** Returns `invitationText` above a numbered list of `attendees`, which a chat's members extend. */
-export const composeSignUpList = ({ t }, invitationText, attendees) =>
-  joinParagraphs([
-    invitationText.replace(ITEM_NUMBER, '※ '),
-    joinLines(formatHeading(t('message.signUp.heading')), t('message.signUp.instruction')),
+/**
+ * Returns the facts of the invitation above a numbered list of those who attend. Everyone in a chat
+ * posts it again with their name, so it has no opening or closing.
+ */
+export const composeSignUpList = (locale, source) => {
+  const { t, formatDate } = locale;
+  const { competition, participants } = source;
+  const { name, notes, replyDeadline } = competition;
+  const attendees = participants.filter(isAttending);
+  const textsBySection = {
+    details: describeDay(locale, source),
+    fee: describeDetails(locale, competition, ['feeAmount', ...listPartFeeFields(competition)]),
+    notes: notes && formatFootnotes(notes),
+  };
+
+  return joinParagraphs([
     joinLines(
-      ...attendees.map(({ name }, index) => `${index + 1}. ${name}`),
+      t('message.signUp.title', { name }),
+      ...Object.values(omit(textsBySection, listHiddenSections(source, 'invitation'))),
+      formatField(locale, 'replyDeadline', replyDeadline && formatDate(replyDeadline)),
+      describeSignature(locale, competition),
+    ),
+    t('message.signUp.instruction'),
+    joinLines(
+      ...attendees.map((attendee, index) => `${index + 1}. ${attendee.name}`),
       `${attendees.length + 1}. `,
     ),
   ]);
+};

@@ -4,16 +4,18 @@ import { joinLines } from '../../../../utils/plainText';
 import { describeDetails, formatDetail, listPartFeeFields, VENUE_FIELDS } from '../descriptions';
 import { buildSection } from '../textLayout';
 
-export const composeDetails = (locale, { competition, groups }) => {
-  const { name, startFormat } = competition;
+/** Says where and when to arrive, and when play starts. */
+export const describeDay = (locale, { competition, groups }) => {
   const time = getFirstStartTime(competition, listStartingGroups(groups));
-  return buildSection(name, [
-    joinLines(
-      describeDetails(locale, competition, VENUE_FIELDS),
-      time && locale.t(`message.firstStarts.${startFormat}`, { time: locale.formatTime(time) }),
-    ),
-  ]);
+  return joinLines(
+    describeDetails(locale, competition, VENUE_FIELDS),
+    time &&
+      locale.t(`message.firstStarts.${competition.startFormat}`, { time: locale.formatTime(time) }),
+  );
 };
+
+export const composeDetails = (locale, source) =>
+  buildSection(source.competition.name, [describeDay(locale, source)]);
 
 export const composeFee = (locale, { competition }) => {
   const { t } = locale;
