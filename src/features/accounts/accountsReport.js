@@ -47,6 +47,7 @@ const buildReport = (data, locale, today) => {
     balance,
     notes: listBalanceNotes(accounts, locale, isForecast),
     signature: [
+      t('accounts.text.closing'),
       formatDate(today),
       organizerName && t('accounts.treasurer', { name: organizerName }),
     ],

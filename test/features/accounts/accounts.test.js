@@ -166,6 +166,7 @@ Total expenses: ¥14,800
 Not in the balance: ¥7,000 uncollected from 2 people
 Not in the balance: ¥5,000 to refund to 1 person
 
+Please ask if anything is unclear.
 Sat 15 May 2027
 Organiser: Kengo`);
   });
@@ -191,6 +192,7 @@ Total expenses: ¥3,000
 
 ■ Expected balance (provisional): ¥7,000
 
+Please ask if anything is unclear.
 Fri 14 May 2027`);
   });
 

@@ -54,7 +54,7 @@ Pickup: Kamata, time to be confirmed (Fay)`);
     database.write('releasePassengers', { id: database.carIds[0] });
 
     expect(await composeText('final_details')).toContain(
-      'Lift still to be arranged: Ben, Cho, Dan, Eve, Fay',
+      'Ride still to be arranged: Ben, Cho, Dan, Eve, Fay',
     );
   });
 });

@@ -6,9 +6,9 @@ import { describeDetails, describeSignature, listPartFeeFields } from './descrip
 import { describeDay } from './sections/detailSections';
 import { formatField } from './textLayout';
 
-/** As footnotes, short or numbered lines of the notes cannot be taken for sign-ups. */
-const formatFootnotes = notes =>
-  joinLines(...notes.split('\n').map(line => line.trim() && `※ ${line.trim()}`));
+/** As footnotes, short or numbered lines of `text` cannot be taken for sign-ups. */
+const formatFootnotes = text =>
+  text && joinLines(...text.split('\n').map(line => line.trim() && `※ ${line.trim()}`));
 
 /**
  * Returns the facts of the invitation above a numbered list of those who attend. Everyone in a chat
@@ -21,15 +21,19 @@ export const composeSignUpList = (locale, source) => {
   const attendees = participants.filter(isAttending);
   const textsBySection = {
     details: describeDay(locale, source),
-    fee: describeDetails(locale, competition, ['feeAmount', ...listPartFeeFields(competition)]),
-    notes: notes && formatFootnotes(notes),
+    fee: formatFootnotes(
+      describeDetails(locale, competition, ['feeAmount', ...listPartFeeFields(competition)]),
+    ),
+    notes: formatFootnotes(notes),
   };
 
   return joinParagraphs([
     joinLines(
       t('message.signUp.title', { name }),
       ...Object.values(omit(textsBySection, listHiddenSections(source, 'invitation'))),
-      formatField(locale, 'replyDeadline', replyDeadline && formatDate(replyDeadline)),
+      formatFootnotes(
+        formatField(locale, 'replyDeadline', replyDeadline && formatDate(replyDeadline)),
+      ),
       describeSignature(locale, competition),
     ),
     t('message.signUp.instruction'),
