@@ -1,8 +1,8 @@
-import { getLocale } from '../../i18n/locale';
 import { toFileBaseName } from '../../utils/fileName';
 import { callService } from '../core/callService';
 import { joinDetails } from '../core/labels';
 import { runWithProgress } from '../core/progressSlice';
+import { selectLocale } from '../core/regionalFormatsSlice';
 import { selectCompetitionData } from '../core/selectors';
 import { renderSheet } from './renderSheet';
 
@@ -14,7 +14,7 @@ export const exportSheet =
   buildSheet =>
   async (dispatch, getState, { i18n }) => {
     const data = selectCompetitionData(getState());
-    const locale = getLocale(i18n, data.competition.currency);
+    const locale = selectLocale(getState(), i18n);
     const sheet = buildSheet(data, locale);
     const convertToPdf = callService('createPdf', 'common.couldNotExport', services =>
       services.createPdf(renderSheet(sheet, data.competition, locale)),
