@@ -23,8 +23,7 @@ const boardsAtDeparture = (car, { pickupPlace, pickupTime }) =>
   (pickupTime === null || pickupTime === car.departTime) &&
   (pickupPlace === null || toPlaceKey(pickupPlace) === toPlaceKey(car.departPlace));
 
-const toStopKey = ({ pickupTime, pickupPlace }) =>
-  `${pickupTime} ${toSearchKey(pickupPlace ?? '')}`;
+const toStopKey = ({ pickupTime, pickupPlace }) => `${pickupTime} ${toPlaceKey(pickupPlace)}`;
 
 /**
  * Returns the `departure` of `car` and its `stops` in time order, each `{ time, place, people }`.
@@ -49,11 +48,4 @@ export const buildRoute = car => {
   };
 };
 
-/** Lists the passengers of `carView` who need a pickup away from its departure and have no time. */
-export const listUntimedPickups = carView =>
-  carView.passengers.filter(
-    ({ needsPickup, pickupArea, pickupPlace, pickupTime }) =>
-      needsPickup &&
-      pickupTime === null &&
-      !boardsAtDeparture(carView, { pickupPlace: pickupPlace ?? pickupArea, pickupTime }),
-  );
+export const hasUntimedStop = car => buildRoute(car).stops.some(stop => stop.time === null);

@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit/array';
 import { isLaterTime } from '../../utils/dateTime';
 import { listCountWarnings, listRecordWarnings } from '../warnings/warnings';
-import { listUntimedPickups } from './carRoute';
+import { hasUntimedStop } from './carRoute';
 import { isOccupied } from './carViews';
 import { countMissingSeats, needsSeat } from './seatDemand';
 
@@ -35,9 +35,6 @@ export const listCarWarnings = (carViews, unseatedPlayers, meetTime) => {
       'stopOutsideJourney',
       cars.filter(car => hasStopOutsideJourney(car, meetTime)),
     ),
-    ...listRecordWarnings(
-      'untimedPickups',
-      drivenCars.filter(car => listUntimedPickups(car).length > 0),
-    ),
+    ...listRecordWarnings('untimedPickups', drivenCars.filter(hasUntimedStop)),
   ];
 };

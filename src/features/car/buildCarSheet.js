@@ -17,7 +17,9 @@ const describePassenger = (t, player) => {
 
 const describeRoute = (locale, car) => {
   const { departure, stops } = getRouteTexts(locale, car, formatNames);
-  return stops ? joinLines(departure, ...stops) : joinLines(car.departTime, car.departPlace);
+  return stops
+    ? joinLines(departure, ...stops)
+    : joinLines(locale.formatTime(car.departTime), car.departPlace);
 };
 
 const toCarRow = (locale, car) => ({

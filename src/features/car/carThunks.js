@@ -44,7 +44,17 @@ export const updateCar = createWriteThunk('updateCar', {
 export const updateStops = createSaveThunk('updateStops', ({ t, parameters, state }) =>
   getCarName(t, selectCarView(state, parameters.id)),
 );
-export const moveToCar = createWriteThunk('moveToCar');
+/** The board shows the move, so it has a toast only when it clears a pickupTime. */
+export const moveToCar = createWriteThunk('moveToCar', {
+  isUndoable: true,
+  getMessage: ({ t, formatTime, parameters: { participantId, carId }, previousState }) => {
+    const previousCar = selectCarsByParticipantId(previousState).get(participantId);
+    const passenger = previousCar?.passengers.find(({ id }) => id === participantId);
+    return passenger?.pickupTime && previousCar.id !== carId
+      ? t('car.pickupTimeCleared', { name: passenger.name, time: formatTime(passenger.pickupTime) })
+      : null;
+  },
+});
 
 export const setDriver = createWriteThunk('setDriver', {
   isUndoable: true,

@@ -8,7 +8,7 @@ const DRIVER_DEPENDENT_FIELDS = ['departPlace', 'departTime', 'pickupNote', 'lab
 /** The part of useCarMenus that changes who drives. */
 export const createDriverMenus = ({
   store: { dispatch, getState },
-  locale: { t },
+  locale: { t, formatTime },
   navigation,
   showMenu,
 }) => {
@@ -16,7 +16,7 @@ export const createDriverMenus = ({
     const fieldItems = DRIVER_DEPENDENT_FIELDS.filter(field => car[field]).map(field => ({
       icon: 'pencil-outline',
       label: t(`car.${field}`),
-      detail: car[field],
+      detail: field === 'departTime' ? formatTime(car.departTime) : car[field],
       onPress: () => navigation.navigate('CarForm', { id: car.id, field }),
     }));
     if (fieldItems.length > 0) {

@@ -11,7 +11,7 @@ import { createDriverMenus } from './createDriverMenus';
 const createCarMenus = context => {
   const { store, locale, navigation, showMenu } = context;
   const { dispatch, getState } = store;
-  const { t } = locale;
+  const { t, formatTime } = locale;
   const { chooseDriver, ...driverMenus } = createDriverMenus(context);
 
   const movePlayer = (participantId, carId) => dispatch(moveToCar({ participantId, carId }));
@@ -32,7 +32,11 @@ const createCarMenus = context => {
       .filter(car => car !== currentCar)
       .map(car => ({
         label: getCarName(t, car),
-        detail: joinDetails(car.driver?.name ?? t('car.noDriver'), car.departTime, car.departPlace),
+        detail: joinDetails(
+          car.driver?.name ?? t('car.noDriver'),
+          formatTime(car.departTime),
+          car.departPlace,
+        ),
         badge: getVacancyBadge(t, car.freeSeatCount),
         onPress: () => movePlayer(player.id, car.id),
       }));

@@ -34,6 +34,14 @@ test.each([
     ['untimedPickups'],
   ],
   [
+    'the untimed stop of a passenger who did not ask for a pickup',
+    {
+      players: ['Ann', { name: 'Ben', pickupArea: '品川' }],
+      cars: [{ driver: 'Ann', passengers: ['Ben'], departPlace: '新木場駅' }],
+    },
+    ['untimedPickups'],
+  ],
+  [
     'a pickup at the departure place',
     {
       players: ['Ann', { ...PICKUP, pickupArea: '品川' }],
@@ -77,6 +85,15 @@ test.each([
     expect(listTypes(seed)).toEqual(expected);
   },
 );
+
+test('a pickup whose stop is left blank boards at the departure without a warning', async () => {
+  const seed = await seedCompetition({
+    players: ['Ann', { ...PICKUP, pickupArea: '品川' }],
+    cars: [{ driver: 'Ann', passengers: ['Ben'], departPlace: '新木場駅' }],
+  });
+  setStop(seed, 'Ben', { pickupPlace: null });
+  expect(listTypes(seed)).toEqual([]);
+});
 
 test('a change to other records does not recompute the warnings', async () => {
   const data = (await seedCompetition({ players: [PICKUP] })).getData();

@@ -76,6 +76,49 @@ test.each([
   expect(text).toContain(`Fuel: ¥3,000\nTolls: ¥4,300\n${expected}`);
 });
 
+describe('with a pickup at 06:30', () => {
+  const renderCars = async options => {
+    const database = await seedCompetition({
+      players: [...SEED.players, 'Dan'],
+      cars: [...SEED.cars, { driver: 'Dan', departTime: '05:45' }],
+    });
+    setStop(database, 'Ben', { pickupTime: '06:30' });
+    const app = await renderApp({ ...options, database });
+    await pressControls('Spring Cup', 'Cars');
+    return app;
+  };
+  const twelveHourOptions = { regionalFormats: { region: 'US', uses24HourClock: false } };
+
+  test('a move to another car says that the time is cleared', async () => {
+    await renderCars();
+    await pressControls('Ben', 'Move to…', 'Car 2');
+    expect(screen.getByText('Cleared the 06:30 pickup of Ben')).toBeOnTheScreen();
+  });
+
+  test('Undo of that move restores the time', async () => {
+    await renderCars();
+    await pressControls('Ben', 'Move to…', 'Car 2', 'Undo');
+    expect(screen.getByTestId('card:Car 1')).toHaveTextContent(/06:30 · North · Ben/);
+  });
+
+  test.each([
+    ['the card', [], /^6:30\sAM · North/],
+    ['the move menu', ['Ben', 'Move to…'], /^Dan · 5:45\sAM/],
+    ['the stops form', ['Ben', 'Pickup places and times'], /^Car 1 · 6:00\sAM/],
+    ['the new driver prompt', ['Cho', 'Make driver'], /^6:00\sAM$/],
+  ])('%s follows the 12-hour setting', async (_description, controls, expected) => {
+    await renderCars(twelveHourOptions);
+    await pressControls(...controls);
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  test('the car list follows the 12-hour setting', async () => {
+    const { services } = await renderCars(twelveHourOptions);
+    await pressControls('Menu', 'Car list (PDF)');
+    expect(services.createPdf.mock.lastCall[0]).toMatch(/5:45\sAM/);
+  });
+});
+
 describe('making a passenger the driver', () => {
   beforeEach(async () => {
     await renderTileScreen('Cars', SEED);

@@ -11,12 +11,12 @@ import NoDriverNotice from './NoDriverNotice';
 /** The route, note and cost share of `car`, as far as it has them, and its missing driver. */
 const CarNotes = ({ car, onChooseDriver }) => {
   const locale = useLocale();
-  const { t, currency, formatAmount } = locale;
+  const { t, currency, formatAmount, formatTime } = locale;
   const { departure, stops } = buildRoute(car);
   const shareAmount = calculateCostShare(car, currency);
 
   const describeStop = ({ time, place, people }) =>
-    (time || place) && joinDetails(time, place, formatNames(locale, people));
+    (time || place) && joinDetails(formatTime(time), place, formatNames(locale, people));
   const lines = [
     { icon: 'map-marker-outline', text: describeStop(departure) },
     ...stops.map(stop => ({ icon: 'arrow-right', text: describeStop(stop) })),

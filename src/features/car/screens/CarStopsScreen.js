@@ -18,7 +18,7 @@ const toStopValues = passenger => ({
 });
 
 const CarStopsScreen = () => {
-  const { t } = useLocale();
+  const { t, formatTime } = useLocale();
   const dispatch = useDispatch();
   const car = useEditedRecord(selectCarViews);
   const form = useRecordForm(carStopsSchema, { stops: car.passengers.map(toStopValues) });
@@ -31,7 +31,7 @@ const CarStopsScreen = () => {
     >
       <View>
         <AppText variant="bodyStrong">
-          {joinDetails(getCarName(t, car), car.departTime, car.departPlace)}
+          {joinDetails(getCarName(t, car), formatTime(car.departTime), car.departPlace)}
         </AppText>
         <AppText variant="detail" color="secondaryText">
           {t('car.stopsHint')}
