@@ -6,7 +6,7 @@ import { indexBy } from '../utils/collections';
 import { appendRecords, requireCompetition, requireRecord } from './records';
 import { deleteRecords, selectRecords, upsertRecords } from './statements';
 
-const selectFeeStatuses = (connection, competitionId, participantIds, payments) =>
+const readFeeStatuses = (connection, competitionId, participantIds, payments) =>
   listFeeStatuses({
     competition: requireCompetition(connection, competitionId),
     participants: selectRecords(connection, 'participants', { competitionId, id: participantIds }),
@@ -16,7 +16,7 @@ const selectFeeStatuses = (connection, competitionId, participantIds, payments) 
 /** Returns the fee statuses of the participants `ids`. */
 export const requireFeeStatuses = (connection, competitionId, ids) => {
   const payments = selectRecords(connection, 'payments', { competitionId, participantId: ids });
-  const statuses = selectFeeStatuses(connection, competitionId, ids, payments);
+  const statuses = readFeeStatuses(connection, competitionId, ids, payments);
   if (statuses.length < new Set(ids).size) {
     throw new RefusalError('RECORD_NOT_FOUND', { table: 'participants' });
   }
@@ -26,7 +26,7 @@ export const requireFeeStatuses = (connection, competitionId, ids) => {
 /** Returns the fee status of the payment `id`, whose payer may have been deleted. */
 export const requirePaymentStatus = (connection, competitionId, id) => {
   const payment = requireRecord(connection, 'payments', { competitionId, id });
-  return selectFeeStatuses(connection, competitionId, [payment.participantId], [payment])[0];
+  return readFeeStatuses(connection, competitionId, [payment.participantId], [payment])[0];
 };
 
 const toPaymentValues = status => ({

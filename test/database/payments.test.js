@@ -91,6 +91,17 @@ describe('a cancellation fee of 3,000', () => {
     expect(getTotals(database)).toEqual({ income: 3000, uncollected: 2000, refund: 0 });
   });
 
+  test.each(['markNoShow', 'deleteParticipant'])(
+    'does not apply again to someone who was attending at %s',
+    async writeName => {
+      const database = await seedCancellation(5000);
+      const id = database.getId('Ann');
+      database.write('setAttendance', { ids: [id], attendance: 'attending' });
+      database.write(writeName, { id });
+      expect(getTotals(database)).toEqual({ income: 0, uncollected: 0, refund: 5000 });
+    },
+  );
+
   test('is refused for someone who attends', async () => {
     const database = await seedAccounts();
     expect(() => writeAmount(database, 'setCancellationFees', ['Ann'], 3000)).toThrow(

@@ -1,10 +1,15 @@
+import { sumBy } from 'es-toolkit/math';
 import { useWindowDimensions, View } from 'react-native';
 import { useStyles } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
+import { getPrintedLength } from '../../utils/printedLength';
 import AppText from '../text/AppText';
 
 /** The window width, at a font scale of 1, that one statistic needs to show a six-digit amount. */
 const MIN_WIDTH_PER_STATISTIC = 120;
+
+/** The window width, at a font scale of 1, that each half-width character of a value needs. */
+const MIN_WIDTH_PER_CHARACTER = 11;
 
 /**
  * Shows `statistics`, each `{ label, value, color? }`, between vertical rules, or one under
@@ -13,7 +18,11 @@ const MIN_WIDTH_PER_STATISTIC = 120;
 const StatisticRow = ({ statistics }) => {
   const styles = useStyles(buildStyles);
   const { width, fontScale } = useWindowDimensions();
-  const isStacked = width < statistics.length * MIN_WIDTH_PER_STATISTIC * fontScale;
+  const minWidth = Math.max(
+    statistics.length * MIN_WIDTH_PER_STATISTIC,
+    sumBy(statistics, ({ value }) => getPrintedLength(value)) * MIN_WIDTH_PER_CHARACTER,
+  );
+  const isStacked = width < minWidth * fontScale;
   return (
     <View style={!isStacked && styles.row}>
       {statistics.map(({ label, value, color }, index) => (

@@ -51,7 +51,12 @@ export const addWalkIn = (connection, { competitionId, id: listedId, values }) =
   return id;
 };
 
+/**
+ * Declines participant `id`. Storing their status while they still attend removes what was kept or
+ * charged for an earlier absence, which would otherwise apply again.
+ */
 export const markNoShow = (connection, { competitionId, id }) => {
+  storeFeeStatuses(connection, competitionId, requireFeeStatuses(connection, competitionId, [id]));
   setArrival(connection, { competitionId, id, hasArrived: false });
   setAttendance(connection, { competitionId, ids: [id], attendance: 'declined' });
 };

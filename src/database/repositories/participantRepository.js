@@ -2,6 +2,7 @@ import { partition } from 'es-toolkit/array';
 import { listWaitingPeople } from '../../domain/participants/waitingList';
 import { releaseAbsentParticipants } from '../assignmentRules';
 import { buildParticipants, updateParticipants } from '../participantRecords';
+import { requireFeeStatuses, storeFeeStatuses } from '../paymentRecords';
 import { appendRecords, requireRecord } from '../records';
 import { deleteRecords, selectRecords, updateRecords, upsertRecords } from '../statements';
 
@@ -60,11 +61,12 @@ export const markTravelsIndependently = (connection, { competitionId, ids }) => 
   deleteRecords(connection, 'carPassengers', { competitionId, participantId: ids });
 };
 
-/** Returns the deleted participant. Their payment stays, under their latest name. */
+/** Returns the deleted participant. Their payment stays, under their latest name, without a debt. */
 export const deleteParticipant = (connection, { competitionId, id }) => {
   const participant = requireRecord(connection, 'participants', { competitionId, id });
-  deleteRecords(connection, 'payments', { participantId: id, amount: 0 });
-  updateRecords(connection, 'payments', { participantId: id }, { payerName: participant.name });
+  const [status] = requireFeeStatuses(connection, competitionId, [id]);
+  const cancellationFeeAmount = Math.min(status.cancellationFeeAmount, status.paidAmount);
+  storeFeeStatuses(connection, competitionId, [{ ...status, cancellationFeeAmount }]);
   deleteRecords(connection, 'participants', { id });
   return participant;
 };

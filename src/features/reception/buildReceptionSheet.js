@@ -18,7 +18,7 @@ const toCells = ({ player, group, feeStatus }, customFields, locale) => [
   ...customFields.listCells(player),
   group?.number,
   {
-    text: group && joinDetails(group.startTime, getTeeName(locale.t, group)),
+    text: group && joinDetails(locale.formatTime(group.startTime), getTeeName(locale.t, group)),
     detail: joinsOnePart(player) ? getParticipationLabel(locale.t, player.participation) : null,
   },
   feeStatus.feeAmount === null ? null : locale.formatAmount(feeStatus.owedAmount),

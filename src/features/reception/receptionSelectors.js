@@ -7,11 +7,7 @@ import { sortByReading } from '../../domain/participants/participantOrder';
 import { indexBy } from '../../utils/collections';
 import { selectFeeStatuses } from '../accounts/accountsSelectors';
 import { createListSelector } from '../core/createListSelector';
-import {
-  selectAttendees,
-  selectCompetitionData,
-  selectGroupsByParticipantId,
-} from '../core/selectors';
+import { selectAttendees, selectGroupsByParticipantId } from '../core/selectors';
 
 /** Excludes the group's members, so that one player's arrival does not change their rows. */
 const GROUP_FIELDS = ['number', 'startTime', 'side', 'holeLabel'];
@@ -56,13 +52,13 @@ export const selectAbsenteeRows = createListSelector([selectFeeStatuses], feeSta
 
 /** `paidAmount` is the cash held, so it includes what is not yet refunded to those who declined. */
 export const selectReceptionTotals = createSelector(
-  [selectAttendees, selectFeeStatuses, selectCompetitionData],
-  (players, feeStatuses, { payments }) => ({
+  [selectAttendees, selectFeeStatuses],
+  (players, feeStatuses) => ({
     playerCount: players.length,
     arrivedCount: players.filter(player => player.hasArrived).length,
     unpaidCount: feeStatuses.filter(isUnpaid).length,
     partPaidCount: feeStatuses.filter(isPartPaid).length,
-    paidAmount: sumBy(payments, payment => payment.amount),
+    paidAmount: sumBy(feeStatuses, status => status.paidAmount),
     owedAmount: sumBy(feeStatuses, status => status.owedAmount),
   }),
 );

@@ -29,8 +29,8 @@ const sortByStartTime = rows =>
 const isInTotals = ({ feeStatus }) => feeStatus.paidAmount > 0 || owesMoney(feeStatus);
 
 /**
- * Returns the `attendeeRows` and `absenteeRows` that match `query` and the selected filter, and the
- * `filterProps` of a FilterBar. A search finds every absentee.
+ * Returns the `attendeeRows` and `absenteeRows` to list, and the `filterProps` of a FilterBar. A
+ * `query` searches everyone, whatever the filter, so that a listed person is not added again.
  */
 export const useReceptionList = query => {
   const { t, language } = useLocale();
@@ -39,18 +39,19 @@ export const useReceptionList = query => {
   const rowsByReading = useSelector(state => selectReceptionRows(state, language));
   const allAbsenteeRows = useSelector(selectAbsenteeRows);
 
-  const rows = useMemo(
-    () => [
-      ...(order === 'start_time' ? sortByStartTime(rowsByReading) : rowsByReading),
-      ...allAbsenteeRows.filter(isInTotals),
-    ],
-    [order, rowsByReading, allAbsenteeRows],
+  const allAttendeeRows = useMemo(
+    () => (order === 'start_time' ? sortByStartTime(rowsByReading) : rowsByReading),
+    [order, rowsByReading],
   );
+  const rows = [...allAttendeeRows, ...allAbsenteeRows.filter(isInTotals)];
   const { filteredItems, filter, selectFilter } = useRetainedFilter(rows, FILTER_PREDICATES);
-  const [attendeeRows, absenteeRows] = partition(filteredItems, row => row.player !== undefined);
 
   const matchingIds = new Set(searchPeople(participants, query).map(({ id }) => id));
   const isMatch = row => matchingIds.has(row.feeStatus.id);
+  const [attendeeRows, absenteeRows] = partition(
+    query === '' ? filteredItems : [...allAttendeeRows, ...allAbsenteeRows].filter(isMatch),
+    row => row.player !== undefined,
+  );
 
   const options = Object.entries(FILTER_PREDICATES)
     .map(([value, predicate]) => ({
@@ -62,8 +63,8 @@ export const useReceptionList = query => {
 
   return {
     isEmpty: rows.length === 0,
-    attendeeRows: attendeeRows.filter(isMatch),
-    absenteeRows: query === '' ? absenteeRows : allAbsenteeRows.filter(isMatch),
+    attendeeRows,
+    absenteeRows,
     filterProps: { options, filter, onChange: selectFilter },
   };
 };

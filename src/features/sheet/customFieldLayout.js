@@ -1,8 +1,8 @@
 import { difference } from 'es-toolkit/array';
 import { getCustomValue } from '../../domain/participants/customValues';
+import { getPrintedLength } from '../../utils/printedLength';
 import { joinDetails } from '../core/labels';
 import { describeCustomValues } from '../customField/customFieldLabels';
-import { getPrintedLength } from './printedLength';
 
 const CELL_PADDING_LENGTH = 2;
 

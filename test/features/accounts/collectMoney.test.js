@@ -1,5 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, getControl, pressControls, renderApp } from '../../support/renderApp';
+import { Dimensions } from 'react-native';
+import {
+  fillField,
+  getControl,
+  pressControls,
+  renderApp,
+  runAction,
+} from '../../support/renderApp';
 import { seedAccounts } from '../../support/seedAccounts';
 
 const renderAccounts = async seed => {
@@ -58,6 +65,20 @@ test('an overpayment can be kept as income', async () => {
   await renderAccounts({ payments: { Ann: 6000 } });
   await pressControls('Ann', 'Keep as income');
   expect(screen.getByLabelText('Expected balance: ¥11,000')).toBeOnTheScreen();
+});
+
+test('a balance of 0 can be brought forward when the accounts are in use', async () => {
+  await renderApp({
+    database: await seedAccounts({ payments: { Ann: 5000 }, prizeCosts: [5000] }),
+  });
+  await pressControls('Spring Cup', 'Menu', 'Duplicate');
+  expect(getControl('Bring the balance of ¥0 forward')).toBeOnTheScreen();
+});
+
+test('the balance card stacks amounts that are too long for one row', async () => {
+  await renderAccounts({ details: { feeAmount: 25000000 }, prizeCosts: [10000000] });
+  await runAction(() => Dimensions.set({ window: { ...Dimensions.get('window'), width: 360 } }));
+  expect(screen.getByLabelText('Expenses: ¥10,000,000')).toHaveStyle({ flexDirection: 'row' });
 });
 
 describe('after a late fee in the competition whose balance was brought forward', () => {

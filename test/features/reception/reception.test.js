@@ -4,6 +4,8 @@ import { fillField, getControl, pressControls } from '../../support/renderApp';
 import { seedAccounts } from '../../support/seedAccounts';
 import { listNames, renderReception } from './renderReception';
 
+const TWELVE_HOUR_OPTIONS = { regionalFormats: { region: 'US', uses24HourClock: false } };
+
 test('lists attending players in reading order', async () => {
   await renderReception({
     players: [
@@ -24,6 +26,24 @@ test('search matches the reading', async () => {
   await renderReception({ players: [{ name: '青柳', reading: 'アオヤギ' }, 'Ben'] });
   await fillField('Search', 'あお');
   expect(listNames()).toEqual(['青柳']);
+});
+
+test('a row follows the 12-hour setting', async () => {
+  await renderReception({ groups: [['Ann']] }, TWELVE_HOUR_OPTIONS);
+  expect(getControl('Ann')).toHaveTextContent(/Group 1 · 8:00\sAM/);
+});
+
+test('search finds an attendee whom the filter hides', async () => {
+  await renderReception({ payments: { Ann: 5000 } });
+  await pressControls('Unpaid 1');
+  await fillField('Search', 'An');
+  expect(listNames()).toEqual(['Ann']);
+});
+
+test('the Paid box of a partial payment does not offer Did not come', async () => {
+  await renderReception({ payments: { Ann: 3000 } });
+  await pressControls('Ann: Paid');
+  expect(screen.queryByText('Did not come')).not.toBeOnTheScreen();
 });
 
 test('one tap marks an arrival', async () => {
@@ -176,8 +196,8 @@ test('a check-in changes the props of that row only', async () => {
 });
 
 describe('the reception list', () => {
-  const exportHtml = async seed => {
-    const app = await renderReception(seed);
+  const exportHtml = async (seed, options) => {
+    const app = await renderReception(seed, options);
     await pressControls('Menu', 'Check-in list (PDF)');
     return app.services.createPdf.mock.calls[0][0];
   };
@@ -188,6 +208,10 @@ describe('the reception list', () => {
 
   test('says why nothing is due from someone with a fee of 0', async () => {
     expect(await exportHtml({ details: { feeAmount: 0 } })).toContain('No fee');
+  });
+
+  test('follows the 12-hour setting', async () => {
+    expect(await exportHtml({ groups: [['Ann']] }, TWELVE_HOUR_OPTIONS)).toMatch(/8:00\sAM/);
   });
 
   test('asks only for what is still owed', async () => {

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { pressControls, renderApp } from '../../support/renderApp';
 import { seedAccounts } from '../../support/seedAccounts';
 
-export const renderReception = async seed => {
-  const app = await renderApp({ database: await seedAccounts(seed) });
+export const renderReception = async (seed, options) => {
+  const app = await renderApp({ ...options, database: await seedAccounts(seed) });
   await pressControls('Spring Cup', 'Check-in');
   return app;
 };

@@ -9,7 +9,8 @@ const CarryBalanceField = ({ name }) => {
   const locale = useLocale();
   const { t, formatAmount } = locale;
   const accounts = useSelector(selectAccounts);
-  if (accounts.balanceAmount === 0) {
+  // A balance of 0 is offered when the accounts are in use, because a late fee can change it.
+  if (accounts.incomeAmount === 0 && accounts.expenseAmount === 0) {
     return null;
   }
   return (

@@ -11,6 +11,7 @@ import { useLocale } from '../../../i18n/locale';
 import { size, spacing } from '../../../theme/tokens';
 import { useIsLargeText } from '../../../theme/useIsLargeText';
 import { describePaymentDifference } from '../../accounts/paymentLabels';
+import { usePaymentMenus } from '../../accounts/usePaymentMenus';
 import CallButton from '../../core/components/CallButton';
 import { getGroupName, getParticipationLabel, joinDetails } from '../../core/labels';
 import { useNamesakeDetail } from '../../core/participantOptions';
@@ -20,10 +21,11 @@ import CheckButton from './CheckButton';
 
 const ReceptionRow = ({ row: { id, player, group, feeStatus }, showsCallButton }) => {
   const locale = useLocale();
-  const { t, formatAmount } = locale;
+  const { t, formatAmount, formatTime } = locale;
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const { showAttendeeMenu } = useReceptionMenus();
+  const { showPaymentMenu } = usePaymentMenus();
   const isLargeText = useIsLargeText();
   const namesakeDetail = useNamesakeDetail(id);
   const { name, phone, hasArrived } = player;
@@ -31,7 +33,7 @@ const ReceptionRow = ({ row: { id, player, group, feeStatus }, showsCallButton }
 
   const start = joinDetails(
     group && getGroupName(t, group),
-    group?.startTime,
+    group && formatTime(group.startTime),
     !group && playsGolf(player) && t('reception.noGroup'),
     joinsOnePart(player) && getParticipationLabel(t, player.participation),
   );
@@ -43,7 +45,7 @@ const ReceptionRow = ({ row: { id, player, group, feeStatus }, showsCallButton }
 
   const handlePaid = () => {
     if (paidAmount > 0) {
-      showAttendeeMenu(feeStatus);
+      showPaymentMenu(feeStatus);
     } else if (owedAmount > 0) {
       dispatch(collectFee({ participantId: id }));
     } else {

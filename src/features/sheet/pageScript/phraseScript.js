@@ -1,4 +1,4 @@
-import { FULL_WIDTH_CHARACTER } from '../printedLength';
+import { FULL_WIDTH_CHARACTER } from '../../../utils/printedLength';
 
 /** Not a full stop or a middle dot, which occur in names: "J. Smith", "ジョン・スミス". */
 const PHRASE_END = /[、，。：；！？][）」』]*|[,:;·] /g;
