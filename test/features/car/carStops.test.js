@@ -115,7 +115,7 @@ describe('with a pickup at 06:30', () => {
   test('the car list follows the 12-hour setting', async () => {
     const { services } = await renderCars(twelveHourOptions);
     await pressControls('Menu', 'Car list (PDF)');
-    expect(services.createPdf.mock.lastCall[0]).toMatch(/5:45\sAM/);
+    expect(services.createPdf.mock.lastCall[0]).toMatch(/6:00\sAM.*6:30\sAM.*5:45\sAM/s);
   });
 });
 
