@@ -57,6 +57,9 @@ describe('completeness', () => {
 
   test('export then import restores null in every optional column', async () => {
     const source = await seedFullCompetition();
+    source.connection.executeSql(
+      "UPDATE sentSnapshots SET messageType = 'final_details', recipientPersonId = NULL",
+    );
     for (const table of Object.keys(dumpTables(source))) {
       for (const { name } of listColumns(source, table).filter(column => !column.notnull)) {
         source.connection.executeSql(`UPDATE ${table} SET ${name} = NULL`);

@@ -3,9 +3,9 @@ import { useSelector } from 'react-redux';
 import Card from '../../../components/display/Card';
 import LinkCard from '../../../components/list/LinkCard';
 import AppText from '../../../components/text/AppText';
+import { getCompetitionStartTime } from '../../../domain/groups/firstStart';
 import { useLocale } from '../../../i18n/locale';
-import { selectCompetition, selectHasAttendees } from '../../core/selectors';
-import { selectFirstStartTime } from '../../group/groupSelectors';
+import { selectCompetition, selectCompetitionData, selectHasAttendees } from '../../core/selectors';
 import { selectSendStatus } from '../messageSelectors';
 import { asksForReply, MESSAGE_DEFINITIONS } from '../messageTypes';
 import { useMessageFaults } from '../useMessageFaults';
@@ -18,7 +18,9 @@ const MessageSuggestion = ({ message }) => {
   const { replyDeadline, organizerName, meetTime } = useSelector(selectCompetition);
   const { changes, uninformedPlayers } = useSelector(selectSendStatus);
   const hasAttendees = useSelector(selectHasAttendees);
-  const firstStartTime = useSelector(selectFirstStartTime);
+  const firstStartTime = useSelector(state =>
+    getCompetitionStartTime(selectCompetitionData(state)),
+  );
   const { faults } = useMessageFaults(message);
 
   const renderMessageLink = (targetType, label, detail) => (
