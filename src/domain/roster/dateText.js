@@ -8,7 +8,7 @@ const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', '
 const MONTH_NAME = new RegExp(
   `\\b(${MONTHS.join('|')})(?:r?uary|ch|il|e|y|ust|t|t?ember|ober)?\\b`,
 );
-const TIME = /(?<!\d)(\d{1,2})(?:[:時点](\d{2})(?::(\d{2}))?|(?:\.(\d{2}))?(?= ?[ap]m\b))/;
+const TIME = /(?<!\d)(\d{1,2})(?:[:時点](\d{2})|(?:\.(\d{2}))?(?= ?[ap]m\b))/;
 const CLOCK_TIMES = /\d{1,2}:\d{2}(:\d{2})?|\d{1,2}(\.\d{2})? ?[ap]m\b/g;
 const AFTERNOON = /pm\b|午後|下午/;
 const MORNING = /am\b|午前|上午/;
@@ -19,18 +19,15 @@ const DAY = /(?<!\d)\d{1,2}(?!\d)/;
 
 const toKey = text => text.slice(0, MAX_TEXT_LENGTH).normalize('NFKC').toLowerCase();
 
-/** Returns the first time of day in `text` as HH:mm:ss, or null. */
-const parseTimeWithSeconds = text => {
+/** Returns the first time of day in `text` as HH:mm, or undefined. */
+export const parseTime = text => {
   const key = toKey(text);
-  const [hour, minute = '00', second = '00'] = TIME.exec(key)?.slice(1).filter(Boolean) ?? [];
+  const [hour, minute = '00'] = TIME.exec(key)?.slice(1).filter(Boolean) ?? [];
   const isAfternoon = AFTERNOON.test(key);
   const hourOfDay = isAfternoon || MORNING.test(key) ? (hour % 12) + (isAfternoon ? 12 : 0) : hour;
   const time = `${String(hourOfDay).padStart(2, '0')}:${minute}`;
-  return isTimeString(time) ? `${time}:${second}` : null;
+  return isTimeString(time) ? time : undefined;
 };
-
-/** Returns the first time of day in `text` as HH:mm, or undefined. */
-export const parseTime = text => parseTimeWithSeconds(text)?.slice(0, 'HH:mm'.length);
 
 /** Returns `{ year, month, day, isOrderKnown }` or null. `year` is 0 when `text` has none. */
 export const parseDate = text => {
@@ -61,12 +58,10 @@ export const listDateReadings = texts => {
 };
 
 /** listDateReadings with a text that sorts by date and time in place of each date, or null. */
-export const listTimestampReadings = texts => {
-  const times = texts.map(parseTimeWithSeconds);
-  return listDateReadings(texts).map(dates =>
+export const listTimestampReadings = texts =>
+  listDateReadings(texts).map(dates =>
     dates.map((date, index) => {
-      const parts = date ? [date.year, date.month, date.day] : [];
-      return joinWords(...parts.map(part => String(part).padStart(4, '0')), times[index]) || null;
+      const dayKey = date && String(date.year * 1e4 + date.month * 100 + date.day).padStart(8, '0');
+      return joinWords(dayKey, parseTime(texts[index])) || null;
     }),
   );
-};

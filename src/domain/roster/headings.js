@@ -1,7 +1,14 @@
 import { without } from 'es-toolkit/array';
+import { joinLines } from '../../utils/plainText';
 import { combineReplies, REPLIES, REPLY_WORDS } from './replies';
 import { createLexicon } from './vocabulary/createLexicon';
-import { HEADING_FILLERS, PEOPLE_WORDS, PICKUP_HEADINGS } from './vocabulary/headingWords';
+import { HEADER_WORDS } from './vocabulary/headerWords';
+import {
+  HEADING_FILLERS,
+  PEOPLE_WORDS,
+  PICKUP_HEADINGS,
+  TOTAL_WORDS,
+} from './vocabulary/headingWords';
 
 const GROUP =
   '第?\\s?[\\d０-９一二三四五六七八九十a-z]{1,2}\\s?[組组]目?|(?:group|flight|match)\\s?#?\\w\\d?\\b';
@@ -21,25 +28,27 @@ const listMeanings = createLexicon({
   ...REPLY_WORDS,
   people: PEOPLE_WORDS,
   pickup: PICKUP_HEADINGS,
-  filler: HEADING_FILLERS,
+  total: TOTAL_WORDS,
+  filler: joinLines(HEADING_FILLERS, HEADER_WORDS.handicap),
 });
 
-/** Returns the group, time and tee that start `text`. Without `hasTees`, OUT and IN are replies. */
-export const findGroupPrefix = (text, { hasTees }) =>
-  (hasTees ? GROUP_OR_TEE_PREFIX : GROUP_PREFIX).exec(text)?.[0];
+/** Returns the group, time and tee that start `text`. In English, OUT and IN are replies. */
+export const findGroupPrefix = (text, { isCjk }) =>
+  (isCjk ? GROUP_OR_TEE_PREFIX : GROUP_PREFIX).exec(text)?.[0];
+
+export const isTotalLabel = text =>
+  listMeanings(text).includes('total') && !listMeanings(text).includes(null);
 
 /** Reads a heading as `{ reply, pickup }`, both optional. Returns null unless all of it is known. */
 export const parseHeading = (text, context = {}) => {
   if (findGroupPrefix(text, context) === text) {
     return {};
   }
-  const meanings = listMeanings(text);
-  const reply = combineReplies(meanings);
-  if (reply === null || meanings.includes(null) || without(meanings, 'filler').length === 0) {
+  const meanings = without(listMeanings(text), 'filler', 'total');
+  const reply = meanings.includes(null) ? null : combineReplies(meanings);
+  if (reply === null || meanings.length === 0) {
     return null;
   }
-  if (meanings.includes('pickup')) {
-    return reply.attendance ? null : { pickup: 'needed' };
-  }
-  return meanings.some(meaning => meaning in REPLIES) ? { reply } : {};
+  const pickup = meanings.includes('pickup') ? 'needed' : undefined;
+  return meanings.some(meaning => meaning in REPLIES) ? { reply, pickup } : { pickup };
 };

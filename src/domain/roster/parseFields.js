@@ -3,7 +3,7 @@ import { ValidationError } from 'yup';
 import { joinLines } from '../../utils/plainText';
 import { collapseWhitespace, toHalfWidth } from '../../utils/text';
 import { participantSchema } from '../records/participant';
-import { hasCjkLetter, normalizeNameWidth } from './names';
+import { normalizeNameWidth } from './names';
 import { createLexicon, createWholeMatcher } from './vocabulary/createLexicon';
 import { PICKUP_ANSWERS } from './vocabulary/headerWords';
 import { BLANK_WORDS } from './vocabulary/headingWords';
@@ -18,7 +18,6 @@ export const HANDICAP_LABEL =
 const PHONE_NUMBER =
   /^'?([+(][\d ()-]{9,18}|0[1-9][\d ()-]{8,12}|[789]0\d{8}|1[3-9]\d{9}|\d{3}[-. ]\d{3,4}[-. ]\d{4})$/;
 const MOBILE_WITHOUT_ZERO = /^[789]0[- ]?\d{4}[- ]?\d{4}$/;
-const NORTH_AMERICAN_NUMBER = /\b(?:[2-9]\d\d\)?[ .-]\d{3}[ .-]\d{4}|(?![789]0)[2-9]\d{9})\b/;
 const SCIENTIFIC_NOTATION = /^\d[.,]\d+e\+?\d+$/i;
 const EMAIL_WRAPPER = /^(?:[^<]*<)?(?:mailto:)?|[>,;]{1,2}$/gi;
 const APPROXIMATION = /約|大?约|about|around|approx\.?|^~|[くぐ]らい|程度|前後|です|左右|:/gi;
@@ -46,17 +45,13 @@ export const removeLiteralPrefix = text => (isLiteral(text) ? text.slice(1) : te
 
 export const isPhoneNumber = text => PHONE_NUMBER.test(toHalfWidth(text));
 
-/** Ten digits that start with 70, 80 or 90 are complete in a list of North American numbers. */
-export const mayHaveJapaneseNumbers = text =>
-  hasCjkLetter(text) || !NORTH_AMERICAN_NUMBER.test(text);
-
-const cleanPhone = (text, { hasJapaneseNumbers }) => {
+const cleanPhone = (text, { isCjk }) => {
   const phone = collapseWhitespace(toHalfWidth(text));
   if (!/\d/.test(phone) || SCIENTIFIC_NOTATION.test(phone)) {
     return '';
   }
   // A spreadsheet drops the leading zero of a number.
-  return hasJapaneseNumbers && MOBILE_WITHOUT_ZERO.test(phone) ? `0${phone}` : phone;
+  return isCjk && MOBILE_WITHOUT_ZERO.test(phone) ? `0${phone}` : phone;
 };
 
 const cleanHandicap = text =>
@@ -95,14 +90,6 @@ export const parseField = (field, text, context = {}) => {
   return validateText(participantSchema.fields[field], cleanText(text, context)).value;
 };
 
-const parseValues = (field, text, context) => {
-  if (field === 'pickup') {
-    return PICKUP_VALUES[listPickupAnswers(text).join()];
-  }
-  const value = parseField(field, text, context);
-  return value === undefined ? undefined : { [field]: value };
-};
-
 /**
  * Reads `fieldTexts`, the text of fields of participantSchema and of `pickup`. A text that gives no
  * valid value is returned among `unusedTexts`, so that the rest of the person can be imported.
@@ -111,9 +98,13 @@ export const parseFields = (fieldTexts, context) => {
   const values = {};
   const unusedTexts = [];
   for (const [field, text] of Object.entries(pickBy(fieldTexts, Boolean))) {
-    const fieldValues = parseValues(field, text, context);
-    Object.assign(values, fieldValues);
-    if (!fieldValues && !isBlankText(text)) {
+    const isPickup = field === 'pickup';
+    const value = isPickup
+      ? PICKUP_VALUES[listPickupAnswers(text).join()]
+      : parseField(field, text, context);
+    if (value !== undefined) {
+      Object.assign(values, isPickup ? value : { [field]: value });
+    } else if (!isBlankText(text)) {
       unusedTexts.push({ field, text });
     }
   }

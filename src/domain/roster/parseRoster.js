@@ -1,26 +1,22 @@
 import { compact, differenceBy, sortBy } from 'es-toolkit/array';
 import RefusalError from '../rules/RefusalError';
-import { parseChatLines } from './list/parseChatLines';
 import { parseList } from './list/parseList';
 import { hasCjkLetter, isChineseText } from './names';
-import { mayHaveJapaneseNumbers } from './parseFields';
-import { restorePollTabs } from './poll/pollLayouts';
+import { resolveLines } from './resolveLines';
 import { assertRowLimit, assertTextLimits, LINE_END } from './rosterLimits';
 import { createRow, questionRepeatedNames, toIgnoredLine } from './rows';
 import { findTable } from './table/findTable';
-import { findHeaderMeaning } from './table/headers';
 import { mergeResponses } from './table/mergeResponses';
 import { parseTable } from './table/parseTable';
 
 /** The last four are Hangul fillers, which count as letters. */
 const INVISIBLE_CHARACTERS =
   /[\0\ufeff\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\u115f\u1160\u3164\uffa0]/g;
-/** Beside start times, OUT and IN are tees in English too. */
-const TEE_AND_TIME = /\b(out|in)\s\d{1,2}:\d\d|:\d\d\t(out|in)\b/i;
+const SIGN_UP_MARKER = /接[龙龍]|[#＃] ?group ?note/i;
 
 /**
  * @typedef {object} Roster
- * @property {?{code, parameters}} refusal A limit or a misaligned poll. All else is then empty.
+ * @property {?{code, parameters}} refusal The limit that the text exceeds. All else is then empty.
  * @property {RosterRow[]} rows
  * @property {{lineNumber, text, reason}[]} ignoredLines Each non-empty line that gave no row, with
  *   the reason 'heading', 'noName' or 'superseded'.
@@ -34,20 +30,12 @@ const EMPTY_ROSTER = { rows: [], ignoredLines: [], columns: [], pollDates: [], q
 const DEFAULT_OPTIONS = { columnMeanings: {}, nameLineNumbers: [], titles: [] };
 
 const parseText = (text, options) => {
-  const context = {
-    ...options,
-    isChinese: isChineseText(text),
-    hasTees: hasCjkLetter(text) || TEE_AND_TIME.test(text),
-    hasJapaneseNumbers: mayHaveJapaneseNumbers(text),
-  };
-  const foundTable = findTable(restorePollTabs(text));
-  const chatLines = foundTable?.headers.some(findHeaderMeaning)
-    ? null
-    : parseChatLines(text, context);
-  const table = !chatLines && foundTable;
-  const { entries, ignoredLines, ...details } = table
-    ? parseTable(table, context)
-    : parseList(text, context, chatLines);
+  const signUpTitle = text.split('\n').find(line => SIGN_UP_MARKER.test(line));
+  const language = { isChinese: isChineseText(text), isCjk: hasCjkLetter(text) };
+  const context = { ...options, ...language, signUpTitle };
+  const table = signUpTitle && !text.includes('\t') ? null : findTable(text);
+  const { lines, ...details } = table ? parseTable(table, context) : parseList(text, context);
+  const { entries, ignoredLines } = resolveLines(lines, context);
   const allRows = entries.map(entry => createRow(entry, context));
   const timestamps = entries.map(entry => entry.timestamp);
   const rows = table ? mergeResponses(allRows, timestamps) : allRows;
@@ -88,11 +76,8 @@ export const parseRoster = (text, options) => {
   try {
     assertTextLimits(text);
     const cleanText = text.replace(LINE_END, '\n').replace(INVISIBLE_CHARACTERS, '').toWellFormed();
-    return {
-      ...EMPTY_ROSTER,
-      refusal: null,
-      ...parseText(cleanText, { ...DEFAULT_OPTIONS, ...options }),
-    };
+    const roster = parseText(cleanText, { ...DEFAULT_OPTIONS, ...options });
+    return { ...EMPTY_ROSTER, ...roster, refusal: null };
   } catch (error) {
     if (error instanceof RefusalError) {
       return { ...EMPTY_ROSTER, refusal: { code: error.code, parameters: error.parameters } };

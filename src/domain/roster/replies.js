@@ -1,15 +1,11 @@
-import { partition, uniqBy } from 'es-toolkit/array';
+import { uniqBy, without } from 'es-toolkit/array';
 import { mapValues } from 'es-toolkit/object';
 import { joinLines } from '../../utils/plainText';
 import { MAX_TEXT_LENGTH } from '../rules/limits';
 import { createLexicon, createPartialMatcher, memoizeRecent } from './vocabulary/createLexicon';
 import { OTHER_SUBJECTS } from './vocabulary/headingWords';
 import {
-  APOLOGY_WORDS,
-  ARRANGEMENT_WORDS,
-  ATTRIBUTE_WORDS,
-  COMPANY_WORDS,
-  COURTESY_WORDS,
+  REMARK_WORDS,
   REPLY_PHRASES,
   SHORT_ANSWERS,
   WITHDRAWAL_WORDS,
@@ -33,33 +29,25 @@ export const REPLY_WORDS = mapValues(REPLY_PHRASES, (phrases, meaning) =>
   joinLines(phrases, SHORT_ANSWERS[meaning]),
 );
 
+const MENTIONS = { ...REPLIES, withdrawal: REPLIES.declined };
 const PUNCTUATION = /[、。!！;；()（）[\]【】※|]|[,，.](?!\d)|\s[-–—/]\s/;
 const SPACE_BESIDE_NON_LATIN = /(?<![a-z:&+])\s+|\s+(?![a-z&+])/i;
-const MARK = /^[^a-zぁ-鿿]+$/i;
-const LEADING_YES_OR_NO = /^(yes|no) (?=i\b|sorry|can['’]?t|cannot|not\b|count)/i;
+/** Doodle writes "if need be" as a yes in parentheses. */
+const BRACKETED_YES = /^\((ok|yes|✓)\)$/i;
 
-const listMeanings = createLexicon({
-  ...REPLY_WORDS,
-  courtesy: COURTESY_WORDS,
-  apology: APOLOGY_WORDS,
-  attribute: ATTRIBUTE_WORDS,
-  arrangement: ARRANGEMENT_WORDS,
-});
+const listMeanings = createLexicon({ ...REPLY_WORDS, ...REMARK_WORDS });
 const listMentions = createLexicon({
   ...REPLY_PHRASES,
   withdrawal: WITHDRAWAL_WORDS,
-  unrelated: "can't wait, 初参加, 参加費, 报名费",
+  unrelated:
+    "can't wait, whether you can play, 初参加, 参加費, ご参加を, 是否参加, 能否参加, 报名费",
 });
-export const mentionsCompany = createPartialMatcher(COMPANY_WORDS);
 
-/** Whether `text` has a word about attendance, whatever the whole of it says. */
-export const mentionsReply = text =>
-  listMentions(text).some(meaning => meaning !== null && meaning !== 'unrelated');
+/** Whether `text` has a word about an attendance other than `except`, whatever the whole says. */
+export const mentionsReply = (text, { except = null } = {}) =>
+  listMentions(text).some(key => key in MENTIONS && MENTIONS[key].attendance !== except);
 
 export const mentionsOtherSubject = createPartialMatcher(OTHER_SUBJECTS);
-
-export const mentionsWithdrawal = text =>
-  listMentions(text).some(meaning => meaning === 'declined' || meaning === 'withdrawal');
 
 /** Returns the values of the replies among `meanings`, or null if they contradict each other. */
 export const combineReplies = meanings => {
@@ -71,28 +59,31 @@ export const combineReplies = meanings => {
 
 const splitClauses = text =>
   text
-    .replace(LEADING_YES_OR_NO, '$1, ')
+
+    .replace(BRACKETED_YES, 'if need be')
     .split(PUNCTUATION)
-    .flatMap(part => part.split(SPACE_BESIDE_NON_LATIN))
-    .map(clause => ({
-      text: clause.trim(),
-      meanings:
-        mentionsCompany(clause) && !mentionsReply(clause) ? ['attribute'] : listMeanings(clause),
-    }))
-    .filter(({ meanings }) => meanings.length > 0);
+    .flatMap(part => part.trim().split(SPACE_BESIDE_NON_LATIN))
+    .filter(clause => listMeanings(clause).length > 0);
 
-const isPoliteness = meaning => meaning === 'courtesy' || meaning === 'apology';
-const isReplyClause = ({ meanings }) => meanings.some(meaning => meaning in REPLIES);
+const isReply = meaning => meaning in REPLIES;
 
-/** A second word can negate a reply, as in 取消请假, or take it over, as in "cart: no" or "✅ paid". */
-const isPlainReply = ({ text, meanings }, index, clauses) =>
-  meanings.filter(meaning => !isPoliteness(meaning)).length === 1 &&
-  (mentionsReply(text) ||
-    !clauses.some((clause, otherIndex) =>
-      otherIndex < index
-        ? clause.meanings.includes('arrangement')
-        : MARK.test(text) && mentionsOtherSubject(clause.text),
-    ));
+/** A reply must be alone: a second word can negate it, as in 取消请假, or take it over: "cart: no". */
+const findClauseMeaning = clause => {
+  const meanings = without(listMeanings(clause), 'courtesy', 'apology');
+  if (meanings.includes('company')) {
+    return meanings.includes(null) && !mentionsReply(clause) ? 'attribute' : null;
+  }
+  const isKnown = !meanings.includes(null) && (meanings.length === 1 || !meanings.some(isReply));
+  return isKnown ? (meanings[0] ?? 'courtesy') : null;
+};
+
+/** An apology goes with no yes. Unlike "Yes, no cart", "✅ paid" is about the arrangement. */
+const fitsReply = (text, meanings, { attendance }) => {
+  if (attendance && meanings.includes('arrangement') && !mentionsReply(text)) {
+    return isReply(meanings[0]) && PUNCTUATION.test(text);
+  }
+  return (attendance ?? 'attending') !== 'attending' || !listMeanings(text).includes('apology');
+};
 
 /**
  * Reads a reply cell, or the text beside a name. Returns null unless all of `text` is known.
@@ -101,27 +92,14 @@ const isPlainReply = ({ text, meanings }, index, clauses) =>
  *   `otherTexts` are the remaining clauses, such as "paid".
  */
 export const parseRemark = memoizeRecent(text => {
-  if (text.length > MAX_TEXT_LENGTH) {
+  const clauses = splitClauses(text.slice(0, MAX_TEXT_LENGTH));
+  const meanings = clauses.map(findClauseMeaning);
+  const reply = meanings.includes(null) ? null : combineReplies(meanings);
+  if (!reply || text.length > MAX_TEXT_LENGTH || !fitsReply(text, meanings, reply)) {
     return null;
   }
-  const clauses = splitClauses(text);
-  const meanings = clauses.flatMap(clause => clause.meanings);
-  const reply = combineReplies(meanings);
-  const isKnown =
-    reply !== null &&
-    !meanings.includes(null) &&
-    !(meanings.includes('apology') && (reply.attendance ?? 'attending') === 'attending') &&
-    clauses.every(
-      (clause, index) => !isReplyClause(clause) || isPlainReply(clause, index, clauses),
-    );
-  if (!isKnown) {
-    return null;
-  }
-  const [replyClauses, otherClauses] = partition(clauses, isReplyClause);
-  return {
-    reply: replyClauses.length > 0 ? reply : null,
-    otherTexts: otherClauses.map(clause => clause.text),
-  };
+  const otherTexts = clauses.filter((_clause, index) => !isReply(meanings[index]));
+  return { reply: meanings.some(isReply) ? reply : null, otherTexts };
 });
 
 /** Returns the values of the reply that is all of `text`, or null. */

@@ -4,7 +4,7 @@ import RefusalError from '../rules/RefusalError';
 
 export const MAX_ROSTER_LENGTH = 500000;
 
-/** The detection of a layout, a column or a language reads only this many lines or words. */
+/** The detection of a layout or a column reads only this many lines. */
 export const SAMPLE_SIZE = 40;
 
 export const MAX_COLUMN_COUNT = 100;
@@ -18,11 +18,8 @@ const MAX_LINE_COUNT = 10000;
 const MAX_ENTRY_COUNT = 2 * MAX_RECORD_COUNT;
 
 export const assertTextLimits = text => {
-  // A code point is one or two UTF-16 units, so only a length in between needs counting.
-  if (
-    text.length > 2 * MAX_ROSTER_LENGTH ||
-    (text.length > MAX_ROSTER_LENGTH && countCodePoints(text) > MAX_ROSTER_LENGTH)
-  ) {
+  // A code point is at most two UTF-16 units, so the rest of a longer text needs no counting.
+  if (countCodePoints(text.slice(0, 2 * MAX_ROSTER_LENGTH + 1)) > MAX_ROSTER_LENGTH) {
     throw new RefusalError('ROSTER_TOO_LONG', { max: MAX_ROSTER_LENGTH });
   }
   if (text.split(LINE_END, MAX_LINE_COUNT + 1).length > MAX_LINE_COUNT) {

@@ -7,8 +7,9 @@ import { participantSchema } from '../records/participant';
 import { parseFields, validateText } from './parseFields';
 
 /**
- * @typedef {object} Entry One person as pasted: `{ name, isNameUncertain, reply, unreadReply,
- *   fieldTexts, otherTexts }`. `unreadReply` is text that may be, or may change, the reply.
+ * @typedef {object} Entry One person as pasted: `{ name, isNameUncertain, remarkText, reply,
+ *   unreadReply, fieldTexts, otherTexts }`. `unreadReply` is text that may be, or may change, the
+ *   reply. It `isAnnounced` by a number, a bullet, a label or a column of names.
  *
  * @typedef {object} RosterRow One person, with the `lineNumber` (from 1) and `text` of their line.
  * @property {object} values The values that were found, as importRoster takes them.
@@ -25,6 +26,8 @@ const DISTINGUISHING_FIELDS = ['reading', 'phone', 'email', 'handicap', 'customE
 export const createEntry = properties => ({ fieldTexts: {}, otherTexts: [], ...properties });
 
 export const isCertainEntry = entry => Boolean(entry?.name) && !entry.isNameUncertain;
+
+export const isUnreadLine = line => !(line.entries || line.heading || line.isAside || line.isGap);
 
 export const toIgnoredLine = ({ lineNumber, text }, reason) => ({ lineNumber, text, reason });
 

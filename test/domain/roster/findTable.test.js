@@ -18,14 +18,11 @@ describe('a report aligned with spaces', () => {
     ]);
   });
 
-  test('shifts no value of a line with an empty cell', () => {
-    const { values, unusedTexts } = parseRows(`${REPORT}\n4402916     Lee, Ann      18`).at(-1);
-
-    expect([values.name, values.handicap, unusedTexts]).toEqual([
-      'Lee, Ann',
-      undefined,
-      [{ text: '18' }],
-    ]);
+  test('is a list of questions when a line has an empty cell', () => {
+    expect(parseValues(`${REPORT}\n4402916     Lee, Ann      18`).at(-1)).toEqual({
+      name: 'Lee, Ann',
+      questions: ['name', 'reply'],
+    });
   });
 });
 

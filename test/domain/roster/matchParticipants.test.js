@@ -79,7 +79,7 @@ describe('two participants with one name', () => {
   test.each([
     ['are told apart by the address', ['张伟\tb@example.com'], ['second']],
     ['ask without one', ['张伟\t\t\t3'], ['?']],
-    ['ask nothing in a repeated paste', ['张伟\t\t\t12', '张伟\t\t\t20'], ['first', 'second']],
+    ['are not paired by their order', ['张伟\t\t\t12', '张伟\t\t\t20'], ['?', '?']],
   ])('%s', (_description, lines, expected) => {
     expect(matchLines(lines, NAMESAKES)).toEqual(expected);
   });

@@ -5,7 +5,7 @@ const parseRow = (field, cell) => parseRows(`name\t${field}\nTom\t${cell}`)[0];
 test.each([
   ['reading', 'ｱｵｷ　ｹﾝｼﾞ', 'アオキ ケンジ'],
   ['phone', '０９０ー００００－０００１', '090-0000-0001'],
-  ['phone', '9000000001', '09000000001'],
+  ['phone', '9000000001', '9000000001'],
   ['phone', '13800000001', '13800000001'],
   ['email', 'ｔｏｍ＠ｅｘａｍｐｌｅ．ｃｏｍ', 'tom@example.com'],
   ['email', 'なし', undefined],
@@ -38,6 +38,10 @@ test.each([
   const { values, error, unusedTexts } = parseRow(field, text);
 
   expect([values, error, unusedTexts]).toEqual([{ name: 'Tom' }, null, [{ field, text }]]);
+});
+
+test('a Japanese table gets back the leading zero of a mobile number', () => {
+  expect(parseValues('氏名\t携帯\n青木\t9000000001')[0].phone).toBe('09000000001');
 });
 
 test("a name that is too long has the schema's error", () => {

@@ -107,3 +107,11 @@ test('of the attendees who are missing from the text, only the ticked one declin
 
   expect(listAttendance(app)).toEqual(['attending', 'declined', 'attending']);
 });
+
+test('one box confirms every doubtful name', async () => {
+  const app = await pasteRoster('101 Ann Lee\n205 Ben Cox\n317 Cat Day');
+
+  await pressControls('Keep all ticked names as shown', 'Import 3 people');
+
+  expect(app.getNames()).toEqual(['Ann Lee', 'Ben Cox', 'Cat Day']);
+});

@@ -7,7 +7,6 @@ import { REPLY_FIELDS } from '../replies';
 import { validateName } from '../rows';
 import { findEarlierPeople } from './createCandidateFinder';
 import { createPreviewItem, findUnreadReply } from './createPreviewItem';
-import { listValueChanges } from './listValueChanges';
 import { matchParticipants, NEW_PERSON } from './matchParticipants';
 
 /**
@@ -65,14 +64,14 @@ const createReplyFinder = (rows, getChoice) => {
  * Decides what importing each of `rows` would do. No two rows update one participant.
  *
  * @param competition `{ participants, customFields, findCandidates, earlierPeopleIndex, getGuestName }`.
- * @param choices `{ rowChoices, defaultAttendance, createsGroups, keepsNotes }`, all optional.
- *   `rowChoices` has a RowChoice by item id.
+ * @param choices `{ rowChoices, defaultAttendance, createsGroups, keepsNotes, confirmsNames }`, all
+ *   optional. `rowChoices` has a RowChoice by item id.
  * @returns An item for each person, in pasted order. Its `status` is one of STATUSES, `participant`
  *   is the match, `values` is what to store, `changes` is from listValueChanges, and `questions` are
  *   the open ones of the row, or of the type 'person' when it may be one of `candidates`.
  */
 export const buildRosterPreview = (rows, competition, choices = {}) => {
-  const { participants, customFields, findCandidates, earlierPeopleIndex } = competition;
+  const { participants, findCandidates, earlierPeopleIndex } = competition;
   const getChoice = ({ id }) => choices.rowChoices?.[id] ?? {};
   const editedRows = addRowIds(rows).flatMap(row => applyNames(row, getChoice(row).names));
   const participantsById = indexBy(participants, 'id');
@@ -83,8 +82,6 @@ export const buildRosterPreview = (rows, competition, choices = {}) => {
     answers: editedRows
       .map(getChoice)
       .map(({ answer }) => (answer === NEW_PERSON ? answer : participantsById.get(answer))),
-    isUnchanged: (row, participant) =>
-      listValueChanges(row.values, participant, customFields).length === 0,
   });
   const newRows = editedRows.filter(
     (_row, index) => !matches[index].participant && matches[index].candidates.length === 0,

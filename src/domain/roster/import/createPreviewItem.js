@@ -22,12 +22,10 @@ const appendNote = (note, { unusedTexts }) => {
     .join('');
 };
 
-const listOpenQuestions = (row, choice, { participant, candidates }, reply) => {
-  const isNameSettled = Boolean(
-    choice.isNameConfirmed || choice.answer || choice.reply || row.names,
-  );
+const listOpenQuestions = (row, choice, { participant, candidates }, { reply, confirmsNames }) => {
+  const isNameSettled = choice.isNameConfirmed || choice.answer || choice.reply || row.names;
   const isAnswered = {
-    name: isNameSettled || participant !== null,
+    name: isNameSettled || confirmsNames || participant !== null,
     repeatedName: isNameSettled,
     reply: reply !== undefined,
   };
@@ -71,7 +69,8 @@ export const createPreviewItem = (row, match, context) => {
 
   const changes = participant ? listValueChanges(values, participant, context.customFields) : [];
   const status = getStatus(row, participant, changes);
-  const questions = status === 'invalid' ? [] : listOpenQuestions(row, choice, match, reply);
+  const answers = { reply, confirmsNames: context.confirmsNames };
+  const questions = status === 'invalid' ? [] : listOpenQuestions(row, choice, match, answers);
   const isSelectable = status === 'new' || status === 'updated' || questions.length > 0;
   const guestNames = range(row.guestCount)
     .map(index => context.getGuestName(participant?.name ?? values.name, index))

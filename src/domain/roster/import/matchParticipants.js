@@ -20,11 +20,10 @@ const MATCH_RULES = [
  *
  * @param options.findCandidates A result of createCandidateFinder.
  * @param options.answers By row index: a participant, NEW_PERSON, or undefined.
- * @param options.isUnchanged Tells whether a row would leave a participant as they are.
  * @returns For each row `{ participant, candidates }`. Without a `participant`, the row is a new
  *   person unless there are `candidates`, the unlinked participants that it may be.
  */
-export const matchParticipants = (rows, { findCandidates, answers, isUnchanged }) => {
+export const matchParticipants = (rows, { findCandidates, answers }) => {
   const links = new Map();
   const linkedParticipants = new Set();
   const linkRow = (row, participant) => {
@@ -54,16 +53,9 @@ export const matchParticipants = (rows, { findCandidates, answers, isUnchanged }
 
   for (const isMatch of MATCH_RULES) {
     const rivalLists = groupBy(listClaims(isMatch), claim => claim.participants[0].id);
-    for (const rivals of Object.values(rivalLists)) {
-      // Several namesakes are paired in order only when that changes nothing, as in a repeated paste.
-      const isCertain = rivals.every(
-        ({ row, participants }, index) =>
-          participants.length === rivals.length &&
-          !linkedParticipants.has(participants[index]) &&
-          (rivals.length === 1 || isUnchanged(row, participants[index])),
-      );
-      if (isCertain) {
-        rivals.forEach(({ row, participants }, index) => linkRow(row, participants[index]));
+    for (const [{ row, participants }, rival] of Object.values(rivalLists)) {
+      if (!rival && participants.length === 1) {
+        linkRow(row, participants[0]);
       }
     }
   }

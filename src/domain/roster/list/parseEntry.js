@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit/array';
 import { toHalfWidth } from '../../../utils/text';
-import { hasCjkLetter, hasCommonWord, isKana, normalizeNameWidth } from '../names';
+import { hasCjkLetter, hasCommonWord, isKana, listCommonWords, normalizeNameWidth } from '../names';
 import { HANDICAP_LABEL, isPhoneNumber, parseField } from '../parseFields';
 import { mentionsReply, parseRemark } from '../replies';
 import { createEntry } from '../rows';
@@ -15,10 +15,10 @@ const NUMBER = '[+＋]?[\\d０-９]+(?:[.,．，][\\d０-９](?![\\d０-９]))?(
 const LABELLED_HANDICAP = new RegExp(`(?:${HANDICAP_LABEL.source})[ :：]*${NUMBER}`, 'i');
 const GUESTS =
   /(?:[+＋&带]|\b(?:plus|and|with)\b) ?(?:a |一个|[1-3] ?)?(?:guests?\b|ゲスト|朋友)|[+＋] ?[1-3１-３](?![.,．]?[\d０-９])[名人位]?/i;
-/** Marks, emoji and the timestamp of a chat message. */
-const PREFIX = new RegExp('^(?:\\P{L}*\\d ?[AaPp][Mm]\\b)?\\P{L}*', 'u');
+/** Marks, emoji, a member number, or the timestamp of a chat message. */
+const PREFIX = new RegExp('^(?:[A-Z]-?\\d|\\P{L}*\\d ?[AaPp][Mm]\\b)?\\P{L}*', 'u');
 const BRACKETED_INITIAL = /^ ?([(（](?![仮妻夫代補退])[一-鿿][)）])(?: ?さん| ?様)?/;
-const READING = /^[ /／,，、(（]*([ぁ-ゖァ-ー]{2,12}(?: [ぁ-ゖァ-ー]{1,8})?)(?:[)） /／,，、]|$)/;
+const READING = /^[ /／(（]*([ぁ-ゖァ-ー]{2,12}(?: [ぁ-ゖァ-ー]{1,8})?)(?:[)） /／,，、]|$)/;
 const EDGE_PUNCTUATION =
   /^[\s,，、:：;；/／|→⇒…・.=@"”>–—－-]+|[\s,，、:：;；/／|@"“–—-]+$|[(（][\s,]*[)）]/g;
 const ENCLOSED_TEXT = /^[(（]([^()（）]*)[)）]$/;
@@ -78,13 +78,15 @@ export const parseEntry = (text, context) => {
   const bareHandicap = fieldTexts.handicap ? undefined : findBareHandicap(otherTexts[0], context);
   // Outside a chat message, a number before a name is more often a date before a title.
   const canBeTitle = /[\d０-９]/.test(prefix) && !remark?.reply && !rest.startsWith(':');
+  const isOpenEnded = isUnread && /^ ?[\wぁ-鿿]/.test(rest) && !listCommonWords(rest)[0];
 
   return createEntry({
     name,
-    isNameUncertain: !nameParts.isCertain || canBeTitle,
+    isNameUncertain: !nameParts.isCertain || canBeTitle || isOpenEnded,
     reply: remark?.reply,
     ...(!nameParts.isCertain && mentionsReply(name) && { unreadReply: text }),
     ...(isUnread && { unreadReply: remarkText }),
+    remarkText,
     fieldTexts: { reading, ...fieldTexts, handicap: fieldTexts.handicap ?? bareHandicap },
     otherTexts: compact([otherTexts.slice(bareHandicap ? 1 : 0).join(' '), guestText]),
     guestCount: guestText && Number(/\d/.exec(toHalfWidth(guestText)) ?? 1),

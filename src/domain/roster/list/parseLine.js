@@ -1,81 +1,42 @@
 import { findGroupPrefix, parseHeading } from '../headings';
-import { hasCjkLetter, hasLetter, hasNameShape, isLowerCase, listCommonWords } from '../names';
+import { hasCommonWord, hasLetter, hasNameShape, isLowerCase, listCommonWords } from '../names';
 import { isBlankText } from '../parseFields';
-import {
-  mentionsOtherSubject,
-  mentionsReply,
-  mentionsWithdrawal,
-  parseRemark,
-  parseReply,
-} from '../replies';
+import { parseRemark, parseReply } from '../replies';
 import { isCertainEntry } from '../rows';
 import { createWholeMatcher } from '../vocabulary/createLexicon';
 import { DETAIL_LABELS } from '../vocabulary/headingWords';
 import { parseEntries } from './parseEntries';
 import { parseEntry } from './parseEntry';
 
-export const SIGN_UP_MARKER = /接[龙龍]|[#＃] ?group ?note/i;
-
 const NUMBER =
   /^(?:[(（#]?[\d０-９]{1,3}(?:[.．:：](?![\d０-９])|[、)）,，\t]|\ufe0f?\u20e3|\s?[-–]\s)|[①-⒛㉑-㉟])[\s.．、]*/;
 const BARE_NUMBER = /^#?[\d０-９]{1,3}\s*(?![月日名人組组])(?=[a-zÀ-ɏぁ-鿿])/i;
-const BULLET = /^(?:[・･•·‣▪◦*＊■□◆◇▼▶►★☆>＞–—-]\ufe0f?|[a-z][)）]|[一二三四五][、.．])[\s>]*/;
+const BULLET = /^(?:[・･•·‣▪◦]\ufe0f?|[*＊] |[–-](?![–-])|[a-z][)）])\s*/;
+/** Unlike a bullet, these also start titles. */
+const DECORATION = /^(?:[*＊■□◆◇▼▶►★☆>＞—]\ufe0f?|[一二三四五][、.．])[\s>]*/;
 const CIRCLE = /^[○◯〇◎●]\s*/;
-/** The sample entry of a sign-up list, a hashtag, a footnote or a link. */
-const ASIDE = /^(例如?[\s:：)）]|示例|e\.g\.|example\b|[#＃]\D|※|https?:|www\.)/i;
-const HEADING_SHAPE = /[:：]$|^[【[<＜《〈][^@]{0,40}[】\]>＞》〉]$/;
+/** The sample entry of a sign-up list, a hashtag or a link. */
+const ASIDE = /^(例如?[\s:：)）]|示例|e\.g\.|example\b|[#＃]\D\S*$|#group note|https?:|www\.)/i;
+/** A footnote, the title of a sign-up list, or the shape of a heading. */
+const NO_PERSON = /^※|接[龙龍]|[:：]$|^[【[<＜《〈][^@]{0,40}[】\]>＞》〉]$/;
 const BRACKETED_LABEL = /^[【[<＜《(（]([^】\]>＞》)）]{1,30})[】\]>＞》)）][\s:：]*(.+)$/;
 const PUNCTUATED_LABEL = /^(.{1,60}?)(?:(?<!\d)[:：]|[:：](?!\d)|\s[-–—]\s|[…→])\s*(.+)$/;
 const SPACED_LABEL = /^([^\sa-z]{1,12}?)(?:\s+|は、?)(.+)$/i;
 
-const hasOnlyDetailWords = createWholeMatcher(DETAIL_LABELS);
-export const isDetailLabel = text => hasLetter(text) && hasOnlyDetailWords(text);
+const isDetailLabel = createWholeMatcher(DETAIL_LABELS);
 
-/** Removes the number or bullet of a line. A circle is a bullet unless `hasReplyMarks`. */
+/** Removes the number or bullet of a line. A circle is a decoration unless `hasReplyMarks`. */
 export const removeMarker = (text, { hasBareNumbers, hasReplyMarks }) => {
-  const unbulleted = text.replace(BULLET, '');
+  const unbulleted = text.replace(BULLET, '').replace(DECORATION, '');
   const unnumbered = unbulleted.replace(NUMBER, '');
   const body = hasBareNumbers ? unnumbered.replace(BARE_NUMBER, '') : unnumbered;
   return { body: hasReplyMarks ? body : body.replace(CIRCLE, ''), isNumbered: body !== unbulleted };
 };
 
 /** Whether `entry` is worth a row, and so perhaps a question, instead of being a sentence. */
-export const isPossiblePerson = ({
-  name,
-  isNameUncertain,
-  reply,
-  unreadReply = '',
-  otherTexts,
-}) => {
-  const commonWords = isNameUncertain ? listCommonWords(name) : [];
-  if (!isNameUncertain || reply || mentionsReply(unreadReply) || / (and|&) /.test(name)) {
-    return !commonWords[0] && !(isNameUncertain && name.length === 1);
-  }
-  const isPhrase = commonWords.every(Boolean) || (commonWords[0] && /[ぁ-ー]/.test(name));
-  const isLongName = !hasCjkLetter(name) && !commonWords.some(Boolean);
-  return (hasNameShape(name) || isLongName) && otherTexts.length === 0 && !isPhrase;
-};
-
-const parsePeople = (text, context, label) => {
-  const entries = isBlankText(text) ? [] : parseEntries(text, { ...context, isLabelled: !!label });
-  const isAnnounced = entries.length > 0 && (context.isNumbered || label);
-  return isAnnounced || entries.some(isPossiblePerson) ? { entries, label } : {};
-};
-
-/** Reads "label: names". Returns null where `text` is instead the person, as in "Tom: yes". */
-const parseLabelledLine = (text, rest, context) => {
-  const heading = parseHeading(text, context);
-  if (heading) {
-    return parsePeople(rest, context, { ...heading, text });
-  }
-  if (!hasLetter(text) || isDetailLabel(text)) {
-    return hasLetter(text) ? { isAside: true } : null;
-  }
-  const unreadReply = parseRemark(text) ? undefined : text;
-  const line = parsePeople(rest, context, { unusedText: text, unreadReply });
-  const people = (line.entries ?? []).filter(entry => isCertainEntry(entry) && !entry.unreadReply);
-  const minCount = isCertainEntry(parseEntry(text, context)) ? 2 : 1;
-  return people.length >= minCount && !parseRemark(rest) && !isLowerCase(rest[0]) ? line : null;
+export const isPossiblePerson = ({ name, isNameUncertain, reply, remarkText }) => {
+  const isPhrase = remarkText && !reply ? hasCommonWord(name) : listCommonWords(name)[0];
+  return !isNameUncertain || (name.length > 1 && hasNameShape(name) && !isPhrase);
 };
 
 const splitLabel = (body, context) => {
@@ -87,30 +48,49 @@ const splitLabel = (body, context) => {
   return (BRACKETED_LABEL.exec(body) ?? PUNCTUATED_LABEL.exec(body))?.slice(1);
 };
 
-const parseBody = (body, context) => {
-  const heading = parseHeading(body, context);
-  if (heading || parseReply(body)) {
-    return { heading };
-  }
-  if (SIGN_UP_MARKER.test(body)) {
-    // People also sign up for a dinner, or for leave.
-    return { isAside: !mentionsWithdrawal(body) && !mentionsOtherSubject(body) };
-  }
-  if (context.titles.includes(body) || ASIDE.test(body) || !(hasLetter(body) || /\d/.test(body))) {
+/** Reads "label: names". Returns null where `text` is instead the person, as in "Tom: yes". */
+const parseLabelledLine = (text, rest, context) => {
+  const heading = parseHeading(text, context);
+  if (!heading && isDetailLabel(text) && hasLetter(text)) {
     return { isAside: true };
   }
-  const parts = splitLabel(body, context);
-  const isUnknownHeading = HEADING_SHAPE.test(body) && !context.isNumbered;
-  return isUnknownHeading
-    ? {}
-    : (parts && parseLabelledLine(...parts, context)) || parsePeople(body, context);
+  const entries = parseEntries(rest, { ...context, isLabelled: !rest.includes('@') });
+  if (heading) {
+    const isAnnounced = Boolean(heading.reply) || entries.length > 1;
+    const people = entries.map(entry => ({ ...entry, isAnnounced }));
+    return entries.length > 0 ? { entries: people, label: { ...heading, text } } : {};
+  }
+  const label = parseRemark(text) ? { unusedText: text } : { unusedText: text, unreadReply: text };
+  const people = entries.filter(entry => isCertainEntry(entry) && !entry.unreadReply);
+  const minCount = isCertainEntry(parseEntry(text, context)) ? 2 : 1;
+  const isLabel = hasLetter(text) && !parseRemark(rest) && !isLowerCase(rest[0]);
+  return isLabel && people.length >= minCount ? { entries, label } : null;
 };
 
-/**
- * Reads one line of a list by itself. The result has `entries` and any `label` before them, or a
- * `heading`, or `isAside` if it is known to name nobody. With none of these it was not understood.
- */
+const parseBody = (body, isMarked, context) => {
+  const heading = parseHeading(body, context);
+  const isDetail = !isMarked && !heading && isDetailLabel(body);
+  if (heading || isDetail || (!isMarked && (NO_PERSON.test(body) || parseReply(body)))) {
+    return { heading, isDetail };
+  }
+  const parts = splitLabel(body, context);
+  const labelledLine = parts && parseLabelledLine(...parts, context);
+  if (labelledLine) {
+    return labelledLine;
+  }
+  const [first, ...others] = parseEntries(body, context);
+  return first && (isMarked || [first, ...others].some(isPossiblePerson))
+    ? { entries: [{ ...first, isAnnounced: isMarked }, ...others] }
+    : { isAside: isMarked && isBlankText(body) };
+};
+
+/** Reads one line of a list by itself, for resolveLines. */
 export const parseLine = (text, context) => {
   const { body, isNumbered } = removeMarker(text, context);
-  return { isMarked: body !== text, isNumbered, ...parseBody(body, { ...context, isNumbered }) };
+  if (!hasLetter(text) && !isNumbered && !/\d/.test(text)) {
+    return { isGap: true };
+  }
+  return context.titles.includes(body) || ASIDE.test(body)
+    ? { isAside: true }
+    : { isNumbered, ...parseBody(body, isNumbered || BULLET.test(text), context) };
 };

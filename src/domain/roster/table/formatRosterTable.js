@@ -6,14 +6,13 @@ import { formatPastedTee } from '../../groups/pastedTees';
 import { getCustomValue } from '../../participants/customValues';
 import { listWaitingPeople } from '../../participants/waitingList';
 import { PARTICIPATIONS } from '../../records/participant';
-import { parseHeading } from '../headings';
+import { isTotalLabel, parseHeading } from '../headings';
 import { isBlankText, LITERAL_PREFIX, parseField } from '../parseFields';
-import { mentionsWithdrawal } from '../replies';
+import { mentionsReply, parseReply } from '../replies';
 import { SAMPLE_SIZE } from '../rosterLimits';
 import { classifyColumn } from './classifyColumn';
 import { findHeaderMeaning } from './headers';
 import { parseNameCell } from './parseCells';
-import { isTotalLabel } from './parseTable';
 
 // A spreadsheet runs the first as a formula, also inside quotes. It reads the second as a number or
 // a date, which drops leading zeros and rounds long values.
@@ -31,15 +30,9 @@ const formatText = (value, isReadBack = () => true) => {
 };
 
 const isNameReadBack = name => {
-  const [entry, ...otherEntries] = parseNameCell(name, {});
-  return (
-    entry.name === name &&
-    !entry.isNameUncertain &&
-    otherEntries.length === 0 &&
-    !isTotalLabel(name) &&
-    !parseHeading(name, { hasTees: true }) &&
-    !isBlankText(name)
-  );
+  const [entry] = parseNameCell(name, {});
+  const isLabel = isTotalLabel(name) || parseHeading(name, { isCjk: true }) || isBlankText(name);
+  return entry.name === name && !entry.isNameUncertain && !isLabel;
 };
 
 const createTextColumn = field => ({
@@ -48,8 +41,8 @@ const createTextColumn = field => ({
     formatText(
       participant[field],
       text =>
-        parseField(field, text, { hasJapaneseNumbers: true }) === text &&
-        !mentionsWithdrawal(text) &&
+        parseField(field, text, { isCjk: true }) === text &&
+        !mentionsReply(text) &&
         (field === 'email' || !isEmailAddress(text)),
     ),
 });
@@ -106,16 +99,13 @@ const listOptionalColumns = ({ participants, groupsByParticipantId }, labels) =>
 export const formatRosterTable = (data, labels) => {
   const { participants, customFields } = data;
   const customColumns = customFields.map(field => {
-    const format = participant => formatText(getCustomValue(participant, field));
+    const format = participant =>
+      formatText(getCustomValue(participant, field), text => !mentionsReply(text));
     const samples = compact(participants.map(format)).slice(0, SAMPLE_SIZE);
     const isReadBack = header => {
-      const { meaning, proposedMeaning } = classifyColumn({ header, samples }, {});
-      return (
-        !findHeaderMeaning(header) &&
-        !parseHeading(header) &&
-        !proposedMeaning &&
-        (meaning === 'custom' || samples.length === 0)
-      );
+      const { meaning, proposedMeaning } = classifyColumn({ header, samples });
+      const isCustom = meaning === 'custom' || samples.length === 0;
+      return isCustom && !proposedMeaning && !findHeaderMeaning(header) && !parseReply(header);
     };
     return { header: formatText(field.name, isReadBack), format };
   });

@@ -1,4 +1,4 @@
-import { uniq, without } from 'es-toolkit/array';
+import { difference, uniq, without } from 'es-toolkit/array';
 import { joinLines } from '../../../utils/plainText';
 import { hasLetter } from '../names';
 import { isLiteral } from '../parseFields';
@@ -14,38 +14,21 @@ const SECONDARY_MEANINGS = {
   secondaryHandicap: 'handicap',
 };
 
-export const COLUMN_MEANINGS = uniq([
-  'custom',
-  'ignored',
-  'attendance',
-  'handicap',
-  ...Object.keys(HEADER_WORDS),
-]).filter(meaning => !(meaning in SECONDARY_MEANINGS));
+export const COLUMN_MEANINGS = difference(
+  uniq(['custom', 'ignored', 'attendance', 'handicap', ...Object.keys(HEADER_WORDS)]),
+  Object.keys(SECONDARY_MEANINGS),
+);
 
-/** The meaning of a header with the words of several, by those meanings in alphabetical order. */
-const COMBINED_MEANINGS = {
-  'attendance party': 'party',
-  'email phone': 'email',
-  'email secondaryPhone': 'email',
-  'phone secondaryPhone': 'phone',
-  'handicap secondaryHandicap': 'handicap',
-  'familyName givenName': 'name',
-  'familyName reading': 'familyReading',
-  'familyReading reading': 'familyReading',
-  'givenName reading': 'givenReading',
-  'givenReading reading': 'givenReading',
-};
+/** Each yields to any other meaning in a header: "Player e-mail" is an e-mail address. */
+const GENERAL_MEANINGS = ['attendance', ...Object.keys(SECONDARY_MEANINGS), 'name'];
 
 const listMeanings = createLexicon({ ...HEADER_WORDS, filler: HEADER_FILLERS });
 const namesOnlyTheRound = createWholeMatcher(joinLines(ROUND_WORDS, 'in, ?, 是否'));
 
 const combineMeanings = meanings => {
-  const fields = uniq(meanings.filter(meaning => meaning && meaning !== 'filler')).sort();
-  // "Player e-mail" is an e-mail address, and 氏名（カナ） is a reading.
-  const specificFields = fields.length > 1 ? without(fields, 'name') : fields;
-  return specificFields.length > 1
-    ? COMBINED_MEANINGS[specificFields.join(' ')]
-    : specificFields[0];
+  const fields = without(uniq(meanings), null, 'filler');
+  const specificFields = fields.length > 1 ? difference(fields, GENERAL_MEANINGS) : fields;
+  return specificFields.length === 1 ? specificFields[0] : undefined;
 };
 
 /**
@@ -64,11 +47,9 @@ export const parseHeader = header => {
     ? listMeanings(header.replace(BRACKETED_TEXT, ' '))
     : allMeanings;
   const meaning = combineMeanings(meanings);
-  return {
-    meaning: SECONDARY_MEANINGS[meaning] ?? meaning,
-    isCertain: meaning !== undefined && !meanings.includes(null),
-    isSecondary: meaning in SECONDARY_MEANINGS,
-  };
+  const isCertain = meaning !== undefined && !meanings.includes(null);
+  const isSecondary = !isCertain || meaning in SECONDARY_MEANINGS;
+  return { meaning: SECONDARY_MEANINGS[meaning] ?? meaning, isCertain, isSecondary };
 };
 
 /** Returns the certain meaning of `header`, or undefined. */

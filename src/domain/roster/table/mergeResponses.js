@@ -15,28 +15,17 @@ const isSamePerson = (first, second, isForm) => {
 const mergePerson = (responses, timestampMaps) => {
   const isLater = (row, other) =>
     timestampMaps.length > 0 && timestampMaps.every(times => times.get(row) > times.get(other));
-  const latestRow = responses.find(row =>
-    without(responses, row).every(other => isLater(row, other)),
-  );
+  const latestRow = responses.find(row => without(responses, row).every(old => isLater(row, old)));
+  const getReply = row => JSON.stringify([pick(row.values, REPLY_FIELDS), row.questions]);
+  const hasReply = latestRow?.values.attendance || latestRow?.questions.length > 0;
+  const isSettled = hasReply || uniqBy(responses, getReply).length === 1;
   const row = latestRow ?? responses.at(-1);
-  const getReply = ({ values, questions }) =>
-    JSON.stringify([pick(values, REPLY_FIELDS), questions]);
-  const isUnsettled = !latestRow && uniqBy(responses, getReply).length > 1;
   const text = responses.map(response => response.text).join(' / ');
-  const questions = isUnsettled ? [{ type: 'reply', text }, ...row.questions] : row.questions;
-
-  // A blank keeps the earlier value, but an unread reply has withdrawn it.
-  const valuesList = [...responses, row].map(response => response.values);
-  const isUnread = questions.some(({ type }) => type === 'reply');
-  const reply = pick(
-    valuesList.findLast(values => values.attendance && !isUnread) ?? {},
-    REPLY_FIELDS,
-  );
-  return {
-    ...row,
-    questions,
-    values: { ...omit(Object.assign({}, ...valuesList), REPLY_FIELDS), ...reply },
-  };
+  // A blank keeps the earlier value, except in the reply.
+  const values = omit(Object.assign({}, ...responses.map(other => other.values)), REPLY_FIELDS);
+  return isSettled
+    ? { ...row, values: { ...values, ...row.values } }
+    : { ...row, values, questions: [{ type: 'reply', text }, ...row.questions] };
 };
 
 /**

@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit/array';
 import { pick, pickBy } from 'es-toolkit/object';
 import { joinWords } from '../../../utils/plainText';
 import { isEmailAddress, parseInteger } from '../../fields/fieldValues';
@@ -6,49 +5,35 @@ import { customValueField } from '../../records/customField';
 import { parseEntries } from '../list/parseEntries';
 import { removeMarker } from '../list/parseLine';
 import {
+  hasCommonWord,
   hasLetter,
   hasNameShape,
-  isCertainName,
   joinNameParts,
   listCommonWords,
   normalizeNameWidth,
   removeTitles,
 } from '../names';
 import { isBlankText, isLiteral, removeLiteralPrefix, validateText } from '../parseFields';
-import { mentionsReply, mentionsWithdrawal, parseRemark, parseReply, REPLIES } from '../replies';
+import { mentionsOtherSubject, mentionsReply, parseRemark, parseReply, REPLIES } from '../replies';
 import { createEntry, inheritReply } from '../rows';
+import { isName } from './classifyColumn';
 
 const TEXT_FIELDS = ['reading', 'phone', 'email', 'handicap', 'pickup', 'pickupArea', 'note'];
-const KANJI_NAME = /^[一-鿿]{1,3} ?[一-鿿]{2}$/;
+const KANJI_NAME = /^[一-鿿]{1,3} [一-鿿]{2}$/;
 const PLAIN_NAME = /^[A-Z][a-z]+ ([A-Z][a-z]+|\d+)$/;
-
-/** Under a header that is a reply, a name or a tick stands for that reply, and a "no" is blank. */
-const readReplyCell = (cell, { meaning, replyText }) => {
-  if (meaning === 'name' || /^[x1]$/i.test(cell) || parseReply(cell)?.attendance === 'attending') {
-    return replyText;
-  }
-  return /^(no?|false|否|0|-)$/i.test(cell) ? '' : `${replyText}: ${cell}`;
-};
+const PARTY_REPLIES = { attending: REPLIES.golfAndParty, declined: REPLIES.golfOnly };
 
 /** Returns the text of a line's `cells` for each meaning of `columns`. */
 export const readTexts = (cells, columns) => {
-  const texts = {};
-  const addText = (meaning, text) => (texts[meaning] = compact([texts[meaning], text]).join(', '));
-  for (const column of columns.filter(({ index }) => cells[index])) {
-    const { index, meaning, replyText } = column;
-    addText('attendance', replyText && readReplyCell(cells[index], column));
-    addText(meaning, !(replyText && meaning === 'attendance') && cells[index]);
-  }
-  const { name = '', familyName, givenName, familyReading, givenReading, phone, email } = texts;
-  return {
-    ...texts,
-    name: familyName || givenName ? joinNameParts(familyName ?? name, givenName ?? name) : name,
-    reading: texts.reading ?? joinNameParts(familyReading, givenReading),
-    // A column of contact details can mix numbers and addresses.
-    ...(!email &&
-      isEmailAddress(phone ?? '') &&
-      !isLiteral(phone) && { email: phone, phone: undefined }),
-  };
+  const pairs = columns.map(({ index, meaning }) => [meaning, cells[index] || undefined]);
+  const texts = Object.fromEntries(pairs);
+  const { name = '', familyName, givenName, phone = '' } = texts;
+  texts.name =
+    familyName || givenName ? joinNameParts(familyName ?? name, givenName ?? name) : name;
+  texts.reading ??= joinNameParts(texts.familyReading, texts.givenReading);
+  // A column of contact details can mix numbers and addresses.
+  const isAddress = !texts.email && isEmailAddress(phone) && !isLiteral(phone);
+  return isAddress ? { ...texts, email: phone, phone: undefined } : texts;
 };
 
 /** Returns the entries of a name cell. The column vouches for a name that a list would question. */
@@ -56,7 +41,7 @@ export const parseNameCell = (text, context) => {
   const name = normalizeNameWidth(text);
   const isPlain = PLAIN_NAME.test(name)
     ? !mentionsReply(name) && listCommonWords(name).includes(null)
-    : KANJI_NAME.test(name) && isCertainName(name, context) && removeTitles(name) === name;
+    : KANJI_NAME.test(name) && !hasCommonWord(name) && removeTitles(name) === name;
   if (isLiteral(text) || name === '' || isPlain || (context.isJoined && hasNameShape(name))) {
     return [createEntry({ name: isLiteral(text) ? removeLiteralPrefix(text) : name })];
   }
@@ -64,76 +49,71 @@ export const parseNameCell = (text, context) => {
   return entries.length > 0 ? entries : [createEntry({ name, isNameUncertain: true })];
 };
 
-const applyPartyAnswer = (reply, party) => {
-  const partyReply = { attending: 'golfAndParty', declined: 'golfOnly' }[
-    parseReply(party)?.attendance
-  ];
-  if (reply?.attendance === 'declined' && partyReply === 'golfAndParty') {
-    return REPLIES.partyOnly;
+/** Combines the cells about attendance, the party and the waiting list. */
+const parseReplyCells = ({ attendance = '', party = '', participation = '', waiting = '' }) => {
+  const reply = { ...parseReply(participation), ...parseReply(attendance) };
+  const partyAnswer = parseReply(party)?.attendance;
+  if (reply.attendance === 'declined') {
+    return partyAnswer === 'attending' ? REPLIES.partyOnly : reply;
   }
-  return reply?.attendance === 'attending' ? { ...REPLIES[partyReply], ...reply } : reply;
+  const isWaiting = !isBlankText(waiting) && parseReply(waiting)?.attendance !== 'declined';
+  const partyReply = reply.attendance === 'attending' && PARTY_REPLIES[partyAnswer];
+  return reply.attendance || isWaiting
+    ? { ...partyReply, ...reply, ...(isWaiting && REPLIES.waiting) }
+    : null;
 };
 
-/** Combines the cells about attendance, the party and the waiting list. */
-const parseReplyCells = (texts, { isPoll }) => {
-  const { attendance = '', party = '', participation = '', waiting = '', note = '' } = texts;
-  // Doodle writes "if need be" as a yes in parentheses.
-  const remark = parseRemark(attendance.replace(/^\((ok|yes|✓)\)$/i, 'if need be'));
-  const joinedPart = parseReply(participation);
-  const reply = applyPartyAnswer(
-    joinedPart ? { ...joinedPart, ...remark?.reply } : remark?.reply,
-    party,
-  );
-  const isDeclined = reply?.attendance === 'declined';
-  const isWaiting = !isBlankText(waiting) && parseReply(waiting)?.attendance !== 'declined';
-  const isContradicted = !isDeclined && !isPoll && !isLiteral(note) && mentionsWithdrawal(note);
-  const replyText = attendance || participation;
-  const isUnread = text => !isBlankText(text) && !parseReply(text);
-
-  return {
-    reply: isWaiting && !isDeclined ? { ...reply, ...REPLIES.waiting } : reply,
-    unreadReply: compact([isUnread(replyText) && replyText, isContradicted && note])[0],
-    otherTexts: [attendance, party, participation]
-      .filter(isUnread)
-      .concat(remark?.reply ? remark.otherTexts : []),
-  };
+/** Whether `cell` is not read, and can state or change the `reply` of its row. */
+const isDoubtfulCell = (cell, { header, meaning }, reply, { isPoll, hasPlainRemarks }) => {
+  if (meaning === 'attendance' || (meaning === 'participation' && !reply)) {
+    return !isBlankText(cell) && !parseReply(cell);
+  }
+  const isFreeText = ['note', 'custom', 'ignored'].includes(meaning) && !isPoll;
+  if (!isFreeText || [cell, header].some(isLiteral) || mentionsOtherSubject(header)) {
+    return false;
+  }
+  const isTick = parseReply(header) && !/^(no?|否|-|[02-9]|\d\d)$/i.test(cell);
+  if (reply || meaning === 'note') {
+    return mentionsReply(isTick ? header : cell, { except: reply?.attendance });
+  }
+  const isKnown = hasPlainRemarks || parseRemark(cell) || isName(cell);
+  return header ? isTick : !isKnown || mentionsReply(cell);
 };
 
 /** Returns the entries in the `columns` of one person of a line. A name cell can list several. */
-export const parsePersonCells = ({ lineNumber, text, cells }, columns, context) => {
+export const parsePersonCells = ({ text, cells }, columns, context) => {
   const texts = readTexts(cells, columns);
   const hasName = isLiteral(texts.name) || (hasLetter(texts.name) && !isBlankText(texts.name));
   if (!hasName && !/[@\d]/.test(joinWords(texts.email, texts.phone))) {
     return [];
   }
-  const { reply, unreadReply, otherTexts } = parseReplyCells(texts, context);
-  const customEntries = [];
-  for (const { index, header, meaning, fieldName, isRowNumber } of columns) {
-    const cell = cells[index] ?? '';
-    const { value } =
-      meaning === 'custom' ? validateText(customValueField, removeLiteralPrefix(cell)) : {};
+  const source = { reply: parseReplyCells(texts) };
+  const values = pickBy({ waitingPosition: parseInteger(texts.waiting ?? '') }, Boolean);
+  const otherTexts = [];
+  for (const column of columns.filter(({ index, isRowNumber }) => cells[index] && !isRowNumber)) {
+    const { meaning, fieldName } = column;
+    const cell = cells[column.index];
+    const value = fieldName && validateText(customValueField, removeLiteralPrefix(cell)).value;
+    if (isDoubtfulCell(cell, column, source.reply, context)) {
+      source.unreadReply = joinWords(source.unreadReply, fieldName, cell);
+    }
     if (value) {
-      customEntries.push([fieldName, value]);
-    } else if (meaning === 'custom' || (meaning === 'ignored' && !header && !isRowNumber)) {
+      values.customEntries = [...(values.customEntries ?? []), [fieldName, value]];
+    } else if (['attendance', 'party', 'participation'].includes(meaning) && !isBlankText(cell)) {
+      otherTexts.push(...(parseReply(cell) ? parseRemark(cell).otherTexts : [cell]));
+    } else if (meaning === 'custom' || (meaning === 'ignored' && !column.header)) {
       otherTexts.push(cell);
     }
   }
 
-  const source = { reply, unreadReply: unreadReply ?? otherTexts.find(mentionsReply) };
-  const waitingPosition = parseInteger(texts.waiting ?? '');
-  const nameContext = {
-    hasPlainRemarks: Boolean(reply),
-    isJoined: 'familyName' in texts,
-    ...context,
-  };
-  return parseNameCell(hasName ? texts.name : '', nameContext).map(entry => ({
-    ...inheritReply({ ...entry, lineNumber, text }, source),
+  const options = { hasPlainRemarks: source.reply !== null, isJoined: 'familyName' in texts };
+  return parseNameCell(hasName ? texts.name : '', { ...options, ...context }).map(entry => ({
+    ...inheritReply({ ...entry, text }, source),
+    // A line without any delimiter can be a title or a signature.
+    isAnnounced: cells.length > 1,
     fieldTexts: { ...entry.fieldTexts, ...pickBy(pick(texts, TEXT_FIELDS), Boolean) },
     otherTexts: [...entry.otherTexts, ...otherTexts],
-    values: pickBy(
-      { customEntries: customEntries.length > 0 && customEntries, waitingPosition },
-      Boolean,
-    ),
+    values,
     timestamp: texts.timestamp ?? '',
   }));
 };

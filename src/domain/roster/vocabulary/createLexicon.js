@@ -4,6 +4,7 @@
 /** Bounds the cost of a scan. */
 const MAX_SCANNED_LENGTH = 200;
 const CACHE_SIZE = 100;
+const UNKNOWN_TOKEN = { meaning: null, depth: 1 };
 
 const IGNORED_CHARACTERS = /['’♂♀]|\ufe0e|\ufe0f|\u200d|\ud83c[\udffb-\udfff]/g;
 const TOKEN = /[a-zß-öø-ɏḀ-ỿ]+|[^\s,.、。!:;()[\]【】「」『』〈〉《》〔〕<>"“”~〜–—―=_*・/-]/gu;
@@ -36,46 +37,38 @@ const splitTokens = memoizeRecent(
 
 export const splitWordList = wordList => wordList.trim().split(/\s*[,\n]\s*/);
 
+const buildTrie = wordListsByMeaning => {
+  const root = { children: new Map(), depth: 0 };
+  const addChild = ({ children, depth }, token) =>
+    children.get(token) ??
+    children.set(token, { children: new Map(), depth: depth + 1 }).get(token);
+  for (const [meaning, wordList] of Object.entries(wordListsByMeaning)) {
+    for (const phrase of splitWordList(wordList)) {
+      splitTokens(phrase).reduce(addChild, root).meaning ??= meaning;
+    }
+  }
+  return root.children;
+};
+
 /**
  * Returns a function that lists the meanings of the phrases in a text, longest phrase first at each
  * position, with null for each token that no word list has. The first list with a phrase applies.
  */
 export const createLexicon = wordListsByMeaning => {
-  const root = { children: new Map() };
-  const addPhrase = (phrase, meaning) => {
-    let node = root;
-    for (const token of splitTokens(phrase)) {
-      node.children.set(token, node.children.get(token) ?? { children: new Map() });
-      node = node.children.get(token);
-    }
-    node.meaning ??= meaning;
-  };
-
-  const matchPhrase = (tokens, startIndex) => {
-    let match = { meaning: null, endIndex: startIndex + 1 };
-    let node = root.children.get(tokens[startIndex]);
-    for (let endIndex = startIndex + 1; node; endIndex += 1) {
-      if (node.meaning) {
-        match = { meaning: node.meaning, endIndex };
-      }
-      node = node.children.get(tokens[endIndex]);
-    }
-    return match;
-  };
-
+  let trie;
   return memoizeRecent(text => {
     // The trie is built on first use, so that it does not delay the start of the app.
-    if (root.children.size === 0) {
-      Object.entries(wordListsByMeaning).forEach(([meaning, wordList]) =>
-        splitWordList(wordList).forEach(phrase => addPhrase(phrase, meaning)),
-      );
-    }
+    trie ??= buildTrie(wordListsByMeaning);
     const tokens = splitTokens(text);
     const meanings = [];
-    for (let index = 0; index < tokens.length;) {
-      const { meaning, endIndex } = matchPhrase(tokens, index);
-      meanings.push(meaning);
-      index = endIndex;
+    for (let startIndex = 0; startIndex < tokens.length;) {
+      let phrase = UNKNOWN_TOKEN;
+      let node = trie.get(tokens[startIndex]);
+      for (; node; node = node.children.get(tokens[startIndex + node.depth])) {
+        phrase = node.meaning ? node : phrase;
+      }
+      meanings.push(phrase.meaning);
+      startIndex += phrase.depth;
     }
     return meanings;
   });

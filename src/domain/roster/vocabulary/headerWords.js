@@ -6,13 +6,13 @@ export const HEADER_WORDS = {
     プレイヤー, プレーヤー名, 会員名, 社員名, 競技者名, 姓名, 名字, 中文名, 怎么称呼, 球员, 球友, 选手, 队员, 成员, 人员
     参赛者, 参赛人员, 参赛球员, 报名人, 参与者`,
   secondaryName: `nickname, display name, member, members, guest, guest name, person, ニックネーム, 表示名
-    回答者, 昵称, 微信昵称, 群昵称, 微信名, 名称, 提交者, 提交人, 填写人`,
+    回答者, 代表者, 昵称, 微信昵称, 群昵称, 微信名, 名称, 提交者, 提交人, 填写人, 会员`,
   familyName: 'last name, lastname, last, surname, family name, 姓, 姓氏, 苗字',
   givenName: 'first name, firstname, first, forename, given name, 名, 下の名前',
   reading: `reading, furigana, kana, pinyin, phonetic, pronunciation, フリガナ, ふりがな, ひらがな, カタカナ
     カナ, かな, よみ, ヨミ, よみがな, 読み, 読み方, 読み仮名, 拼音, 读音`,
-  familyReading: 'セイ, せい',
-  givenReading: 'メイ, めい',
+  familyReading: 'セイ, せい, 姓カナ, 姓かな, 姓フリガナ, 姓ふりがな, フリガナ姓, ふりがな姓',
+  givenReading: 'メイ, めい, 名カナ, 名かな, 名フリガナ, 名ふりがな, フリガナ名, ふりがな名',
   email: `email, e-mail, mail, email address, e-mail address, emailaddress, メール, eメール, メールアドレス
     メアド, アドレス, 邮箱, 电子邮箱, 邮件, 电子邮件, 邮箱地址, 郵箱, 電子郵件, 电邮`,
   phone: `phone, telephone, tel, mobile, mob, cell, cellphone, 電話, 携帯, ケータイ, 电话, 手机, 手機`,

@@ -2,12 +2,9 @@ export const JAPANESE_HONORIFICS = 'さん, さま, 様, くん, ちゃん';
 export const CHINESE_HONORIFICS = '先生, 女士, 小姐';
 export const LATIN_HONORIFICS = 'mr, mrs, ms, miss, dr, prof, sir, rev';
 
-/** Lower-case words that continue a name. A conjunction keeps "Ann and Bob Lee" in one question. */
+/** Lower-case words that continue a name.  */
 export const NAME_PARTICLES = `van, von, der, den, de, del, della, di, da, dos, du, la, le, bin, binti
   al, el, ter, ten, and, &`;
-
-/** Replies and remarks that are also names. */
-export const AMBIGUOUS_NAMES = 'going, guest, cash, driver, sales, senior, new, ok, ng, male, 了';
 
 /** Last characters of Japanese family names that almost no given name has. */
 export const FAMILY_NAME_ENDINGS =
@@ -16,12 +13,6 @@ export const FAMILY_NAME_ENDINGS =
 /** Frequent first characters of Chinese names that almost no Japanese name starts with. */
 export const CHINESE_NAME_INITIALS =
   '王李张張刘劉陈陳杨楊黄黃赵趙吴吳周徐孙孫马朱胡郭何罗郑鄭梁谢謝宋许韩冯邓曹彭肖董袁潘蒋蔡杜叶程苏魏吕丁任沈姚卢姜崔钟谭陆汪范廖贾韦邹孟邱尹薛闫雷侯陶黎贺顾郝龚邵钱严戴莫孔汤欧老';
-
-/** Characters that occur in Chinese sentences more often than in names. */
-export const CHINESE_FUNCTION_WORDS = /[不想要再去来等与及替退]/;
-
-/** Characters that change a reply after them, as in 难参加. */
-export const REPLY_MODIFIERS = '难必能会可将或就才拟暂未非初仮微晚只仅';
 
 export const CHINESE_COMPOUND_FAMILY_NAMES =
   '欧阳, 歐陽, 司马, 司徒, 上官, 诸葛, 东方, 皇甫, 慕容, 令狐, 夏侯';
@@ -54,7 +45,7 @@ export const COMMON_WORDS = `the, is, are, was, were, be, has, have, had, not, n
   longest, nearest, dinner, lunch, breakfast, party, car, time, date, today, tomorrow, week, weekend
   morning, afternoon, evening, monday, tuesday, wednesday, thursday, friday, saturday, sunday, sat
   boys, girls, birdie, eagles, director, manager, president, chairman, abroad, busy, blocked, reserved
-  spring, autumn, january, february, july, september, october, november, december
+  spring, autumn, january, february, july, september, october, november, december, handicap, report, status
   です, します, います, きます, ります, れます, ません, ました, ください, お願い, よろしく, 宜しく, お疲れ, おつかれ
   こんにち, こんばん, おはよう, ありがと, お世話, 皆, みなさ, たくさん, たぶん, 多分, 各位, 以上, 以下, 下記, 敬称
   順不同, 現在, 時点, 了解, 承知, 拝啓, 敬具, コンペ, ゴルフ, カントリー, クラブ, 倶楽部, コース, メンバー, 名簿
@@ -64,6 +55,6 @@ export const COMMON_WORDS = `the, is, are, was, were, be, has, have, had, not, n
   出張, 法事, 所用, 都合, 体調, 腰痛, 怪我, ケガ, 入院, 微妙, 注意, 備考, 概要, 氏名, 名前, 空き, 募集, なし, 他
   スタンプ, 写真, 画像, 既読, 本日, 当日, 曜, チーム, 杯, 大家, 你, 您, 我们, 她, 们, 谢谢, 感谢, 收到, 好的, 哈哈
   辛苦, 加油, 请, 欢迎, 名单, 名單, 名额, 接龙, 接龍, 赛, 球, 高尔夫, 俱乐部, 通知, 如下, 截止, 目前, 签到, 周六
-  周日, 周末, 星期, 时间, 地点, 费, 人员, 吃, 聚餐, 晚宴, 晚到, 迟到, 需要, 合计, 姓名, 朋友, 夫人, 太太, 老婆
+  周日, 周末, 星期, 时间, 地点, 费用, 人员, 吃, 聚餐, 晚宴, 晚到, 迟到, 需要, 合计, 姓名, 朋友, 夫人, 太太, 老婆
   家属, 加班, 受伤, 可能, 活动, 统计, 备注, 组, 队, 带, 很, 没, 跟, 病欠, 多忙, 吗, 吧
-  呢, 这`;
+  呢, 这, 预留, 冠军, 亚军, 季军, 日程, 本店`;

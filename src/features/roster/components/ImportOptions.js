@@ -7,16 +7,32 @@ import { useLocale } from '../../../i18n/locale';
 import { selectGroupsByParticipantId } from '../../core/selectors';
 import { getAttendanceOptions } from '../../participant/attendanceOptions';
 
+/** Fewer names are as quickly confirmed one by one. */
+const MIN_DOUBTFUL_NAME_COUNT = 3;
+
+const hasDoubtfulName = ({ row, participant }) =>
+  !participant && row.questions.some(({ type }) => type === 'name');
+
 /** The choices that apply to several of the preview's `items`. Each appears only where it matters. */
 const ImportOptions = ({ items, choices, onChange }) => {
   const { t } = useLocale();
   const hasGroupedPlayers = useSelector(selectGroupsByParticipantId).size > 0;
-  const { defaultAttendance, createsGroups, keepsNotes = false } = choices;
+  const { defaultAttendance, createsGroups, keepsNotes = false, confirmsNames = false } = choices;
   const groupCount = planPastedGroups(items.map(item => item.row)).length;
+  const doubtfulNameCount = items.filter(hasDoubtfulName).length;
   const remarkCount = items.filter(item => item.row.unusedTexts.length > 0).length;
 
   return (
     <>
+      {(confirmsNames || doubtfulNameCount >= MIN_DOUBTFUL_NAME_COUNT) && (
+        <ChoiceCard
+          role="checkbox"
+          label={t('roster.confirmNames')}
+          detail={t('roster.confirmNamesHint')}
+          isSelected={confirmsNames}
+          onPress={() => onChange({ confirmsNames: !confirmsNames })}
+        />
+      )}
       {groupCount > 0 && (
         <ChoiceCard
           role="checkbox"

@@ -44,8 +44,7 @@ const ParserControls = ({ roster, options, onChange }) => {
     hasHandicaps:
       layout === 'list' &&
       rows.some(row => row.unusedTexts.some(({ text }) => WHOLE_NUMBER.test(text))),
-    hasPlainRemarks:
-      layout === 'list' && rows.filter(hasPlainRemarkQuestion).length >= MIN_REMARK_COUNT,
+    hasPlainRemarks: rows.filter(hasPlainRemarkQuestion).length >= MIN_REMARK_COUNT,
   };
 
   const setColumnMeaning = (column, meaning) =>
