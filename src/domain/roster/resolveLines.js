@@ -14,7 +14,7 @@ const MIN_LIST_LENGTH = 3;
 const FEATURES = [
   { maxShare: 1 / 2, hasFeature: entry => entry.isAnnounced },
   { maxShare: 1 / 2, hasFeature: ({ name }) => !isKana(name) && !isLowerCase(name) },
-  { maxShare: 1 / 3, hasFeature: ({ name }) => name.includes(' ') },
+  { maxShare: 1 / 3, hasFeature: ({ name }) => /[ ・]/.test(name) },
   { maxShare: 1 / 3, hasFeature: entry => entry.reply || entry.unreadReply },
   { maxShare: 1 / 3, hasFeature: entry => entry.fieldTexts.email || /\d/.test(entry.remarkText) },
 ];
@@ -38,10 +38,10 @@ const findStrayEntries = lines => {
   const personLines = lines.filter(line => line.entries);
   const blocks = [...groupByText(personLines, line => line.section).values()];
   const maxCount = Math.max(...blocks.map(countNames));
-  const unreadCount = Math.min(lines.filter(isUnreadLine).length, MIN_LIST_LENGTH);
-  // Among sentences, only the longest block can be the list.
+  const textCount = lines.filter(isUnreadLine).length;
+  // Among sentences, a list must be the longest block and outnumber them.
   const minCount =
-    unreadCount > 1 ? Math.max(maxCount, unreadCount) : Math.min(maxCount, MIN_LIST_LENGTH);
+    textCount > 1 ? Math.max(maxCount, textCount + 1) : Math.min(maxCount, MIN_LIST_LENGTH);
   const isAnnounced = ([{ section, entries }]) => section.lead?.heading || entries[0].isAnnounced;
   const isList = blocks.some(isAnnounced) ? isAnnounced : block => countNames(block) >= minCount;
   const listStrays = block => {

@@ -8,10 +8,12 @@ import { createPartialMatcher } from './vocabulary/createLexicon';
 import { EVENT_WORDS } from './vocabulary/headingWords';
 
 const TRAILING_TIME = /\d:\d\d(\s?[ap]m)?$/i;
+const LIST_REFERENCE = /下記|以下|如下|\b(following|below)\b|[:：]$/i;
 const HEADING_MARK = /^[■◆▼●*]|[:：】＞>)）]$/;
 
 const mentionsEvent = createPartialMatcher(EVENT_WORDS);
 
+const isIntroduction = text => LIST_REFERENCE.test(text) || mentionsReply(text);
 const isPossibleHeading = entry =>
   !entry.isAnnounced && (entry.isNameUncertain || entry.unreadReply);
 
@@ -32,7 +34,7 @@ export const addSections = (lines, { signUpTitle = '' }) => {
     const { text, entries, heading, label, isNumbered } = line;
     const lineSection = label?.reply || label?.unreadReply ? label : section;
     const nextLine = lines[index + 1];
-    const mayDivide = () => (signUpTitle ? index > firstIndex : isDivided || mentionsReply(text));
+    const mayDivide = () => (signUpTitle ? index > firstIndex : isDivided || isIntroduction(text));
     if (heading) {
       const isCertain = isNumbered ? !nextLine?.isNumbered : hasHeadings || HEADING_MARK.test(text);
       section = { lead: line, ...(isCertain || !heading.reply ? heading : { unreadReply: text }) };

@@ -34,3 +34,7 @@ test('both rows of a sender whose messages disagree ask', () => {
     '青木?',
   ]);
 });
+
+test('a first message with a date is not the header of a poll', () => {
+  expect(parseNames('19:02\t青木\t5/15の出欠をお願いします\n19:05\t石井\t参加')[0]).toBe('青木?');
+});

@@ -29,6 +29,7 @@ test.each([
   '𠮷田 一',
   '高橋 了',
   '的場 浩',
+  '皆川 千鶴',
   '来栖 未来',
   '勅使河原 太郎',
   '欧阳若岚',
@@ -160,6 +161,7 @@ describe('recipients', () => {
 
   test.each([
     ['single quotes', "'青木' <aoki@example.com>; '石井' <ishii@example.com>"],
+    ['a line of their own', 'To: 青木 <aoki@example.com>\nCc: 石井 <ishii@example.com>'],
     ['a full-width semicolon', '青木 <aoki@example.com>；石井 <ishii@example.com>'],
   ])('can have %s', (_description, text) => {
     expect(parseNames(text)).toEqual(['青木', '石井']);

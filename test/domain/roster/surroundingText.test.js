@@ -23,6 +23,13 @@ test('the second of two parts of a line is a question', () => {
   expect(parseNames('Tom Hale, Blue Harbor')).toEqual(['Tom Hale', 'Blue Harbor?']);
 });
 
+test('a signature is no list when sentences outnumber its lines', () => {
+  const text =
+    'Hi Rob,\nThe invoice has arrived.\nKind regards,\nDenise Hall\nExecutive Assistant\nMarlow Ridge';
+
+  expect(listCertainNames(text)).toEqual([]);
+});
+
 test('a lone name among sentences is a question', () => {
   expect(parseNames('お世話になります。\nご確認ください。\n\n篠田 麻衣')).toEqual(['篠田 麻衣?']);
 });
@@ -44,14 +51,15 @@ test('a person between a heading and a numbered list is not part of an invitatio
   expect(parseNames(text)).toContain('島崎?');
 });
 
-test.each(['弊社からは下記2名が参加いたします。', '大家好！五月例赛确认参加的名单如下：'])(
-  'the sentence %s asks for the reply of the people under it',
-  sentence => {
-    expect(parseRows(`${sentence}\n・青木\n・石井`).at(-1).questions).toEqual([
-      { type: 'reply', text: sentence },
-    ]);
-  },
-);
+test.each([
+  '弊社からは下記2名が参加いたします。',
+  '大家好！五月例赛确认参加的名单如下：',
+  'Please enter these two:',
+])('the sentence %s asks for the reply of the people under it', sentence => {
+  expect(parseRows(`${sentence}\n・青木\n・石井`).at(-1).questions).toEqual([
+    { type: 'reply', text: sentence },
+  ]);
+});
 
 test('a divider in a sign-up list asks for the reply of the people under it', () => {
   const values = parseValues('#接龙\n1. 张伟\n2. 王芳\n——满员，以下候补——\n3. 李娜');

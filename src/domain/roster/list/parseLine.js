@@ -56,7 +56,7 @@ const parseLabelledLine = (text, rest, context) => {
   }
   const entries = parseEntries(rest, { ...context, isLabelled: !rest.includes('@') });
   if (heading) {
-    const isAnnounced = Boolean(heading.reply) || entries.length > 1;
+    const isAnnounced = Boolean(heading.reply) || entries.length > 1 || rest.includes('@');
     const people = entries.map(entry => ({ ...entry, isAnnounced }));
     return entries.length > 0 ? { entries: people, label: { ...heading, text } } : {};
   }

@@ -54,8 +54,8 @@ export const fitsCells = ({ samples }, meaning) => {
 
 const inferFromCells = column => {
   // Whole numbers can be ages or scores.
-  const isVague = column.samples.every(cell => /^\d+([.,]0)?$/.test(toHalfWidth(cell)));
-  const meanings = ['attendance', 'email', 'phone', ...(isVague ? [] : ['handicap'])];
+  const hasDecimal = column.samples.some(cell => /\d[.,][1-9]/.test(toHalfWidth(cell)));
+  const meanings = ['attendance', 'email', 'phone', ...(hasDecimal ? ['handicap'] : [])];
   const meaning = meanings.find(key => fitsCells(column, key));
   const canBeTee = meaning === 'attendance' && fitsCells(column, 'tee');
   return canBeTee ? { proposedMeaning: meaning } : { meaning };

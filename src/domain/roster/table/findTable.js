@@ -12,7 +12,7 @@ import { splitCells } from './splitCells';
 const DELIMITERS = ['\t', ',', ';', '|', '，'];
 const SPACES = [/[ \u3000]{2,}/g, /\u3000/g, / (?![(（]|\d\d?:)/g];
 const NAME_MEANINGS = ['name', 'familyName', 'givenName'];
-const VALUE = /@|^[\d\s().+-]+$/;
+const VALUE = /@|^[\d\s().:+-]+$/;
 const LIST_ITEM = /^(\d+[.)、]?|[•・*-])\t[^\t]*$/;
 
 /** Returns 0 unless a line names the name column, two fields, or a date with replies under it. */
@@ -53,10 +53,12 @@ const isUniform = lines =>
 const findSpacedTable = (text, spaces) => {
   const tabbedText = text.replace(spaces, '\t');
   const table = tabbedText === text ? null : findHeadedTable(splitCells(tabbedText, '\t'));
-  const lines = table?.bodyLines.filter(({ cells }) => !isTotalLabel(cells[0])) ?? [];
+  const { headers = [], bodyLines = [] } = table ?? {};
+  const lines = bodyLines.filter(({ cells }) => !isTotalLabel(cells[0]));
   const isKnown = header => !header || parseHeader(header).meaning || isDateLabel(header);
-  const isFull = ({ cells }) => compact(cells).length === table.headers.length;
-  return lines.length > 0 && lines.every(isFull) && isMajority(table.headers, isKnown) && table;
+  const isFull = ({ cells }) => compact(cells).length === headers.length;
+  const hasHeader = headers.filter(isKnown).length > Math.max(1, headers.length / 3);
+  return hasHeader && lines.length > 0 && lines.every(isFull) && table;
 };
 
 /**

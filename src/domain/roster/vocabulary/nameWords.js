@@ -47,7 +47,7 @@ export const COMMON_WORDS = `the, is, are, was, were, be, has, have, had, not, n
   boys, girls, birdie, eagles, director, manager, president, chairman, abroad, busy, blocked, reserved
   spring, autumn, january, february, july, september, october, november, december, handicap, report, status
   です, します, います, きます, ります, れます, ません, ました, ください, お願い, よろしく, 宜しく, お疲れ, おつかれ
-  こんにち, こんばん, おはよう, ありがと, お世話, 皆, みなさ, たくさん, たぶん, 多分, 各位, 以上, 以下, 下記, 敬称
+  こんにち, こんばん, おはよう, ありがと, お世話, 皆さ, 皆様, みなさ, たくさん, たぶん, 多分, 各位, 以上, 以下, 下記, 敬称
   順不同, 現在, 時点, 了解, 承知, 拝啓, 敬具, コンペ, ゴルフ, カントリー, クラブ, 倶楽部, コース, メンバー, 名簿
   一覧, 出欠, 状況, 案内, 連絡, 集合, スタート, 組, 予定, 締切, 合計, 追加, 更新, 変更, 今回, 次回, 前回, 希望
   送迎, 同乗, 配車, 遅刻, 早退, 午前, 午後, 雨天, 決行, 中止, 大会, 例会, 月例, 会費, 懇親, パーティ, 表彰, 宴会
