@@ -6,6 +6,7 @@ import {
 } from '../../src/domain/participants/customValues';
 import { createBackupText, importBackupText } from '../support/backupFixtures';
 import { seedCompetition } from '../support/seedCompetition';
+import { writeWithUndo } from './support/writeWithUndo';
 
 const ANN = {
   name: 'Ann',
@@ -33,17 +34,6 @@ const setEntries = customEntries =>
   });
 
 const createEntries = count => range(count).map(index => [`Field ${index}`, 'x']);
-
-/** Runs a write, and returns a function that undoes it. */
-const runUndoableWrite = (writeName, parameters) => {
-  const { repository, competitionId } = database;
-  const { undo } = repository.applyWrite(
-    writeName,
-    { competitionId, ...parameters },
-    { competitionId, isUndoable: true },
-  );
-  return () => repository.revertChanges(undo);
-};
 
 test('a value is matched to its field in any letter case, and leaves the other values', () => {
   setEntries([[' COMPANY', ' Initech ']]);
@@ -91,7 +81,7 @@ describe.each(['clearCustomField', 'deleteCustomField'])('%s', writeName => {
 
   test('is reverted by Undo', () => {
     const previousData = database.getData();
-    const undoWrite = runUndoableWrite(writeName, { id: getFieldId('Diet') });
+    const undoWrite = writeWithUndo(database, writeName, { id: getFieldId('Diet') });
 
     undoWrite();
 
@@ -100,7 +90,7 @@ describe.each(['clearCustomField', 'deleteCustomField'])('%s', writeName => {
 });
 
 test('Undo restores a deleted participant without the value of a field deleted since', () => {
-  const undoDeletion = runUndoableWrite('deleteParticipant', { id: database.getId('Ann') });
+  const undoDeletion = writeWithUndo(database, 'deleteParticipant', { id: database.getId('Ann') });
   database.write('deleteCustomField', { id: getFieldId('Diet') });
 
   undoDeletion();

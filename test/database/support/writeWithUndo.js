@@ -3,7 +3,7 @@ export const writeWithUndo = ({ repository, competitionId }, writeName, paramete
   const { undo } = repository.applyWrite(
     writeName,
     { competitionId, ...parameters },
-    { competitionId, isUndoable: true },
+    { competitionId, previousData: repository.getCompetitionData({ competitionId }) },
   );
   return () => repository.revertChanges(undo);
 };
