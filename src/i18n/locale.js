@@ -1,6 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createContext, useContext } from 'react';
-import { I18nContext, useTranslation } from 'react-i18next';
+import { I18nContext } from 'react-i18next';
 import { DEFAULT_CURRENCY, formatDecimal } from '../utils/currencies';
 import { toDateObject } from '../utils/dateTime';
 
@@ -68,9 +68,8 @@ export const getLocale = (
   { region = DEFAULT_REGION, uses24HourClock = true } = {},
 ) => createLocale(i18n, i18n.language, currency, region, uses24HourClock);
 
+/** A new language changes the value of FormatsContext, which renders the caller again. */
 export const useLocale = () => {
-  // useTranslation subscribes to language changes, but returns a per-component wrapper of i18n.
-  useTranslation();
   const { currency, regionalFormats } = useContext(FormatsContext);
   return getLocale(useContext(I18nContext).i18n, currency, regionalFormats);
 };
