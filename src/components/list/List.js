@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, spacing } from '../../theme/tokens';
 import VirtualList from './VirtualList';
 
-const INITIAL_ROW_COUNT = 10;
+export const INITIAL_ROW_COUNT = 10;
 
 const Separator = () => <View style={styles.separator} />;
 

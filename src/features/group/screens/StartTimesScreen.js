@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -29,15 +29,12 @@ const StartTimesForm = () => {
   const data = useSelector(selectCompetitionData);
   const form = useRecordForm(startPlanSchema, toStartPlan(data));
   const startFormat = useWatch({ control: form.control, name: 'startFormat' });
-  // The key of the time inputs, which are uncontrolled and so remount to show a replaced time.
-  const [inputKey, setInputKey] = useState(0);
 
   const replaceStarts = useCallback(
     ({ firstTeeTime, overrides }) => {
       const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
       form.setValue('firstTeeTime', firstTeeTime, options);
       form.setValue('overrides', overrides, options);
-      setInputKey(key => key + 1);
     },
     [form],
   );
@@ -58,13 +55,13 @@ const StartTimesForm = () => {
       )}
       <View style={[styles.settings, !isLargeText && styles.row]}>
         <View style={!isLargeText && styles.column}>
-          <FirstTeeTimeField key={inputKey} />
+          <FirstTeeTimeField />
         </View>
         <View style={!isLargeText && styles.column}>
           <TextField name="teeIntervalMin" label={t('competition.teeInterval')} type="integer" />
         </View>
       </View>
-      <StartList inputKey={inputKey} onReplace={replaceStarts} />
+      <StartList onReplace={replaceStarts} />
       {dependentsPanel}
     </FormScreen>
   );

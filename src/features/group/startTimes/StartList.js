@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import FormRows from '../../../components/form/FormRows';
 import AppText from '../../../components/text/AppText';
 import { buildGroupViews } from '../../../domain/groups/groupViews';
 import { previewStartPlan } from '../../../domain/groups/startPlan';
@@ -25,7 +26,7 @@ const describeOverrides = (t, { isStartTimeOverridden, isTeeOverridden }) => {
 };
 
 /** A row for each group, with the start that saving the surrounding form would give it. */
-const StartList = ({ inputKey, onReplace }) => {
+const StartList = ({ onReplace }) => {
   const { t, uses24HourClock } = useLocale();
   const { getValues } = useFormContext();
   const data = useSelector(selectCompetitionData);
@@ -46,23 +47,25 @@ const StartList = ({ inputKey, onReplace }) => {
       <AppText variant="detail" color="secondaryText">
         {groups.length === 0 ? t('startTimes.noGroups') : hint}
       </AppText>
-      {groups.map((group, index) => (
-        <StartRow
-          key={group.id}
-          index={index}
-          inputKey={inputKey}
-          groupName={getGroupName(t, group)}
-          teeName={getTeeName(t, group)}
-          startTime={group.startTime}
-          firstTeeTime={preview.competition.firstTeeTime}
-          overrideText={describeOverrides(t, group)}
-          isTeeOverridden={group.isTeeOverridden}
-          isStartTimeOverridden={group.isStartTimeOverridden}
-          isLast={index === groups.length - 1}
-          onPressTee={showTeeMenu}
-          onPressMenu={showRowMenu}
-        />
-      ))}
+      <FormRows style={styles.list}>
+        {groups.map((group, index) => (
+          <StartRow
+            key={group.id}
+            index={index}
+
+            groupName={getGroupName(t, group)}
+            teeName={getTeeName(t, group)}
+            startTime={group.startTime}
+            firstTeeTime={preview.competition.firstTeeTime}
+            overrideText={describeOverrides(t, group)}
+            isTeeOverridden={group.isTeeOverridden}
+            isStartTimeOverridden={group.isStartTimeOverridden}
+            isLast={index === groups.length - 1}
+            onPressTee={showTeeMenu}
+            onPressMenu={showRowMenu}
+          />
+        ))}
+      </FormRows>
       {firstShiftedGroup && (
         <ShiftDialog
           preview={preview}

@@ -17,7 +17,7 @@ import TimeInput from './TimeInput';
 /** The time input holds only an override. While it is empty, it shows the calculated time. */
 const StartRow = ({
   index,
-  inputKey,
+
   groupName,
   teeName,
   startTime,
@@ -57,7 +57,6 @@ const StartRow = ({
           <Icon name="chevron-down" size={size.iconSmall} color="secondaryText" />
         </Touchable>
         <TimeInput
-          key={inputKey}
           field={field}
           firstTeeTime={firstTeeTime}
           label={t('startTimes.timeOf', { group: groupName })}

@@ -14,12 +14,23 @@ const TimeInput = ({ field, firstTeeTime, isLast = false, ...inputProps }) => {
   // Input is uncontrolled, so it remounts on blur to show "130" as it was read: "1:30 PM".
   const [valueAtBlur, setValueAtBlur] = useState(field.value);
 
-  const handleChangeText = text =>
-    field.onChange(parseTypedTime(text, { uses24HourClock, firstTeeTime }) ?? (text || null));
+  const [typedValue, setTypedValue] = useState(field.value);
+  const [replacementCount, setReplacementCount] = useState(0);
+  // It also remounts when a menu has replaced the value.
+  if (field.value !== typedValue) {
+    setTypedValue(field.value);
+    setReplacementCount(replacementCount + 1);
+  }
+
+  const handleChangeText = text => {
+    const value = parseTypedTime(text, { uses24HourClock, firstTeeTime }) ?? (text || null);
+    setTypedValue(value);
+    field.onChange(value);
+  };
 
   return (
     <Input
-      key={valueAtBlur}
+      key={`${replacementCount} ${valueAtBlur}`}
       initialText={isTimeString(field.value) ? formatTime(field.value) : (field.value ?? '')}
       selectTextOnFocus
       onChangeText={handleChangeText}

@@ -1,11 +1,14 @@
 import { pick } from 'es-toolkit/object';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import FormRows from '../../../components/form/FormRows';
 import FormScreen from '../../../components/form/FormScreen';
 import { useRecordForm } from '../../../components/form/useRecordForm';
 import AppText from '../../../components/text/AppText';
 import { prizeItemsSchema } from '../../../domain/records/prize';
 import { useLocale } from '../../../i18n/locale';
+import { spacing } from '../../../theme/tokens';
 import { selectPrizes } from '../../core/selectors';
 import PrizeItemFields from '../components/PrizeItemFields';
 import { saveItemsAndCosts } from '../prizeThunks';
@@ -34,17 +37,26 @@ const PrizeItemsScreen = () => {
           ? t('prize.itemsHint', { unit: t(`currency.units.${currency}`) })
           : t('prize.emptyTitle')}
       </AppText>
-      {shownPrizes.map(prize => (
-        <PrizeItemFields
-          key={prize.id}
-          name={`items.${prizes.indexOf(prize)}`}
-          prize={prize}
-          autoFocus={prize === firstEmptyPrize}
-          isLast={prize === shownPrizes.at(-1)}
-        />
-      ))}
+      <FormRows
+        autoFocusIndex={firstEmptyPrize && prizes.indexOf(firstEmptyPrize)}
+        style={styles.rows}
+      >
+        {shownPrizes.map(prize => (
+          <PrizeItemFields
+            key={prize.id}
+            name={`items.${prizes.indexOf(prize)}`}
+            prize={prize}
+            autoFocus={prize === firstEmptyPrize}
+            isLast={prize === shownPrizes.at(-1)}
+          />
+        ))}
+      </FormRows>
     </FormScreen>
   );
 };
+
+const styles = StyleSheet.create({
+  rows: { gap: spacing.md },
+});
 
 export default PrizeItemsScreen;
