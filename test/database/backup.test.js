@@ -1,3 +1,6 @@
+import { range } from 'es-toolkit/math';
+import { v4 as createId } from 'uuid';
+import { copyWithNewIds } from '../../src/domain/backup/competitionCopies';
 import { COLLECTIONS } from '../../src/domain/records/tables';
 import {
   createBackupText,
@@ -201,6 +204,49 @@ describe('a competition that differs', () => {
 
     expect(dumpTables(target)).toEqual(dumpTables(database));
   });
+});
+
+describe('a stored copy, and a file with two other versions of its event', () => {
+  /** The file has the original (Ann, Ben), and a copy with the stored copy's content (Ann). */
+  const createVersions = async () => {
+    const source = await seedCompetition({ players: ['Ann'] });
+    const [storedCopy, fileCopy] = range(2).map(() => copyWithNewIds(source.getData(), createId));
+    source.write('addParticipants', { valuesList: [{ name: 'Ben' }] });
+    const { repository } = await createInMemoryRepository();
+    repository.importCompetitions({ competitions: [storedCopy] });
+    return { repository, original: source.getData(), fileCopy };
+  };
+
+  test('the copy that is already on the phone survives Replace for the other version', async () => {
+    const { repository, original, fileCopy } = await createVersions();
+
+    repository.importCompetitions({
+      competitions: [original, fileCopy],
+      resolutions: { [original.competition.id]: 'replace' },
+    });
+
+    expect(repository.listCompetitions().map(row => row.participantCount)).toEqual([2, 1]);
+  });
+
+  test('only one version offers to replace the stored copy', async () => {
+    const { repository, original, fileCopy } = await createVersions();
+    fileCopy.competition.name = 'May Medal';
+    const competitions = [original, fileCopy];
+
+    const results = competitions.map(data => repository.compareWithStored({ data, competitions }));
+
+    expect(results.map(({ status }) => status)).toEqual(['different', 'new']);
+  });
+});
+
+test('a competition with Keep mine is not read again by the import', async () => {
+  const database = await seedFullCompetition();
+  const text = createBackupText(database);
+  const executeSql = jest.spyOn(database.connection, 'executeSql');
+
+  importBackupText(database, text, { [database.competitionId]: 'keepMine' });
+
+  expect(executeSql.mock.calls.map(([sql]) => sql.split(' ')[0])).toEqual(['BEGIN', 'COMMIT']);
 });
 
 test('a record id that another competition uses refuses the whole import', async () => {

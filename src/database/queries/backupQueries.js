@@ -5,18 +5,28 @@ export const exportCompetitions = (connection, { competitionIds }) =>
   competitionIds.map(competitionId => getCompetitionData(connection, { competitionId }));
 
 /**
+ * Returns the one of a backup's `versions` of an event that `storedData` is compared with: that with
+ * its id, else that with its content, else the first one whose own id is not in `storedIds`. With
+ * two, Replace for one would delete what the other reports as kept.
+ */
+const findCounterpart = (storedData, versions, storedIds) =>
+  versions.find(({ competition }) => competition.id === storedData.competition.id) ??
+  versions.find(version => findDifferences(storedData, version) === null) ??
+  versions.find(({ competition }) => !storedIds.includes(competition.id)) ??
+  versions[0];
+
+/**
  * Compares `data`, one of a backup's `competitions`, with the stored versions of the same event.
  * `status` is "new" without any, and "unchanged" when one has the same content. Otherwise it is
  * "different", with the `differences` from the `storedVersion` that Replace would delete.
  */
 export const compareWithStored = (connection, { data, competitions }) => {
   const { id, originId } = data.competition;
-  // A stored copy that has its own entry in the backup is compared with that entry.
-  const hasOtherEntry = stored =>
-    stored.id !== id && competitions.some(other => other.competition.id === stored.id);
-  const comparisons = listStoredVersions(connection, { id, originId })
-    .filter(stored => !hasOtherEntry(stored))
-    .map(stored => getCompetitionData(connection, { competitionId: stored.id }))
+  const versions = competitions.filter(({ competition }) => competition.originId === originId);
+  const storedIds = listStoredVersions(connection, { id, originId }).map(stored => stored.id);
+  const comparisons = storedIds
+    .map(competitionId => getCompetitionData(connection, { competitionId }))
+    .filter(storedData => findCounterpart(storedData, versions, storedIds).competition.id === id)
     .map(storedData => ({
       storedVersion: summarizeVersion(storedData),
       differences: findDifferences(storedData, data),

@@ -32,11 +32,12 @@ const insertCompetitionData = (connection, data) => {
 /**
  * Imports the `competitions` of a backup, and returns how many were written. For one
  * that differs from the stored version, `resolutions` maps its id to "replace", "keepBoth" or, by
- * default, "keepMine".
+ * default, "keepMine". One with an explicit "keepMine" is skipped without a comparison.
  */
 export const importCompetitions = (connection, { competitions, resolutions = {} }) => {
-  competitions.forEach(createConsistencyCheck());
-  const entries = competitions.map(data => ({
+  const candidates = competitions.filter(data => resolutions[data.competition.id] !== 'keepMine');
+  candidates.forEach(createConsistencyCheck());
+  const entries = candidates.map(data => ({
     data,
     ...compareWithStored(connection, { data, competitions }),
   }));

@@ -36,6 +36,15 @@ test.each([
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
 
+test('Hand over labels a kept copy among the earlier competitions', async () => {
+  await renderApp({ database: await seedKeptCopy() });
+  await runAction(() => fireEvent.press(listCards()[0]));
+
+  await pressControls('Menu', 'Hand over');
+
+  expect(screen.getByRole('checkbox', { name: 'Spring Cup' })).toHaveTextContent(/Imported copy/);
+});
+
 describe('after the original is deleted, its next file', () => {
   beforeEach(async () => {
     const database = await seedKeptCopy();

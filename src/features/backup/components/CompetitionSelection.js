@@ -1,3 +1,4 @@
+import { xor } from 'es-toolkit/array';
 import { memo, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -10,16 +11,20 @@ import IconText from '../../../components/text/IconText';
 import { MAX_BACKUP_MEGABYTES } from '../../../domain/backup/backupFile';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
+import { joinDetails } from '../../core/labels';
 import { showToast } from '../../core/toastSlice';
 import { shareBackup } from '../shareThunks';
 
 const CompetitionChoice = memo(({ competition, isSelected, onToggle }) => {
-  const { formatDate } = useLocale();
+  const { t, formatDate } = useLocale();
   return (
     <ChoiceCard
       role="checkbox"
       label={competition.name}
-      detail={formatDate(competition.date)}
+      detail={joinDetails(
+        formatDate(competition.date),
+        Boolean(competition.isImportedCopy) && t('competition.importedCopy'),
+      )}
       isSelected={isSelected}
       onPress={() => onToggle(competition.id)}
     />
@@ -37,11 +42,7 @@ const CompetitionSelection = ({ competitions, requiredIds = [], fileTitle, child
   const isAllSelected = selectedIds.length === competitions.length;
   const sharedIds = [...requiredIds, ...selectedIds];
 
-  const handleToggle = useCallback(
-    id =>
-      setSelectedIds(ids => (ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id])),
-    [],
-  );
+  const handleToggle = useCallback(id => setSelectedIds(ids => xor(ids, [id])), []);
 
   const handleShare = async () => {
     const outcome = await dispatch(shareBackup({ competitionIds: sharedIds, title: fileTitle }));

@@ -25,9 +25,7 @@ const sortEntries = entries =>
 const INITIAL_CARD_COUNT = 6;
 
 const createDefaultResolutions = rows =>
-  Object.fromEntries(
-    rows.filter(row => row.status === 'different').map(row => [row.id, 'keepMine']),
-  );
+  Object.fromEntries(rows.filter(row => row.status !== 'new').map(row => [row.id, 'keepMine']));
 
 /** Lists what `backup`, a result of readBackup, holds, and imports it on confirmation. */
 const ImportPreview = ({ backup, onDone }) => {
