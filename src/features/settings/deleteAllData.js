@@ -1,12 +1,12 @@
 import { loadCompetitionList } from '../competition/competitionListSlice';
 import { createWriteThunk } from '../core/createWriteThunk';
 import { logUnexpectedError } from '../core/errors';
+import { runWithProgress } from '../core/progressSlice';
 import { clearToasts, showToast } from '../core/toastSlice';
 
 const deleteAllCompetitions = createWriteThunk('deleteAllCompetitions');
 
-/** Deletes every record and pending Undo, and keeps the settings. Returns whether it did. */
-export const deleteAllData =
+const deleteAndCompact =
   () =>
   (dispatch, _getState, { repository, services, i18n }) => {
     if (!dispatch(deleteAllCompetitions()).isSaved) {
@@ -23,3 +23,9 @@ export const deleteAllData =
     }
     return true;
   };
+
+/** Deletes every record and pending Undo, and keeps the settings. Resolves to whether it did. */
+export const deleteAllData =
+  () =>
+  (dispatch, _getState, { i18n }) =>
+    dispatch(runWithProgress(i18n.t('settings.deleting'), deleteAndCompact()));

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { dumpTables, seedFullCompetition } from '../../support/backupFixtures';
 import { expectLoggedErrors } from '../../support/loggedErrors';
 import { fillField, getControl, pressControls, renderHub, swipeRow } from '../../support/renderApp';
@@ -53,6 +53,20 @@ test('every record is deleted', async () => {
 
   expect(screen.getByText('No competitions yet')).toBeOnTheScreen();
   expect(Object.values(dumpTables(database)).flat()).toEqual([]);
+});
+
+test('a progress dialog appears before the deletion starts', async () => {
+  const database = await seedCompetition();
+  await renderSettings({ database });
+  await pressControls('Delete all data');
+  await fillField('Type DELETE to confirm', 'DELETE');
+
+  await act(async () => {
+    fireEvent.press(getControl('Delete'));
+  });
+
+  expect(screen.getByText('Deleting…')).toBeOnTheScreen();
+  expect(database.repository.listCompetitions()).toHaveLength(1);
 });
 
 test('no deleted text stays in the database file', async () => {

@@ -18,9 +18,9 @@ const SettingsScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
-  const handleDeleteAll = () => {
+  const handleDeleteAll = async () => {
     setIsConfirmingDelete(false);
-    if (dispatch(deleteAllData())) {
+    if (await dispatch(deleteAllData())) {
       navigation.popTo('CompetitionList');
     }
   };
