@@ -34,6 +34,7 @@ test.each([
   [{ firstTeeTime: '08:20' }, ['groups', 'meetTime', 'runSheet', 'departures', 'stops']],
   [{ firstTeeTime: '08:20', meetTime: null }, ['groups', 'runSheet', 'departures', 'stops']],
   [{ firstTeeTime: null }, ['groups']],
+  [{ meetTime: '07:00' }, ['runSheet', 'departures', 'stops']],
 ])('the dependents of %j are %j', async (changes, expected) => {
   expect(listDependentKeys(await seedSchedule(), changes)).toEqual(expected);
 });
@@ -42,7 +43,7 @@ test('a competition with only a date and a first tee time has no dependents', as
   expect(listDependentKeys(await seedCompetition(), POSTPONEMENT)).toEqual([]);
 });
 
-test.each(DEPENDENT_KEYS)('%s moves without the other dependents', async key => {
+test.each(Object.keys(POSTPONED_VALUES))('%s moves without the other dependents', async key => {
   const database = await seedSchedule();
   const expected = { ...getDependentValues(database.getData()), [key]: POSTPONED_VALUES[key] };
   expect(applyChanges(database, POSTPONEMENT, [key])).toEqual(expected);
@@ -62,6 +63,46 @@ test('cars and check-in follow a meeting time from the same form', async () => {
     departures: ['06:10'],
     stops: ['06:25', null],
   });
+});
+
+test.each(['08:00', null])(
+  'with the first tee time %s, cars and check-in follow a new meeting time alone',
+  async firstTeeTime => {
+    const values = applyChanges(await seedSchedule({ firstTeeTime }), { meetTime: '07:00' });
+
+    expect(values).toMatchObject({
+      runSheet: ['07:00', '08:00'],
+      departures: ['05:30'],
+      stops: ['05:45', null],
+    });
+  },
+);
+
+test('a run sheet item after the meeting does not end up before it', async () => {
+  const database = await seedSchedule();
+  database.write('addRunSheetItems', { valuesList: [{ time: '07:40', title: 'Briefing' }] });
+
+  const values = applyChanges(database, { firstTeeTime: '08:10', meetTime: '08:00' });
+
+  expect(values.runSheet).toEqual(['08:00', '08:00', '08:10']);
+});
+
+test.each([
+  ['a postponement', '2027-05-22', false],
+  ['a correction to today', TODAY, true],
+])('after %s to %s, hasArrived is %s', async (_description, date, expected) => {
+  const database = await seedSchedule({ date: '2027-03-31', replyDeadline: null });
+  database.write('setArrival', { id: database.getId('Ann'), hasArrived: true });
+
+  applyChanges(database, { date });
+
+  expect(database.getData().participants[0].hasArrived).toBe(expected);
+});
+
+test('with a date in the past, the deadline and the tasks keep their distance', async () => {
+  const values = applyChanges(await seedSchedule(), { date: '2026-05-15' });
+
+  expect(values).toMatchObject({ replyDeadline: '2026-04-20', tasks: ['2026-05-01'] });
 });
 
 test('a time that would cross midnight stays', async () => {

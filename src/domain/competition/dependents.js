@@ -1,14 +1,13 @@
-// A "dependent" is a kind of date or time that can follow a schedule change (see scheduleChange.js).
+// A "dependent" is a kind of value that can follow a schedule change (see scheduleChange.js).
 import { partition } from 'es-toolkit/array';
 import {
-  addDaysToDate,
   addMinutesToTime,
   countDaysBetween,
   isLaterTime,
   toMinuteOfDay,
 } from '../../utils/dateTime';
 import { assertStartsAllowed, hasNewSchedule, recalculateStarts } from '../groups/startTimes';
-import { rescheduleTask } from '../schedule/tasks';
+import { rescheduleDueDate, rescheduleTask } from '../schedule/tasks';
 import { listRecords } from './competitionData';
 
 const isEdited = ({ initialValues, data }, field) =>
@@ -24,6 +23,9 @@ const hasNewDate = ({ previous, data }) => data.competition.date !== previous.da
 
 const hasNewFirstTeeTime = change => countShiftMinutes(change, 'firstTeeTime') !== 0;
 
+const hasNewTime = change =>
+  hasNewFirstTeeTime(change) || countShiftMinutes(change, 'meetTime') !== 0;
+
 const shiftWithFirstTee = (time, change) =>
   time && addMinutesToTime(time, countShiftMinutes(change, 'firstTeeTime'));
 
@@ -35,18 +37,25 @@ const shiftWithMeeting = (time, change) => {
     : time && addMinutesToTime(time, minuteCount);
 };
 
+/** Items up to the meeting follow it. Later ones follow the first tee, but never precede the meeting. */
 const shiftRunSheetTime = (time, change) => {
   const { meetTime, firstTeeTime } = change.previous;
-  const isUpToMeeting = time < firstTeeTime && !isLaterTime(time, meetTime);
-  return isUpToMeeting ? shiftWithMeeting(time, change) : shiftWithFirstTee(time, change);
+  const isDuringPlay = firstTeeTime !== null && time >= firstTeeTime;
+  const shiftedTime = shiftWithFirstTee(time, change);
+  if (isDuringPlay || countShiftMinutes(change, 'meetTime') === 0) {
+    return shiftedTime;
+  }
+  if (time <= meetTime) {
+    return shiftWithMeeting(time, change);
+  }
+  const nextMeetTime = change.data.competition.meetTime;
+  return isLaterTime(nextMeetTime, shiftedTime) ? nextMeetTime : shiftedTime;
 };
 
-/** Keeps the deadline's distance from the date, within the days from `today` to that date. */
+/** Keeps the deadline's distance from the date. One after the date moves to the date itself. */
 const shiftReplyDeadline = ({ previous, data, today }) => {
-  const { date } = data.competition;
   const dayOffset = Math.min(countDaysBetween(previous.date, previous.replyDeadline), 0);
-  const deadline = addDaysToDate(date, dayOffset);
-  return deadline < today && today <= date ? today : deadline;
+  return rescheduleDueDate(dayOffset, data.competition.date, today);
 };
 
 /**
@@ -77,6 +86,13 @@ const DEPENDENTS = {
             today,
           }),
   },
+  arrivals: {
+    table: 'participants',
+    field: 'hasArrived',
+    // A date up to today is a correction, and not a postponement.
+    isAffected: change => hasNewDate(change) && change.data.competition.date > change.today,
+    shiftFields: () => ({ hasArrived: false }),
+  },
   groups: {
     table: 'groups',
     field: 'startTime',
@@ -94,19 +110,19 @@ const DEPENDENTS = {
   runSheet: {
     table: 'runSheetItems',
     field: 'time',
-    isAffected: hasNewFirstTeeTime,
+    isAffected: hasNewTime,
     shiftFields: ({ time }, change) => ({ time: shiftRunSheetTime(time, change) }),
   },
   departures: {
     table: 'cars',
     field: 'departTime',
-    isAffected: hasNewFirstTeeTime,
+    isAffected: hasNewTime,
     shiftFields: ({ departTime }, change) => ({ departTime: shiftWithMeeting(departTime, change) }),
   },
   stops: {
     table: 'carPassengers',
     field: 'pickupTime',
-    isAffected: hasNewFirstTeeTime,
+    isAffected: hasNewTime,
     shiftFields: ({ pickupTime }, change) => ({ pickupTime: shiftWithMeeting(pickupTime, change) }),
   },
 };
@@ -135,6 +151,11 @@ export const listDependents = change =>
   DEPENDENT_KEYS.filter(key => DEPENDENTS[key].isAffected(change))
     .map(key => describeDependent(key, change))
     .filter(({ shifts, skippedShifts }) => shifts.length + skippedShifts.length > 0);
+
+/** Whether `change` would have moved a group's start time, had the organiser not set it by hand. */
+export const hasKeptStartTimes = change =>
+  DEPENDENTS.groups.isAffected(change) &&
+  change.data.groups.some(group => group.isStartTimeOverridden);
 
 /**
  * Returns the competition data after `change`, in which the dependents `dependentKeys` have

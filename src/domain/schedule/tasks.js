@@ -22,17 +22,23 @@ const NO_DUE_DATE_KEY = '9999-99-99';
 export const isTaskOverdue = ({ done, dueDate }, today) =>
   !done && dueDate !== null && dueDate < today;
 
-/** A due date before `today` becomes `today`. `dueDayOffset` keeps the intended distance. */
-const calculateDueFields = (dueDayOffset, competitionDate, today) => {
-  const dueDate = addDaysToDate(competitionDate, dueDayOffset);
-  return { dueDate: dueDate < today ? today : dueDate, dueDayOffset };
+const clampToToday = (date, today) => (date < today ? today : date);
+
+/**
+ * Returns the date `dayOffset` days from a competition's `nextDate`. It is not before `today`,
+ * unless `nextDate` is.
+ */
+export const rescheduleDueDate = (dayOffset, nextDate, today) => {
+  const dueDate = addDaysToDate(nextDate, dayOffset);
+  return nextDate < today ? dueDate : clampToToday(dueDate, today);
 };
 
 /** Returns the fields of the starter task `starterKey`, except its title. */
-export const planStarterTask = (starterKey, competitionDate, today) => ({
-  starterKey,
-  ...calculateDueFields(STARTER_TASK_OFFSETS[starterKey], competitionDate, today),
-});
+export const planStarterTask = (starterKey, competitionDate, today) => {
+  const dueDayOffset = STARTER_TASK_OFFSETS[starterKey];
+  const dueDate = clampToToday(addDaysToDate(competitionDate, dueDayOffset), today);
+  return { starterKey, dueDate, dueDayOffset };
+};
 
 /**
  * Lists the keys of the starter tasks that `tasks` lacks. A typed task counts as a starter task
@@ -53,7 +59,7 @@ export const rescheduleTask = (task, { previousDate, nextDate, today }) => {
     return task;
   }
   const dueDayOffset = task.dueDayOffset ?? countDaysBetween(previousDate, task.dueDate);
-  return { ...task, ...calculateDueFields(dueDayOffset, nextDate, today) };
+  return { ...task, dueDate: rescheduleDueDate(dueDayOffset, nextDate, today), dueDayOffset };
 };
 
 /** Tasks without a due date come last. */

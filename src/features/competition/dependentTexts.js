@@ -14,12 +14,15 @@ const NAME_GETTERS = {
     participants.find(({ id }) => id === seat.participantId).name,
 };
 
-const formatShift = (locale, key, { before, after }, { firstTeeTime }) => {
-  const { t, formatDate, formatShortDate, formatTime } = locale;
-  if (DATE_KEYS.includes(key)) {
-    const isSameYear = before.slice(0, 4) === after.slice(0, 4);
-    return [before, after].map(isSameYear ? formatShortDate : formatDate).join(' → ');
-  }
+/** Two dates that do not fit on one line get a line each, so that neither wraps in its middle. */
+const formatDateShift = ({ formatDate, formatShortDate }, { before, after }, isLargeText) => {
+  const isSameYear = before.slice(0, 4) === after.slice(0, 4);
+  return [before, after]
+    .map(isSameYear ? formatShortDate : formatDate)
+    .join(isSameYear && !isLargeText ? ' → ' : '\n→ ');
+};
+
+const formatTimeShift = ({ t, formatTime }, { before, after }, { firstTeeTime }) => {
   const missingTimeText = firstTeeTime === null ? t('common.timeNotSet') : t('reschedule.nextDay');
   return `${formatTime(before)} → ${formatTime(after) ?? missingTimeText}`;
 };
@@ -35,11 +38,16 @@ export const formatFirstLines = (t, items, maxLineCount, formatItem) => {
 };
 
 /** Returns the old and new values of a result of listDependents. */
-export const describeShifts = (locale, { key, shifts }, data) => {
+export const describeShifts = (locale, { key, shifts }, { data, isLargeText }) => {
   const { t } = locale;
+  if (key === 'arrivals') {
+    return t('reschedule.clearedArrivals', { count: shifts.length });
+  }
   return formatFirstLines(t, shifts, MAX_LINE_COUNT, shift => {
     const name = NAME_GETTERS[key]?.(shift.record, t, data);
-    const value = formatShift(locale, key, shift, data.competition);
+    const value = DATE_KEYS.includes(key)
+      ? formatDateShift(locale, shift, isLargeText)
+      : formatTimeShift(locale, shift, data.competition);
     if (key === 'tasks') {
       // A title and two dates do not fit on one line.
       return `${name}\n${value}`;

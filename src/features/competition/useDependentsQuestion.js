@@ -16,7 +16,7 @@ export const useDependentsQuestion = () => {
       return write([]);
     }
     const dependentKeys = await new Promise(resolve =>
-      setQuestion({ dependents, data: change.data, resolve }),
+      setQuestion({ dependents, change, resolve }),
     );
     setQuestion(null);
     return dependentKeys === null ? { isSaved: false } : write(dependentKeys);
@@ -25,7 +25,7 @@ export const useDependentsQuestion = () => {
   const dependentsPanel = question && (
     <DependentsPanel
       dependents={question.dependents}
-      data={question.data}
+      change={question.change}
       onConfirm={question.resolve}
       onDismiss={() => question.resolve(null)}
     />

@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { calculateAccounts } from '../../../src/domain/accounts/accounts';
 import {
   fillField,
@@ -32,6 +33,16 @@ describe('shifts', () => {
       meetTime: '07:50',
       runSheet: ['07:50', '08:20'],
     });
+  });
+
+  test('show dates of different years on a line each', async () => {
+    await openDuplicateForm(await seedSchedule());
+
+    await pressControls('Save');
+
+    expect(screen.getByText(/18 Apr 2028/).props.children).toBe(
+      'Tue 20 Apr 2027\n→ Tue 18 Apr 2028',
+    );
   });
 
   test('leave an unticked deadline blank', async () => {

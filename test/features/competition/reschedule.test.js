@@ -41,6 +41,28 @@ test('the question names a time that would cross midnight', async () => {
   expect(screen.getByText(/cross midnight.*Car 1: 06:00/s)).toBeOnTheScreen();
 });
 
+test('the question says that start times stay when all of them were set by hand', async () => {
+  const database = await seedSchedule();
+  database.overrideStart(1, { startTime: '08:03' });
+  await renderApp({ database });
+  await pressControls('Spring Cup');
+
+  await saveDetail('First tee time', '08:20');
+
+  expect(screen.getByText(/^Start times that you set by hand stay/)).toBeOnTheScreen();
+});
+
+test('a postponement offers to clear the arrivals', async () => {
+  const database = await seedSchedule();
+  database.write('setArrival', { id: database.getId('Ann'), hasArrived: true });
+  await renderApp({ database });
+  await pressControls('Spring Cup');
+
+  await saveDetail('Date', '2027-05-22');
+
+  expect(getControl('Check-in')).toHaveTextContent(/1 arrived → 0/);
+});
+
 test('an unticked dependent stays', async () => {
   const { getData } = await renderSchedule();
   await saveDetail('First tee time', '08:20');

@@ -6,15 +6,19 @@ import ChoiceRow from '../../../components/controls/ChoiceRow';
 import DividedCard from '../../../components/list/DividedCard';
 import BottomPanel from '../../../components/overlay/BottomPanel';
 import AppText from '../../../components/text/AppText';
+import { hasKeptStartTimes } from '../../../domain/competition/dependents';
 import { hasLateDeadline } from '../../../domain/records/competition';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
 import { describeShifts, listSkippedLines } from '../dependentTexts';
 
-/** Asks which of `dependents` follow a schedule change. `data` is that of the change. */
-const DependentsPanel = ({ dependents, data, onConfirm, onDismiss }) => {
+/** Asks which of `dependents` follow the schedule `change`. */
+const DependentsPanel = ({ dependents, change, onConfirm, onDismiss }) => {
   const locale = useLocale();
   const { t } = locale;
+  const isLargeText = useIsLargeText();
+  const { data } = change;
   const choices = dependents.filter(({ shifts }) => shifts.length > 0);
   const offeredKeys = choices.map(({ key }) => key);
   const [selectedKeys, setSelectedKeys] = useState(offeredKeys);
@@ -54,19 +58,18 @@ const DependentsPanel = ({ dependents, data, onConfirm, onDismiss }) => {
                 key={dependent.key}
                 role="checkbox"
                 label={t(`reschedule.dependents.${dependent.key}`)}
-                detail={describeShifts(locale, dependent, data)}
+                detail={describeShifts(locale, dependent, { data, isLargeText })}
                 isSelected={selectedKeys.includes(dependent.key)}
                 onPress={() => setSelectedKeys(keys => xor(keys, [dependent.key]))}
               />
             ))}
           </DividedCard>
         )}
-        {offeredKeys.includes('groups') &&
-          data.groups.some(group => group.isStartTimeOverridden) && (
-            <AppText variant="detail" color="secondaryText">
-              {t('reschedule.overridesStay')}
-            </AppText>
-          )}
+        {hasKeptStartTimes(change) && (
+          <AppText variant="detail" color="secondaryText">
+            {t('reschedule.overridesStay')}
+          </AppText>
+        )}
       </ScrollView>
     </BottomPanel>
   );
