@@ -37,7 +37,7 @@ export const groupWrites = {
       values: {
         startFormat: 'named_tees',
         teeNames: 'East, West',
-        overrides: groups.map(({ id }) => ({ groupId: id, startTime: '0807', tee: 'West' })),
+        overrides: groups.map(({ id }) => ({ groupId: id, startTime: '08:07', tee: 'West' })),
       },
     }),
     arbitrary: fc.record({
