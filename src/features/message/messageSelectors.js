@@ -6,6 +6,7 @@ import { getSendStatus } from '../../domain/messages/sendStatus';
 import { buildSnapshot } from '../../domain/messages/sentSnapshot';
 import { isOutdated, parseVersion } from '../../domain/messages/sentVersions';
 import { buildPrizeViews } from '../../domain/prizes/prizes';
+import { TRACKED_MESSAGE_TYPES } from '../../domain/records/sentSnapshot';
 import { indexBy } from '../../utils/collections';
 import { createListSelector } from '../core/createListSelector';
 import {
@@ -71,6 +72,10 @@ export const selectUnconfirmedVersions = createListSelector(
 
 /** The version to ask about first: marking it as sent also settles the ones that it replaces. */
 export const selectLatestUnconfirmedVersion = state => selectUnconfirmedVersions(state).at(-1);
+
+/** selectLatestUnconfirmedVersion, for the screen of a `messageType` whose versions are kept. */
+export const selectQuestionedVersion = (state, messageType) =>
+  TRACKED_MESSAGE_TYPES.includes(messageType) ? selectLatestUnconfirmedVersion(state) : undefined;
 
 /** Everything that messages and their recipients are derived from. */
 export const selectMessageSource = createSelector(

@@ -12,7 +12,7 @@ import MessageSuggestion from './MessageSuggestion';
 import MessageText from './MessageText';
 
 /** The body and footer of the screen while there are unsent changes. */
-const ChangeNotice = ({ typePicker }) => {
+const ChangeNotice = ({ topControls }) => {
   const { t } = useLocale();
 
   const [tab, setTab] = useState('text');
@@ -20,7 +20,7 @@ const ChangeNotice = ({ typePicker }) => {
 
   const controls = (
     <ListControls>
-      {typePicker}
+      {topControls}
       <View style={styles.tabs}>
         <SegmentedControl
           options={[

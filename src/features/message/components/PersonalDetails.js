@@ -6,11 +6,11 @@ import MessageSuggestion from './MessageSuggestion';
 import MessageText from './MessageText';
 
 /** The body and footer of the screen for the full details to the newcomer `personId`. */
-const PersonalDetails = ({ personId, typePicker }) => {
+const PersonalDetails = ({ personId, topControls }) => {
   const message = useMessage('personal_details', personId);
   const header = (
     <>
-      <ListControls>{typePicker}</ListControls>
+      <ListControls>{topControls}</ListControls>
       <MessageSuggestion message={message} />
     </>
   );

@@ -9,14 +9,14 @@ import SectionToggles from './SectionToggles';
 import SignUpListButton from './SignUpListButton';
 
 /** The body and footer of the screen for a `messageType` that does not depend on earlier sends. */
-const StandardMessage = ({ messageType, typePicker }) => {
+const StandardMessage = ({ messageType, topControls }) => {
   const dispatch = useDispatch();
   const message = useMessage(messageType);
 
   const header = (
     <>
       <ListControls>
-        {typePicker}
+        {topControls}
         {message.availableSections.length > 0 && (
           <SectionToggles
             sections={message.availableSections}

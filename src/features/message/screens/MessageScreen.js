@@ -1,12 +1,20 @@
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import Screen from '../../../components/layout/Screen';
 import { useLocale } from '../../../i18n/locale';
+import { spacing } from '../../../theme/tokens';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
 import ChangeNotice from '../components/ChangeNotice';
 import MessageTypePicker from '../components/MessageTypePicker';
 import NoChangeNotice from '../components/NoChangeNotice';
 import PersonalDetails from '../components/PersonalDetails';
+import SentQuestion from '../components/SentQuestion';
 import StandardMessage from '../components/StandardMessage';
-import { selectSendStatus, selectUnconfirmedVersions } from '../messageSelectors';
+import {
+  selectQuestionedVersion,
+  selectSendStatus,
+  selectUnconfirmedVersions,
+} from '../messageSelectors';
 
 /**
  * The route parameter `messageType` is a key of MESSAGE_DEFINITIONS. The type personal_details is for
@@ -27,6 +35,9 @@ const MessageScreen = ({ navigation, route }) => {
   const personId = personIds.includes(requestedId) ? requestedId : personIds[0];
   const messageType = isPersonal && !personId ? 'change_notice' : requestedType;
 
+  const version = useSelector(state => selectQuestionedVersion(state, messageType));
+  const isLargeText = useIsLargeText();
+
   const renderBody = () => {
     const typePicker = (
       <MessageTypePicker
@@ -35,16 +46,22 @@ const MessageScreen = ({ navigation, route }) => {
         onChange={navigation.setParams}
       />
     );
+    const topControls = (
+      <>
+        {isLargeText && version && <SentQuestion version={version} style={styles.question} />}
+        {typePicker}
+      </>
+    );
     if (personId) {
-      return <PersonalDetails key={personId} personId={personId} typePicker={typePicker} />;
+      return <PersonalDetails key={personId} personId={personId} topControls={topControls} />;
     }
     if (messageType !== 'change_notice') {
       return (
-        <StandardMessage key={messageType} messageType={messageType} typePicker={typePicker} />
+        <StandardMessage key={messageType} messageType={messageType} topControls={topControls} />
       );
     }
     return changes && !hasOutdatedVersion ? (
-      <ChangeNotice typePicker={typePicker} />
+      <ChangeNotice topControls={topControls} />
     ) : (
       <>
         {typePicker}
@@ -65,5 +82,9 @@ const MessageScreen = ({ navigation, route }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  question: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+});
 
 export default MessageScreen;
