@@ -6,13 +6,12 @@ import { isWaiting } from '../domain/participants/attendance';
 import { changeCustomValues, findFieldByName } from '../domain/participants/customValues';
 import { customValueField } from '../domain/records/customField';
 import { participantSchema } from '../domain/records/participant';
-import RefusalError from '../domain/rules/RefusalError';
 import { indexBy } from '../utils/collections';
 import { releaseAbsentParticipants } from './assignmentRules';
 import { ensureCustomFields } from './customFieldRecords';
-import { validateValues } from './records';
+import { requireRecords, validateValues } from './records';
 import { updateSeatsAfterEdit } from './seatRecords';
-import { selectRecords, upsertRecords } from './statements';
+import { upsertRecords } from './statements';
 
 const listFilledEntries = (entries = []) => entries.filter(([, value]) => value?.trim());
 
@@ -88,13 +87,11 @@ export const buildParticipants = (connection, competitionId, edits) => {
 
 /** Applies `updates`, each `{ id, values }`, where `values` (see buildParticipants) can be partial. */
 export const updateParticipants = (connection, competitionId, updates) => {
+  const ids = updates.map(({ id }) => id);
   const participantsById = indexBy(
-    selectRecords(connection, 'participants', { competitionId, id: updates.map(({ id }) => id) }),
+    requireRecords(connection, 'participants', competitionId, ids),
     'id',
   );
-  if (updates.some(({ id }) => !participantsById.has(id))) {
-    throw new RefusalError('RECORD_NOT_FOUND', { table: 'participants' });
-  }
   const edits = updates.map(({ id, values }) => ({
     participant: participantsById.get(id),
     values,

@@ -1,32 +1,30 @@
 // Every write to a payment reads fee statuses (see listFeeStatuses), changes them and stores them.
 import { compact, partition } from 'es-toolkit/array';
 import { listFeeStatuses } from '../domain/accounts/fees';
-import RefusalError from '../domain/rules/RefusalError';
 import { indexBy } from '../utils/collections';
-import { appendRecords, requireCompetition, requireRecord } from './records';
+import { appendRecords, requireCompetition, requireRecord, requireRecords } from './records';
 import { deleteRecords, selectRecords, upsertRecords } from './statements';
 
-const readFeeStatuses = (connection, competitionId, participantIds, payments) =>
+/** Returns the fee statuses of the participants `ids`. */
+export const requireFeeStatuses = (connection, competitionId, ids) =>
   listFeeStatuses({
     competition: requireCompetition(connection, competitionId),
-    participants: selectRecords(connection, 'participants', { competitionId, id: participantIds }),
-    payments,
+    participants: requireRecords(connection, 'participants', competitionId, ids),
+    payments: selectRecords(connection, 'payments', { competitionId, participantId: ids }),
   });
-
-/** Returns the fee statuses of the participants `ids`. */
-export const requireFeeStatuses = (connection, competitionId, ids) => {
-  const payments = selectRecords(connection, 'payments', { competitionId, participantId: ids });
-  const statuses = readFeeStatuses(connection, competitionId, ids, payments);
-  if (statuses.length < new Set(ids).size) {
-    throw new RefusalError('RECORD_NOT_FOUND', { table: 'participants' });
-  }
-  return statuses;
-};
 
 /** Returns the fee status of the payment `id`, whose payer may have been deleted. */
 export const requirePaymentStatus = (connection, competitionId, id) => {
   const payment = requireRecord(connection, 'payments', { competitionId, id });
-  return readFeeStatuses(connection, competitionId, [payment.participantId], [payment])[0];
+  const [status] = listFeeStatuses({
+    competition: requireCompetition(connection, competitionId),
+    participants: selectRecords(connection, 'participants', {
+      competitionId,
+      id: payment.participantId,
+    }),
+    payments: [payment],
+  });
+  return status;
 };
 
 const toPaymentValues = status => ({

@@ -23,6 +23,15 @@ export const requireRecord = (connection, table, filter) => {
   return record;
 };
 
+/** Returns the records `ids` of a competition, and refuses an id that it does not have. */
+export const requireRecords = (connection, table, competitionId, ids) => {
+  const records = selectRecords(connection, table, { competitionId, id: ids });
+  if (records.length < new Set(ids).size) {
+    throw new RefusalError('RECORD_NOT_FOUND', { table });
+  }
+  return records;
+};
+
 export const requireCompetition = (connection, competitionId) =>
   requireRecord(connection, 'competitions', { id: competitionId });
 

@@ -27,6 +27,9 @@ export const countDaysBetween = (startDate, endDate) =>
 
 export const toMinuteOfDay = time => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
+/** toMinuteOfDay for sorting, in which a missing `time` comes last. */
+export const toTimeSortKey = time => (time ? toMinuteOfDay(time) : MINUTES_PER_DAY);
+
 /** Returns null when the result is outside 00:00 to 23:59; a time never wraps. */
 export const addMinutesToTime = (time, minuteCount) => {
   const minuteOfDay = toMinuteOfDay(time) + minuteCount;

@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit/math';
-import { isAttending } from '../../domain/participants/attendance';
+import { hasDeclined, isAttending } from '../../domain/participants/attendance';
 import { accountEntrySchema } from '../../domain/records/accountEntry';
 import { broughtForwardSchema } from '../../domain/records/competition';
 import {
@@ -103,7 +103,7 @@ export const setOwnFees = (connection, { competitionId, ids, values }) => {
 export const setCancellationFees = (connection, { competitionId, ids, values }) => {
   const cancellationFeeAmount = validateValues(amountPerPersonSchema, values).amount ?? 0;
   const statuses = requireFeeStatuses(connection, competitionId, ids);
-  const refusedStatus = statuses.find(status => status.attendance !== 'declined');
+  const refusedStatus = statuses.find(status => !hasDeclined(status));
   if (refusedStatus) {
     throw new RefusalError('NOT_DECLINED', { name: refusedStatus.name });
   }

@@ -7,6 +7,7 @@ import {
   appendRecords,
   deleteRecord,
   requireRecord,
+  requireRecords,
   updateRecord,
   validateValues,
 } from '../records';
@@ -79,10 +80,8 @@ export const savePrize = (connection, { competitionId, id, values }) => {
 /** Updates the item and the cost of each prize in `values.items`. */
 export const savePrizeItems = (connection, { competitionId, values }) => {
   const { items } = validateValues(prizeItemsSchema, values);
-  const prizesById = indexBy(selectRecords(connection, 'prizes', { competitionId }), 'id');
-  if (!items.every(item => prizesById.has(item.id))) {
-    throw new RefusalError('RECORD_NOT_FOUND', { table: 'prizes' });
-  }
+  const ids = items.map(({ id }) => id);
+  const prizesById = indexBy(requireRecords(connection, 'prizes', competitionId, ids), 'id');
   upsertRecords(
     connection,
     'prizes',

@@ -1,6 +1,6 @@
 // What each person has paid, owes or gets back.
 import { indexBy } from '../../utils/collections';
-import { isAttending } from '../participants/attendance';
+import { hasDeclined, isAttending } from '../participants/attendance';
 
 /** The competition's field with the fee for each participation. */
 export const FEE_FIELDS = {
@@ -36,7 +36,7 @@ const dividePaidAmount = (paidAmount, feeAmount, maxKeptAmount) => {
 /** The `feeAmount` of someone who does not attend is their cancellation fee, or 0. */
 const calculateFeeStatus = (competition, participant, payment = NO_PAYMENT) => {
   const { id, name, attendance } = participant;
-  const cancellationFeeAmount = attendance === 'declined' ? payment.cancellationFeeAmount : 0;
+  const cancellationFeeAmount = hasDeclined(participant) ? payment.cancellationFeeAmount : 0;
   const feeAmount = isAttending(participant)
     ? (participant.feeAmount ?? getStandardFee(competition, participant))
     : cancellationFeeAmount;

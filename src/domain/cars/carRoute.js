@@ -1,11 +1,9 @@
 import { partition, sortBy } from 'es-toolkit/array';
 import { groupByText } from '../../utils/collections';
+import { toTimeSortKey } from '../../utils/dateTime';
 import { toSearchKey } from '../../utils/text';
 
 const STATION_SUFFIX = /(.)(駅|站|station)$/;
-
-/** Sorts after every HH:mm. */
-const UNKNOWN_TIME = '24:00';
 
 /** toSearchKey that also equates "品川" and "品川駅". */
 export const toPlaceKey = place => toSearchKey(place ?? '').replace(STATION_SUFFIX, '$1');
@@ -44,7 +42,7 @@ export const buildRoute = car => {
       place: car.departPlace,
       people: stops.length > 0 ? departingPeople : [],
     },
-    stops: sortBy(stops, [stop => stop.time ?? UNKNOWN_TIME]),
+    stops: sortBy(stops, [stop => toTimeSortKey(stop.time)]),
   };
 };
 

@@ -27,6 +27,8 @@ export const buildGroupViews = ({ competition, participants, groups, groupMember
   });
 };
 
+export const hasMembers = groupView => groupView.members.length > 0;
+
 export const indexGroupsByParticipantId = groupViews =>
   new Map(groupViews.flatMap(group => group.members.map(({ id }) => [id, group])));
 

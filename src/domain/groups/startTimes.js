@@ -65,15 +65,18 @@ export const assignStart = (competition, group, { startTime, tee }) => {
   };
 };
 
+export const hasTooManyShotgunGroups = ({ competition, groups }) =>
+  competition.startFormat === 'shotgun' &&
+  groups.some(group => group.number > MAX_SHOTGUN_GROUP_COUNT);
+
 /** Refuses a 37th shotgun group and a calculated time past 23:59. */
-export const assertStartsAllowed = ({ startFormat, firstTeeTime }, groups) => {
-  for (const { number, startTime } of groups) {
-    if (startFormat === 'shotgun' && number > MAX_SHOTGUN_GROUP_COUNT) {
-      throw new RefusalError('TOO_MANY_SHOTGUN_GROUPS', { max: MAX_SHOTGUN_GROUP_COUNT });
-    }
-    if (firstTeeTime !== null && startTime === null) {
-      throw new RefusalError('START_TIME_TOO_LATE', { number });
-    }
+export const assertStartsAllowed = (competition, groups) => {
+  if (hasTooManyShotgunGroups({ competition, groups })) {
+    throw new RefusalError('TOO_MANY_SHOTGUN_GROUPS', { max: MAX_SHOTGUN_GROUP_COUNT });
+  }
+  const untimedGroup = groups.find(group => group.startTime === null);
+  if (competition.firstTeeTime !== null && untimedGroup) {
+    throw new RefusalError('START_TIME_TOO_LATE', { number: untimedGroup.number });
   }
 };
 

@@ -1,12 +1,10 @@
 // A "tee" is where a group starts: a hole number in a shotgun start, and otherwise a side, which is
 // "OUT", "IN" or one of the competition's tee names.
 import { difference } from 'es-toolkit/array';
-import { range } from 'es-toolkit/math';
-import { HOLE_COUNT, SIDES } from '../records/group';
+import { HOLES, SIDES } from '../records/group';
 import { parseTeeNames } from './teeNames';
 
 const HOLES_PER_SIDE = 9;
-const HOLES = range(1, HOLE_COUNT + 1);
 
 /** Lists the tees that a group of the competition can have, in the order of sheets and messages. */
 export const listTees = ({ startFormat, teeNames }) => {

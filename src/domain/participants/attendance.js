@@ -1,10 +1,12 @@
 /** Whether `participant` comes at all, and so has messages, a fee, a seat and a check-in row. */
 export const isAttending = participant => participant.attendance === 'attending';
 
+export const hasDeclined = participant => participant.attendance === 'declined';
+
 /** For people who are known to attend, such as those of a sent snapshot. */
 export const includesGolf = ({ participation }) => participation !== 'party_only';
 
-/** Whether `participant` is a player: only players are in groups and take a place. */
+/** Whether `participant` is a player: only players are in groups and count for playerLimit. */
 export const playsGolf = participant => isAttending(participant) && includesGolf(participant);
 
 export const joinsParty = participant =>

@@ -1,8 +1,8 @@
 // The standard prizes that can be added together. Each is identified by a key.
 import { range } from 'es-toolkit/math';
+import { HOLES } from '../records/group';
 import { GROUP_CAPACITY } from '../rules/limits';
 
-const HOLES = range(1, 19);
 const FIRST_EXTRA_PLACE = 4;
 /** Every place up to this one is offered, and every fifth place after it. */
 const LAST_CONSECUTIVE_PLACE = 20;

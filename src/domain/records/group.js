@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit/math';
 import { object } from 'yup';
 import {
   createBooleanField,
@@ -12,6 +13,7 @@ import { MAX_TEE_NAME_LENGTH } from '../groups/teeNames';
 
 export const SIDES = ['OUT', 'IN'];
 export const HOLE_COUNT = 18;
+export const HOLES = range(1, HOLE_COUNT + 1);
 
 export const groupSchema = object({
   startTime: createTimeField(),

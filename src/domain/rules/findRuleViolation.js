@@ -4,7 +4,7 @@ import { groupBy } from 'es-toolkit/array';
 import { toSearchKey } from '../../utils/text';
 import { buildCarViews, listCarOccupantIds } from '../cars/carViews';
 import { needsSeat } from '../cars/seatDemand';
-import { MAX_SHOTGUN_GROUP_COUNT } from '../groups/startTimes';
+import { hasTooManyShotgunGroups } from '../groups/startTimes';
 import { hasUnknownTee } from '../groups/tees';
 import { isAttending, isPartyOnly, isWaiting } from '../participants/attendance';
 import { listUnknownValueKeys } from '../participants/customValues';
@@ -66,10 +66,6 @@ const hasOverfullGroup = ({ groupMembers }) =>
   Object.values(groupBy(groupMembers, member => member.groupId)).some(
     members => members.length > GROUP_CAPACITY,
   );
-
-const hasTooManyShotgunGroups = ({ competition, groups }) =>
-  competition.startFormat === 'shotgun' &&
-  groups.some(group => group.number > MAX_SHOTGUN_GROUP_COUNT);
 
 /** As in SQL, a record with a null among `fields` equals no other. */
 const hasDuplicateValues = (records, fields) =>

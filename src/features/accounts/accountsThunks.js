@@ -1,13 +1,13 @@
 import { sumBy } from 'es-toolkit/math';
 import { joinLines } from '../../utils/plainText';
 import { createDeleteThunk, createSaveThunk, createWriteThunk } from '../core/createWriteThunk';
-import { selectCompetition } from '../core/selectors';
+import { selectCompetition, selectParticipantName } from '../core/selectors';
 import { selectFeeStatus } from './accountsSelectors';
 
 /** Names one of the participants `parameters.ids`, or counts several. */
 const describePeople = ({ t, state, parameters: { ids } }, count = ids.length) =>
   ids.length === 1
-    ? t('accounts.onePerson', { name: selectFeeStatus(state, ids[0]).name })
+    ? t('accounts.onePerson', { name: selectParticipantName(state, ids[0]) })
     : t('accounts.people', { count });
 
 /**

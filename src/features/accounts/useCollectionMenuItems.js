@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { owesMoney } from '../../domain/accounts/fees';
+import { hasDeclined } from '../../domain/participants/attendance';
 import { useLocale } from '../../i18n/locale';
 import { selectParticipants } from '../core/selectors';
 import { selectFeeStatuses } from './accountsSelectors';
@@ -12,9 +13,7 @@ export const useCollectionMenuItems = () => {
   const navigation = useNavigation();
   const { showDeclinedPeopleMenu } = usePaymentMenus();
   const hasDebtors = useSelector(state => selectFeeStatuses(state).some(owesMoney));
-  const hasDeclinedPeople = useSelector(state =>
-    selectParticipants(state).some(({ attendance }) => attendance === 'declined'),
-  );
+  const hasDeclinedPeople = useSelector(state => selectParticipants(state).some(hasDeclined));
 
   return [
     {

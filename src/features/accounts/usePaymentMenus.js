@@ -1,4 +1,4 @@
-import { isAttending } from '../../domain/participants/attendance';
+import { hasDeclined, isAttending } from '../../domain/participants/attendance';
 import { toParticipantOption } from '../core/participantOptions';
 import { selectParticipants } from '../core/selectors';
 import { useMenus } from '../core/useMenus';
@@ -69,7 +69,7 @@ export const createPaymentMenus = ({
         label: t('accounts.editPayment'),
         onPress: () => navigation.navigate('PaymentForm', { id }),
       },
-      status.attendance === 'declined' && {
+      hasDeclined(status) && {
         icon: 'cash-clock',
         label: hasCancellationFee
           ? t('accounts.changeCancellationFee')
@@ -94,7 +94,7 @@ export const createPaymentMenus = ({
     showMenu({
       title: t('accounts.amountForms.cancellationFee.title'),
       items: selectParticipants(getState())
-        .filter(({ attendance }) => attendance === 'declined')
+        .filter(hasDeclined)
         .map(participant => ({
           ...toParticipantOption(getState(), participant),
           onPress: () => openCancellationFeeForm(participant.id),

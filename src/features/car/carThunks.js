@@ -4,7 +4,7 @@ import { getCarName, joinDetails } from '../core/labels';
 import {
   selectCarsByParticipantId,
   selectCarView,
-  selectParticipantsById,
+  selectParticipantName,
   selectUnseatedPlayers,
 } from '../core/selectors';
 
@@ -94,7 +94,7 @@ export const arrangeCars = createWriteThunk('arrangeCars', {
 const setRideValues = createWriteThunk('updateParticipant', {
   isUndoable: true,
   getMessage: ({ t, parameters, state }) =>
-    t('car.movedToNoRide', { name: selectParticipantsById(state).get(parameters.id).name }),
+    t('car.movedToNoRide', { name: selectParticipantName(state, parameters.id) }),
 });
 
 export const returnToNoRide = id => setRideValues({ id, values: { travelsIndependently: false } });

@@ -16,6 +16,15 @@ export const getTeeName = (t, { holeLabel, side }) =>
 export const describeGroupStart = ({ t, formatTime }, groupView) =>
   joinDetails(formatTime(groupView.startTime) ?? t('common.timeNotSet'), getTeeName(t, groupView));
 
+/** Returns the `label` and `detail` of a menu item that stands for `groupView`. */
+export const toGroupOption = (locale, groupView) => ({
+  label: getGroupName(locale.t, groupView),
+  detail: joinDetails(
+    describeGroupStart(locale, groupView),
+    locale.formatList(groupView.members.map(({ name }) => name)),
+  ),
+});
+
 /** Returns null for a participant without a handicap. */
 export const describeHandicap = (t, { handicap }) =>
   handicap === null ? null : t('common.handicapValue', { handicap: formatHandicap(handicap) });

@@ -23,13 +23,15 @@ export const selectGroups = state => state.competitionData.groups;
 export const selectPrizes = state => state.competitionData.prizes;
 export const selectRunSheetItems = state => state.competitionData.runSheetItems;
 export const selectTasks = state => state.competitionData.tasks;
-const selectGroupMembers = state => state.competitionData.groupMembers;
+export const selectGroupMembers = state => state.competitionData.groupMembers;
 const selectCars = state => state.competitionData.cars;
 const selectCarPassengers = state => state.competitionData.carPassengers;
 
 export const selectParticipantsById = createSelector([selectParticipants], participants =>
   indexBy(participants, 'id'),
 );
+
+export const selectParticipantName = (state, id) => selectParticipantsById(state).get(id).name;
 
 export const selectAttendees = createListSelector([selectParticipants], participants =>
   participants.filter(isAttending),

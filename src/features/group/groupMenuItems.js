@@ -1,14 +1,5 @@
 import { hasSameStart } from '../../domain/groups/startEdits';
-import { describeGroupStart, getGroupName, joinDetails } from '../core/labels';
-
-/** Returns the `label` and `detail` of a menu item that stands for `groupView`. */
-export const toGroupOption = (locale, groupView) => ({
-  label: getGroupName(locale.t, groupView),
-  detail: joinDetails(
-    describeGroupStart(locale, groupView),
-    locale.formatList(groupView.members.map(({ name }) => name)),
-  ),
-});
+import { getGroupName, toGroupOption } from '../core/labels';
 
 /** The item that offers the other `groupViews`, and calls `onSwap` with the chosen one. */
 export const getSwapStartsMenuItem = (group, groupViews, { locale, showMenu, onSwap }) => ({

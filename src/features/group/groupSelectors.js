@@ -6,16 +6,14 @@ import { listCountWarnings, listRecordWarnings } from '../../domain/warnings/war
 import { createListSelector } from '../core/createListSelector';
 import {
   selectCompetition,
-  selectCompetitionData,
   selectCustomFields,
+  selectGroupMembers,
   selectGroups,
   selectGroupsByParticipantId,
   selectParticipants,
   selectUngroupedPlayers,
 } from '../core/selectors';
 import { selectPairRules, selectPairRuleViews } from '../pairing/pairingSelectors';
-
-const selectGroupMembers = state => selectCompetitionData(state).groupMembers;
 
 export const selectIsLocked = (state, participantId) =>
   selectGroupsByParticipantId(state).get(participantId)?.lockedIds.includes(participantId) ?? false;

@@ -1,7 +1,7 @@
 import { findNextNumber } from '../../utils/collections';
 import { createDeleteThunk, createWriteThunk } from '../core/createWriteThunk';
 import { getGroupName } from '../core/labels';
-import { selectGroups, selectParticipantsById } from '../core/selectors';
+import { selectGroups, selectParticipantName } from '../core/selectors';
 import { selectIsLocked } from './groupSelectors';
 
 export const addGroup = createWriteThunk('addGroup', {
@@ -38,7 +38,7 @@ export const renumberGroups = createWriteThunk('renumberGroups', {
 export const swapGroupMembers = createWriteThunk('swapGroupMembers', {
   isUndoable: true,
   getMessage: ({ t, formatList, parameters: { participantIds }, previousState }) => {
-    const getName = id => selectParticipantsById(previousState).get(id).name;
+    const getName = id => selectParticipantName(previousState, id);
     const [first, second] = participantIds.map(getName);
     const unlockedNames = participantIds
       .filter(id => selectIsLocked(previousState, id))

@@ -1,6 +1,6 @@
 import { getVacancyBadge } from '../../components/board/getVacancyBadge';
 import { GROUP_CAPACITY } from '../../domain/rules/limits';
-import { describeHandicap, getGroupName } from '../core/labels';
+import { describeHandicap, getGroupName, toGroupOption } from '../core/labels';
 import { toParticipantOption } from '../core/participantOptions';
 import {
   selectGroupsByParticipantId,
@@ -11,7 +11,7 @@ import {
 import { useMenus } from '../core/useMenus';
 import { setMemberLock } from '../pairing/pairingThunks';
 import { getReplacementMenuItem } from '../replacement/getReplacementMenuItem';
-import { getSwapStartsMenuItem, toGroupOption } from './groupMenuItems';
+import { getSwapStartsMenuItem } from './groupMenuItems';
 import { selectIsLocked } from './groupSelectors';
 import {
   deleteGroup,

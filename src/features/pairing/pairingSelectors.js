@@ -3,6 +3,7 @@ import { getRulePair } from '../../domain/records/pairRule';
 import { createListSelector } from '../core/createListSelector';
 import {
   selectCompetitionData,
+  selectCustomFields,
   selectParticipants,
   selectParticipantsById,
 } from '../core/selectors';
@@ -11,7 +12,7 @@ export const selectPairRules = state => selectCompetitionData(state).pairRules;
 
 /** The custom fields that can affect an arrangement, or that did when one was last applied. */
 export const selectGroupingFields = createListSelector(
-  [state => selectCompetitionData(state).customFields, selectParticipants],
+  [selectCustomFields, selectParticipants],
   (fields, participants) =>
     fields.filter(
       field => field.groupingRule !== 'none' || listSharedValues(participants, field).length > 0,

@@ -3,7 +3,7 @@ import { getCarName, getGroupName } from '../core/labels';
 import {
   selectCarsByParticipantId,
   selectGroupsByParticipantId,
-  selectParticipantsById,
+  selectParticipantName,
 } from '../core/selectors';
 
 const MAX_LISTED_NAME_COUNT = 5;
@@ -19,7 +19,7 @@ export const listAssignmentNames = (t, state, id) => {
 export const describeRemovals = ({ t, formatList, previousState, state }, ids) => {
   const removals = ids
     .map(id => ({
-      name: selectParticipantsById(previousState).get(id).name,
+      name: selectParticipantName(previousState, id),
       assignmentNames: difference(
         listAssignmentNames(t, previousState, id),
         listAssignmentNames(t, state, id),

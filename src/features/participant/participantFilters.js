@@ -1,10 +1,15 @@
-import { isAttending, isWaiting, owesReply } from '../../domain/participants/attendance';
+import {
+  hasDeclined,
+  isAttending,
+  isWaiting,
+  owesReply,
+} from '../../domain/participants/attendance';
 
 export const ATTENDANCE_FILTERS = {
   all: () => true,
   attending: isAttending,
   undecided: owesReply,
-  declined: ({ attendance }) => attendance === 'declined',
+  declined: hasDeclined,
   waiting: isWaiting,
 };
 

@@ -3,7 +3,7 @@ import { createWriteThunk } from '../core/createWriteThunk';
 import { getAttendanceLabel, getCarName, getParticipationLabel } from '../core/labels';
 import {
   selectCarsByParticipantId,
-  selectParticipantsById,
+  selectParticipantName,
   selectWaitingPositions,
 } from '../core/selectors';
 import { describeOmittedFields } from '../customField/customFieldLabels';
@@ -34,7 +34,7 @@ export const updateParticipant = createWriteThunk('updateParticipant', {
 const describeWaitingListExits = ({ t, formatList, previousState, state }) => {
   const names = Array.from(selectWaitingPositions(previousState).keys())
     .filter(id => !selectWaitingPositions(state).has(id))
-    .map(id => selectParticipantsById(state).get(id).name);
+    .map(id => selectParticipantName(state, id));
   return names.length > 0 && t('participant.leftWaitingList', { names: formatList(names) });
 };
 
@@ -53,7 +53,7 @@ export const createSelectionThunk = (writeName, getSummary) =>
     isUndoable: true,
     getMessage: context => {
       const { ids } = context.parameters;
-      const { name } = selectParticipantsById(context.state).get(ids[0]);
+      const name = selectParticipantName(context.state, ids[0]);
       return joinLines(
         getSummary({ ...context, count: ids.length, name }),
         describeRemovals(context, ids),
@@ -101,7 +101,7 @@ export const setCustomValue = createSelectionThunk(
 export const moveToWaitingListFront = createWriteThunk('moveToWaitingListFront', {
   isUndoable: true,
   getMessage: ({ t, parameters, state }) =>
-    t('participant.movedToFront', { name: selectParticipantsById(state).get(parameters.id).name }),
+    t('participant.movedToFront', { name: selectParticipantName(state, parameters.id) }),
 });
 
 export const setParticipantOrder = createWriteThunk('setParticipantOrder');

@@ -1,4 +1,4 @@
-import { isAttending } from '../../domain/participants/attendance';
+import { hasDeclined, isAttending } from '../../domain/participants/attendance';
 import { PARTICIPATIONS } from '../../domain/records/participant';
 import { selectFeeStatus } from '../accounts/accountsSelectors';
 import { getParticipationLabel } from '../core/labels';
@@ -42,8 +42,7 @@ export const listPaymentItems = ({ t, people, ids, state, navigation }) => {
       isDisabled: refusedPerson !== undefined,
       detail: refusedPerson && t('refusal.NOT_ATTENDING', { name: refusedPerson.name }),
     },
-    people.every(({ attendance }) => attendance === 'declined') &&
-      toItem('cancellationFee', 'cash-clock'),
+    people.every(hasDeclined) && toItem('cancellationFee', 'cash-clock'),
   ];
 };
 

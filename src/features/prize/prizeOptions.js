@@ -1,3 +1,4 @@
+import { hasMembers } from '../../domain/groups/groupViews';
 import { isAttending } from '../../domain/participants/attendance';
 import { PRIZE_STATUSES } from '../../domain/records/prize';
 import { indexBy } from '../../utils/collections';
@@ -73,9 +74,7 @@ export const listWinnerChoices = (t, state, quantity) => {
   const hasItemForEveryone = attendeeIds.length > 1 && attendeeIds.length <= quantity;
   return [
     ...(hasItemForEveryone ? [everyoneChoice] : []),
-    ...selectGroupViews(state)
-      .filter(group => group.members.length > 0)
-      .flatMap(listGroupChoices),
+    ...selectGroupViews(state).filter(hasMembers).flatMap(listGroupChoices),
     ...personChoices.filter(({ id }) => !groupsByParticipantId.has(id)),
   ];
 };

@@ -5,7 +5,7 @@ import { isPartPaid, isUnpaid } from '../../domain/accounts/fees';
 import { isAttending } from '../../domain/participants/attendance';
 import { sortByReading } from '../../domain/participants/participantOrder';
 import { indexBy } from '../../utils/collections';
-import { selectFeeStatuses } from '../accounts/accountsSelectors';
+import { selectFeeStatuses, selectFeeStatusesById } from '../accounts/accountsSelectors';
 import { createListSelector } from '../core/createListSelector';
 import { selectAttendees, selectGroupsByParticipantId } from '../core/selectors';
 
@@ -24,10 +24,9 @@ const selectSortedPlayerNames = createSelector(
 
 /** Everyone attending, in the reading order of `language`, with their fee status and any `group`. */
 export const selectReceptionRows = createListSelector(
-  [selectSortedPlayerNames, selectAttendees, selectFeeStatuses, selectGroupsByParticipantId],
-  (sortedNames, players, feeStatuses, groupsByParticipantId) => {
+  [selectSortedPlayerNames, selectAttendees, selectFeeStatusesById, selectGroupsByParticipantId],
+  (sortedNames, players, feeStatusesById, groupsByParticipantId) => {
     const playersById = indexBy(players, 'id');
-    const feeStatusesById = indexBy(feeStatuses, 'id');
     return sortedNames.map(({ id }) => {
       const group = groupsByParticipantId.get(id);
       return {

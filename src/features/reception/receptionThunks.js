@@ -1,6 +1,6 @@
 import { createWriteThunk } from '../core/createWriteThunk';
 import { getGroupName } from '../core/labels';
-import { selectGroupsByParticipantId, selectParticipantsById } from '../core/selectors';
+import { selectGroupsByParticipantId, selectParticipantName } from '../core/selectors';
 import { describeRemovals } from '../participant/assignmentLabels';
 
 // The control that was tapped shows the outcome, so these have no toast.
@@ -8,19 +8,17 @@ export const setArrival = createWriteThunk('setArrival');
 export const collectFee = createWriteThunk('settleFee');
 export const setReceptionOrder = createWriteThunk('setReceptionOrder');
 
-const selectName = (state, id) => selectParticipantsById(state).get(id).name;
-
 export const addWalkIn = createWriteThunk('addWalkIn', {
   isUndoable: true,
   getMessage: ({ t, state, result: id }) =>
-    t('reception.walkInAdded', { name: selectName(state, id) }),
+    t('reception.walkInAdded', { name: selectParticipantName(state, id) }),
 });
 
 export const assignWalkIn = createWriteThunk('moveToGroup', {
   isUndoable: true,
   getMessage: ({ t, state, parameters: { participantId } }) =>
     t('reception.walkInAssigned', {
-      name: selectName(state, participantId),
+      name: selectParticipantName(state, participantId),
       group: getGroupName(t, selectGroupsByParticipantId(state).get(participantId)),
     }),
 });
@@ -31,7 +29,7 @@ export const markNoShow = createWriteThunk('markNoShow', {
     const { t, state, parameters } = context;
     return (
       describeRemovals(context, [parameters.id]) ??
-      t('reception.noShowMarked', { name: selectName(state, parameters.id) })
+      t('reception.noShowMarked', { name: selectParticipantName(state, parameters.id) })
     );
   },
 });

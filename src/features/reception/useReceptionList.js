@@ -6,7 +6,7 @@ import { isPartPaid, isUnpaid, owesMoney } from '../../domain/accounts/fees';
 import { isPartyOnly } from '../../domain/participants/attendance';
 import { searchPeople } from '../../domain/participants/personSearch';
 import { useLocale } from '../../i18n/locale';
-import { toMinuteOfDay } from '../../utils/dateTime';
+import { toTimeSortKey } from '../../utils/dateTime';
 import { selectCompetition, selectParticipants } from '../core/selectors';
 import { selectAbsenteeRows, selectReceptionRows } from './receptionSelectors';
 
@@ -21,7 +21,7 @@ const FILTER_PREDICATES = {
 const sortByStartTime = rows =>
   sortBy(rows, [
     ({ player }) => Number(isPartyOnly(player)),
-    ({ group }) => (group?.startTime ? toMinuteOfDay(group.startTime) : Infinity),
+    ({ group }) => toTimeSortKey(group?.startTime),
     ({ group }) => group?.number ?? Infinity,
   ]);
 

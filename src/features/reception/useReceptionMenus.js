@@ -3,12 +3,7 @@ import { owesMoney } from '../../domain/accounts/fees';
 import { GROUP_CAPACITY } from '../../domain/rules/limits';
 import { selectFeeStatus } from '../accounts/accountsSelectors';
 import { createPaymentMenus } from '../accounts/usePaymentMenus';
-import {
-  describeGroupStart,
-  getGroupName,
-  getParticipationLabel,
-  joinDetails,
-} from '../core/labels';
+import { getParticipationLabel, toGroupOption } from '../core/labels';
 import { selectGroups, selectGroupViews, selectUngroupedPlayers } from '../core/selectors';
 import { useMenus } from '../core/useMenus';
 import { selectUsesParticipation } from '../participant/participantSelectors';
@@ -20,7 +15,7 @@ const keepState = () => {};
 
 const createReceptionMenus = context => {
   const { store, locale, showMenu } = context;
-  const { t, formatList } = locale;
+  const { t } = locale;
   const { dispatch, getState } = store;
   const { listPaymentItems } = createPaymentMenus(context);
 
@@ -31,12 +26,8 @@ const createReceptionMenus = context => {
       title: t('reception.chooseGroup', { name }),
       items: [
         ...openGroups.map(group => ({
+          ...toGroupOption(locale, group),
           icon: 'golf',
-          label: getGroupName(t, group),
-          detail: joinDetails(
-            describeGroupStart(locale, group),
-            formatList(group.members.map(member => member.name)),
-          ),
           badge: getVacancyBadge(t, GROUP_CAPACITY - group.members.length),
           onPress: () => dispatch(assignWalkIn({ participantId: id, groupId: group.id })),
         })),

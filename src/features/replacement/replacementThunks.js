@@ -1,12 +1,12 @@
 import { joinLines } from '../../utils/plainText';
 import { createWriteThunk } from '../core/createWriteThunk';
 import { getCarName, getGroupName, joinDetails } from '../core/labels';
-import { selectCarViews, selectParticipantsById } from '../core/selectors';
+import { selectCarViews, selectParticipantName } from '../core/selectors';
 
 export const replaceParticipant = createWriteThunk('replaceParticipant', {
   isUndoable: true,
   getMessage: ({ t, parameters: { id, substituteId }, result: { group, car }, previousState }) => {
-    const getName = participantId => selectParticipantsById(previousState).get(participantId).name;
+    const getName = participantId => selectParticipantName(previousState, participantId);
     // A substitute does not take over the driver role.
     const driverlessCar = selectCarViews(previousState).find(
       view => view.driverParticipantId === id,

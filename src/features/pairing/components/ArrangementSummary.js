@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit/math';
 import { StyleSheet, View } from 'react-native';
 import Badge from '../../../components/display/Badge';
 import IconText from '../../../components/text/IconText';
+import { hasMembers } from '../../../domain/groups/groupViews';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
 import { formatMeanHandicap } from '../pairingLabels';
@@ -17,7 +18,7 @@ const describeMeans = (t, means) => {
 /** What to know before applying a proposal, and the figures by which to compare it with the next. */
 const ArrangementSummary = ({ proposal: { arrangement, splitTeamNames, hasHistory } }) => {
   const { t, formatList } = useLocale();
-  const occupiedGroups = arrangement.filter(group => group.members.length > 0);
+  const occupiedGroups = arrangement.filter(hasMembers);
   const newGroupCount = arrangement.filter(group => group.isNew).length;
   const hasExistingGroups = newGroupCount < arrangement.length;
   const repeatCount = sumBy(arrangement, group => group.repeatedPairs.length);
