@@ -5,14 +5,19 @@ import RefusalError from '../domain/rules/RefusalError';
 import { requireRecord } from './records';
 import { countRecords } from './statements';
 
-export const requireAttendingParticipant = (connection, competitionId, participantId) => {
+/** `person` is a participant or a fee status. */
+export const assertAttending = person => {
+  if (!isAttending(person)) {
+    throw new RefusalError('NOT_ATTENDING', { name: person.name });
+  }
+};
+
+const requireAttendingParticipant = (connection, competitionId, participantId) => {
   const participant = requireRecord(connection, 'participants', {
     competitionId,
     id: participantId,
   });
-  if (!isAttending(participant)) {
-    throw new RefusalError('NOT_ATTENDING', { name: participant.name });
-  }
+  assertAttending(participant);
   return participant;
 };
 

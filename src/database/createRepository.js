@@ -12,10 +12,13 @@ import * as groupRepository from './repositories/groupRepository';
 import * as messageRepository from './repositories/messageRepository';
 import * as pairingRepository from './repositories/pairingRepository';
 import * as participantRepository from './repositories/participantRepository';
+import * as paymentRepository from './repositories/paymentRepository';
 import * as prizeRepository from './repositories/prizeRepository';
+import * as receptionRepository from './repositories/receptionRepository';
 import * as replacementRepository from './repositories/replacementRepository';
 import * as rosterRepository from './repositories/rosterRepository';
 import * as runSheetRepository from './repositories/runSheetRepository';
+import * as seatRepository from './repositories/seatRepository';
 import * as taskRepository from './repositories/taskRepository';
 import * as undoRepository from './repositories/undoRepository';
 import { runTransaction } from './runTransaction';
@@ -33,10 +36,13 @@ export const WRITES = {
   ...messageRepository,
   ...pairingRepository,
   ...participantRepository,
+  ...paymentRepository,
   ...prizeRepository,
+  ...receptionRepository,
   ...replacementRepository,
   ...rosterRepository,
   ...runSheetRepository,
+  ...seatRepository,
   ...taskRepository,
   ...undoRepository,
 };

@@ -1,4 +1,4 @@
-import { planCompetitionEvenOut } from '../../src/domain/groups/groupArrangement';
+import { planCompetitionEvenOut } from '../../src/domain/groups/evenOutMoves';
 import { seedCompetition } from '../support/seedCompetition';
 import { addPairRule, listGroupSizes, lockPlayers } from '../support/seedPairing';
 

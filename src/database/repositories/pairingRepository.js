@@ -1,4 +1,5 @@
-import { isValidArrangement, planCompetitionEvenOut } from '../../domain/groups/groupArrangement';
+import { planCompetitionEvenOut } from '../../domain/groups/evenOutMoves';
+import { isValidArrangement } from '../../domain/groups/groupArrangement';
 import { customFieldGroupingSchema } from '../../domain/records/customField';
 import { getRulePair, pairRuleSchema } from '../../domain/records/pairRule';
 import RefusalError from '../../domain/rules/RefusalError';

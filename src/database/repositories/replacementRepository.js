@@ -7,9 +7,9 @@ import { getCompetitionData } from '../queries/competitionQueries';
 import { requireRecord } from '../records';
 import { markAsSeated } from '../seatRecords';
 import { updateRecords } from '../statements';
-import { moveToCar } from './carRepository';
 import { moveToGroup } from './groupRepository';
 import { setAttendance } from './participantRepository';
+import { moveToCar } from './seatRepository';
 
 const hasOwnTransport = ({ cars, carPassengers }, { id, travelsIndependently }) =>
   travelsIndependently ||

@@ -1,52 +1,18 @@
-// Applies the planners in pairing/ to competition data. Their player ids are participant ids.
+// Applies planGroups to competition data.
 // An "arrangement" is a list of groups, each with its `number` and `memberIds`.
-import { difference, groupBy, sortBy, uniq, zip } from 'es-toolkit/array';
+import { difference, sortBy, uniq, zip } from 'es-toolkit/array';
 import { indexBy } from '../../utils/collections';
 import { listBrokenPairRules, listCategories, listTeams } from '../pairing/groupingRules';
-import { planEvenOut } from '../pairing/planEvenOut';
 import { planGroups } from '../pairing/planGroups';
 import { listHandicaps } from '../pairing/playerTables';
 import { summarizeGroups } from '../pairing/summarizeGroups';
 import { mapGroupIndexes } from '../pairing/units';
 import { playsGolf } from '../participants/attendance';
-import { getRulePair } from '../records/pairRule';
 import { GROUP_CAPACITY } from '../rules/limits';
 import { buildGroupViews } from './groupViews';
+import { getPlayerIds, listConstraints, listMemberIds } from './plannerInputs';
 import { sortByTeeAndTime } from './startingOrder';
 import { planNewGroups } from './startTimes';
-
-const getPlayerIds = sharedValue => sharedValue.playerIds;
-
-const listMemberIds = ({ groups, groupMembers }) => {
-  const membersByGroupId = groupBy(groupMembers, member => member.groupId);
-  return groups.map(({ id }) => (membersByGroupId[id] ?? []).map(member => member.participantId));
-};
-
-const listConstraints = ({ pairRules, groupMembers }) => ({
-  requiredPairs: pairRules.filter(rule => rule.kind === 'together').map(getRulePair),
-  forbiddenPairs: pairRules.filter(rule => rule.kind === 'apart').map(getRulePair),
-  lockedPlayerIds: groupMembers
-    .filter(member => member.isLocked)
-    .map(member => member.participantId),
-});
-
-/**
- * Returns the moves, `{ participantId, fromGroup, toGroup }` with group records, that repair the
- * groups of one or two players. The list is empty when nothing can be repaired. `teams` is a result
- * of listTeams.
- */
-export const planTeamEvenOut = ({ groups, groupMembers, pairRules, teams }) =>
-  planEvenOut({
-    groups: listMemberIds({ groups, groupMembers }),
-    teams: teams.map(getPlayerIds),
-    ...listConstraints({ pairRules, groupMembers }),
-  }).map(({ playerId, fromGroupIndex, toGroupIndex }) => ({
-    participantId: playerId,
-    fromGroup: groups[fromGroupIndex],
-    toGroup: groups[toGroupIndex],
-  }));
-
-export const planCompetitionEvenOut = data => planTeamEvenOut({ ...data, teams: listTeams(data) });
 
 /** Returns the existing groups, and a new one for each other of `groupNumbers`, in number order. */
 const listPlannedGroups = (data, groupNumbers) => {

@@ -4,8 +4,8 @@ import { countBy, groupBy, sortBy } from 'es-toolkit/array';
 import { isLaterTime } from '../../utils/dateTime';
 import { MIN_GROUP_SIZE } from '../rules/limits';
 import { createWarning, listRecordWarnings } from '../warnings/warnings';
+import { planTeamEvenOut } from './evenOutMoves';
 import { findEarliestGroup } from './firstStart';
-import { planTeamEvenOut } from './groupArrangement';
 import { calculateStart, GROUPS_PER_SHOTGUN_HOLE } from './startTimes';
 import { getTee } from './tees';
 

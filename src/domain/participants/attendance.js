@@ -9,7 +9,7 @@ export const includesGolf = ({ participation }) => participation !== 'party_only
 /** Whether `participant` is a player: only players are in groups and count for playerLimit. */
 export const playsGolf = participant => isAttending(participant) && includesGolf(participant);
 
-export const joinsParty = participant =>
+const joinsParty = participant =>
   isAttending(participant) && participant.participation !== 'golf_only';
 
 export const isPartyOnly = participant => isAttending(participant) && !playsGolf(participant);

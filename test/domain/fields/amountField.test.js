@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit/array';
-import { parseAmount } from '../../../src/domain/fields/amountField';
+import { parseAmount } from '../../../src/domain/fields/parseAmount';
 import { createI18n } from '../../../src/i18n/createI18n';
 import { getLocale } from '../../../src/i18n/locale';
 import { countMinorUnits, CURRENCIES } from '../../../src/utils/currencies';
