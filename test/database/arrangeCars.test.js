@@ -239,8 +239,8 @@ describe('for any competition', () => {
     assertProperty(({ after }) => {
       const cars = buildCarViews(after);
       const openCars = cars.filter(car => car.driver && car.freeSeatCount > 0);
-      const waitingPlayers = listPlayersNeedingSeat(cars, listUnseatedPlayers(after));
-      expect(Math.min(openCars.length, waitingPlayers.length)).toBe(0);
+      const playersNeedingSeat = listPlayersNeedingSeat(cars, listUnseatedPlayers(after));
+      expect(Math.min(openCars.length, playersNeedingSeat.length)).toBe(0);
     }));
 
   test('the seats go to those who need a pickup first', () =>

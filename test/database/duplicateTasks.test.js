@@ -48,7 +48,7 @@ test.each(['2027-04-30', '2027-05-20'])(
   },
 );
 
-test("an organiser's own task regains its distance after a duplicate at short notice", async () => {
+test("an organiser's own task regains its day offset after a duplicate at short notice", async () => {
   const database = await seedCompetition();
   database.write('saveTask', { values: { title: 'Find sponsors', dueDate: '2027-03-06' } });
 

@@ -55,7 +55,7 @@ test.each([
     'keep-together rules',
     seed => ['Cat', 'Dan'].forEach(name => addPairRule(seed, 'together', name, 'Ann')),
   ],
-])('only the player whom the %s leave free moves', async (_name, addConstraints) => {
+])('moves only the player whom the %s do not constrain', async (_name, addConstraints) => {
   const seed = await seedGroups(FOUR_AND_TWO);
   addConstraints(seed);
   seed.write('evenOutGroups');

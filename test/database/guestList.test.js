@@ -1,5 +1,5 @@
 import { listFeeStatuses } from '../../src/domain/accounts/fees';
-import { findFreePlace } from '../../src/domain/participants/findFreePlace';
+import { findPromotion } from '../../src/domain/participants/findPromotion';
 import { listWaitingPeople } from '../../src/domain/participants/waitingList';
 import { seedCompetition } from '../support/seedCompetition';
 
@@ -117,7 +117,7 @@ describe('the waiting list', () => {
 
   const listWaitingNames = () =>
     listWaitingPeople(database.getData().participants).map(({ name }) => name);
-  const getNextName = () => findFreePlace(database.getData())?.nextPerson.name;
+  const getNextName = () => findPromotion(database.getData())?.nextPerson.name;
 
   test('is joined at its end', () => {
     setValues(database, 'Ann', { attendance: 'undecided', isWaiting: true });
@@ -137,7 +137,7 @@ describe('the waiting list', () => {
     expect(listWaitingNames()).toEqual(['Xia', 'Wes']);
   });
 
-  test.each(['attending', 'declined'])('loses a person who becomes %s', attendance => {
+  test.each(['attending', 'declined'])('removes a person who becomes %s', attendance => {
     database.write('setAttendance', { ids: [database.getId('Wes')], attendance });
 
     expect(listWaitingNames()).toEqual(['Xia']);
@@ -153,7 +153,7 @@ describe('the waiting list', () => {
     [null, undefined],
     [2, undefined],
     [3, 'Wes'],
-  ])('with two players and the limit %s, offers a place to %s', (playerLimit, expectedName) => {
+  ])('with two players and the limit %s, offers to promote %s', (playerLimit, expectedName) => {
     database.updateDetails({ playerLimit });
 
     expect(getNextName()).toBe(expectedName);

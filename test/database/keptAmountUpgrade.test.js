@@ -1,29 +1,14 @@
-import { MIGRATIONS } from '../../src/database/migrations/migrations';
-import { prepareDatabase } from '../../src/database/prepareDatabase';
-import { insertRecords, selectRecords } from '../../src/database/statements';
 import { addKeptAmounts } from '../../src/domain/backup/migrations/addKeptAmounts';
-import { openInMemoryConnection } from '../support/createInMemoryRepository';
+import { upgradeFromVersion1 } from './support/upgradeFromVersion1';
 
-const COMPETITION = {
-  id: 'cup',
-  originId: 'cup',
-  name: 'Spring Cup',
-  date: '2027-05-15',
-  teeIntervalMin: 8,
-  startFormat: 'one_tee',
-  createdAt: '2027-04-30T00:00:00.000Z',
-  updatedAt: '2027-04-30T00:00:00.000Z',
-};
 const SHARED_VALUES = { competitionId: 'cup', sortOrder: 1 };
 
 const upgradeInDatabase = async (participant, { amount, ...payment }) => {
-  const connection = await openInMemoryConnection();
-  prepareDatabase(connection, MIGRATIONS.slice(0, 1));
-  insertRecords(connection, 'competitions', [COMPETITION]);
-  insertRecords(connection, 'participants', [participant]);
-  insertRecords(connection, 'payments', [{ ...payment, amountYen: amount }]);
-  prepareDatabase(connection);
-  return selectRecords(connection, 'payments', { competitionId: 'cup' })[0];
+  const data = await upgradeFromVersion1({
+    participants: [participant],
+    payments: [{ ...payment, amountYen: amount }],
+  });
+  return data.payments[0];
 };
 
 const upgradeInBackup = (participant, payment) =>

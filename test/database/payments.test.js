@@ -152,7 +152,7 @@ describe('a walk-in', () => {
     ]);
   });
 
-  test('gets back the part of their kept money that is above their fee', async () => {
+  test('is due a refund of the kept money above their fee', async () => {
     const database = await seedAccounts({ payments: { Ann: 6000 }, declinedNames: ['Ann'] });
     keepMoney(database);
     database.write('addWalkIn', { id: database.getId('Ann') });

@@ -1,27 +1,10 @@
-import { MIGRATIONS } from '../../src/database/migrations/migrations';
-import { prepareDatabase } from '../../src/database/prepareDatabase';
-import { insertRecords, selectRecords } from '../../src/database/statements';
 import { addGroupTees } from '../../src/domain/backup/migrations/addGroupTees';
 import { groupTable } from '../../src/domain/records/group';
-import { openInMemoryConnection } from '../support/createInMemoryRepository';
-
-const COMPETITION = {
-  id: 'cup',
-  originId: 'cup',
-  name: 'Spring Cup',
-  date: '2027-05-15',
-  teeIntervalMin: 8,
-  createdAt: '2027-04-30T00:00:00.000Z',
-  updatedAt: '2027-04-30T00:00:00.000Z',
-};
+import { upgradeFromVersion1, VERSION_1_COMPETITION } from './support/upgradeFromVersion1';
 
 const upgradeInDatabase = async (competition, group) => {
-  const connection = await openInMemoryConnection();
-  prepareDatabase(connection, MIGRATIONS.slice(0, 1));
-  insertRecords(connection, 'competitions', [competition]);
-  insertRecords(connection, 'groups', [group]);
-  prepareDatabase(connection);
-  return selectRecords(connection, 'groups', { id: group.id })[0];
+  const data = await upgradeFromVersion1({ competitions: [competition], groups: [group] });
+  return data.groups[0];
 };
 
 const upgradeInBackup = (competition, group) =>
@@ -41,7 +24,7 @@ describe.each([
     'with %s, group %i on %s keeps its start and gets %j',
     async (startFormat, number, side, expected) => {
       const group = { id: 'group', competitionId: 'cup', number, startTime: '08:03', side };
-      expect(await upgradeGroup({ ...COMPETITION, startFormat }, group)).toMatchObject({
+      expect(await upgradeGroup({ ...VERSION_1_COMPETITION, startFormat }, group)).toMatchObject({
         ...group,
         ...expected,
       });

@@ -1,39 +1,20 @@
-import { MIGRATIONS } from '../../src/database/migrations/migrations';
-import { prepareDatabase } from '../../src/database/prepareDatabase';
-import { insertRecords, selectRecords } from '../../src/database/statements';
 import { identifyStarterTasks } from '../../src/domain/backup/migrations/identifyStarterTasks';
-import { openInMemoryConnection } from '../support/createInMemoryRepository';
-
-const COMPETITION = {
-  id: 'cup',
-  originId: 'cup',
-  name: 'Spring Cup',
-  date: '2027-05-15',
-  teeIntervalMin: 8,
-  startFormat: 'one_tee',
-  createdAt: '2027-04-30T00:00:00.000Z',
-  updatedAt: '2027-04-30T00:00:00.000Z',
-};
+import { upgradeFromVersion1, VERSION_1_COMPETITION } from './support/upgradeFromVersion1';
 
 const upgradeInDatabase = async tasks => {
-  const connection = await openInMemoryConnection();
-  prepareDatabase(connection, MIGRATIONS.slice(0, 1));
-  insertRecords(connection, 'competitions', [COMPETITION]);
-  insertRecords(
-    connection,
-    'tasks',
-    tasks.map((task, index) => ({
+  const data = await upgradeFromVersion1({
+    tasks: tasks.map((task, index) => ({
       ...task,
       id: `task-${index}`,
       competitionId: 'cup',
       sortOrder: index,
     })),
-  );
-  prepareDatabase(connection);
-  return selectRecords(connection, 'tasks', { competitionId: 'cup' });
+  });
+  return data.tasks;
 };
 
-const upgradeInBackup = tasks => identifyStarterTasks({ competition: COMPETITION, tasks }).tasks;
+const upgradeInBackup = tasks =>
+  identifyStarterTasks({ competition: VERSION_1_COMPETITION, tasks }).tasks;
 
 describe.each([
   ['database', upgradeInDatabase],

@@ -49,7 +49,7 @@ test('a party-only guest is invited, checked in and charged, but never grouped',
   });
 });
 
-test('a freed place goes to the first person on the waiting list', async ({ page }) => {
+test('a vacancy goes to the first person on the waiting list', async ({ page }) => {
   await openSeededApp(page, {
     details: { playerLimit: 4 },
     players: [...PLAYERS, ...['Xia', 'Wes'].map(name => ({ name, attendance: 'undecided' }))],

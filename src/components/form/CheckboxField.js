@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import ChoiceCard from '../controls/ChoiceCard';
 import { useFieldRef } from './useFieldScroll';
 
-/** Ticking it clears the check box `excludedName`, if one is given. */
+/** Checking it clears the check box `excludedName`, if one is given. */
 const CheckboxField = ({ name, label, hint, excludedName }) => {
   const { field } = useController({ name });
   const { setValue } = useFormContext();

@@ -12,12 +12,12 @@ import { selectRecords, upsertRecords } from '../statements';
 /** Updates the field `id`, or adds one when `id` is undefined. Returns the id. */
 export const saveCustomField = (connection, { competitionId, id, values }) => {
   const field = validateValues(customFieldSchema, values);
-  const namesake = findFieldByName(
+  const sameNameField = findFieldByName(
     selectRecords(connection, 'customFields', { competitionId }),
     field.name,
   );
-  if (namesake && namesake.id !== id) {
-    throw new RefusalError('CUSTOM_FIELD_EXISTS', { name: namesake.name });
+  if (sameNameField && sameNameField.id !== id) {
+    throw new RefusalError('CUSTOM_FIELD_EXISTS', { name: sameNameField.name });
   }
   if (id === undefined) {
     return createCustomFields(connection, competitionId, [field])[0];

@@ -3,10 +3,11 @@ import { range } from 'es-toolkit/math';
 import { HOLES } from '../records/group';
 import { GROUP_CAPACITY } from '../rules/limits';
 
-const FIRST_EXTRA_PLACE = 4;
-/** Every place up to this one is offered, and every fifth place after it. */
-const LAST_CONSECUTIVE_PLACE = 20;
-const LARGE_FIELD_SIZE = 60;
+const FIRST_EXTRA_RANK = 4;
+/** Every rank up to this one is offered, and every fifth rank after it. */
+const LAST_CONSECUTIVE_RANK = 20;
+/** With more players, a Japanese competition usually awards every tenth rank. */
+const MAX_PLAYERS_FOR_FIFTH_RANKS = 60;
 const OPTIONAL = Infinity;
 
 /**
@@ -72,24 +73,24 @@ export const listStandardPrizeKeys = language => Object.keys(MIN_PLAYER_COUNTS[l
 export const listUsualPrizeKeys = (language, playerCount) =>
   listStandardPrizeKeys(language).filter(key => playerCount >= MIN_PLAYER_COUNTS[language][key]);
 
-/** The places after third that usually get a prize. The last two have prizes of their own. */
-export const listUsualPlaces = (language, playerCount) => {
-  const isUsualPlace = {
-    ja: place => place % (playerCount > LARGE_FIELD_SIZE ? 10 : 5) === 0,
-    en: place => place <= 5,
-    zh: place => place % 10 === 8,
+/** The ranks after third that usually get a prize. The last two have prizes of their own. */
+export const listUsualRanks = (language, playerCount) => {
+  const isUsualRank = {
+    ja: rank => rank % (playerCount > MAX_PLAYERS_FOR_FIFTH_RANKS ? 10 : 5) === 0,
+    en: rank => rank <= 5,
+    zh: rank => rank % 10 === 8,
   }[language];
-  return range(FIRST_EXTRA_PLACE, playerCount - 1).filter(isUsualPlace);
+  return range(FIRST_EXTRA_RANK, playerCount - 1).filter(isUsualRank);
 };
 
-/** The places or holes for which the prize `key` can be given, or none when it has no number. */
+/** The ranks or holes for which the prize `key` can be given, or none when it has no number. */
 export const listPrizeNumbers = (key, language, playerCount) => {
   if (key !== 'extraPlace') {
     return key === 'closestToPin' || key === 'longestDrive' ? HOLES : [];
   }
-  const usualPlaces = listUsualPlaces(language, playerCount);
-  return range(FIRST_EXTRA_PLACE, Math.max(playerCount, LAST_CONSECUTIVE_PLACE) + 1).filter(
-    place => place <= LAST_CONSECUTIVE_PLACE || place % 5 === 0 || usualPlaces.includes(place),
+  const usualRanks = listUsualRanks(language, playerCount);
+  return range(FIRST_EXTRA_RANK, Math.max(playerCount, LAST_CONSECUTIVE_RANK) + 1).filter(
+    rank => rank <= LAST_CONSECUTIVE_RANK || rank % 5 === 0 || usualRanks.includes(rank),
   );
 };
 

@@ -1,6 +1,6 @@
 import { describeHeadCounts } from '../core/labels';
 
-/** Returns `{ icon, text }` for the places and for the party, if in use. `counts` is from countAttendees. */
+/** Returns `{ icon, text }` for playerLimit and `counts.partyCount`, unless they are null. */
 export const listHeadCountFacts = (t, { playerLimit }, counts) =>
   [
     {

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { getPlayerValues } from '../../domain/participants/attendance';
-import { findFreePlace } from '../../domain/participants/findFreePlace';
+import { findPromotion } from '../../domain/participants/findPromotion';
 import { useLocale } from '../../i18n/locale';
 import { selectCompetition, selectCompetitionData, selectHeadCounts } from '../core/selectors';
 import { replaceParticipant } from '../replacement/replacementThunks';
 import { promoteWaitingPerson } from './participantThunks';
 
-const selectFreePlace = createSelector([selectCompetitionData], findFreePlace);
+const selectPromotion = createSelector([selectCompetitionData], findPromotion);
 
 const selectExcessPlayerCount = state =>
   Math.max(
@@ -22,9 +22,9 @@ export const useParticipantWarnings = () => {
   const { navigate } = useNavigation();
   const dispatch = useDispatch();
   const excessCount = useSelector(selectExcessPlayerCount);
-  const freePlace = useSelector(selectFreePlace, shallowEqual);
+  const promotion = useSelector(selectPromotion, shallowEqual);
 
-  const givePlace = ({ nextPerson, withdrawnPlayer }) =>
+  const applyPromotion = ({ nextPerson, withdrawnPlayer }) =>
     dispatch(
       withdrawnPlayer
         ? replaceParticipant({ id: withdrawnPlayer.id, substituteId: nextPerson.id })
@@ -38,11 +38,11 @@ export const useParticipantWarnings = () => {
       actionLabel: t('participant.review'),
       onPress: () => navigate('Participants'),
     },
-    freePlace && {
-      id: 'freePlace',
-      text: t('participant.freePlace', { name: freePlace.nextPerson.name }),
+    promotion && {
+      id: 'promotion',
+      text: t('participant.freePlace', { name: promotion.nextPerson.name }),
       actionLabel: t('participant.givePlace'),
-      onPress: () => givePlace(freePlace),
+      onPress: () => applyPromotion(promotion),
     },
   ].filter(Boolean);
 };

@@ -16,7 +16,7 @@ export const selectPrizeViews = createListSelector(
  * The numbers of people to plan prizes for. The organisers attend before anyone has replied, so
  * those who owe a reply count too until enough attend to fill a group.
  */
-export const selectFieldSize = createSelector([selectParticipants], participants => {
+export const selectExpectedHeadCounts = createSelector([selectParticipants], participants => {
   const attendingCount = participants.filter(isAttending).length;
   const invitedCount = attendingCount < GROUP_CAPACITY ? participants.filter(owesReply).length : 0;
   return {

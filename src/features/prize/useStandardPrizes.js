@@ -5,25 +5,25 @@ import {
   getStandardQuantity,
   listPrizeNumbers,
   listStandardPrizeKeys,
-  listUsualPlaces,
+  listUsualRanks,
   listUsualPrizeKeys,
 } from '../../domain/prizes/standardPrizes';
 import { useLocale } from '../../i18n/locale';
 import { toSearchKey } from '../../utils/text';
 import { selectPrizes } from '../core/selectors';
-import { selectFieldSize } from './prizeSelectors';
+import { selectExpectedHeadCounts } from './prizeSelectors';
 
 /** A longer list has been planned already, so nothing is preselected for it. */
 const MAX_UNPLANNED_PRIZE_COUNT = 3;
 
 /**
  * The state of the checklist of standard prizes. Returns its `choices`, and the `valuesList` of the
- * prizes that they add: one for each chosen place or hole, or else one without a number.
+ * prizes that they add: one for each chosen rank or hole, or else one without a number.
  */
 export const useStandardPrizes = () => {
   const { t, language } = useLocale();
   const prizes = useSelector(selectPrizes);
-  const { playerCount, attendeeCount } = useSelector(selectFieldSize);
+  const { playerCount, attendeeCount } = useSelector(selectExpectedHeadCounts);
   const hasUsualSet = prizes.length <= MAX_UNPLANNED_PRIZE_COUNT;
 
   const getLabel = key => t(`prize.ranks.${key}`);
@@ -38,8 +38,8 @@ export const useStandardPrizes = () => {
       : [],
   );
   const [numbersByKey, setNumbersByKey] = useState(() => ({
-    extraPlace: listUsualPlaces(language, playerCount).filter(
-      place => !isListed(getNumberedLabel('extraPlace', place)),
+    extraPlace: listUsualRanks(language, playerCount).filter(
+      rank => !isListed(getNumberedLabel('extraPlace', rank)),
     ),
   }));
 

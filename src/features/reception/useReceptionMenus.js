@@ -11,7 +11,7 @@ import { setParticipation } from '../participant/participantThunks';
 import { addWalkIn, assignWalkIn, markNoShow } from './receptionThunks';
 
 /** For a menu item that leaves things as they are: the menu closes by itself. */
-const keepState = () => {};
+const doNothing = () => {};
 
 const createReceptionMenus = context => {
   const { store, locale, showMenu } = context;
@@ -35,7 +35,7 @@ const createReceptionMenus = context => {
           icon: 'clock-outline',
           label: t('reception.assignLater'),
           detail: groups.length > 0 && openGroups.length === 0 && t('reception.groupsFull'),
-          onPress: keepState,
+          onPress: doNothing,
         },
         {
           icon: 'silverware-fork-knife',
@@ -68,8 +68,8 @@ const createReceptionMenus = context => {
         items: [
           ...listPaymentItems(status),
           isSettled
-            ? { icon: 'cash-off', label: t('reception.chargeNothing'), onPress: keepState }
-            : { icon: 'clock-outline', label: t('reception.decideLater'), onPress: keepState },
+            ? { icon: 'cash-off', label: t('reception.chargeNothing'), onPress: doNothing }
+            : { icon: 'clock-outline', label: t('reception.decideLater'), onPress: doNothing },
         ],
       });
     }

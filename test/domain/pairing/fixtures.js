@@ -14,8 +14,8 @@ export const createGroups = sizes => {
   return sizes.map(size => range(size).map(() => nextId++));
 };
 
-/** Deals the ids 1 to `playerCount` into `listCount` lists in turn. */
-export const dealIds = (playerCount, listCount) =>
+/** Distributes the ids 1 to `playerCount` over `listCount` lists, round-robin. */
+export const distributeIds = (playerCount, listCount) =>
   range(listCount).map(index => range(index + 1, playerCount + 1, listCount));
 
 export const listSizes = groups => groups.map(group => group.length);
@@ -32,7 +32,7 @@ export const filterTogetherPairs = (pairs, groups) => {
 };
 
 /** Generates `groups`, and rules that they satisfy. The percentages are fast-check arbitraries. */
-export const createRuledGroupsArbitrary = ({ sizes, rulePercent, forbiddenPercent }) =>
+export const createGroupsWithRulesArbitrary = ({ sizes, rulePercent, forbiddenPercent }) =>
   fc
     .record({
       sizes,

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { planEvenOut } from '../../../src/domain/pairing/planEvenOut';
 import {
   createGroups,
-  createRuledGroupsArbitrary,
+  createGroupsWithRulesArbitrary,
   filterTogetherPairs,
   listSizes,
 } from './fixtures';
@@ -45,7 +45,7 @@ test.each([
   expect(planEvenOut({ groups: createGroups(sizes), ...rules })).toEqual([]);
 });
 
-test('moves the only player whom no rule holds', () => {
+test('moves the only player whom no rule constrains', () => {
   const moves = planEvenOut({
     groups: createGroups([4, 2]),
     requiredPairs: [[3, 4]],
@@ -86,7 +86,7 @@ test('repairs 249 groups of two with two moves for every three groups', () => {
 
 describe('for generated groups and rules', () => {
   const assertForRepairs = (checkRepair, percent = fc.constantFrom(0, 10, 30)) => {
-    const arbitrary = createRuledGroupsArbitrary({
+    const arbitrary = createGroupsWithRulesArbitrary({
       sizes: fc.array(fc.integer({ min: 1, max: 4 }), { minLength: 6, maxLength: 10 }),
       rulePercent: percent,
       forbiddenPercent: percent,

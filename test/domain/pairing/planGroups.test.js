@@ -71,7 +71,7 @@ describe('objectives', () => {
     expect(groups).toContainEqual([1, 2, 3]);
   });
 
-  test("a missing handicap counts as the field's mean", () => {
+  test('a missing handicap counts as the mean of all players', () => {
     const { groups } = planGroups({ players: toPlayers([null, 2, 38, 10, 21, 29]) });
     expect(groups).toContainEqual([1, 2, 3]);
   });
@@ -114,7 +114,7 @@ describe('seeds', () => {
     expect(new Set(plans.map(plan => sortGroups(plan.groups).join(' '))).size).toBe(10);
   });
 
-  test('a rejected best arrangement gives way to the second best', () => {
+  test('rejecting the best arrangement gives the second best', () => {
     const { groups } = planGroups({
       players: toPlayers([0, 1, 29, 5, 10, 15]),
       rejectedArrangements: [createGroups([3, 3])],

@@ -3,15 +3,15 @@ import { OBJECTIVES, planGroups } from '../../../src/domain/pairing/planGroups';
 import { mapGroupIndexes } from '../../../src/domain/pairing/units';
 import {
   createPlayers,
-  createRuledGroupsArbitrary,
-  dealIds,
+  createGroupsWithRulesArbitrary,
+  distributeIds,
   filterTogetherPairs,
   listSizes,
   sortIds,
 } from './fixtures';
 
 const createArbitrary = (minSize, forbiddenPercents) =>
-  createRuledGroupsArbitrary({
+  createGroupsWithRulesArbitrary({
     sizes: fc.array(fc.integer({ min: minSize, max: 4 }), { minLength: 1, maxLength: 9 }),
     rulePercent: fc.constantFrom(0, 10, 30, 70),
     forbiddenPercent: fc.constantFrom(...forbiddenPercents),
@@ -24,8 +24,8 @@ const ANY_CASE = fc
   .tuple(createArbitrary(1, SPARSE_TO_DENSE), fc.constantFrom(0, 0, 2, 7), fc.constantFrom(0, 3))
   .map(([known, teamCount, categoryCount]) => ({
     ...known,
-    teams: dealIds(known.groups.flat().length, teamCount),
-    categories: dealIds(known.groups.flat().length, categoryCount),
+    teams: distributeIds(known.groups.flat().length, teamCount),
+    categories: distributeIds(known.groups.flat().length, categoryCount),
   }));
 
 /** Plans each generated case, with its own groups as history so that the search leaves them. */

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit/math';
 import { planGroups } from '../../../src/domain/pairing/planGroups';
 import { mapGroupIndexes } from '../../../src/domain/pairing/units';
-import { createGroups, createPlayers, dealIds, listSizes, sortGroups } from './fixtures';
+import { createGroups, createPlayers, distributeIds, listSizes, sortGroups } from './fixtures';
 
 /** Returns each group as the letters of its players' teams, with "-" for a player without one. */
 const planTeamLetters = (playerCount, teams, options) => {
@@ -11,7 +11,7 @@ const planTeamLetters = (playerCount, teams, options) => {
 };
 
 test('eight teams of four become eight groups, in their order', () => {
-  const teams = dealIds(32, 8);
+  const teams = distributeIds(32, 8);
   expect(planGroups({ players: createPlayers(32), teams }).groups).toEqual(teams);
 });
 

@@ -51,6 +51,6 @@ test.each([
   'First-timer',
   'ニアピン賞（7番）',
   '敢闘賞（3名）',
-])('%s states no place, so it keeps its entry order', label => {
+])('%s states no rank, so it keeps its entry order', label => {
   expect(sortLabels(['Best gross', label])).toEqual(['Best gross', label]);
 });

@@ -1,7 +1,7 @@
 import {
   listPrizeNumbers,
   listStandardPrizeKeys,
-  listUsualPlaces,
+  listUsualRanks,
 } from '../../../src/domain/prizes/standardPrizes';
 import { createI18n } from '../../../src/i18n/createI18n';
 import { LANGUAGES } from '../../../src/utils/languages';
@@ -13,13 +13,13 @@ test.each([
   ['ja', 64, [10, 20, 30, 40, 50, 60]],
   ['zh', 32, [8, 18, 28]],
   ['en', 144, [4, 5]],
-])('the usual %s places for %i players are %j', (language, playerCount, expectedPlaces) => {
-  expect(listUsualPlaces(language, playerCount)).toEqual(expectedPlaces);
+])('the usual %s ranks for %i players are %j', (language, playerCount, expectedRanks) => {
+  expect(listUsualRanks(language, playerCount)).toEqual(expectedRanks);
 });
 
-test.each(LANGUAGES)('every usual %s place of 144 players can be deselected', language => {
+test.each(LANGUAGES)('every usual %s rank of 144 players can be deselected', language => {
   expect(listPrizeNumbers('extraPlace', language, 144)).toEqual(
-    expect.arrayContaining(listUsualPlaces(language, 144)),
+    expect.arrayContaining(listUsualRanks(language, 144)),
   );
 });
 

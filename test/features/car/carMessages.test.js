@@ -89,7 +89,7 @@ describe('the change notice', () => {
     expect(await composeText('change_notice')).toContain(value);
   });
 
-  test('promises no lift to a passenger who now travels independently', async () => {
+  test('promises no seat to a passenger who now travels independently', async () => {
     database.write('markTravelsIndependently', { ids: [database.getId('Eve')] });
 
     expect(await composeText('change_notice')).toContain('No longer in a car: Eve');

@@ -13,7 +13,7 @@ const createPlayer = number => ({
 
 beforeEach(() => renderParticipants({ players: ['Ann', ...range(1, 9).map(createPlayer)] }));
 
-test('a count is set apart from a value that ends in a digit', async () => {
+test('a count is separated from a value that ends in a digit', async () => {
   await pressControls('Menu', 'Custom fields');
 
   expect(screen.getByText(/^1\s×\s4 · 2\s×\s4/)).toBeOnTheScreen();

@@ -22,7 +22,7 @@ test.each([
 });
 
 test.each([
-  ['a ticked task', ['To-do', 'Book: done']],
+  ['a completed task', ['To-do', 'Book: done']],
   ['a reply from outside the groups', ['Participants', 'Gus: Declined']],
 ])('%s does not plan Even out again', async (_description, controlNames) => {
   const database = await seedCompetition({

@@ -73,7 +73,7 @@ describe('custom fields', () => {
     expect(screen.getByTestId('preview:Group 1')).not.toHaveTextContent(/Red|Blue/);
   });
 
-  test('the choice is kept after a visit to the pair rules', async () => {
+  test('the choice is kept after opening the pair rules', async () => {
     await renderProposal({ players: PLAYERS });
     await pressControls('Spread out by…', 'Team', 'Keep together or apart', 'Back');
     expect(getControl('Spread out: Team')).toBeOnTheScreen();

@@ -53,14 +53,14 @@ describe('changing to Party only', () => {
   });
 });
 
-test('the hub shows the places, and warns above the limit', async () => {
+test('the hub shows the player limit, and warns above it', async () => {
   await renderHub({ details: { playerLimit: 2 }, players: ['Ann', 'Ben', 'Cat'] });
 
   expect(screen.getByText('3 of 2 places')).toBeOnTheScreen();
   expect(getControl('1 player over the limit')).toBeOnTheScreen();
 });
 
-test('the hub gives a free place to the next person on one tap', async () => {
+test('one tap on the hub promotes the first person on the waiting list', async () => {
   const app = await renderHub({
     details: { playerLimit: 2 },
     players: ['Ann', ...['Wes', 'Xia'].map(createWaitingPerson)],

@@ -30,7 +30,7 @@ describe.each([
     expect(app.getCarNames()).toEqual([{ driver: 'Ben', passengers: [name] }]);
   });
 
-  test('gives both back on Undo', async () => {
+  test('has an Undo that restores the slot and the seat', async () => {
     const app = await openSubstitutes();
     await chooseSubstitute(name);
     await pressControls('Undo');

@@ -58,7 +58,7 @@ describe('adding', () => {
   });
 });
 
-describe('ticking', () => {
+describe('completing', () => {
   test('leaves a task where it is', async () => {
     await renderTasks(TASKS);
     await pressControls('Book: done');
@@ -85,7 +85,7 @@ describe('ticking', () => {
     expect(app.getData().tasks[0].doneAt).toMatch(/^2027-04-01T03:00/);
   });
 
-  test('a second tick reopens the task', async () => {
+  test('a second press reopens the task', async () => {
     const app = await renderTasks(TASKS);
     await pressControls('Book: done', 'Book: done');
     expect(app.getData().tasks[0]).toMatchObject({ done: false, doneAt: null });

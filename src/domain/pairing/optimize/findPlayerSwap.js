@@ -1,6 +1,6 @@
 import { estimateSpread } from './cost';
 
-/** One call examines only this many groups, so it costs no more in a larger field. */
+/** One call examines only this many groups, so it costs no more with more players. */
 const MAX_GROUP_COUNT = 16;
 
 /**

@@ -7,7 +7,7 @@ import { joinDetails } from '../../core/labels';
 import { selectCompetition, selectHeadCounts } from '../../core/selectors';
 import { listHeadCountFacts } from '../listHeadCountFacts';
 
-/** One line with the places and the party count. It is absent while neither is in use. */
+/** One line with the player limit and the party count. It is absent while neither is in use. */
 const HeadCounts = () => {
   const { t } = useLocale();
   const facts = listHeadCountFacts(

@@ -6,13 +6,13 @@ import { joinDetails } from '../../core/labels';
 
 const PrizeTotal = ({ prizes }) => {
   const { t, formatAmount } = useLocale();
-  const unknownCostCount = countUnpricedPrizes(prizes);
+  const unpricedPrizeCount = countUnpricedPrizes(prizes);
   return (
     <View accessible style={styles.total}>
       <AppText variant="detail" color="secondaryText">
         {joinDetails(
           t('prize.total'),
-          unknownCostCount > 0 && t('prize.unknownCostCount', { count: unknownCostCount }),
+          unpricedPrizeCount > 0 && t('prize.unknownCostCount', { count: unpricedPrizeCount }),
         )}
       </AppText>
       <AppText variant="headline">{formatAmount(sumPrizeCosts(prizes))}</AppText>

@@ -5,7 +5,7 @@ import AppText from '../../../components/text/AppText';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
 
-/** One of the `choices` of useStandardPrizes, with its places or holes. */
+/** One of the `choices` of useStandardPrizes, with its ranks or holes. */
 const StandardPrizeChoice = ({ choice }) => {
   const { t } = useLocale();
   const { key, label, quantity, isListed, isSelected, numberChoices, onToggle } = choice;

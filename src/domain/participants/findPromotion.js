@@ -11,11 +11,11 @@ const findWithdrawnPlayer = data =>
   );
 
 /**
- * Returns `{ nextPerson, withdrawnPlayer }` when someone waits and a place is free, or else null.
- * `withdrawnPlayer` is undefined unless there is a group slot to take over. Without a player limit,
- * only such a slot is a free place, and only while no player lacks a group.
+ * Returns `{ nextPerson, withdrawnPlayer }` when there is a vacancy for the first person on the
+ * waiting list, or else null. `withdrawnPlayer` is undefined unless they vacated a group slot.
+ * Without a playerLimit, only such a slot is a vacancy, and only while no player lacks a group.
  */
-export const findFreePlace = data => {
+export const findPromotion = data => {
   const [nextPerson] = listWaitingPeople(data.participants);
   if (!nextPerson) {
     return null;
