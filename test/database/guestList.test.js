@@ -42,6 +42,17 @@ describe('a party-only guest', () => {
     expect(database.getGroupNames()).toEqual([['Ann']]);
   });
 
+  test('is left out of a pasted group', () => {
+    const updates = ['Ann', 'Pat'].map(name => ({
+      id: database.getId(name),
+      values: { groupNumber: 1 },
+    }));
+
+    database.write('importRoster', { additions: [], updates, groups: [{ number: 1 }] });
+
+    expect(database.getGroupNames()).toEqual([['Ann']]);
+  });
+
   test('plays after replacing a player', () => {
     database.write('replaceParticipant', {
       id: database.getId('Ann'),
@@ -157,6 +168,14 @@ describe('the waiting list', () => {
     database.updateDetails({ playerLimit });
 
     expect(getNextName()).toBe(expectedName);
+  });
+
+  test('is offered a vacancy although a party-only guest brings the attendees to the limit', () => {
+    database.updateDetails({ playerLimit: 3 });
+
+    database.write('addParticipants', { valuesList: [{ ...GUEST, attendance: 'attending' }] });
+
+    expect(getNextName()).toBe('Wes');
   });
 
   test('is offered a vacated slot when there is no limit', () => {

@@ -85,6 +85,14 @@ describe('a cancellation fee of 3,000', () => {
     expect(getTotals(database)).toEqual({ income: 3000, uncollected: 0, refund: 2000 });
   });
 
+  test('is not due while the person is undecided again', async () => {
+    const database = await seedCancellation(1000);
+
+    database.write('setAttendance', { ids: [database.getId('Ann')], attendance: 'undecided' });
+
+    expect(getTotals(database)).toEqual({ income: 0, uncollected: 0, refund: 1000 });
+  });
+
   test('is replaced by the usual fee when the person attends after all', async () => {
     const database = await seedCancellation(3000);
     database.write('setAttendance', { ids: [database.getId('Ann')], attendance: 'attending' });

@@ -93,3 +93,16 @@ test('restores a record at the end of its list when its sortOrder has been taken
     { name: 'Ann', sortOrder: 2 },
   ]);
 });
+
+test('keeps the whole edit when one of its fields has been edited again', async () => {
+  const seed = await seedCompetition({ players: [{ name: 'Ann', handicap: 20 }] });
+  const id = seed.getId('Ann');
+  const undoEdit = writeWithUndo(seed, 'updateParticipant', {
+    id,
+    values: { name: 'Anne', handicap: 18 },
+  });
+  seed.write('updateParticipant', { id, values: { handicap: 9 } });
+
+  expect(undoEdit()).toBe(false);
+  expect(seed.getData().participants).toMatchObject([{ name: 'Anne', handicap: 9 }]);
+});

@@ -33,6 +33,15 @@ test('no sheet prints a new field', async () => {
   expect(listSheetsWithText(getData(), '1961-04-12')).toEqual([]);
 });
 
+test('no sheet prints a field that is shown only on rows', async () => {
+  const { write, getData } = await seedCompetition(SEED);
+  const [{ id, name }] = getData().customFields;
+
+  write('saveCustomField', { id, values: { name, isShownOnRows: true } });
+
+  expect(listSheetsWithText(getData(), '1961-04-12')).toEqual([]);
+});
+
 test.each(Object.keys(SHEET_TYPES))('%s prints a field on that sheet only', async flag => {
   const { write, getData } = await seedCompetition(SEED);
   const [{ id, name }] = getData().customFields;
