@@ -10,7 +10,7 @@ import { findRuleViolation } from '../../src/domain/rules/findRuleViolation';
 import { selectUnsentChanges } from '../../src/features/message/messageSelectors';
 import { dumpTables, importBackupText } from '../support/backupFixtures';
 import { createInMemoryRepository } from '../support/createInMemoryRepository';
-import { parseBackup } from '../support/wholeBackup';
+import { parseBackup, readCompetitions } from '../support/wholeBackup';
 
 const readFixture = name => readFileSync(path.join(__dirname, '../fixtures/v1', name));
 
@@ -49,9 +49,7 @@ describe.each([
 
   beforeAll(async () => {
     const { repository } = await openFixture();
-    competitions = repository.exportCompetitions({
-      competitionIds: repository.listCompetitions().map(({ id }) => id),
-    });
+    competitions = readCompetitions(repository);
   });
 
   const getUnsentChanges = name =>

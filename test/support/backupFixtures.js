@@ -1,7 +1,7 @@
 import { insertRecords, updateRecords } from '../../src/database/statements';
 import { sentSnapshotContentSchema } from '../../src/domain/records/sentSnapshot';
 import { seedCompetition } from './seedCompetition';
-import { parseBackup, serializeBackup } from './wholeBackup';
+import { parseBackup, readCompetitions, serializeBackup } from './wholeBackup';
 
 const TIMESTAMP = '2027-03-30T01:02:03.000Z';
 
@@ -189,10 +189,9 @@ export const seedFullCompetition = async ({ details, database: sharedDatabase } 
 
 /** Returns the text of a backup of the whole `database`, after `editFile(file)` has changed it. */
 export const createBackupText = ({ repository }, editFile = () => {}) => {
-  const competitionIds = repository.listCompetitions().map(({ id }) => id);
   const bytes = serializeBackup({
     createdOn: '2027-03-31',
-    competitions: repository.exportCompetitions({ competitionIds }),
+    competitions: readCompetitions(repository),
   });
   const file = JSON.parse(Buffer.from(bytes));
   editFile(file);

@@ -12,3 +12,9 @@ export const parseBackup = text => {
   const { createdOn, competitionCount, readCompetition } = createBackupReader(text);
   return { createdOn, competitions: range(competitionCount).map(readCompetition) };
 };
+
+/** Returns the data of `competitionIds`, or of every stored competition. */
+export const readCompetitions = (
+  repository,
+  competitionIds = repository.listCompetitions().map(({ id }) => id),
+) => competitionIds.map(competitionId => repository.getCompetitionData({ competitionId }));

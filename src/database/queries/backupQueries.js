@@ -1,9 +1,6 @@
 import { findDifferences, summarizeVersion } from '../../domain/backup/competitionCopies';
 import { getCompetitionData, listStoredVersions } from './competitionQueries';
 
-export const exportCompetitions = (connection, { competitionIds }) =>
-  competitionIds.map(competitionId => getCompetitionData(connection, { competitionId }));
-
 /**
  * Returns the one of a backup's `versions` of an event that `storedData` is compared with: that with
  * its id, else that with its content, else the first one whose own id is not in `storedIds`. With

@@ -13,6 +13,8 @@ const FIELD_LABEL_KEYS = {
   teeIntervalMin: 'backup.differences.times',
   currency: 'backup.differences.fee',
   feeAmount: 'backup.differences.fee',
+  golfOnlyFeeAmount: 'backup.differences.fee',
+  partyOnlyFeeAmount: 'backup.differences.fee',
   broughtForwardAmount: 'backup.differences.accounts',
   acknowledgedSourceBalance: 'backup.differences.accounts',
 };
@@ -20,6 +22,7 @@ const FIELD_LABEL_KEYS = {
 const COLLECTION_LABEL_KEYS = {
   participants: 'hub.participants',
   customFields: 'hub.participants',
+  rosterAliases: 'hub.participants',
   groups: 'hub.groups',
   groupMembers: 'hub.groups',
   pairRules: 'hub.groups',

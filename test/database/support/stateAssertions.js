@@ -2,6 +2,7 @@
 import { COLLECTIONS, listLinks } from '../../../src/domain/records/tables';
 import { findRuleViolation } from '../../../src/domain/rules/findRuleViolation';
 import { createBackupText, dumpTables, importBackupText } from '../../support/backupFixtures';
+import { readCompetitions } from '../../support/wholeBackup';
 import { listCompetitionIds } from './runSequences';
 
 // tableDefinitions.test.js compares these with the database's foreign keys.
@@ -62,13 +63,10 @@ const listBrokenRules = data => {
   return Object.keys(rules).filter(rule => !rules[rule]);
 };
 
-const readCompetitions = (database, competitionIds = listCompetitionIds(database)) =>
-  database.repository.exportCompetitions({ competitionIds });
-
 /** Duplicate and import write to a competition other than the step's own. */
 const listWrittenCompetitions = ({ writeName, nextData }, database) =>
   ['duplicateCompetition', 'importCompetitions'].includes(writeName)
-    ? readCompetitions(database)
+    ? readCompetitions(database.repository, listCompetitionIds(database))
     : [nextData].filter(Boolean);
 
 export const expectRulesToHold = (step, database) => {
@@ -79,7 +77,9 @@ export const expectRulesToHold = (step, database) => {
 };
 
 export const expectOtherCompetitionUnchanged = ({ foreignData }, database) =>
-  expect(readCompetitions(database, [foreignData.competition.id])).toEqual([foreignData]);
+  expect(readCompetitions(database.repository, [foreignData.competition.id])).toEqual([
+    foreignData,
+  ]);
 
 export const expectBackupToRestoreEqualData = database => {
   const expectedTables = dumpTables(database);

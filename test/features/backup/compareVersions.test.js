@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { COLLECTIONS } from '../../../src/domain/records/tables';
+import { describeDifferences } from '../../../src/features/backup/versionTexts';
 import { createBackupText } from '../../support/backupFixtures';
 import { pressControls, renderApp } from '../../support/renderApp';
 import { seedCompetition } from '../../support/seedCompetition';
@@ -45,4 +47,12 @@ test('a deleted participant without a group does not make the groups differ', as
   await openOlderFile(({ write, getId }) => write('deleteParticipant', { id: getId('Ann') }));
 
   expect(screen.getByText('What differs: Participants')).toBeOnTheScreen();
+});
+
+test('every collection has a label other than "Other details"', () => {
+  const locale = { t: (key, parameters) => parameters?.labels ?? key, formatList: String };
+
+  expect(describeDifferences(locale, { fields: [], collections: COLLECTIONS })).not.toMatch(
+    /differences\.other/,
+  );
 });
