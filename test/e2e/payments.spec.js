@@ -26,7 +26,7 @@ for (const screenName of ['Check-in', 'Accounts']) {
     await tapButtons(page, 'Save');
 
     await expect(getText(page, 'Received ¥120,000 from 24 people')).toBeVisible();
-    await expect(getTotal(page, /^(To collect|Uncollected): ¥240,000$/)).toBeVisible();
+    await expect(getTotal(page, /^To collect: ¥240,000$/)).toBeVisible();
     expect((await readCounts()).actionCount).toBeLessThanOrEqual(8);
   });
 }

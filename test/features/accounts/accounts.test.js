@@ -43,7 +43,7 @@ test('saving the amount brought forward names it in a toast', async () => {
 test('from the day it shows the actual balance apart from uncollected fees', async () => {
   await renderAccounts({ prizeCosts: [3000] });
   expect(screen.getByLabelText('Balance: −¥3,000')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Uncollected: ¥10,000')).toBeOnTheScreen();
+  expect(screen.getByLabelText('To collect: ¥10,000')).toBeOnTheScreen();
 });
 
 test('a deficit can be brought forward', async () => {
@@ -114,7 +114,7 @@ describe('refunds', () => {
 
   test('kept money can be marked as to refund again', async () => {
     await renderAccounts(DECLINED_PAYER);
-    await pressControls('Ann', 'Keep as income', 'Ann', 'Mark as to refund');
+    await pressControls('Ann', 'Keep as income', 'Ann', 'Mark for refund');
     expect(screen.getByText('Not in the balance: ¥5,000 to refund to 1 person')).toBeOnTheScreen();
   });
 
@@ -163,7 +163,7 @@ Party: ¥8,800 (¥2,200 × 4)
 Total expenses: ¥14,800
 
 ■ Balance carried forward: ¥6,600
-Not in the balance: ¥7,000 uncollected from 2 people
+Not in the balance: ¥7,000 to collect from 2 people
 Not in the balance: ¥5,000 to refund to 1 person
 
 Please ask if anything is unclear.
@@ -204,7 +204,7 @@ Fri 14 May 2027`);
     const app = await renderAccounts(REPORT_SEED);
     await pressControls('Accounts report', 'PDF');
     const [html] = app.services.createPdf.mock.calls[0];
-    expect(html).toContain('¥7,000 uncollected from 2 people');
+    expect(html).toContain('¥7,000 to collect from 2 people');
     expect(html).not.toMatch(/\b(Ann|Ben|Cho|Dan|Eve)\b/);
   });
 });

@@ -43,7 +43,7 @@ test('one Undo takes back the payments of everyone', async () => {
 test('a fee for several people changes what they owe', async () => {
   await renderAccounts();
   await saveForEveryone('Set the fee', '4000');
-  expect(screen.getByLabelText('Uncollected: ¥8,000')).toBeOnTheScreen();
+  expect(screen.getByLabelText('To collect: ¥8,000')).toBeOnTheScreen();
 });
 
 test('a selection with someone who cannot pay says who', async () => {

@@ -72,8 +72,8 @@ test.each([
 });
 
 test.each([
-  { car: { capacity: 2 }, expected: 'Seated 1 player' },
-  { car: { capacity: 4, passengers: ['Eve'] }, expected: 'Seated 2 players' },
+  { car: { capacity: 2 }, expected: 'Seated 1 person' },
+  { car: { capacity: 4, passengers: ['Eve'] }, expected: 'Seated 2 people' },
   { car: { capacity: 1 }, expected: '1 more seat needed' },
   { car: { capacity: 2, passengers: ['Eve'] }, expected: 'No car with a driver has a free seat' },
   {

@@ -51,5 +51,5 @@ test('released passengers are in a hub warning', async () => {
 
   await pressControls('Cars', 'Release passengers', 'Back');
 
-  expect(getControl('2 players lost their seats and need new ones')).toBeOnTheScreen();
+  expect(getControl('2 people lost their seats and need new ones')).toBeOnTheScreen();
 });

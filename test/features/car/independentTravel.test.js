@@ -40,7 +40,7 @@ describe('ticking Needs pickup for an independent traveller', () => {
   test('raises a warning', async () => {
     await pressControls('Save', 'Back');
 
-    expect(getControl('1 player needs a pickup and has no seat')).toBeOnTheScreen();
+    expect(getControl('1 person needs a pickup and has no seat')).toBeOnTheScreen();
   });
 });
 

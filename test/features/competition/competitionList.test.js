@@ -28,6 +28,13 @@ test('a card shows the attending and total counts after a change on another scre
   expect(screen.getByText('1 of 2 attending')).toBeOnTheScreen();
 });
 
+test('the Japanese countdown puts あと before the day count', async () => {
+  const database = await seedCompetition({ details: { date: '2027-06-04' } });
+  await renderApp({ database });
+  await pressControls('Settings', '日本語', '戻る', 'Spring Cup');
+  expect(screen.root).toHaveTextContent(/あと64日/);
+});
+
 test('a cancelled deletion keeps the competition', async () => {
   await renderApp({ database: await seedCompetition() });
   await pressControls('Menu for Spring Cup', 'Delete', 'Cancel');

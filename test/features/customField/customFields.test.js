@@ -62,7 +62,7 @@ test('a blank value for several people is reported as cleared', async () => {
 });
 
 test('a field is cleared from its menu', async () => {
-  await pressControls('Menu', 'Custom fields', 'Menu for Diet', "Clear everyone's value");
+  await pressControls('Menu', 'Custom fields', 'Menu for Diet', 'Clear everyone’s value');
 
   expect(compact(listDiets())).toEqual([]);
 });

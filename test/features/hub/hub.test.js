@@ -40,7 +40,7 @@ test('the warning about a small group evens the groups out', async () => {
 test.each([
   ['1 player has no group', { players: ['Ann'], groups: [[]] }, 'Groups'],
   [
-    '1 player needs a pickup and has no seat',
+    '1 person needs a pickup and has no seat',
     { players: ['Ann', { name: 'Ben', needsPickup: true }], cars: [{ driver: 'Ann' }] },
     'Cars',
   ],

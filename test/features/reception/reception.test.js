@@ -142,7 +142,7 @@ test('by start time, the groups come first and party-only guests last', async ()
     players: [{ name: 'Ann', participation: 'party_only' }, 'Ben', 'Cy', 'Dee', 'Eve'],
     groups: [['Eve', 'Dee'], ['Cy']],
   });
-  await pressControls('Menu', 'Order by start time');
+  await pressControls('Menu', 'Sort by start time');
   expect(listNames()).toEqual(['Dee', 'Eve', 'Cy', 'Ben', 'Ann']);
   expect(app.getData().competition.receptionOrder).toBe('start_time');
 });

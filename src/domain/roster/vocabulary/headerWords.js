@@ -35,7 +35,7 @@ export const HEADER_WORDS = {
     留言`,
   group: 'group, grp, flight, fourball, foursome, 組, 组, 组别, 分组, 组号',
   startTime: `time, tee time, start, start time, tee off, 時間, 時刻, スタート, 时间, 开球, 出发时间`,
-  tee: `starting tee, start tee, starting hole, hole, side, out/in, コース, スタートコース, 出发台, 出发洞, 开球洞`,
+  tee: `starting tee, start tee, starting hole, hole, side, out/in, コース, スタートコース, 出发台, 出发洞, 出发球洞, 开球洞`,
   timestamp: `timestamp, time stamp, submitted, submitted at, submission date, submission time
     date submitted, completion time, タイムスタンプ, 回答日時, 送信日時, 申込日時, 登録日時, 回答日, 完了時刻
     时间戳, 提交时间, 提交答卷时间, 填写时间, 报名时间`,

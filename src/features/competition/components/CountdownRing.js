@@ -25,12 +25,21 @@ const CountdownRing = ({ date }) => {
       </View>
     );
   }
+  // The translation has two lines. The language decides which one contains dayCount.
+  const lines = t('competition.daysToGo', { count: dayCount }).split('\n');
   return (
     <View style={styles.ring}>
-      <AppText variant="title">{dayCount}</AppText>
-      <AppText variant="caption" color="secondaryText">
-        {t('competition.daysToGo', { count: dayCount })}
-      </AppText>
+      {lines.map(line =>
+        /\d/.test(line) ? (
+          <AppText key={line} variant="title">
+            {line}
+          </AppText>
+        ) : (
+          <AppText key={line} variant="caption" color="secondaryText">
+            {line}
+          </AppText>
+        ),
+      )}
     </View>
   );
 };
