@@ -1,4 +1,3 @@
-import { pickBy } from 'es-toolkit/object';
 import { ValidationError } from 'yup';
 import { joinLines } from '../../utils/plainText';
 import { collapseWhitespace, toHalfWidth } from '../../utils/text';
@@ -97,7 +96,7 @@ export const parseField = (field, text, context = {}) => {
 export const parseFields = (fieldTexts, context) => {
   const values = {};
   const unusedTexts = [];
-  for (const [field, text] of Object.entries(pickBy(fieldTexts, Boolean))) {
+  for (const [field, text] of Object.entries(fieldTexts).filter(pair => pair[1])) {
     const isPickup = field === 'pickup';
     const value = isPickup
       ? PICKUP_VALUES[listPickupAnswers(text).join()]

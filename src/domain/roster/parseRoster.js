@@ -37,7 +37,7 @@ const parseText = (text, options) => {
   const { lines, ...details } = table ? parseTable(table, context) : parseList(text, context);
   const { entries, ignoredLines } = resolveLines(lines, context);
   const allRows = entries.map(entry => createRow(entry, context));
-  const timestamps = entries.map(entry => entry.timestamp);
+  const timestamps = entries.map(entry => entry.timestamp ?? '');
   const rows = table ? mergeResponses(allRows, timestamps) : allRows;
   assertRowLimit(rows.length);
 

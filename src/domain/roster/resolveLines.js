@@ -89,7 +89,7 @@ export const resolveLines = (parsedLines, context) => {
   const unreadLines = lines.filter(line => isUnreadLine(line) || line.entries?.[0].unreadReply);
   const remarkLines = unreadLines.filter(line => mentionsReply(line.text)).slice(-SAMPLE_SIZE);
   const resolveEntry = (pastedEntry, { lineNumber, text, isNumbered, section, label = {} }) => {
-    const entry = inheritReply({ ...pastedEntry, lineNumber, text }, section);
+    const entry = inheritReply({ lineNumber, text, ...pastedEntry }, section, text);
     const hasTitle = entry.remarkText && pastedEntry.reply && section.lead;
     const subjectDoubt = hasTitle ? findSubjectDoubt(entry, section.lead, context) : undefined;
     return {

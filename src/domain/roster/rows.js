@@ -1,5 +1,4 @@
 import { compact } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
 import isEqual from 'fast-deep-equal';
 import { groupByText } from '../../utils/collections';
 import { toSearchKey } from '../../utils/text';
@@ -32,12 +31,12 @@ export const isUnreadLine = line => !(line.entries || line.heading || line.isAsi
 export const toIgnoredLine = ({ lineNumber, text }, reason) => ({ lineNumber, text, reason });
 
 /** Gives `entry` the `reply` or `unreadReply` of its heading or cell. A contradiction is unread. */
-export const inheritReply = (entry, { reply, unreadReply }) => {
+export const inheritReply = (entry, { reply, unreadReply }, lineText) => {
   if (!entry.reply) {
     return { ...entry, reply, unreadReply: entry.unreadReply ?? unreadReply };
   }
   return reply?.attendance && reply.attendance !== entry.reply.attendance
-    ? { ...entry, unreadReply: entry.text }
+    ? { ...entry, unreadReply: lineText }
     : { ...entry, reply: { ...reply, ...entry.reply } };
 };
 
@@ -51,7 +50,8 @@ export const createRow = (entry, context) => {
   const { name, error } = validateName(entry.name);
   const { values, unusedTexts } = parseFields(entry.fieldTexts, context);
   return {
-    ...pick(entry, ['lineNumber', 'text']),
+    lineNumber: entry.lineNumber,
+    text: entry.text,
     values: { name, ...values, ...entry.values, ...(!entry.unreadReply && entry.reply) },
     error,
     questions: compact([

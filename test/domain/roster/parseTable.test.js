@@ -214,3 +214,9 @@ test('an ignored line is a person on request', () => {
     'Spring Open',
   ]);
 });
+
+test('an ignored line is a person on request among repeated form responses', () => {
+  const text = 'Timestamp,Name\n9:00,Tom\n9:05,Tom\nAnn';
+
+  expect(parseNames(text, { nameLineNumbers: [4] })).toEqual(['Tom', 'Ann']);
+});

@@ -4,7 +4,7 @@ import { hasNameShape, isCertainName, isKana, isLowerCase } from '../names';
 import { isBlankText } from '../parseFields';
 import { parseRemark } from '../replies';
 import { assertEntryLimit } from '../rosterLimits';
-import { inheritReply, isCertainEntry } from '../rows';
+import { createEntry, inheritReply, isCertainEntry } from '../rows';
 import { FAMILY_NAME_ENDINGS } from '../vocabulary/nameWords';
 import { parseEntry } from './parseEntry';
 
@@ -60,7 +60,7 @@ const splitPeople = (text, separator, context) => {
   const isSentence = openEntries.some(entry => entry.unreadReply);
   const unreadReply = isSentence || openEntries.some(entry => entry.reply) ? text : undefined;
   return entries.map((entry, index) => ({
-    ...inheritReply(entry, { unreadReply }),
+    ...inheritReply(entry, { unreadReply }, text),
     isNameUncertain: entry.isNameUncertain || isSentence || (index > 0 && PAIR.test(text)),
   }));
 };
@@ -85,7 +85,7 @@ export const parseEntries = (text, context) => {
   const names = context.isCell ? null : splitAmbiguousNames(text, context);
   if (names) {
     const ambiguousNames = context.isChinese && names.every(name => name.length > 1) ? '' : text;
-    return names.map(name => ({ ...parsePerson(name, context), ambiguousNames }));
+    return names.map(name => createEntry({ name, ...parsePerson(name, context), ambiguousNames }));
   }
   const entry = isBlankText(text) ? null : parsePerson(text, context);
   const separators = isCertainEntry(entry) && parseRemark(entry.remarkText) ? [] : SEPARATORS;

@@ -37,15 +37,16 @@ export const readTexts = (cells, columns) => {
 };
 
 /** Returns the entries of a name cell. The column vouches for a name that a list would question. */
-export const parseNameCell = (text, context) => {
+export const parseNameCell = (text, context, { isJoined, hasReply } = {}) => {
   const name = normalizeNameWidth(text);
   const isPlain = PLAIN_NAME.test(name)
     ? !mentionsReply(name) && listCommonWords(name).includes(null)
     : KANJI_NAME.test(name) && !hasCommonWord(name) && removeTitles(name) === name;
-  if (isLiteral(text) || name === '' || isPlain || (context.isJoined && hasNameShape(name))) {
+  if (isLiteral(text) || name === '' || isPlain || (isJoined && hasNameShape(name))) {
     return [createEntry({ name: isLiteral(text) ? removeLiteralPrefix(text) : name })];
   }
-  const entries = parseEntries(removeMarker(text, context).body, { isCell: true, ...context });
+  const cellContext = { isCell: true, hasPlainRemarks: hasReply, ...context };
+  const entries = parseEntries(removeMarker(text, context).body, cellContext);
   return entries.length > 0 ? entries : [createEntry({ name, isNameUncertain: true })];
 };
 
@@ -88,7 +89,7 @@ export const parsePersonCells = ({ text, cells }, columns, context) => {
     return [];
   }
   const source = { reply: parseReplyCells(texts) };
-  const values = pickBy({ waitingPosition: parseInteger(texts.waiting ?? '') }, Boolean);
+  const values = pickBy({ waitingPosition: texts.waiting && parseInteger(texts.waiting) }, Boolean);
   const otherTexts = [];
   for (const column of columns.filter(({ index, isRowNumber }) => cells[index] && !isRowNumber)) {
     const { meaning, fieldName } = column;
@@ -106,14 +107,14 @@ export const parsePersonCells = ({ text, cells }, columns, context) => {
     }
   }
 
-  const options = { hasPlainRemarks: source.reply !== null, isJoined: 'familyName' in texts };
-  return parseNameCell(hasName ? texts.name : '', { ...options, ...context }).map(entry => ({
-    ...inheritReply({ ...entry, text }, source),
+  const options = { hasReply: source.reply !== null, isJoined: 'familyName' in texts };
+  return parseNameCell(hasName ? texts.name : '', context, options).map(entry => ({
+    ...inheritReply(entry, source, text),
     // A line without any delimiter can be a title or a signature.
     isAnnounced: cells.length > 1,
     fieldTexts: { ...entry.fieldTexts, ...pickBy(pick(texts, TEXT_FIELDS), Boolean) },
     otherTexts: [...entry.otherTexts, ...otherTexts],
     values,
-    timestamp: texts.timestamp ?? '',
+    timestamp: texts.timestamp,
   }));
 };

@@ -85,7 +85,7 @@ const parseLines = ({ headers, titleLines, bodyLines }, columns, context) => {
       .flatMap(list => parsePersonCells(line, list, context))
       .map(entry => ({ ...entry, group: groups[index] }));
     const hasPeople = entries.some(entry => !isLone || isPossiblePerson(entry));
-    return hasPeople && !name.startsWith('※') ? { ...line, entries } : line;
+    return hasPeople && !name.startsWith('※') ? { entries, ...line } : line;
   };
   return [...titleLines.map(parseTitleLine), ...bodyLines.map(parseBodyLine)];
 };
