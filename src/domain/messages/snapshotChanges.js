@@ -140,16 +140,16 @@ export const compareSnapshots = (sentBySection, current) => {
   });
 
   const details = compareDetails(sent, current);
-  const groups = listRecordChanges(
-    expandGroups(markFormerPlayers(sent.groups)),
-    expandGroups(current),
-    getComparedGroupValues,
-  );
-  const cars = listRecordChanges(
-    expandCars(markFormerPlayers(sent.cars)),
-    expandCars(current),
-    getComparedCarValues,
-  );
+  const compareRecords = (snapshot, expandRecords, getComparedValues) =>
+    snapshot === current
+      ? []
+      : listRecordChanges(
+          expandRecords(markFormerPlayers(snapshot)),
+          expandRecords(current),
+          getComparedValues,
+        );
+  const groups = compareRecords(sent.groups, expandGroups, getComparedGroupValues);
+  const cars = compareRecords(sent.cars, expandCars, getComparedCarValues);
   const switchedPlayers = listSwitchedPlayers(sent.headCounts, current);
   if ([details.changedFields, groups, cars, switchedPlayers].flat().length === 0) {
     return null;
