@@ -53,7 +53,7 @@ describe('Start times', () => {
   test('saves afternoon times that are typed as digits', async () => {
     await fillField('First tee time', '130');
     await fillField(ROW_LABEL, '538');
-    await pressControls('Save');
+    await pressControls('Save', 'Save changes');
     expect(database.getGroupStarts()).toEqual(['1 13:30 OUT', '2 17:38 OUT']);
   });
 
