@@ -1,3 +1,4 @@
+import { withFocusedStore } from '../core/withFocusedStore';
 import HubScreen from './screens/HubScreen';
 
-export default { Hub: HubScreen };
+export default { Hub: withFocusedStore(HubScreen) };
