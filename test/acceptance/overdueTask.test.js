@@ -4,7 +4,7 @@ import { renderTasks } from '../support/renderLists';
 
 const RED = { color: '#C62828' };
 
-test('check 8: a task due yesterday is red until it is ticked', async () => {
+test('check 8: a task due yesterday is red until it is checked', async () => {
   await renderTasks([
     { title: 'Book', dueDate: '2027-03-31' },
     { title: 'Invite', dueDate: '2027-04-01' },

@@ -21,7 +21,9 @@ test('a new car has capacity 4', async () => {
 
 test.each([0, 10, 2.5])('capacity %s is rejected', async capacity => {
   const { write, getData } = await seedCompetition();
-  expect(() => write('addCar', { values: { capacity } })).toThrow();
+  expect(() => write('addCar', { values: { capacity } })).toThrow(
+    expect.objectContaining({ path: 'capacity' }),
+  );
   expect(getData().cars).toEqual([]);
 });
 

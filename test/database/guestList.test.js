@@ -1,10 +1,9 @@
 import { listFeeStatuses } from '../../src/domain/accounts/fees';
 import { findPromotion } from '../../src/domain/participants/findPromotion';
 import { listWaitingPeople } from '../../src/domain/participants/waitingList';
-import { seedCompetition } from '../support/seedCompetition';
+import { createWaitingPerson, seedCompetition } from '../support/seedCompetition';
 
 const GUEST = { name: 'Pat', participation: 'party_only' };
-const createWaitingPerson = name => ({ name, attendance: 'undecided', isWaiting: true });
 
 const setValues = ({ write, getId }, name, values) =>
   write('setParticipantValues', { ids: [getId(name)], values });

@@ -47,7 +47,9 @@ test('a winner from another competition is refused', async () => {
 
 test('addPrizes adds nothing when one prize is invalid', async () => {
   const { write, getData } = await seedCompetition();
-  expect(() => write('addPrizes', { valuesList: [{ rankLabel: 'Cup' }, {}] })).toThrow();
+  expect(() => write('addPrizes', { valuesList: [{ rankLabel: 'Cup' }, {}] })).toThrow(
+    expect.objectContaining({ path: 'rankLabel' }),
+  );
   expect(getData().prizes).toEqual([]);
 });
 

@@ -23,7 +23,7 @@ const EXPECTED_SHEETS = {
 test('a postponement with a new tee time leaves no old value', async ({ page }) => {
   await openDatabaseInApp(page, await seedSchedule());
 
-  await test.step('one question lists every dependent, ticked', async () => {
+  await test.step('one question lists every dependent, checked', async () => {
     await tapButtons(page, 'Spring Cup', 'Edit details');
     await pickDateTime(page, 'Date', '2027-05-22');
     await pickDateTime(page, 'First tee time', '08:20');

@@ -8,6 +8,8 @@ import { createInMemoryRepository } from './createInMemoryRepository';
 /** Returns the names "Player 1" to "Player <count>". */
 export const createPlayerNames = count => range(1, count + 1).map(number => `Player ${number}`);
 
+export const createWaitingPerson = name => ({ name, attendance: 'undecided', isWaiting: true });
+
 const findId = (participants, name) =>
   participants.find(participant => participant.name === name).id;
 

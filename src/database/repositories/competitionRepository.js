@@ -63,7 +63,7 @@ export const duplicateCompetition = (
     values,
     dependentKeys,
     shouldCarryBalance = false,
-    shouldKeepPersonalFees = false,
+    shouldKeepOwnFees = false,
     today = toDateString(new Date()),
   },
 ) => {
@@ -77,7 +77,7 @@ export const duplicateCompetition = (
   const collections = copyRecordsForDuplicate({ ...sourceData, runSheetItems }, duplicate, {
     createId,
     today,
-    shouldKeepPersonalFees,
+    shouldKeepOwnFees,
   });
   for (const [collection, records] of Object.entries(collections)) {
     insertRecords(connection, collection, records);

@@ -59,9 +59,9 @@ export const participantTable = {
     sortOrder: sortOrderField,
   }),
   uniqueKeys: [['personId']],
-  duplicateRecord: (participant, { shouldKeepPersonalFees }) => ({
+  duplicateRecord: (participant, { shouldKeepOwnFees }) => ({
     ...participant,
-    feeAmount: shouldKeepPersonalFees ? participant.feeAmount : null,
+    feeAmount: shouldKeepOwnFees ? participant.feeAmount : null,
     attendance: 'undecided',
     participation: 'golf_and_party',
     waitingOrder: null,

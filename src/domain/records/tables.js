@@ -28,7 +28,7 @@ import { taskTable } from './task';
  * - `links` (optional): the target table of each field that holds another record's id. A table
  *   links only to tables listed before it.
  * - `uniqueKeys` (optional): lists of fields whose values occur once in a competition.
- * - `duplicateRecord(record, { source, duplicate, today, shouldKeepPersonalFees })` (optional):
+ * - `duplicateRecord(record, { source, duplicate, today, shouldKeepOwnFees })` (optional):
  *   returns the record for the competition `duplicate` of `source`. Without it, Duplicate leaves
  *   the table empty.
  */

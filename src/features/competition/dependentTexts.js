@@ -1,4 +1,5 @@
 import { getCarName, getGroupName } from '../core/labels';
+import { formatFirstLines } from './formatFirstLines';
 
 const MAX_LINE_COUNT = 2;
 
@@ -25,16 +26,6 @@ const formatDateShift = ({ formatDate, formatShortDate }, { before, after }, isL
 const formatTimeShift = ({ t, formatTime }, { before, after }, { firstTeeTime }) => {
   const missingTimeText = firstTeeTime === null ? t('common.timeNotSet') : t('reschedule.nextDay');
   return `${formatTime(before)} → ${formatTime(after) ?? missingTimeText}`;
-};
-
-/** Returns the line `formatItem(item)` for the first `items`, and a line that counts the rest. */
-export const formatFirstLines = (t, items, maxLineCount, formatItem) => {
-  const shownCount = items.length > maxLineCount ? maxLineCount - 1 : items.length;
-  const lines = items.slice(0, shownCount).map(formatItem);
-  if (shownCount < items.length) {
-    lines.push(t('reschedule.moreCount', { count: items.length - shownCount }));
-  }
-  return lines.join('\n');
 };
 
 /** Returns the old and new values of a result of listDependents. */

@@ -77,7 +77,7 @@ describe('the recalculation question', () => {
   test.each([
     [[], ['09:00', '09:10']],
     [['Groups’ start times'], ['08:00', '08:08']],
-  ])('is asked once for both changes, and unticking %j gives %j', async (labels, expected) => {
+  ])('is asked once for both changes, and unchecking %j gives %j', async (labels, expected) => {
     const app = await renderHub({ groups: [[], []] });
     await pressControls('Edit details');
     await fillField('Tee interval (minutes)', '10');

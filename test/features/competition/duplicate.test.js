@@ -45,7 +45,7 @@ describe('shifts', () => {
     );
   });
 
-  test('leave an unticked deadline blank', async () => {
+  test('leave an unchecked deadline blank', async () => {
     const database = await seedSchedule();
     await openDuplicateForm(database);
     await pressControls('Save', 'Reply deadline', 'Save changes');
@@ -73,7 +73,7 @@ describe('with a waived fee, a reduced fee and a cancellation fee', () => {
   test.each([
     [[], 54000],
     [['Keep personal fees'], 44000],
-  ])('ticking %j gives %d to collect from everyone', async (labels, expected) => {
+  ])('checking %j gives %d to collect from everyone', async (labels, expected) => {
     await pressControls(...labels, 'Save');
     const data = getDuplicate(database);
     const participants = data.participants.map(person => ({ ...person, attendance: 'attending' }));
@@ -90,7 +90,7 @@ describe('with a waived fee, a reduced fee and a cancellation fee', () => {
   });
 });
 
-test('an unticked balance is not brought forward', async () => {
+test('an unchecked balance is not brought forward', async () => {
   const database = await seedCompetition();
   database.write('setBroughtForward', { values: { broughtForwardAmount: 800 } });
   await openDuplicateForm(database);

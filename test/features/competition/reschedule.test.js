@@ -63,7 +63,7 @@ test('a postponement offers to clear the arrivals', async () => {
   expect(getControl('Check-in')).toHaveTextContent(/1 arrived → 0/);
 });
 
-test('an unticked dependent stays', async () => {
+test('an unchecked dependent stays', async () => {
   const { getData } = await renderSchedule();
   await saveDetail('First tee time', '08:20');
   await pressControls('Car departures', 'Save changes');

@@ -6,9 +6,8 @@ import {
   renderHub,
   restartApp,
 } from '../../support/renderApp';
+import { createWaitingPerson } from '../../support/seedCompetition';
 import { renderParticipants } from './renderParticipants';
-
-const createWaitingPerson = name => ({ name, attendance: 'undecided', isWaiting: true });
 
 const listShownNames = () =>
   screen.getAllByText(/^(Ann|Ben|Wes|Xia)$/).map(text => text.props.children);

@@ -15,14 +15,14 @@ import { selectCompetitionData } from '../../core/selectors';
 import { useToday } from '../../core/useClock';
 import { duplicateCompetition } from '../competitionThunks';
 import CompetitionFields from '../components/CompetitionFields';
-import PersonalFeesField from '../components/PersonalFeesField';
+import OwnFeesField from '../components/OwnFeesField';
 import { useCompetitionActions } from '../useCompetitionActions';
 import { useCompetitionForm } from '../useCompetitionForm';
 import { useDependentsQuestion } from '../useDependentsQuestion';
 
 const duplicateSchema = createCompetitionFormSchema().shape({
   shouldCarryBalance: createBooleanField(),
-  shouldKeepPersonalFees: createBooleanField(),
+  shouldKeepOwnFees: createBooleanField(),
 });
 
 const DuplicateCompetitionScreen = () => {
@@ -40,7 +40,7 @@ const DuplicateCompetitionScreen = () => {
   });
   const isSameCurrency = useWatch({ control: form.control, name: 'currency' }) === source.currency;
 
-  const handleSave = ({ shouldCarryBalance, shouldKeepPersonalFees, ...values }) =>
+  const handleSave = ({ shouldCarryBalance, shouldKeepOwnFees, ...values }) =>
     saveChange(planDuplicateChange(sourceData, values, today), dependentKeys =>
       dispatch(
         duplicateCompetition({
@@ -48,7 +48,7 @@ const DuplicateCompetitionScreen = () => {
           dependentKeys,
           today,
           shouldCarryBalance: shouldCarryBalance && isSameCurrency,
-          shouldKeepPersonalFees: shouldKeepPersonalFees && isSameCurrency,
+          shouldKeepOwnFees: shouldKeepOwnFees && isSameCurrency,
         }),
       ),
     );
@@ -62,7 +62,7 @@ const DuplicateCompetitionScreen = () => {
     >
       <AppText color="secondaryText">{t('competition.duplicateHint')}</AppText>
       {isSameCurrency && <CarryBalanceField name="shouldCarryBalance" />}
-      {isSameCurrency && <PersonalFeesField name="shouldKeepPersonalFees" />}
+      {isSameCurrency && <OwnFeesField name="shouldKeepOwnFees" />}
       <CompetitionFields storedCurrency={source.currency} />
       {dependentsPanel}
     </FormScreen>

@@ -25,7 +25,7 @@ const TasksScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const tasks = useSelector(selectTasks);
   const today = useToday();
-  // A ticked or reopened task stays in its section until the screen is left.
+  // A completed or reopened task stays in its section until the screen is left.
   const [doneSectionIds] = useState(() => listDoneTasks(tasks).map(task => task.id));
   const [doneSection, openSection] = partition(tasks, task => doneSectionIds.includes(task.id));
   const hasTasks = tasks.length > 0;

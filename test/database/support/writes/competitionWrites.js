@@ -56,7 +56,7 @@ export const competitionWrites = {
       values: details,
       dependentKeys,
       shouldCarryBalance: anyFlag,
-      shouldKeepPersonalFees: anyFlag,
+      shouldKeepOwnFees: anyFlag,
     }),
   },
   deleteCompetition: {

@@ -2,12 +2,12 @@ import { useSelector } from 'react-redux';
 import CheckboxField from '../../../components/form/CheckboxField';
 import { useLocale } from '../../../i18n/locale';
 import { selectParticipants } from '../../core/selectors';
-import { formatFirstLines } from '../dependentTexts';
+import { formatFirstLines } from '../formatFirstLines';
 
 const MAX_LINE_COUNT = 4;
 
 /** Offers to copy the open competition's waived and changed fees, and says whose they are. */
-const PersonalFeesField = ({ name }) => {
+const OwnFeesField = ({ name }) => {
   const { t, formatAmount } = useLocale();
   const people = useSelector(selectParticipants).filter(person => person.feeAmount !== null);
   if (people.length === 0) {
@@ -24,4 +24,4 @@ const PersonalFeesField = ({ name }) => {
   );
 };
 
-export default PersonalFeesField;
+export default OwnFeesField;
