@@ -27,7 +27,7 @@ const SIGN_UP_MARKER = /接[龙龍]|[#＃] ?group ?note/i;
  *   the whole text, through `columnMeanings`, `pollDateIndex` and `hasFullNames`.
  */
 const EMPTY_ROSTER = { rows: [], ignoredLines: [], columns: [], pollDates: [], questions: [] };
-const DEFAULT_OPTIONS = { columnMeanings: {}, nameLineNumbers: [], titles: [] };
+const DEFAULT_OPTIONS = { columnMeanings: {}, nameLineNumbers: [], titles: [], enteredNames: [] };
 
 const parseText = (text, options) => {
   const signUpTitle = text.split('\n').find(line => SIGN_UP_MARKER.test(line));
@@ -66,6 +66,7 @@ const parseText = (text, options) => {
  * @param {number} [options.pollDateIndex] The chosen index of `pollDates`.
  * @param {string} [options.competitionDate] YYYY-MM-DD; selects that date of a poll.
  * @param {?string[]} [options.titles] Lines that are no person, such as the name of the course.
+ * @param {string[]} [options.enteredNames] A numbered line that equals one is that name, whole.
  * @param {number[]} [options.nameLineNumbers] Ignored lines that are people after all.
  * @param {boolean} [options.hasHandicaps] A whole number after a name is a handicap.
  * @param {boolean} [options.hasFullNames] Reads `ambiguousNames` as two words per person.

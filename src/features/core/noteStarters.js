@@ -26,3 +26,11 @@ export const listUnfilledLines = (t, notes) => {
   const lines = (notes ?? '').split('\n').map(line => line.trim());
   return lines.filter((line, index) => starterLines.includes(line) && !isValue(lines[index + 1]));
 };
+
+export const removeUnfilledLines = (t, notes) => {
+  const unfilledLines = listUnfilledLines(t, notes);
+  return notes
+    .split('\n')
+    .filter(line => !unfilledLines.includes(line.trim()))
+    .join('\n');
+};

@@ -95,7 +95,7 @@ export const selectMessageSource = createSelector(
     groups,
     ungroupedPlayers,
     cars,
-    waitingPlayers: listPlayersNeedingSeat(cars, unseatedPlayers),
+    playersNeedingSeat: listPlayersNeedingSeat(cars, unseatedPlayers),
     prizes: buildPrizeViews(data),
     feeStatusesById: indexBy(listFeeStatuses(data), 'id'),
     sendStatus,

@@ -29,7 +29,7 @@ export const MESSAGE_DEFINITIONS = {
   },
   payment_reminder: {
     icon: 'email-alert-outline',
-    optionalSections: ['details', 'fee'],
+    optionalSections: ['details', 'fee', 'notes'],
     fixedSections: ['feeExceptions'],
     isRecipient: ({ id }, { feeStatusesById }) => owesMoney(feeStatusesById.get(id)),
     isHiddenWithoutRecipients: true,

@@ -13,15 +13,17 @@ const listUniqueAddresses = recipients => {
 };
 
 /**
- * Returns the `url` that mails `recipients` as BCC. When not everything fits in it, `omittedPart` is
- * "body", "addresses" or "both", and `clipboardText` is what to paste into the mail first.
+ * Returns the `url` that mails `recipients` as BCC, or the one `recipientPersonId` as To. When not
+ * everything fits in it, `omittedPart` is "body", "addresses" or "both", and `clipboardText` is what
+ * to paste into the mail first.
  */
-export const prepareMail = ({ subject, text: body, recipients }) => {
-  const bcc = listUniqueAddresses(recipients);
-  const addressList = bcc.join(', ');
+export const prepareMail = ({ subject, text: body, recipients, recipientPersonId }) => {
+  const addresses = listUniqueAddresses(recipients);
+  const addressFields = recipientPersonId ? { to: addresses[0] } : { bcc: addresses };
+  const addressList = addresses.join(', ');
   const { fields, ...fallback } = [
-    { fields: { bcc, subject, body } },
-    { fields: { bcc, subject }, omittedPart: 'body', clipboardText: body },
+    { fields: { ...addressFields, subject, body } },
+    { fields: { ...addressFields, subject }, omittedPart: 'body', clipboardText: body },
     { fields: { subject, body }, omittedPart: 'addresses', clipboardText: addressList },
     { fields: { subject }, omittedPart: 'both', clipboardText: addressList },
   ].find(candidate => !isTooLong(candidate.fields));

@@ -70,11 +70,13 @@ export const getReplyLabel = (t, { attendance, participation, isWaiting }) => {
 export const describeValues = (t, values) =>
   joinDetails(getReplyLabel(t, values), describePerson(t, values));
 
-const describeGroup = (t, group) =>
-  group && joinWords(group.number && getGroupName(t, group), group.startTime, group.tee);
+const describeGroup = ({ t, formatTime }, group) =>
+  group &&
+  joinWords(group.number && getGroupName(t, group), formatTime(group.startTime), group.tee);
 
 /** Returns the line under the name of a preview item. An update shows only its changes. */
-export const describeItem = (t, { row, status, values }) => {
+export const describeItem = (locale, { row, status, values }) => {
+  const { t } = locale;
   if (status === 'invalid') {
     return joinDetails(t('roster.lineNumber', { lineNumber: row.lineNumber }), toExcerpt(row.text));
   }
@@ -85,7 +87,7 @@ export const describeItem = (t, { row, status, values }) => {
   );
   return joinDetails(
     status !== 'updated' && describeValues(t, values),
-    describeGroup(t, row.group),
+    describeGroup(locale, row.group),
     status === 'new' && toExcerpt(otherValues),
   );
 };

@@ -56,8 +56,13 @@ export const useRosterPreview = text => {
 
   const roster = useMemo(
     () =>
-      parseRoster(text, { ...parserOptions, competitionDate: date, titles: [name, courseName] }),
-    [text, parserOptions, date, name, courseName],
+      parseRoster(text, {
+        ...parserOptions,
+        competitionDate: date,
+        titles: [name, courseName],
+        enteredNames: competition.participants.map(participant => participant.name),
+      }),
+    [text, parserOptions, date, name, courseName, competition.participants],
   );
   const initialItems = useMemo(
     () => buildRosterPreview(roster.rows, competition, initialChoices),

@@ -11,7 +11,7 @@ const renderAfterCancellation = async (cancelledName, applyFurtherChange) => {
       { name: 'Ann', phone: '090-1111-2222', email: 'ann@example.com' },
       'Ben',
       { name: 'Cat', email: 'cat@example.com' },
-      { name: 'Dan', attendance: 'undecided' },
+      { name: 'Dan', attendance: 'undecided', email: 'dan@example.com' },
     ],
     groups: [['Ann', 'Ben'], ['Cat']],
   });
@@ -47,13 +47,23 @@ test('an affected player can be called from the list', async () => {
   expect(services.openUrl).toHaveBeenCalledWith('tel:09011112222');
 });
 
-test('the change notice leads to the full details for a substitute', async () => {
-  await renderAfterCancellation('Ben', ({ write, getId }) => {
+describe('the full details for a substitute', () => {
+  const addSubstitute = ({ write, getId }) => {
     write('setAttendance', { ids: [getId('Dan')], attendance: 'attending' });
     write('autoFillGroups');
+  };
+
+  test('open from the change notice', async () => {
+    await renderAfterCancellation('Ben', addSubstitute);
+    await pressControls(...OPEN_CHANGE_NOTICE, 'Send Dan the full details');
+    expect(screen.getByText('Dear Dan,')).toBeOnTheScreen();
   });
-  await pressControls(...OPEN_CHANGE_NOTICE, 'Send Dan the full details');
-  expect(screen.getByText('Dear Dan,')).toBeOnTheScreen();
+
+  test('are mailed with the address in To', async () => {
+    const { services } = await renderAfterCancellation('Ben', addSubstitute);
+    await pressControls('Message type', 'Details for Dan', 'Open mail');
+    expect(services.openUrl.mock.lastCall[0]).toMatch(/^mailto:dan@example\.com\?subject=/);
+  });
 });
 
 test.each([

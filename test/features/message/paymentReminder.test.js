@@ -41,6 +41,13 @@ test('says why someone may owe less than the fee', async () => {
   );
 });
 
+test('has the notes, which say how to pay', async () => {
+  const database = await seedAccounts({ details: { notes: 'How to pay: By bank transfer' } });
+  const { text } = await composeFromDatabase(database, 'payment_reminder');
+
+  expect(text).toContain('How to pay: By bank transfer');
+});
+
 test('is not offered while nobody owes', async () => {
   const { getData } = await seedAccounts({ payments: { Ann: 5000, Ben: 5000 } });
   expect(listOfferedTypes(selectMessageSource({ competitionData: getData() }))).not.toContain(

@@ -42,7 +42,7 @@ const composeList = async (language, names) => {
   );
 };
 
-const parseNames = text => parseRoster(text).rows.map(row => row.values.name);
+const parseNames = (text, options) => parseRoster(text, options).rows.map(row => row.values.name);
 
 describe.each(['en', 'ja', 'zh'])('a sign-up list in %s', language => {
   const names = NAMES[language];
@@ -52,10 +52,40 @@ describe.each(['en', 'ja', 'zh'])('a sign-up list in %s', language => {
     expect(parseNames(await composeList(language, expectedNames))).toEqual(expectedNames);
   });
 
+  test('pastes back as attending, without a question', async () => {
+    const { rows } = parseRoster(await composeList(language, names));
+    expect(rows).toMatchObject(
+      names.map(() => ({ values: { attendance: 'attending' }, questions: [] })),
+    );
+  });
+
+  test('pastes back an entered name whole, although part of it reads as a remark', async () => {
+    const enteredNames = ['Tom’s guest', 'Dave (Snr)', '佐藤様のご同伴者', '山田部長'];
+    const text = await composeList(language, enteredNames);
+    expect(parseNames(text, { enteredNames })).toEqual(enteredNames);
+  });
+
   test('pastes back with a name that was added at its end', async () => {
     const text = await composeList(language, names.slice(0, -1));
     expect(parseNames(text + names.at(-1))).toEqual(names);
   });
+});
+
+test('pasting the copied sign-up list with one more name adds only that person', async () => {
+  const { services, getData } = await renderTileScreen('E-mail summary', {
+    players: ['Ann Lee', 'Ann Lee’s guest', { name: 'Ben Cole', participation: 'party_only' }],
+  });
+  const { participants } = getData();
+  await pressControls('Message type', 'Invitation', 'Copy as sign-up list', 'Back');
+  services.clipboard.writeText(`${await services.clipboard.readText()}Cat Dunn`);
+
+  await pressControls('Participants', 'Menu', 'Paste a list', 'Paste from clipboard');
+  await pressControls('Import 1 person');
+
+  expect(getData().participants).toMatchObject([
+    ...participants,
+    { name: 'Cat Dunn', attendance: 'attending' },
+  ]);
 });
 
 test('the copied sign-up list numbers those who attend, and leaves the next number open', async () => {

@@ -78,6 +78,14 @@ describe('pairing sheet', () => {
     expect(sheet.notes).toContain('Format: Stableford');
   });
 
+  test('omits an unfilled starter line of the notes', async () => {
+    const sheet = await buildSeededSheet(buildPairingSheet, {
+      ...THREE_GROUPS,
+      details: { notes: 'Green fee: \nFormat: Stableford\nDress code:' },
+    });
+    expect(sheet.notes).toContain('Format: Stableford');
+  });
+
   test('says in Japanese that honorifics are omitted', async () => {
     const sheet = await buildSeededSheet(buildPairingSheet, THREE_GROUPS, 'ja');
     expect(sheet.notes).toContain('（敬称略）');

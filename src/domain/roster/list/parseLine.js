@@ -2,7 +2,7 @@ import { findGroupPrefix, parseHeading } from '../headings';
 import { hasCommonWord, hasLetter, hasNameShape, isLowerCase, listCommonWords } from '../names';
 import { isBlankText } from '../parseFields';
 import { parseRemark, parseReply } from '../replies';
-import { isCertainEntry } from '../rows';
+import { createEntry, isCertainEntry } from '../rows';
 import { createWholeMatcher } from '../vocabulary/createLexicon';
 import { DETAIL_LABELS } from '../vocabulary/headingWords';
 import { parseEntries } from './parseEntries';
@@ -89,6 +89,9 @@ export const parseLine = (text, context) => {
   const { body, isNumbered } = removeMarker(text, context);
   if (!hasLetter(text) && !isNumbered && !/\d/.test(text)) {
     return { isGap: true };
+  }
+  if (isNumbered && context.enteredNames.includes(body)) {
+    return { isNumbered, isName: true, entries: [createEntry({ name: body, isAnnounced: true })] };
   }
   return context.titles.includes(body) || ASIDE.test(body)
     ? { isAside: true }

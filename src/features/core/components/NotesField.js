@@ -24,6 +24,7 @@ const NotesField = () => {
   const renderChip = topic => {
     const starterLine = formatStarterLine(t, topic, language);
     const line = lines.find(text => text.startsWith(starterLine.trim()));
+    const isUnfilled = line?.trim() === starterLine.trim();
     return (
       <Pill
         key={topic}
@@ -31,7 +32,8 @@ const NotesField = () => {
         icon={line ? 'check' : 'plus'}
         label={t(`message.noteTopics.${topic}`)}
         isSelected={Boolean(line)}
-        isDisabled={Boolean(line) && line.trim() !== starterLine.trim()}
+        isPrimary={isUnfilled}
+        isDisabled={Boolean(line) && !isUnfilled}
         onPress={() => setLines(line ? without(lines, line) : [...lines, starterLine])}
       />
     );

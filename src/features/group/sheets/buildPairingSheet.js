@@ -2,6 +2,7 @@ import { range } from 'es-toolkit/math';
 import { listUngroupedPlayers } from '../../../domain/groups/groupViews';
 import { joinLines } from '../../../utils/plainText';
 import { describeHandicap } from '../../core/labels';
+import { removeUnfilledLines } from '../../core/noteStarters';
 import { describeCustomValues } from '../../customField/customFieldLabels';
 import { describeOrganizer, getHonorificsNote, listTimeFacts } from '../../sheet/sheetTexts';
 import { listCountFacts, listStartCells, listStartColumns, listTeeBlocks } from './teeBlocks';
@@ -36,7 +37,7 @@ export const buildPairingSheet = (data, locale) => {
     notes: [
       ungroupedNames.length > 0 && t('sheet.ungrouped', { names: formatList(ungroupedNames) }),
       getHonorificsNote(language),
-      competition.notes,
+      competition.notes && removeUnfilledLines(t, competition.notes),
       describeOrganizer(t, competition),
     ],
   };

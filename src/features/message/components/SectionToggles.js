@@ -1,3 +1,4 @@
+import { xor } from 'es-toolkit/array';
 import Pill from '../../../components/controls/Pill';
 import PillBar from '../../../components/controls/PillBar';
 import { useLocale } from '../../../i18n/locale';
@@ -16,13 +17,7 @@ const SectionToggles = ({ sections, hiddenSections, onChange }) => {
             icon={isShown ? 'check' : 'plus'}
             label={t(`message.sections.${section}`)}
             isSelected={isShown}
-            onPress={() =>
-              onChange(
-                isShown
-                  ? [...hiddenSections, section]
-                  : hiddenSections.filter(hidden => hidden !== section),
-              )
-            }
+            onPress={() => onChange(xor(hiddenSections, [section]))}
           />
         );
       })}

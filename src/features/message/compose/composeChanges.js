@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { compact, difference, partition } from 'es-toolkit/array';
 import { FEE_FIELDS } from '../../../domain/accounts/fees';
 import { countAttendees, includesGolf } from '../../../domain/participants/attendance';
 import { PARTICIPATIONS } from '../../../domain/records/participant';
@@ -84,12 +84,33 @@ const describeRecordChange = (locale, change, format) => {
   return describeUpdate(locale, change, format);
 };
 
+const listLines = text => compact((text ?? '').split('\n').map(line => line.trim()));
+
+/** Has only the lines that differ, so that nobody has to search a long text for the change. */
+const describeNotesChange = (locale, oldTexts, newTexts) => {
+  const [oldLines, newLines] = [oldTexts.notes, newTexts.notes].map(listLines);
+  const removedNotes = difference(oldLines, newLines);
+  const addedNotes = difference(newLines, oldLines);
+  if (removedNotes.length > 0 && addedNotes.length > 0) {
+    return describeFieldChange(locale, 'notes', { notes: removedNotes }, { notes: addedNotes });
+  }
+  // No line differs when only their order has changed.
+  return (
+    formatFields(locale, { removedNotes, addedNotes }) ||
+    describeFieldChange(locale, 'notes', oldTexts, newTexts)
+  );
+};
+
 const describeDetailChanges = (locale, { before, after, changedFields }) => {
   const [oldTexts, newTexts] = [before, after].map(details =>
     getDetailTexts(locale, details, changedFields),
   );
   return joinLines(
-    ...changedFields.map(field => describeFieldChange(locale, field, oldTexts, newTexts)),
+    ...changedFields.map(field =>
+      field === 'notes'
+        ? describeNotesChange(locale, oldTexts, newTexts)
+        : describeFieldChange(locale, field, oldTexts, newTexts),
+    ),
   );
 };
 
@@ -109,7 +130,7 @@ const describeParticipations = (locale, competition, people) =>
 /** Returns the paragraphs of the change notice for `unsentChanges`, a result of compareSnapshots. */
 export const composeChanges = (
   locale,
-  { competition, participants, sendStatus: { changes: unsentChanges }, waitingPlayers },
+  { competition, participants, sendStatus: { changes: unsentChanges }, playersNeedingSeat },
 ) => {
   const { t } = locale;
   const { details, groups, cars, unseatedPlayers } = unsentChanges;
@@ -124,7 +145,7 @@ export const composeChanges = (
   const changedPeople = [...unsentChanges.switchedPlayers, ...joinedForOnePart];
   const describePlayers = (field, players) =>
     formatField(locale, field, formatPoliteNames(locale, players));
-  const isWaiting = player => includesPerson(waitingPlayers, player);
+  const stillNeedsSeat = player => includesPerson(playersNeedingSeat, player);
   return [
     joinLines(
       formatHeading(t('message.headings.changes', { name: competition.name })),
@@ -140,10 +161,10 @@ export const composeChanges = (
     ...buildSection(t('message.headings.otherChanges'), [
       joinLines(
         describePlayers('ungroupedPlayers', unsentChanges.ungroupedPlayers),
-        describePlayers('waitingPlayers', unseatedPlayers.filter(isWaiting)),
+        describePlayers('playersNeedingSeat', unseatedPlayers.filter(stillNeedsSeat)),
         describePlayers(
           'unseatedPlayers',
-          unseatedPlayers.filter(player => !isWaiting(player)),
+          unseatedPlayers.filter(player => !stillNeedsSeat(player)),
         ),
       ),
     ]),

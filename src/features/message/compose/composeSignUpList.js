@@ -12,7 +12,8 @@ const formatFootnotes = text =>
 
 /**
  * Returns the facts of the invitation above a numbered list of those who attend. Everyone in a chat
- * posts it again with their name, so it has no opening or closing.
+ * posts it again with their name, so it has no opening or closing. parseRoster reads the heading of
+ * the list as the reply of each name under it.
  */
 export const composeSignUpList = (locale, source) => {
   const { t, formatDate } = locale;
@@ -36,8 +37,9 @@ export const composeSignUpList = (locale, source) => {
       ),
       describeSignature(locale, competition),
     ),
-    t('message.signUp.instruction'),
+    formatFootnotes(t('message.signUp.instruction')),
     joinLines(
+      t('message.signUp.heading'),
       ...attendees.map((attendee, index) => `${index + 1}. ${attendee.name}`),
       `${attendees.length + 1}. `,
     ),

@@ -29,7 +29,8 @@ const CHECKBOX_WIDTH = size.iconLarge + spacing.sm;
 
 /** One item of useRosterPreview. `onChoose(id, choice)` gets a RowChoice, and `onRename` the row. */
 const PreviewRow = ({ item, onChoose, onRename }) => {
-  const { t, formatList } = useLocale();
+  const locale = useLocale();
+  const { t, formatList } = locale;
   const { id, row, participant, isExcluded } = item;
   const handlers = { onChoose: choice => onChoose(id, choice), onRename: () => onRename(row) };
   const { showActions, showParticipants } = useRowMenus(item, handlers);
@@ -39,7 +40,7 @@ const PreviewRow = ({ item, onChoose, onRename }) => {
   const isRenamed = participant && toSearchKey(participant.name) !== toSearchKey(name);
   const badge = getStatusBadge(t, getDisplayedStatus(item));
   const namesakeDetail = useNamesakeDetail(participant?.id);
-  const details = joinDetails(namesakeDetail, describeItem(t, item));
+  const details = joinDetails(namesakeDetail, describeItem(locale, item));
 
   const summary = (
     <View style={styles.flexible}>

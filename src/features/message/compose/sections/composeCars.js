@@ -4,12 +4,12 @@ import { getCarName } from '../../../core/labels';
 import { describeCar } from '../descriptions';
 import { buildSection, formatField, formatNames } from '../textLayout';
 
-export const composeCars = (locale, { cars, waitingPlayers }) => {
+export const composeCars = (locale, { cars, playersNeedingSeat }) => {
   const { t } = locale;
   return buildSection(t('message.headings.cars'), [
     ...cars
       .filter(isOccupied)
       .map(car => joinLines(getCarName(t, car), describeCar(locale, car, formatNames))),
-    formatField(locale, 'waitingPlayers', formatNames(locale, waitingPlayers)),
+    formatField(locale, 'playersNeedingSeat', formatNames(locale, playersNeedingSeat)),
   ]);
 };
