@@ -4,6 +4,8 @@ const KATAKANA_OFFSET = 'ァ'.charCodeAt(0) - 'ぁ'.charCodeAt(0);
 
 export const countCodePoints = text => Array.from(text).length;
 
+export const takeCodePoints = (text, count) => Array.from(text).slice(0, count).join('');
+
 /** Converts full-width digits, letters, punctuation and dashes to ASCII. Not for names. */
 export const toHalfWidth = text => text.normalize('NFKC').replace(DASH_VARIANTS, '-').trim();
 

@@ -1,5 +1,3 @@
-// Comparisons of two people's contact details. Each returns 'same', 'different', or 'unknown' when
-// either person lacks the detail.
 import { toHalfWidth } from '../../utils/text';
 
 // The trailing digits of a mobile number are equal with and without a country code or trunk prefix.
@@ -17,8 +15,11 @@ const compareDetails = (first, second, toKey) => {
   return toKey(first) === toKey(second) ? 'same' : 'different';
 };
 
-export const compareEmails = (first, second) =>
-  compareDetails(first.email, second.email, toEmailKey);
-
-export const comparePhones = (first, second) =>
-  compareDetails(first.phone, second.phone, toPhoneKey);
+/**
+ * Compares two people's e-mail addresses, then their phone numbers. Each result is 'same',
+ * 'different', or 'unknown' when either person lacks that detail.
+ */
+export const compareContacts = (first, second) => [
+  compareDetails(first.email, second.email, toEmailKey),
+  compareDetails(first.phone, second.phone, toPhoneKey),
+];

@@ -3,7 +3,7 @@ import { pick } from 'es-toolkit/object';
 import { groupByText } from '../../utils/collections';
 import { toSearchKey } from '../../utils/text';
 import { PERSON_FIELDS } from '../records/participant';
-import { compareEmails, comparePhones } from './contactDetails';
+import { compareContacts } from './contactDetails';
 
 /** Indexes the result of the query listEarlierPeople by name. Build the index once per list. */
 export const indexEarlierPeople = earlierPeople =>
@@ -16,7 +16,7 @@ export const findEarlierPerson = (values, earlierPeopleIndex) => {
     return null;
   }
   const [person] = namesakes;
-  const comparisons = [compareEmails(values, person), comparePhones(values, person)];
+  const comparisons = compareContacts(values, person);
   return comparisons.includes('different') ? null : person;
 };
 

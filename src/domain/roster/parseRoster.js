@@ -4,7 +4,7 @@ import { parseList } from './list/parseList';
 import { hasCjkLetter, isChineseText } from './names';
 import { resolveLines } from './resolveLines';
 import { assertRowLimit, assertTextLimits, LINE_END } from './rosterLimits';
-import { createRow, questionRepeatedNames, toIgnoredLine } from './rows';
+import { createRow, addRepeatedNameQuestions, toIgnoredLine } from './rows';
 import { findTable } from './table/findTable';
 import { mergeResponses } from './table/mergeResponses';
 import { parseTable } from './table/parseTable';
@@ -46,7 +46,7 @@ const parseText = (text, options) => {
   const { ambiguousNames } = entries.find(entry => entry.ambiguousNames) ?? {};
   return {
     ...details,
-    rows: questionRepeatedNames(rows),
+    rows: addRepeatedNameQuestions(rows),
     ignoredLines: sortBy(ignoredLines, ['lineNumber']),
     ambiguousNames,
     questions: compact([

@@ -6,11 +6,11 @@ import { isKana, isLowerCase, normalizeNameWidth } from './names';
 import { mentionsReply, REPLIES } from './replies';
 import { SAMPLE_SIZE } from './rosterLimits';
 import { createEntry, inheritReply, isCertainEntry, isUnreadLine, toIgnoredLine } from './rows';
-import { addSections, findMentionDoubt, findSubjectDoubt } from './sections';
+import { addSections, findMentionQuestion, findSubjectQuestion } from './sections';
 
 const MIN_LIST_LENGTH = 3;
 
-/** An entry is odd without a feature that at most `maxShare` of its section lacks. */
+/** An entry is an outlier without a feature that at most `maxShare` of its section lacks. */
 const FEATURES = [
   { maxShare: 1 / 2, hasFeature: entry => entry.isAnnounced },
   { maxShare: 1 / 2, hasFeature: ({ name }) => !isKana(name) && !isLowerCase(name) },
@@ -19,8 +19,8 @@ const FEATURES = [
   { maxShare: 1 / 3, hasFeature: entry => entry.fieldTexts.email || /\d/.test(entry.remarkText) },
 ];
 
-/** Lists the odd entries without a reply. An announced one must lack two features. */
-const listOddEntries = (entries, isList) => {
+/** Lists the outliers without a reply. An announced one must lack two features. */
+const listOutliers = (entries, isList) => {
   const isUsual = ({ maxShare, hasFeature }) =>
     entries.length >= MIN_LIST_LENGTH &&
     entries.filter(entry => !hasFeature(entry)).length <= entries.length * maxShare;
@@ -34,7 +34,7 @@ const listOddEntries = (entries, isList) => {
 const countNames = lines => lines.flatMap(line => line.entries).filter(isCertainEntry).length;
 
 /** Returns the set of the entries of `lines` that may only look like people. */
-const findStrayEntries = lines => {
+const findUncertainEntries = lines => {
   const personLines = lines.filter(line => line.entries);
   const blocks = [...groupByText(personLines, line => line.section).values()];
   const maxCount = Math.max(...blocks.map(countNames));
@@ -44,11 +44,11 @@ const findStrayEntries = lines => {
     textCount > 1 ? Math.max(maxCount, textCount + 1) : Math.min(maxCount, MIN_LIST_LENGTH);
   const isAnnounced = ([{ section, entries }]) => section.lead?.heading || entries[0].isAnnounced;
   const isList = blocks.some(isAnnounced) ? isAnnounced : block => countNames(block) >= minCount;
-  const listStrays = block => {
+  const listUncertainEntries = block => {
     const entries = block.flatMap(line => line.entries);
-    return block[0].section.lead?.isDetail ? entries : listOddEntries(entries, isList(block));
+    return block[0].section.lead?.isDetail ? entries : listOutliers(entries, isList(block));
   };
-  return new Set(blocks.flatMap(listStrays));
+  return new Set(blocks.flatMap(listUncertainEntries));
 };
 
 /** Returns the number of lines above a numbered list, unless they are a list themselves. */
@@ -59,12 +59,12 @@ const countInvitationLines = lines => {
   return lines.some(isListLine) && countNames(nameLines) < MIN_LIST_LENGTH ? count : 0;
 };
 
-const questionStrayNames = lines => {
-  const strayEntries = findStrayEntries(lines);
+const markUncertainNames = lines => {
+  const uncertainEntries = findUncertainEntries(lines);
   const invitationLength = countInvitationLines(lines);
   return lines.map((line, index) => {
     const entries = line.entries?.map(entry =>
-      strayEntries.has(entry) && !line.isName ? { ...entry, isNameUncertain: true } : entry,
+      uncertainEntries.has(entry) && !line.isName ? { ...entry, isNameUncertain: true } : entry,
     );
     const hasPeople = index >= invitationLength || entries?.some(isCertainEntry);
     return { ...line, entries: hasPeople ? entries : undefined };
@@ -77,25 +77,27 @@ const toNameLine = ({ lineNumber, text }) => {
 };
 
 /**
- * Reads the lines of a list or table in the light of each other, as `{ entries, ignoredLines }`.
+ * Reads the lines of a list or table in the context of each other, as `{ entries, ignoredLines }`.
  * Besides its `lineNumber` and `text`, a line that was understood has `entries` and any `label` before
- * them, a `heading`, `isGap`, or `isAside` if it names nobody and does not interrupt the list.
+ * them, a `heading`, `isGap`, or `isSkipped` if it names nobody and does not interrupt the list.
  */
 export const resolveLines = (parsedLines, context) => {
   const isName = line => !line.label && context.nameLineNumbers.includes(line.lineNumber);
   const editedLines = parsedLines.map(line => (isName(line) ? toNameLine(line) : line));
-  // A stray name can be a heading, so it changes the sections.
-  const lines = addSections(questionStrayNames(addSections(editedLines, context)), context);
+  // An uncertain name can be a heading, so it changes the sections.
+  const lines = addSections(markUncertainNames(addSections(editedLines, context)), context);
   const unreadLines = lines.filter(line => isUnreadLine(line) || line.entries?.[0].unreadReply);
   const remarkLines = unreadLines.filter(line => mentionsReply(line.text)).slice(-SAMPLE_SIZE);
   const resolveEntry = (pastedEntry, { lineNumber, text, isNumbered, section, label = {} }) => {
     const entry = inheritReply({ lineNumber, text, ...pastedEntry }, section, text);
     const hasTitle = entry.remarkText && pastedEntry.reply && section.lead;
-    const subjectDoubt = hasTitle ? findSubjectDoubt(entry, section.lead, context) : undefined;
+    const subjectQuestion = hasTitle
+      ? findSubjectQuestion(entry, section.lead, context)
+      : undefined;
     return {
       ...entry,
       reply: entry.reply ?? (context.signUpTitle && isNumbered ? REPLIES.attending : null),
-      unreadReply: entry.unreadReply ?? findMentionDoubt(entry, remarkLines) ?? subjectDoubt,
+      unreadReply: entry.unreadReply ?? findMentionQuestion(entry, remarkLines) ?? subjectQuestion,
       fieldTexts: { pickup: label.pickup ?? section.pickup, ...entry.fieldTexts },
       otherTexts: [label.unusedText, ...entry.otherTexts],
     };

@@ -13,8 +13,8 @@ import { parseFields, validateText } from './parseFields';
  * @typedef {object} RosterRow One person, with the `lineNumber` (from 1) and `text` of their line.
  * @property {object} values The values that were found, as importRoster takes them.
  * @property {?{field, code, parameters}} error Why the name is invalid, as `validation.<code>`.
- * @property {{type, text}[]} questions What the organiser must decide. The `type` 'name' doubts the
- *   name, 'repeatedName' doubts that the row is another person, and 'reply' has the unread `text`.
+ * @property {{type, text}[]} questions What the organiser must decide. The `type` is 'name' for an
+ *   uncertain name, 'repeatedName' for a possible duplicate, or 'reply' with the unread `text`.
  * @property {{field, text}[]} unusedTexts `field` is set when the text was invalid for that field.
  * @property {number} guestCount The guests that the person may be bringing.
  * @property {?{number, startTime, tee}} group Any of the three can be absent.
@@ -26,7 +26,7 @@ export const createEntry = properties => ({ fieldTexts: {}, otherTexts: [], ...p
 
 export const isCertainEntry = entry => Boolean(entry?.name) && !entry.isNameUncertain;
 
-export const isUnreadLine = line => !(line.entries || line.heading || line.isAside || line.isGap);
+export const isUnreadLine = line => !(line.entries || line.heading || line.isSkipped || line.isGap);
 
 export const toIgnoredLine = ({ lineNumber, text }, reason) => ({ lineNumber, text, reason });
 
@@ -65,7 +65,7 @@ export const createRow = (entry, context) => {
 };
 
 /** Asks about a repeated name that no detail tells apart, and about both rows if replies differ. */
-export const questionRepeatedNames = rows => {
+export const addRepeatedNameQuestions = rows => {
   const rowsByName = groupByText(rows, row => toSearchKey(row.values.name));
   return rows.map(row => {
     const namesakes = rowsByName.get(toSearchKey(row.values.name));

@@ -26,9 +26,13 @@ export const addSections = (lines, { signUpTitle = '' }) => {
   const hasHeadings = firstLine?.heading || firstLine?.isNumbered;
   // People also sign up for a dinner, or for leave.
   const isForLeave = mentionsReply(signUpTitle, { except: 'attending' });
-  const asksFirst = signUpTitle ? isForLeave || mentionsOtherSubject(signUpTitle) : isDivided;
+  const hasFirstQuestion = signUpTitle
+    ? isForLeave || mentionsOtherSubject(signUpTitle)
+    : isDivided;
 
-  const firstSection = asksFirst ? { unreadReply: signUpTitle || lines[firstIndex]?.text } : {};
+  const firstSection = hasFirstQuestion
+    ? { unreadReply: signUpTitle || lines[firstIndex]?.text }
+    : {};
   let section = firstSection;
   return lines.map((line, index) => {
     const { text, entries, heading, label, isNumbered } = line;
@@ -39,8 +43,9 @@ export const addSections = (lines, { signUpTitle = '' }) => {
       const isCertain = isNumbered ? !nextLine?.isNumbered : hasHeadings || HEADING_MARK.test(text);
       section = { lead: line, ...(isCertain || !heading.reply ? heading : { unreadReply: text }) };
     } else if (isUnreadLine(line)) {
-      const asks = mayDivide() || (index > firstIndex && firstIndex >= 0 && !parseRemark(text));
-      section = { lead: line, unreadReply: asks ? text : firstSection.unreadReply };
+      const hasQuestion =
+        mayDivide() || (index > firstIndex && firstIndex >= 0 && !parseRemark(text));
+      section = { lead: line, unreadReply: hasQuestion ? text : firstSection.unreadReply };
     } else if (line.isGap && lines[index - 1]?.entries) {
       section = { unreadReply: section.reply ? section.lead.text : section.unreadReply };
     } else if (label?.reply || (entries?.every(isPossibleHeading) && mayDivide())) {
@@ -53,7 +58,7 @@ export const addSections = (lines, { signUpTitle = '' }) => {
 };
 
 /** Returns a question about the reply beside a name, unless the `lead` leaves no other subject for it. */
-export const findSubjectDoubt = ({ remarkText }, { text: title, heading }, context) => {
+export const findSubjectQuestion = ({ remarkText }, { text: title, heading }, context) => {
   const hasDate = selectPollDate([title], context) === 0;
   const isAboutDay = isDateLabel(title) ? hasDate : heading || mentionsReply(remarkText);
   const isAboutEvent = (isAboutDay || mentionsEvent(title)) && !mentionsOtherSubject(title);
@@ -61,7 +66,7 @@ export const findSubjectDoubt = ({ remarkText }, { text: title, heading }, conte
 };
 
 /** Returns a question about a person whom one of `remarkLines` names, as "※Tom is out now" does. */
-export const findMentionDoubt = ({ name, text: lineText }, remarkLines) => {
+export const findMentionQuestion = ({ name, text: lineText }, remarkLines) => {
   const [word] = name.split(' ');
   const isMention = text =>
     hasCjkLetter(word) ? text.includes(word.slice(0, 2)) : text.split(/[^a-zÀ-ɏ]/i).includes(word);

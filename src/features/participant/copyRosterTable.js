@@ -2,6 +2,7 @@ import { PARTICIPATIONS } from '../../domain/records/participant';
 import { formatRosterTable } from '../../domain/roster/table/formatRosterTable';
 import { COLUMN_MEANINGS } from '../../domain/roster/table/headers';
 import { copyText } from '../core/deviceActions';
+import { getParticipationLabel } from '../core/labels';
 import { selectCompetitionData, selectGroupsByParticipantId } from '../core/selectors';
 import { getAttendanceOptions } from './attendanceOptions';
 
@@ -9,7 +10,7 @@ import { getAttendanceOptions } from './attendanceOptions';
 export const getTableLabels = t => ({
   ...Object.fromEntries([
     ...COLUMN_MEANINGS.map(meaning => [meaning, t(`roster.columnMeanings.${meaning}`)]),
-    ...PARTICIPATIONS.map(value => [value, t(`participant.participations.${value}`)]),
+    ...PARTICIPATIONS.map(value => [value, getParticipationLabel(t, value)]),
     ...getAttendanceOptions(t).map(({ value, label }) => [value, label]),
   ]),
   needsPickup: t('participant.needsPickup'),

@@ -64,7 +64,7 @@ describe('headers', () => {
     ['a header with unknown words', 'Name,Playing in the skins game?\nTom,Yes'],
     ['two name columns', '名字,名前\n青木,健'],
     ['a column of guests', 'Name,Guest name\nTom Hale,Ann Lee'],
-    ['ticks under an unknown header', 'Name,Round\nTom,x'],
+    ['check marks under an unknown header', 'Name,Round\nTom,x'],
     ['OUT without a header', 'OUT\t8:00\tTom Hale'],
     ['two reply columns', 'Name,2026 RSVP,2027 RSVP\nTom,Yes,No'],
     ['a second column of names without a header', 'Tom Hale\tAcme Widgets'],
@@ -122,7 +122,7 @@ test('columns for the round and the party give what each person joins', () => {
   ]);
 });
 
-test('the ticks under a header that is a reply share one question', () => {
+test('the check marks under a header that is a reply share one question', () => {
   const rows = parseRows('氏名\t参加\t不参加\n青木\t○\t\n石井\t\t○\n江口\t\t○');
   const question = { type: 'reply', text: '不参加 ○' };
 

@@ -12,7 +12,7 @@ test('a family name that fits one person is shown with that person', async () =>
   expect(screen.getByText('佐藤 → 佐藤 健一')).toBeOnTheScreen();
 });
 
-test('a question blocks the import until its row is unticked', async () => {
+test('a question blocks the import until its row is unchecked', async () => {
   await pasteRoster('Ann - ask me later\nBen - yes');
   expect(getControl('Import 1 person')).toBeDisabled();
 
@@ -100,7 +100,7 @@ test('a guest is added on request', async () => {
   expect(app.getNames()).toEqual(['李娜', '李娜’s guest']);
 });
 
-test('of the attendees who are missing from the text, only the ticked one declines', async () => {
+test('of the attendees who are missing from the text, only the checked one declines', async () => {
   const app = await pasteRoster('1. Ann', { players: ['Ann', 'Ben', 'Cat'] });
 
   await pressControls('Set Ben to Declined', 'Import 1 person');
@@ -108,7 +108,7 @@ test('of the attendees who are missing from the text, only the ticked one declin
   expect(listAttendance(app)).toEqual(['attending', 'declined', 'attending']);
 });
 
-test('one box confirms every doubtful name', async () => {
+test('one box confirms every uncertain name', async () => {
   const app = await pasteRoster('101 Ann Lee\n205 Ben Cox\n317 Cat Day');
 
   await pressControls('Keep all ticked names as shown', 'Import 3 people');

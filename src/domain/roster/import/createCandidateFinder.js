@@ -1,16 +1,9 @@
 import { compact, countBy, groupBy, uniq } from 'es-toolkit/array';
 import { groupByText } from '../../../utils/collections';
 import { toSearchKey } from '../../../utils/text';
-import {
-  compareEmails,
-  comparePhones,
-  toEmailKey,
-  toPhoneKey,
-} from '../../participants/contactDetails';
+import { compareContacts, toEmailKey, toPhoneKey } from '../../participants/contactDetails';
 import { findEarlierPerson } from '../../participants/earlierPeople';
 import { compareNames, describeName, listIndexKeys } from './nameKeys';
-
-const compareContacts = (...pair) => [compareEmails(...pair), comparePhones(...pair)];
 
 const describePerson = (values, aliases) => {
   const name = describeName(values.name);

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit/math';
 import { omit, pick } from 'es-toolkit/object';
 import { joinLines } from '../../../utils/plainText';
+import { takeCodePoints } from '../../../utils/text';
 import { linkToPerson } from '../../participants/earlierPeople';
 import { MAX_NOTE_LENGTH } from '../../rules/limits';
 import { REPLIES, REPLY_FIELDS } from '../replies';
@@ -17,9 +18,7 @@ const applyReply = (values, reply, participant) => ({
 
 const appendNote = (note, { unusedTexts }) => {
   const newTexts = unusedTexts.map(({ text }) => text).filter(text => !note?.includes(text));
-  return Array.from(joinLines(note, ...newTexts))
-    .slice(0, MAX_NOTE_LENGTH)
-    .join('');
+  return takeCodePoints(joinLines(note, ...newTexts), MAX_NOTE_LENGTH);
 };
 
 const listOpenQuestions = (row, choice, { participant, candidates }, { reply, confirmsNames }) => {
@@ -58,7 +57,7 @@ export const createPreviewItem = (row, match, context) => {
 
   const earlierPerson = context.earlierPeople.get(row) ?? null;
   const isLinked = earlierPerson !== null && !choice.isLinkDeclined;
-  // Unlike an unticked check box, a pasted needsPickup of false is an answer, not a blank.
+  // Unlike an unchecked check box, a pasted needsPickup of false is an answer, not a blank.
   const linkedValues = isLinked
     ? { ...linkToPerson(repliedValues, earlierPerson), ...pick(repliedValues, ['needsPickup']) }
     : repliedValues;

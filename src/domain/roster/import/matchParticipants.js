@@ -32,7 +32,7 @@ export const matchParticipants = (rows, { findCandidates, answers }) => {
   };
 
   /** Lists each unlinked row that `isMatch` fits, with the unlinked participants that it fits. */
-  const listClaims = isMatch =>
+  const listMatches = isMatch =>
     rows
       .filter(row => !links.has(row))
       .map(row => {
@@ -52,17 +52,17 @@ export const matchParticipants = (rows, { findCandidates, answers }) => {
   });
 
   for (const isMatch of MATCH_RULES) {
-    const rivalLists = groupBy(listClaims(isMatch), claim => claim.participants[0].id);
-    for (const [{ row, participants }, rival] of Object.values(rivalLists)) {
-      if (!rival && participants.length === 1) {
+    const matchesById = groupBy(listMatches(isMatch), match => match.participants[0].id);
+    for (const [{ row, participants }, secondMatch] of Object.values(matchesById)) {
+      if (!secondMatch && participants.length === 1) {
         linkRow(row, participants[0]);
       }
     }
   }
 
-  const claimsByRow = indexBy(listClaims(Boolean), 'row');
+  const matchesByRow = indexBy(listMatches(Boolean), 'row');
   return rows.map(row => ({
     participant: links.get(row) ?? null,
-    candidates: claimsByRow.get(row)?.participants ?? [],
+    candidates: matchesByRow.get(row)?.participants ?? [],
   }));
 };

@@ -16,7 +16,8 @@ const BULLET = /^(?:[・･•·‣▪◦]\ufe0f?|[*＊] |[–-](?![–-])|[a-z]
 const DECORATION = /^(?:[*＊■□◆◇▼▶►★☆>＞—]\ufe0f?|[一二三四五][、.．])[\s>]*/;
 const CIRCLE = /^[○◯〇◎●]\s*/;
 /** The sample entry of a sign-up list, a hashtag or a link. */
-const ASIDE = /^(例如?[\s:：)）]|示例|e\.g\.|example\b|[#＃]\D\S*$|#group note|https?:|www\.)/i;
+const SKIPPED_LINE =
+  /^(例如?[\s:：)）]|示例|e\.g\.|example\b|[#＃]\D\S*$|#group note|https?:|www\.)/i;
 /** A footnote, the title of a sign-up list, or the shape of a heading. */
 const NO_PERSON = /^※|接[龙龍]|[:：]$|^[【[<＜《〈][^@]{0,40}[】\]>＞》〉]$/;
 const BRACKETED_LABEL = /^[【[<＜《(（]([^】\]>＞》)）]{1,30})[】\]>＞》)）][\s:：]*(.+)$/;
@@ -52,7 +53,7 @@ const splitLabel = (body, context) => {
 const parseLabelledLine = (text, rest, context) => {
   const heading = parseHeading(text, context);
   if (!heading && isDetailLabel(text) && hasLetter(text)) {
-    return { isAside: true };
+    return { isSkipped: true };
   }
   const entries = parseEntries(rest, { ...context, isLabelled: !rest.includes('@') });
   if (heading) {
@@ -81,7 +82,7 @@ const parseBody = (body, isMarked, context) => {
   const [first, ...others] = parseEntries(body, context);
   return first && (isMarked || [first, ...others].some(isPossiblePerson))
     ? { entries: [{ ...first, isAnnounced: isMarked }, ...others] }
-    : { isAside: isMarked && isBlankText(body) };
+    : { isSkipped: isMarked && isBlankText(body) };
 };
 
 /** Reads one line of a list by itself, for resolveLines. */
@@ -93,7 +94,7 @@ export const parseLine = (text, context) => {
   if (isNumbered && context.enteredNames.includes(body)) {
     return { isNumbered, isName: true, entries: [createEntry({ name: body, isAnnounced: true })] };
   }
-  return context.titles.includes(body) || ASIDE.test(body)
-    ? { isAside: true }
+  return context.titles.includes(body) || SKIPPED_LINE.test(body)
+    ? { isSkipped: true }
     : { isNumbered, ...parseBody(body, isNumbered || BULLET.test(text), context) };
 };

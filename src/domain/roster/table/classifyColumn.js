@@ -13,7 +13,7 @@ import { OTHER_OWNER_WORDS, ROUND_WORDS, ROW_NUMBER_WORDS } from '../vocabulary/
 import { parseHeader } from './headers';
 
 /** A cell shows these meanings by itself, so any header that mentions one is enough. */
-const SELF_EVIDENT_MEANINGS = ['name', 'email', 'phone', 'handicap', 'reading'];
+const INFERABLE_MEANINGS = ['name', 'email', 'phone', 'handicap', 'reading'];
 const GROUP_CELL = /^(?:第|group|flight)? ?(\d{1,3}|[a-z一二三四五六七八九十]) ?(?:[組组]目?)?$/i;
 const CHINESE_NUMERALS = '〇一二三四五六七八九十';
 
@@ -64,7 +64,7 @@ const inferFromCells = column => {
 /** Whether a column has the `meaning` that parseHeader found in its header. */
 const fitsHeader = (column, meaning, { isCertain, isSecondary }) => {
   if (!isCertain || (isSecondary && meaning !== 'name')) {
-    const fits = SELF_EVIDENT_MEANINGS.includes(meaning) && fitsCells(column, meaning);
+    const fits = INFERABLE_MEANINGS.includes(meaning) && fitsCells(column, meaning);
     return fits && !mentionsOtherOwner(column.header);
   }
   const needsCells = ['party', 'participation', 'group', 'startTime'].includes(meaning);
@@ -102,11 +102,11 @@ export const classifyColumn = column => {
   }
   const result = header ? classifyByHeader(column) : inferFromCells(column);
   // "Tee" also heads the colours of tee markers, and a form's "Username" is an address.
-  const evidentMeaning = compact([
+  const inferredMeaning = compact([
     result.meaning !== 'note' && 'timestamp',
     /^tee$/i.test(header) && 'tee',
     result.meaning === 'custom' && !mentionsOtherOwner(header) && 'email',
   ]).find(meaning => fitsCells(column, meaning));
   const isUnused = !result.meaning || (samples.length === 0 && result.meaning !== 'name');
-  return { ...result, meaning: evidentMeaning ?? (isUnused ? 'ignored' : result.meaning) };
+  return { ...result, meaning: inferredMeaning ?? (isUnused ? 'ignored' : result.meaning) };
 };

@@ -54,8 +54,8 @@ const findFurtherNames = columns => {
   );
   const textColumns = first ? filterByMeaning(columns, 'name', 'custom', 'ignored') : [];
   for (const column of without(textColumns, first)) {
-    const isRival = column.meaning === 'name' && column.isSecondary === first.isSecondary;
-    const mayHavePeople = isRival || hasLinePerGroup || COMPANION_HEADER.test(column.header);
+    const isDuplicate = column.meaning === 'name' && column.isSecondary === first.isSecondary;
+    const mayHavePeople = isDuplicate || hasLinePerGroup || COMPANION_HEADER.test(column.header);
     if (column.header && toStem(column) === toStem(first)) {
       Object.assign(column, { meaning: 'name', isFurtherName: true });
     } else if (!column.header && fitsCells(column, 'reading') && fitsCells(column, 'name')) {
@@ -69,14 +69,14 @@ const findFurtherNames = columns => {
 };
 
 /** Of the columns with one meaning, the best filled keeps it. Two reply columns are a question. */
-const removeRivals = columns => {
+const removeDuplicateMeanings = columns => {
   const candidates = columns.some(column => column.isFurtherName) ? [] : columns;
-  const { custom, ignored, ...rivalLists } = groupBy(candidates, column => column.meaning);
+  const { custom, ignored, ...columnsByMeaning } = groupBy(candidates, column => column.meaning);
   const getRank = column => column.samples.length * (column.isSecondary ? 1 : SAMPLE_SIZE + 1);
-  for (const [meaning, rivals] of Object.entries(rivalLists)) {
-    const isQuestion = meaning === 'attendance' && rivals.length > 1;
-    rivals.forEach(column => (column.proposedMeaning ||= isQuestion && meaning));
-    without(rivals, !isQuestion && maxBy(rivals, getRank)).forEach(demoteColumn);
+  for (const [meaning, meaningColumns] of Object.entries(columnsByMeaning)) {
+    const isQuestion = meaning === 'attendance' && meaningColumns.length > 1;
+    meaningColumns.forEach(column => (column.proposedMeaning ||= isQuestion && meaning));
+    without(meaningColumns, !isQuestion && maxBy(meaningColumns, getRank)).forEach(demoteColumn);
   }
 };
 
@@ -110,7 +110,7 @@ export const detectColumns = ({ headers, bodyLines }) => {
   pairNameParts(columns);
   findNameColumn(columns);
   findFurtherNames(columns);
-  removeRivals(columns);
+  removeDuplicateMeanings(columns);
   removeUnsupported(columns);
   return columns;
 };

@@ -2,13 +2,13 @@ import { uniqBy, without, zip } from 'es-toolkit/array';
 import { omit, pick } from 'es-toolkit/object';
 import { groupByText } from '../../../utils/collections';
 import { toSearchKey } from '../../../utils/text';
-import { compareEmails, comparePhones } from '../../participants/contactDetails';
+import { compareContacts } from '../../participants/contactDetails';
 import { listTimestampReadings } from '../dateText';
 import { REPLY_FIELDS } from '../replies';
 
 /** In a form, two rows with one name are one person unless a contact detail differs. */
 const isSamePerson = (first, second, isForm) => {
-  const comparisons = [compareEmails(first, second), comparePhones(first, second)];
+  const comparisons = compareContacts(first, second);
   return comparisons.includes('same') || (isForm && !comparisons.includes('different'));
 };
 

@@ -36,7 +36,7 @@ export const readTexts = (cells, columns) => {
   return isAddress ? { ...texts, email: phone, phone: undefined } : texts;
 };
 
-/** Returns the entries of a name cell. The column vouches for a name that a list would question. */
+/** Returns the entries of a name cell. A name that is uncertain in a list can be certain here. */
 export const parseNameCell = (text, context, { isJoined, hasReply } = {}) => {
   const name = normalizeNameWidth(text);
   const isPlain = PLAIN_NAME.test(name)
@@ -65,7 +65,7 @@ const parseReplyCells = ({ attendance = '', party = '', participation = '', wait
 };
 
 /** Whether `cell` is not read, and can state or change the `reply` of its row. */
-const isDoubtfulCell = (cell, { header, meaning }, reply, { isPoll, hasPlainRemarks }) => {
+const isUnreadReplyCell = (cell, { header, meaning }, reply, { isPoll, hasPlainRemarks }) => {
   if (meaning === 'attendance' || (meaning === 'participation' && !reply)) {
     return !isBlankText(cell) && !parseReply(cell);
   }
@@ -73,12 +73,12 @@ const isDoubtfulCell = (cell, { header, meaning }, reply, { isPoll, hasPlainRema
   if (!isFreeText || [cell, header].some(isLiteral) || mentionsOtherSubject(header)) {
     return false;
   }
-  const isTick = parseReply(header) && !/^(no?|否|-|[02-9]|\d\d)$/i.test(cell);
+  const isCheckMark = parseReply(header) && !/^(no?|否|-|[02-9]|\d\d)$/i.test(cell);
   if (reply || meaning === 'note') {
-    return mentionsReply(isTick ? header : cell, { except: reply?.attendance });
+    return mentionsReply(isCheckMark ? header : cell, { except: reply?.attendance });
   }
   const isKnown = hasPlainRemarks || parseRemark(cell) || isName(cell);
-  return header ? isTick : !isKnown || mentionsReply(cell);
+  return header ? isCheckMark : !isKnown || mentionsReply(cell);
 };
 
 /** Returns the entries in the `columns` of one person of a line. A name cell can list several. */
@@ -95,7 +95,7 @@ export const parsePersonCells = ({ text, cells }, columns, context) => {
     const { meaning, fieldName } = column;
     const cell = cells[column.index];
     const value = fieldName && validateText(customValueField, removeLiteralPrefix(cell)).value;
-    if (isDoubtfulCell(cell, column, source.reply, context)) {
+    if (isUnreadReplyCell(cell, column, source.reply, context)) {
       source.unreadReply = joinWords(source.unreadReply, fieldName, cell);
     }
     if (value) {

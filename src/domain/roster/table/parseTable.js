@@ -1,6 +1,6 @@
 import { pickBy } from 'es-toolkit/object';
 import isEqual from 'fast-deep-equal';
-import { collapseWhitespace, toSearchKey } from '../../../utils/text';
+import { collapseWhitespace, takeCodePoints, toSearchKey } from '../../../utils/text';
 import { MAX_CUSTOM_FIELD_NAME_LENGTH } from '../../rules/limits';
 import { parseTime } from '../dateText';
 import { isTotalLabel, parseHeading } from '../headings';
@@ -16,8 +16,8 @@ import { parsePersonCells, readTexts } from './parseCells';
 import { hasSeveralCells } from './splitCells';
 
 const toFieldName = (header, suffix = '') => {
-  const characters = Array.from(collapseWhitespace(removeLiteralPrefix(header)));
-  const name = characters.slice(0, MAX_CUSTOM_FIELD_NAME_LENGTH - suffix.length).join('');
+  const fullName = collapseWhitespace(removeLiteralPrefix(header));
+  const name = takeCodePoints(fullName, MAX_CUSTOM_FIELD_NAME_LENGTH - suffix.length);
   return (name + suffix).trim();
 };
 
@@ -70,21 +70,23 @@ const parseLines = ({ headers, titleLines, bodyLines }, columns, context) => {
   const hasReplies = context.isPoll || hasMeaning(columns, 'attendance');
   const parseTitleLine = line =>
     hasReplies || line.cells === headers || !mentionsReply(line.text)
-      ? { ...line, isAside: true }
+      ? { ...line, isSkipped: true }
       : { ...line, heading: parseHeading(line.text, context) };
 
   const parseBodyLine = (line, index) => {
     const { name } = textsList[index];
-    const isLone = !hasSeveralCells(line) && !isLiteral(name);
-    const labels = isLiteral(name) ? [] : [isLone ? line.text : name, line.cells.find(Boolean)];
+    const isSingleCell = !hasSeveralCells(line) && !isLiteral(name);
+    const labels = isLiteral(name)
+      ? []
+      : [isSingleCell ? line.text : name, line.cells.find(Boolean)];
     const heading = labels.length > 0 && parseHeading(labels[0], context);
     if (heading || isEqual(line.cells, headers) || labels.some(isTotalLabel)) {
-      return heading && isLone ? { ...line, heading } : { ...line, isAside: true };
+      return heading && isSingleCell ? { ...line, heading } : { ...line, isSkipped: true };
     }
     const entries = personColumns
       .flatMap(list => parsePersonCells(line, list, context))
       .map(entry => ({ ...entry, group: groups[index] }));
-    const hasPeople = entries.some(entry => !isLone || isPossiblePerson(entry));
+    const hasPeople = entries.some(entry => !isSingleCell || isPossiblePerson(entry));
     return hasPeople && !name.startsWith('※') ? { entries, ...line } : line;
   };
   return [...titleLines.map(parseTitleLine), ...bodyLines.map(parseBodyLine)];

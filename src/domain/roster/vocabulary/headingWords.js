@@ -22,7 +22,7 @@ export const DETAIL_LABELS = `date, time, when, where, venue, course, location, 
   合計, 例, 时间, 地点, 日期, 球场, 地址, 费用, 报名费, 报名截止, 首组, 开球, 赛制, 奖品
   奖项, 备注, 事项, 联系人, 联系方式, 电话, 手机, 邮箱, 组织者, 示例, 例如, 格式, 主题, 发件人, 合计`;
 
-/** A title with one of these is about this round, so a yes or a tick under it is a reply. */
+/** A title with one of these is about this round, so a yes or a check mark under it is a reply. */
 export const EVENT_WORDS = `golf, outing, cup, medal, scramble, saturday, sunday, replies, responses, rsvp
   rsvps, headcount, attendance, playing, who's in, ゴルフ, コンペ, 杯, 出欠, 参加, 返事, 回答, 時点, 球, 赛, 报名`;
 

@@ -8,9 +8,9 @@ import { selectGroupsByParticipantId } from '../../core/selectors';
 import { getAttendanceOptions } from '../../participant/attendanceOptions';
 
 /** Fewer names are as quickly confirmed one by one. */
-const MIN_DOUBTFUL_NAME_COUNT = 3;
+const MIN_UNCERTAIN_NAME_COUNT = 3;
 
-const hasDoubtfulName = ({ row, participant }) =>
+const hasUncertainName = ({ row, participant }) =>
   !participant && row.questions.some(({ type }) => type === 'name');
 
 /** The choices that apply to several of the preview's `items`. Each appears only where it matters. */
@@ -19,12 +19,12 @@ const ImportOptions = ({ items, choices, onChange }) => {
   const hasGroupedPlayers = useSelector(selectGroupsByParticipantId).size > 0;
   const { defaultAttendance, createsGroups, keepsNotes = false, confirmsNames = false } = choices;
   const groupCount = planPastedGroups(items.map(item => item.row)).length;
-  const doubtfulNameCount = items.filter(hasDoubtfulName).length;
+  const uncertainNameCount = items.filter(hasUncertainName).length;
   const remarkCount = items.filter(item => item.row.unusedTexts.length > 0).length;
 
   return (
     <>
-      {(confirmsNames || doubtfulNameCount >= MIN_DOUBTFUL_NAME_COUNT) && (
+      {(confirmsNames || uncertainNameCount >= MIN_UNCERTAIN_NAME_COUNT) && (
         <ChoiceCard
           role="checkbox"
           label={t('roster.confirmNames')}

@@ -12,15 +12,8 @@ import { size, spacing } from '../../../theme/tokens';
 import { toSearchKey } from '../../../utils/text';
 import { joinDetails } from '../../core/labels';
 import { useNamesakeDetail } from '../../core/participantOptions';
-import {
-  describeItem,
-  getDisplayedStatus,
-  getItemName,
-  getStatusBadge,
-  listItemNotes,
-  listItemOffers,
-  listLostAssignments,
-} from '../rosterLabels';
+import { listItemNotes, listItemOffers, listLostAssignments } from '../previewItemNotes';
+import { describeItem, getDisplayedStatus, getItemName, getStatusBadge } from '../rosterLabels';
 import { useRowMenus } from '../useRowMenus';
 import CheckboxRow from './CheckboxRow';
 import RowQuestions from './RowQuestions';
