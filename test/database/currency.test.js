@@ -53,6 +53,15 @@ test('a change of currency that would pass the limit is refused', async () => {
   expect(() => database.updateDetails({ currency: 'GBP' })).toThrow('CURRENCY_AMOUNT_TOO_LARGE');
 });
 
+test("a change of currency with which an entry's total would pass the limit is refused", async () => {
+  const database = await seedCompetition();
+  database.write('saveAccountEntry', {
+    values: { label: 'Green fees', unitAmount: 20000, quantity: 50 },
+  });
+
+  expect(() => database.updateDetails({ currency: 'GBP' })).toThrow('CURRENCY_AMOUNT_TOO_LARGE');
+});
+
 test('a fractional fee can be replaced in the write that changes the currency', async () => {
   const database = await seedCompetition({ details: { currency: 'GBP', feeAmount: 6250 } });
 
@@ -84,4 +93,17 @@ test('a write from before a change of currency cannot be undone', async () => {
   database.updateDetails({ currency: 'GBP' });
 
   expect(undo).toThrow('UNDO_AFTER_CURRENCY_CHANGE');
+});
+
+test('a change of currency has no Undo', async () => {
+  const { repository, competitionId, getData } = await seedCompetition();
+  const values = { ...getData().competition, currency: 'GBP' };
+
+  const { undo } = repository.applyWrite(
+    'updateCompetition',
+    { competitionId, values },
+    { competitionId, previousData: getData() },
+  );
+
+  expect(undo).toBeNull();
 });

@@ -183,6 +183,20 @@ describe('the waiting list', () => {
     expect(getNextName()).toBe('Wes');
   });
 
+  test('is not offered a vacated slot while a player has no group', () => {
+    setValues(database, 'Ann', { attendance: 'declined' });
+
+    database.write('addParticipants', { valuesList: [{ name: 'Cat', attendance: 'attending' }] });
+
+    expect(getNextName()).toBeUndefined();
+  });
+
+  test('is not offered the slot of a player who is only undecided', () => {
+    setValues(database, 'Ann', { attendance: 'undecided' });
+
+    expect(getNextName()).toBeUndefined();
+  });
+
   test('is empty in a duplicate', () => {
     const competitionId = database.write('duplicateCompetition', {
       values: { name: 'Autumn Cup', date: '2027-10-10' },

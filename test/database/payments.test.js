@@ -110,6 +110,19 @@ describe('a cancellation fee of 3,000', () => {
     },
   );
 
+  test('replaces an earlier decision to keep the money', async () => {
+    const database = await seedAccounts({
+      players: ['Ann'],
+      payments: { Ann: 5000 },
+      declinedNames: ['Ann'],
+    });
+    keepMoney(database);
+
+    writeAmount(database, 'setCancellationFees', ['Ann'], 3000);
+
+    expect(getTotals(database)).toEqual({ income: 3000, uncollected: 0, refund: 2000 });
+  });
+
   test('is refused for someone who attends', async () => {
     const database = await seedAccounts();
     expect(() => writeAmount(database, 'setCancellationFees', ['Ann'], 3000)).toThrow(
@@ -140,6 +153,17 @@ describe('a kept overpayment', () => {
       keptOverpayments: { amount: 1000 },
       refunds: { amount: 2000 },
     });
+  });
+
+  test('is to refund again after a new total is entered', async () => {
+    const database = await seedKeptOverpayment();
+
+    database.write('saveFeeAndPayment', {
+      participantId: database.getId('Ann'),
+      values: { paidAmount: 7000 },
+    });
+
+    expect(database.getAccounts().refunds.amount).toBe(2000);
   });
 
   test('counts towards a raised fee', async () => {

@@ -36,3 +36,12 @@ test('a later unconfirmed version does not supersede the one that is confirmed',
 
   expect(getStatus().changes.details.changedFields).toEqual(['meetTime']);
 });
+
+test('deleteUnconfirmedSnapshot keeps a version that has been confirmed since', () => {
+  const { id } = copyFinalDetails();
+  database.write('confirmSnapshot', { id });
+
+  database.write('deleteUnconfirmedSnapshot', { id });
+
+  expect(database.getData().sentSnapshots).toMatchObject([{ id, isConfirmed: true }]);
+});
