@@ -4,22 +4,24 @@ const pickWord = (words, index) => {
   return list[index % list.length];
 };
 
-/** Returns `count` invented people for the sample `texts` of one language. */
-export const createPeople = (texts, count) =>
+/** Returns `count` invented people for the `sample` of one language. */
+export const createPeople = (sample, count) =>
   Array.from({ length: count }, (_, index) => {
     const combineNames = (familyNames, givenNames) =>
-      texts.nameFormat
+      sample.nameFormat
         .replace('FAMILY', pickWord(familyNames, index))
         .replace('GIVEN', pickWord(givenNames, index));
+    const { name: fieldName, values: fieldValues } = sample.customField;
     return {
       personId: `sample-person-${index}`,
-      name: combineNames(texts.familyNames, texts.givenNames),
-      reading: texts.familyReadings && combineNames(texts.familyReadings, texts.givenReadings),
-      phone: `090-0000-${String(index).padStart(4, '0')}`,
+      name: combineNames(sample.familyNames, sample.givenNames),
+      reading: sample.familyReadings && combineNames(sample.familyReadings, sample.givenReadings),
+      phone: `${sample.phonePrefix}${String(index).padStart(3, '0')}`,
       email: `player${index + 1}@example.com`,
       handicap: (((index * 137 + 150) % 380) - 20) / 10,
       attendance: 'attending',
       needsPickup: index % 8 === 6,
-      pickupArea: texts.areas[Math.floor(index / 4) % texts.areas.length],
+      pickupArea: sample.areas[Math.floor(index / 4) % sample.areas.length],
+      customEntries: [[fieldName, fieldValues[index % fieldValues.length]]],
     };
   });

@@ -1,18 +1,8 @@
-// Each array here has one entry for each text of the same list in sampleTexts.json.
+import { playsGolf } from '../../src/domain/participants/attendance';
 import { getDateFromToday } from './getDateFromToday';
 
-// With 24 players, this total makes each closing balance equal the next one brought forward.
-const PRIZE_PLANS = [
-  { costAmount: 20000, status: 'ready' },
-  { costAmount: 12000, status: 'ordered' },
-  { costAmount: 8000, status: 'ordered' },
-  { costAmount: 7000, status: 'not_started' },
-  { costAmount: 4500, status: 'ready' },
-  { costAmount: 3900, status: 'ready' },
-  { recipients: 'group', status: 'ready' },
-  { costAmount: 3000, status: 'not_started' },
-  { costAmount: 500, recipients: 'everyone', status: 'ordered' },
-];
+const PRIZE_STATUSES = ['ready', 'ordered', 'ready', 'not_started'];
+// These two arrays have one entry for each entry of a sample's runSheet and tasks.
 const RUN_SHEET_TIMES = ['07:00', '07:30', '08:00', '14:45'];
 const TASK_PLANS = [
   { dayCount: -68, done: true },
@@ -23,43 +13,38 @@ const TASK_PLANS = [
 ];
 
 /** With `isPast`, every prize has been handed out. The competition must have a group. */
-export const addPrizes = (repository, texts, competitionId, { isPast }) => {
+export const addPrizes = (repository, sample, competitionId, { isPast }) => {
   const data = repository.getCompetitionData({ competitionId });
-  const attendeeIds = data.participants
-    .filter(({ attendance }) => attendance === 'attending')
-    .map(({ id }) => id);
+  const playerIds = data.participants.filter(playsGolf).map(({ id }) => id);
   const teamIds = data.groupMembers
     .filter(({ groupId }) => groupId === data.groups[0].id)
     .map(({ participantId }) => participantId);
-  texts.prizes.forEach(([rankLabel, itemName, donorName], index) => {
-    const { costAmount, status, recipients = 'person' } = PRIZE_PLANS[index];
+  sample.prizes.forEach(({ recipients = 'person', ...prize }, index) => {
+    const status = PRIZE_STATUSES[index % PRIZE_STATUSES.length];
     const { quantity, winnerIds } = {
-      person: { quantity: 1, winnerIds: [attendeeIds[(5 * index + 2) % attendeeIds.length]] },
+      person: { quantity: 1, winnerIds: [playerIds[(5 * index + 2) % playerIds.length]] },
       group: { quantity: teamIds.length, winnerIds: teamIds },
-      everyone: { quantity: attendeeIds.length, winnerIds: [] },
+      everyone: { quantity: playerIds.length, winnerIds: [] },
     }[recipients];
     const outcome = isPast ? { status: 'handed_out', winnerIds } : { status };
-    repository.savePrize({
-      competitionId,
-      values: { rankLabel, itemName, donorName, costAmount, quantity, ...outcome },
-    });
+    repository.savePrize({ competitionId, values: { ...prize, quantity, ...outcome } });
   });
 };
 
-export const addRunSheet = (repository, texts, competitionId) =>
+export const addRunSheet = (repository, sample, competitionId) =>
   repository.addRunSheetItems({
     competitionId,
-    valuesList: texts.runSheet.map(([title, place, note], index) => ({
+    valuesList: sample.runSheet.map(([title, place, note], index) => ({
       time: RUN_SHEET_TIMES[index],
       title,
       place,
       note,
-      ownerName: index % 2 === 1 ? texts.details.organizerName : null,
+      ownerName: index % 2 === 1 ? sample.details.organizerName : null,
     })),
   });
 
-export const addTasks = (repository, texts, competitionId) =>
-  texts.tasks.forEach((title, index) => {
+export const addTasks = (repository, sample, competitionId) =>
+  sample.tasks.forEach((title, index) => {
     const { dayCount, done } = TASK_PLANS[index];
     const id = repository.saveTask({
       competitionId,
