@@ -74,7 +74,7 @@ export const selectUnconfirmedVersions = createListSelector(
 export const selectLatestUnconfirmedVersion = state => selectUnconfirmedVersions(state).at(-1);
 
 /** selectLatestUnconfirmedVersion, for the screen of a `messageType` whose versions are kept. */
-export const selectQuestionedVersion = (state, messageType) =>
+export const selectVersionToConfirm = (state, messageType) =>
   TRACKED_MESSAGE_TYPES.includes(messageType) ? selectLatestUnconfirmedVersion(state) : undefined;
 
 /** Everything that messages and their recipients are derived from. */

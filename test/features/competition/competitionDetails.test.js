@@ -93,6 +93,6 @@ test('a recalculation past 23:59 is refused with a message about the first tee t
 
   await pressControls('Save', 'Save changes');
 
-  expect(screen.getByText(/23:59.*first tee time/)).toBeOnTheScreen();
+  expect(screen.getByText(/next day.*first tee time/)).toBeOnTheScreen();
   expect(listStartTimes(app)).toEqual(['08:00', '08:08']);
 });

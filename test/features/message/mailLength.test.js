@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 import { prepareMail } from '../../../src/features/message/prepareMail';
 import { pressControls, renderHub } from '../../support/renderApp';
@@ -26,6 +27,18 @@ describe('addresses that alone are too long for a mail URL', () => {
       omittedPart: 'addresses',
       clipboardText: emails.join(', '),
     });
+  });
+
+  test('are copied by Open mail, after a notice', async () => {
+    const { services } = await renderHub({
+      players: emails.map((email, index) => ({ name: `P${index}`, email })),
+    });
+
+    await pressControls('E-mail summary', 'Open mail');
+    expect(screen.getByText(/Paste them into Bcc/)).toBeOnTheScreen();
+    await pressControls('Continue');
+
+    expect(await services.clipboard.readText()).toBe(emails.join(', '));
   });
 
   test('go to the clipboard first when the body is too long as well', () => {

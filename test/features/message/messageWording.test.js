@@ -34,6 +34,17 @@ test('a name in Japanese takes 様, unless it was typed with an honorific', asyn
   expect(text).toContain('この組は取り消しとなりました（変更前：佐藤様、鈴木さん）。');
 });
 
+test('the sender’s own name in Japanese takes no 様', async () => {
+  const players = ['佐藤', '山田太郎'];
+  const database = await seedCompetition({ details: SEED.details, players, groups: [players] });
+  database.write('saveSentSnapshot');
+  database.write('deleteGroup', { id: database.groupIds[0] });
+
+  const { text } = await composeFromDatabase(database, 'change_notice', 'ja');
+
+  expect(text).toContain('（変更前：佐藤様、山田太郎）');
+});
+
 test('every time in English follows a 12-hour clock', async () => {
   const { getData } = await seedCompetition(SEED);
   const locale = getLocale(createI18n(), 'JPY', { region: 'US', uses24HourClock: false });

@@ -3,6 +3,7 @@
 import { difference } from 'es-toolkit/array';
 import { mapValues, pick, pickBy } from 'es-toolkit/object';
 import fc from 'fast-check';
+import { buildCarViews, listOccupants } from '../../../src/domain/cars/carViews';
 import { buildGroupViews } from '../../../src/domain/groups/groupViews';
 import { composeMessage } from '../../../src/features/message/compose/composeMessage';
 import {
@@ -16,10 +17,16 @@ import { getLocale } from '../../../src/i18n/locale';
 import { seedCompetition } from '../../support/seedCompetition';
 
 const NAMES = ['Ann', 'Ben', 'Cat', 'Dan'];
+const NOTES = 'Bring a jacket.';
 const locale = getLocale(createI18n(), 'JPY');
 
 const findGroup = (data, id) =>
   buildGroupViews(data).find(group => group.members.some(member => member.id === id));
+
+const findCar = (data, id) =>
+  buildCarViews(data).find(car => listOccupants(car).some(occupant => occupant.id === id));
+
+const listSortedNames = people => people.map(({ name }) => name).sort();
 
 /** For each section: a player's true value, and whether the `text` of a change notice restates it. */
 const FACTS = {
@@ -35,13 +42,27 @@ const FACTS = {
     getValue: (data, id) => {
       const group = findGroup(data, id);
       return group
-        ? [group.number, group.startTime, ...group.members.map(({ name }) => name).sort()].join()
+        ? [group.number, group.startTime, ...listSortedNames(group.members)].join()
         : 'none';
     },
     isInNotice: (text, data, id) => {
       const group = findGroup(data, id);
       return text.includes(group ? `Group ${group.number}` : 'Not yet in a group');
     },
+  },
+  cars: {
+    getValue: (data, id) => {
+      const car = findCar(data, id);
+      return car ? [car.number, ...listSortedNames(listOccupants(car))].join() : 'none';
+    },
+    isInNotice: (text, data, id) => {
+      const car = findCar(data, id);
+      return text.includes(car ? `Car ${car.number}` : 'No longer in a car');
+    },
+  },
+  notes: {
+    getValue: data => data.competition.notes,
+    isInNotice: text => text.includes(NOTES),
   },
 };
 
@@ -86,6 +107,7 @@ const ACTIONS = {
   setMeetTime: ({ database }, { flag }) =>
     database.updateDetails({ meetTime: flag ? '07:00' : '07:20' }),
   setFee: ({ database }, { flag }) => database.updateDetails({ feeAmount: flag ? 5000 : 6000 }),
+  setNotes: ({ database }, { flag }) => database.updateDetails({ notes: flag ? NOTES : null }),
   setStart: ({ database }, { flag }) =>
     database.overrideStart(2, { startTime: flag ? '09:00' : null }),
   decline: ({ database }, { name }) =>
@@ -93,6 +115,10 @@ const ACTIONS = {
   joinGroup: ({ database: { write, getId, groupIds } }, { name, flag }) => {
     write('setAttendance', { ids: [getId(name)], attendance: 'attending' });
     write('moveToGroup', { participantId: getId(name), groupId: groupIds[Number(flag)] });
+  },
+  joinCar: ({ database: { write, getId, carIds } }, { name, flag }) => {
+    write('setAttendance', { ids: [getId(name)], attendance: 'attending' });
+    write('moveToCar', { participantId: getId(name), carId: carIds[Number(flag)] });
   },
   sendFinalDetails: (model, { isDelivered, flag, sections }) => {
     model.database.write('setHiddenSections', {
@@ -170,7 +196,11 @@ test(
       fc.asyncProperty(stepsArbitrary, async steps => {
         const database = await seedCompetition({
           details: { meetTime: '07:00', feeAmount: 5000 },
-          players: ['Ann', 'Ben', 'Cat', { name: 'Dan', attendance: 'undecided' }],
+          players: ['Ann', 'Ben', 'Cat', { name: 'Dan', attendance: 'undecided' }, 'Eve', 'Fay'],
+          cars: [
+            { driver: 'Eve', passengers: ['Ann'], capacity: 5 },
+            { driver: 'Fay', capacity: 5 },
+          ],
           groups: [['Ann', 'Ben'], ['Cat']],
         });
         const model = { database, heldFacts: {}, deliveredIds: new Set() };

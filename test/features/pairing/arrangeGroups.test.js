@@ -121,7 +121,7 @@ describe('Arrange', () => {
   test('a start after 23:59 is refused in place of the proposal', async () => {
     await renderGroups({ details: { firstTeeTime: '23:55' }, players: PLAYERS });
     await pressControls('Arrange');
-    expect(screen.getByText(/^Group 2 would start after 23:59/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Group 2 would start on the next day/)).toBeOnTheScreen();
     expect(getControl('Apply')).toBeDisabled();
   });
 

@@ -3,7 +3,7 @@ import Footer from '../../../components/layout/Footer';
 import { useStyles } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
 import { useIsLargeText } from '../../../theme/useIsLargeText';
-import { selectQuestionedVersion } from '../messageSelectors';
+import { selectVersionToConfirm } from '../messageSelectors';
 import SendButtons from './SendButtons';
 import SentQuestion from './SentQuestion';
 
@@ -14,7 +14,7 @@ import SentQuestion from './SentQuestion';
 const MessageFooter = ({ message, children }) => {
   const styles = useStyles(buildStyles);
   const isLargeText = useIsLargeText();
-  const version = useSelector(state => selectQuestionedVersion(state, message.messageType));
+  const version = useSelector(state => selectVersionToConfirm(state, message.messageType));
   return (
     <Footer>
       {!version && children}

@@ -5,7 +5,7 @@ import { joinParagraphs } from '../../../utils/plainText';
 import { getCarName } from '../../core/labels';
 import { describeCar, describeDetails, describeSignature, VENUE_FIELDS } from './descriptions';
 import { introduceOrganizer } from './introduceOrganizer';
-import { buildSection, formatFields, formatPoliteNames } from './textLayout';
+import { addSenderName, buildSection, formatFields, formatPoliteNames } from './textLayout';
 
 const describeCosts = (locale, car, currency) => {
   const shareAmount = calculateCostShare(car, currency);
@@ -24,7 +24,8 @@ const describeCosts = (locale, car, currency) => {
 };
 
 /** Returns the `{ subject, text }` for the occupants of `car`, a car view. */
-export const composeCarMessage = (locale, competition, car) => {
+export const composeCarMessage = (appLocale, competition, car) => {
+  const locale = addSenderName(appLocale, competition);
   const { t } = locale;
   const carName = getCarName(t, car);
   return {

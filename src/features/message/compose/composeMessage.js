@@ -6,7 +6,7 @@ import { listRecipients, MESSAGE_DEFINITIONS } from '../messageTypes';
 import { describeSignature } from './descriptions';
 import { introduceOrganizer } from './introduceOrganizer';
 import { SECTION_COMPOSERS } from './sections/sectionComposers';
-import { formatPoliteNames } from './textLayout';
+import { addSenderName, formatPoliteNames } from './textLayout';
 
 /** The defaults hold no detail of the competition, so an edited copy stays true in a duplicate. */
 export const getDefaultTemplate = ({ t, language }, messageType) => ({
@@ -40,7 +40,8 @@ const listOmittedSections = (source, messageType) =>
  * `recipientPersonId`, it addresses that recipient alone. The returned `availableSections` are the
  * optional ones that have any content.
  */
-export const composeMessage = (locale, source, messageType, recipientPersonId = null) => {
+export const composeMessage = (appLocale, source, messageType, recipientPersonId = null) => {
+  const locale = addSenderName(appLocale, source.competition);
   const hiddenSections = listOmittedSections(source, messageType);
   const recipients = listRecipients(source, messageType).filter(
     ({ personId }) => recipientPersonId === null || personId === recipientPersonId,

@@ -1,6 +1,7 @@
 // A message is an array of paragraphs of plain text. Nothing is aligned with spaces, because chat
 // apps use proportional fonts and wrap at any width.
 import { formatHeading, joinLines } from '../../../utils/plainText';
+import { toSearchKey } from '../../../utils/text';
 import { formatPoliteName } from '../../core/formatPoliteName';
 
 /**
@@ -19,9 +20,22 @@ export const formatFields = (locale, textsByField) =>
 
 export const formatNames = ({ formatList }, people) => formatList(people.map(({ name }) => name));
 
-/** formatNames with an honorific, for text that has no heading to excuse its omission. */
-export const formatPoliteNames = ({ t, formatList }, people) =>
-  formatList(people.map(({ name }) => formatPoliteName(t, name)));
+/** Returns `locale` with the `senderName` for formatPoliteNames. */
+export const addSenderName = (locale, { organizerName }) => ({
+  ...locale,
+  senderName: organizerName ?? '',
+});
+
+/**
+ * formatNames with an honorific, for text whose heading does not say that they are omitted. The
+ * sender's own name takes none.
+ */
+export const formatPoliteNames = ({ t, formatList, senderName }, people) =>
+  formatList(
+    people.map(({ name }) =>
+      toSearchKey(name) === toSearchKey(senderName) ? name : formatPoliteName(t, name),
+    ),
+  );
 
 /** Returns the non-empty `paragraphs`, with `title` as a heading in the first. */
 export const buildSection = (title, paragraphs) =>

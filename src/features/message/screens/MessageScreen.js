@@ -11,7 +11,7 @@ import PersonalDetails from '../components/PersonalDetails';
 import SentQuestion from '../components/SentQuestion';
 import StandardMessage from '../components/StandardMessage';
 import {
-  selectQuestionedVersion,
+  selectVersionToConfirm,
   selectSendStatus,
   selectUnconfirmedVersions,
 } from '../messageSelectors';
@@ -35,7 +35,7 @@ const MessageScreen = ({ navigation, route }) => {
   const personId = personIds.includes(requestedId) ? requestedId : personIds[0];
   const messageType = isPersonal && !personId ? 'change_notice' : requestedType;
 
-  const version = useSelector(state => selectQuestionedVersion(state, messageType));
+  const version = useSelector(state => selectVersionToConfirm(state, messageType));
   const isLargeText = useIsLargeText();
 
   const renderBody = () => {
