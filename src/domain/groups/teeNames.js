@@ -12,6 +12,10 @@ const SEPARATOR = /[,、，､;；\n]|(?<=[\u3040-\u9fff])\s+(?=[\u3040-\u9fff])
 export const parseTeeNames = teeNames =>
   uniq(compact((teeNames ?? '').split(SEPARATOR).map(name => name.trim())));
 
+/** Lists the courses or nines on which `teeNames` start: "East → West" starts on East. */
+export const listCourseNames = teeNames =>
+  uniq(compact(parseTeeNames(teeNames).map(name => name.split('→')[0].trim())));
+
 const requireTeeNames = field =>
   field
     .test('required', REQUIRED, text => parseTeeNames(text).length > 0)

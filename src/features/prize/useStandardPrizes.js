@@ -1,16 +1,17 @@
 import { xor } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { listCourseNames } from '../../domain/groups/teeNames';
 import {
   getStandardQuantity,
   listPrizeNumbers,
   listStandardPrizeKeys,
-  listUsualRanks,
   listUsualPrizeKeys,
+  listUsualRanks,
 } from '../../domain/prizes/standardPrizes';
 import { useLocale } from '../../i18n/locale';
 import { toSearchKey } from '../../utils/text';
-import { selectPrizes } from '../core/selectors';
+import { selectCompetition, selectPrizes } from '../core/selectors';
 import { selectExpectedHeadCounts } from './prizeSelectors';
 
 /** A longer list has been planned already, so nothing is preselected for it. */
@@ -18,17 +19,21 @@ const MAX_UNPLANNED_PRIZE_COUNT = 3;
 
 /**
  * The state of the checklist of standard prizes. Returns its `choices`, and the `valuesList` of the
- * prizes that they add: one for each chosen rank or hole, or else one without a number.
+ * prizes that they add: one for each chosen rank or hole, or else one without a number. With named
+ * tees, each hole is offered once for each course name.
  */
 export const useStandardPrizes = () => {
   const { t, language } = useLocale();
   const prizes = useSelector(selectPrizes);
   const { playerCount, attendeeCount } = useSelector(selectExpectedHeadCounts);
+  const courseNames = listCourseNames(useSelector(selectCompetition).teeNames);
   const hasUsualSet = prizes.length <= MAX_UNPLANNED_PRIZE_COUNT;
 
   const getLabel = key => t(`prize.ranks.${key}`);
-  const getNumberedLabel = (key, number) =>
-    t(`prize.numberedRanks.${key}`, { count: number, ordinal: true });
+  const getNumberedLabel = (key, number, courseName) =>
+    courseName
+      ? t('prize.courseHole', { name: getLabel(key), courseName, hole: number })
+      : t(`prize.numberedRanks.${key}`, { count: number, ordinal: true });
   const listedKeys = new Set(prizes.map(prize => toSearchKey(prize.rankLabel)));
   const isListed = label => listedKeys.has(toSearchKey(label));
 
@@ -37,24 +42,28 @@ export const useStandardPrizes = () => {
       ? listUsualPrizeKeys(language, playerCount).filter(key => !isListed(getLabel(key)))
       : [],
   );
-  const [numbersByKey, setNumbersByKey] = useState(() => ({
-    extraPlace: listUsualRanks(language, playerCount).filter(
-      rank => !isListed(getNumberedLabel('extraPlace', rank)),
-    ),
-  }));
+  const [selectedLabels, setSelectedLabels] = useState(() =>
+    listUsualRanks(language, playerCount)
+      .map(rank => getNumberedLabel('extraPlace', rank))
+      .filter(label => !isListed(label)),
+  );
 
   const listNumberChoices = key => {
-    const selectedNumbers = numbersByKey[key] ?? [];
-    return listPrizeNumbers(key, language, playerCount).map(number => {
-      const label = getNumberedLabel(key, number);
-      return {
-        number,
-        label,
-        isListed: isListed(label),
-        isSelected: selectedNumbers.includes(number),
-        onToggle: () => setNumbersByKey({ ...numbersByKey, [key]: xor(selectedNumbers, [number]) }),
-      };
-    });
+    const listChoices = courseName =>
+      listPrizeNumbers(key, language, playerCount).map(number => {
+        const label = getNumberedLabel(key, number, courseName);
+        return {
+          courseName,
+          number,
+          label,
+          isListed: isListed(label),
+          isSelected: selectedLabels.includes(label),
+          onToggle: () => setSelectedLabels(xor(selectedLabels, [label])),
+        };
+      });
+    return key !== 'extraPlace' && courseNames.length > 1
+      ? courseNames.flatMap(listChoices)
+      : listChoices(null);
   };
 
   const choices = listStandardPrizeKeys(language).map(key => {

@@ -36,6 +36,22 @@ describe('the checklist', () => {
     expect(listLabels(app).slice(4)).toEqual(['Longest drive, hole 5', 'Longest drive, hole 14']);
   });
 
+  test('names the nine of each chosen hole on a 27-hole course', async () => {
+    const details = {
+      startFormat: 'named_tees',
+      teeNames: 'East → West, West → South, South → East',
+    };
+    const app = await renderPrizes(PLANNED_PRIZES, { seed: { ...seed, details } });
+
+    await pressControls('More', 'Longest drive', 'Longest drive, East hole 5');
+    await pressControls('Longest drive: South', 'Longest drive, South hole 5', 'Add 2 prizes');
+
+    expect(listLabels(app).slice(4)).toEqual([
+      'Longest drive, East hole 5',
+      'Longest drive, South hole 5',
+    ]);
+  });
+
   test.each([
     ['those who attend', [...Array(4).fill('attending'), 'undecided', 'declined'], 4],
     ['the undecided too while only one attends', ['attending', 'undecided', 'undecided'], 3],

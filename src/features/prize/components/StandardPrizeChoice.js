@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit/array';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ChoiceRow from '../../../components/controls/ChoiceRow';
 import Pill from '../../../components/controls/Pill';
@@ -5,10 +7,25 @@ import AppText from '../../../components/text/AppText';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
 
-/** One of the `choices` of useStandardPrizes, with its ranks or holes. */
+/** One of the `choices` of useStandardPrizes, with its ranks or the holes of one course. */
 const StandardPrizeChoice = ({ choice }) => {
   const { t } = useLocale();
   const { key, label, quantity, isListed, isSelected, numberChoices, onToggle } = choice;
+  const [courseIndex, setCourseIndex] = useState(0);
+  const courseNames = uniq(numberChoices.map(({ courseName }) => courseName));
+  const listChoices = name => numberChoices.filter(({ courseName }) => courseName === name);
+
+  const renderCourse = (name, index) => (
+    <Pill
+      key={name}
+      role="radio"
+      label={name}
+      aria-label={`${label}: ${name}`}
+      icon={listChoices(name).some(hole => hole.isSelected) ? 'check' : undefined}
+      isSelected={index === courseIndex}
+      onPress={() => setCourseIndex(index)}
+    />
+  );
   return (
     <View>
       <ChoiceRow
@@ -23,10 +40,13 @@ const StandardPrizeChoice = ({ choice }) => {
           <AppText variant="label" color="secondaryText">
             {t(`prize.questions.${key}`)}
           </AppText>
+          {courseNames.length > 1 && (
+            <View style={styles.numbers}>{courseNames.map(renderCourse)}</View>
+          )}
           <View style={styles.numbers}>
-            {numberChoices.map(numberChoice => (
+            {listChoices(courseNames[courseIndex]).map(numberChoice => (
               <Pill
-                key={numberChoice.number}
+                key={numberChoice.label}
                 role="checkbox"
                 label={String(numberChoice.number)}
                 aria-label={numberChoice.label}
