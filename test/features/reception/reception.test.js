@@ -22,6 +22,14 @@ test('a row shows the group and tee time', async () => {
   expect(screen.getByText('Group 1 · 08:00')).toBeOnTheScreen();
 });
 
+test.each([
+  [{ startFormat: 'named_tees', teeNames: 'East, West' }, 'Group 1 · 08:00 · East'],
+  [{ startFormat: 'shotgun' }, 'Group 1 · 08:00 · Hole 1'],
+])('a row shows the tee with %j', async (details, expectedText) => {
+  await renderReception({ details, groups: [['Ann']] });
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 test('search matches the reading', async () => {
   await renderReception({ players: [{ name: '青柳', reading: 'アオヤギ' }, 'Ben'] });
   await fillField('Search', 'あお');

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import Touchable from '../../../components/controls/Touchable';
 import AmountLine from '../../../components/text/AmountLine';
 import AppText from '../../../components/text/AppText';
@@ -13,8 +13,9 @@ import { useIsLargeText } from '../../../theme/useIsLargeText';
 import { describePaymentDifference } from '../../accounts/paymentLabels';
 import { usePaymentMenus } from '../../accounts/usePaymentMenus';
 import CallButton from '../../core/components/CallButton';
-import { getGroupName, getParticipationLabel, joinDetails } from '../../core/labels';
+import { getGroupName, getParticipationLabel, getTeeName, joinDetails } from '../../core/labels';
 import { useNamesakeDetail } from '../../core/participantOptions';
+import { selectCompetition } from '../../core/selectors';
 import { collectFee, setArrival } from '../receptionThunks';
 import { useReceptionMenus } from '../useReceptionMenus';
 import CheckButton from './CheckButton';
@@ -28,12 +29,14 @@ const ReceptionRow = ({ row: { id, player, group, feeStatus }, showsCallButton }
   const { showPaymentMenu } = usePaymentMenus();
   const isLargeText = useIsLargeText();
   const namesakeDetail = useNamesakeDetail(id);
+  const hasOneTee = useSelector(state => selectCompetition(state).startFormat === 'one_tee');
   const { name, phone, hasArrived } = player;
   const { feeAmount, paidAmount, owedAmount } = feeStatus;
 
   const start = joinDetails(
     group && getGroupName(t, group),
     group && formatTime(group.startTime),
+    group && !hasOneTee && getTeeName(t, group),
     !group && playsGolf(player) && t('reception.noGroup'),
     joinsOnePart(player) && getParticipationLabel(t, player.participation),
   );
