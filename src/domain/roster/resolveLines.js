@@ -1,7 +1,7 @@
 // The shape of a name is not enough, because titles and signatures have it too. A name is certain
 // only if something announces it, or if it stands in a list and is written like its neighbours.
 import { groupByText } from '../../utils/collections';
-import { removeMarker } from './list/parseLine';
+import { isTitleOrFootnote, removeMarker } from './list/parseLine';
 import { isKana, isLowerCase, normalizeNameWidth } from './names';
 import { mentionsReply, REPLIES } from './replies';
 import { SAMPLE_SIZE } from './rosterLimits';
@@ -103,11 +103,16 @@ export const resolveLines = (parsedLines, context) => {
     };
   };
 
+  // Above a numbered list, a title or footnote describes the event.
+  const listLineNumber = lines.find(line => line.entries && line.isNumbered)?.lineNumber ?? 0;
+  const isPreamble = line => line.lineNumber < listLineNumber && isTitleOrFootnote(line.text);
   return {
     entries: lines.flatMap(line => line.entries?.map(entry => resolveEntry(entry, line)) ?? []),
     ignoredLines: lines
       .map(line => (line.entries ? { ...line, text: line.label?.text } : line))
       .filter(line => line.text)
-      .map(line => toIgnoredLine(line, isUnreadLine(line) ? 'noName' : 'heading')),
+      .map(line =>
+        toIgnoredLine(line, isUnreadLine(line) && !isPreamble(line) ? 'noName' : 'heading'),
+      ),
   };
 };

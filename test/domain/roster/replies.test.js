@@ -89,6 +89,26 @@ test.each([
 });
 
 test.each([
+  ['黄海涛', '需要搭车'],
+  ['佐藤', '送迎希望'],
+  ['Tom', '(needs a ride)'],
+])('a request for a ride beside %s sets needsPickup', (name, remark) => {
+  expect(parseRows(`1. ${name} ${remark}`)).toMatchObject([
+    { values: { name, needsPickup: true }, unusedTexts: [] },
+  ]);
+});
+
+test.each(['可带3人', '可以开车带人'])('the offer of a ride %s raises no question', remark => {
+  expect(parseRows(`#接龙\n1. 马磊 ${remark}`)).toMatchObject([
+    {
+      values: { name: '马磊', attendance: 'attending' },
+      questions: [],
+      unusedTexts: [{ text: remark }],
+    },
+  ]);
+});
+
+test.each([
   ['パーティーのみ', { attendance: 'attending', participation: 'party_only' }],
   ['候补：', { attendance: 'undecided', isWaiting: true }],
   ['Reserves', { attendance: 'undecided', isWaiting: true }],

@@ -1,3 +1,4 @@
+import { hasLetter } from '../../../src/domain/roster/names';
 import { parseRoster } from '../../../src/domain/roster/parseRoster';
 import { composeSignUpList } from '../../../src/features/message/compose/composeSignUpList';
 import { selectMessageSource } from '../../../src/features/message/messageSelectors';
@@ -63,6 +64,13 @@ describe.each(['en', 'ja', 'zh'])('a sign-up list in %s', language => {
     const enteredNames = ['Tom’s guest', 'Dave (Snr)', '佐藤様のご同伴者', '山田部長'];
     const text = await composeList(language, enteredNames);
     expect(parseNames(text, { enteredNames })).toEqual(enteredNames);
+  });
+
+  test('pastes back without a warning about its own lines', async () => {
+    const { ignoredLines } = parseRoster(await composeList(language, names));
+    expect(
+      ignoredLines.filter(({ reason, text }) => reason === 'noName' && hasLetter(text)),
+    ).toEqual([]);
   });
 
   test('pastes back with a name that was added at its end', async () => {

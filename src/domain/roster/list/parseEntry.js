@@ -4,6 +4,8 @@ import { hasCjkLetter, hasCommonWord, isKana, listCommonWords, normalizeNameWidt
 import { HANDICAP_LABEL, isPhoneNumber, parseField } from '../parseFields';
 import { mentionsReply, parseRemark } from '../replies';
 import { createEntry } from '../rows';
+import { createWholeMatcher } from '../vocabulary/createLexicon';
+import { PICKUP_HEADINGS } from '../vocabulary/headingWords';
 import { splitName } from './splitName';
 
 /** A longer text is a paragraph. The limit also bounds the cost of each pattern. */
@@ -14,7 +16,7 @@ const DIGIT_RUNS = /[+(]?[\d０-９][\d０-９()－ー-]{8,18}|[+(]?\d[\d ().-]{
 const NUMBER = '[+＋]?[\\d０-９]+(?:[.,．，][\\d０-９](?![\\d０-９]))?(?:[rm]\\b)?';
 const LABELLED_HANDICAP = new RegExp(`(?:${HANDICAP_LABEL.source})[ :：]*${NUMBER}`, 'i');
 const GUESTS =
-  /(?:[+＋&带]|\b(?:plus|and|with)\b) ?(?:a |一个|[1-3] ?)?(?:guests?\b|ゲスト|朋友)|[+＋] ?[1-3１-３](?![.,．]?[\d０-９])[名人位]?/i;
+  /(?:[+＋&带]|\b(?:plus|and|with)\b) ?(?:a |一个|[1-3] ?)?(?:guests?\b|ゲスト|朋友|嘉宾)|[+＋] ?[1-3１-３](?![.,．]?[\d０-９])[名人位]?/i;
 /** Marks, emoji, a member number, or the timestamp of a chat message. */
 const PREFIX = new RegExp('^(?:[A-Z]-?\\d|\\P{L}*\\d ?[AaPp][Mm]\\b)?\\P{L}*', 'u');
 const BRACKETED_INITIAL = /^ ?([(（](?![仮妻夫代補退])[一-鿿][)）])(?: ?さん| ?様)?/;
@@ -23,6 +25,8 @@ const EDGE_PUNCTUATION =
   /^[\s,，、:：;；/／|→⇒…・.=@"”>–—－-]+|[\s,，、:：;；/／|@"“–—-]+$|[(（][\s,]*[)）]/g;
 const ENCLOSED_TEXT = /^[(（]([^()（）]*)[)）]$/;
 const STRIKETHROUGH = /^~.+~/;
+
+const isPickupRequest = createWholeMatcher(PICKUP_HEADINGS);
 
 const trimRemark = text => text.replace(EDGE_PUNCTUATION, '').replace(ENCLOSED_TEXT, '$1');
 
@@ -74,7 +78,7 @@ export const parseEntry = (text, context) => {
   const remarkText = compact([prefix, rest].map(trimRemark)).join(', ');
   const remark = STRIKETHROUGH.test(body) ? null : parseRemark(remarkText);
   const isUnread = !remark && (!context.hasPlainRemarks || mentionsReply(remarkText));
-  const otherTexts = remark?.otherTexts ?? [remarkText];
+  const otherTexts = remark?.otherTexts.filter(clause => !isPickupRequest(clause)) ?? [remarkText];
   const bareHandicap = fieldTexts.handicap ? undefined : findBareHandicap(otherTexts[0], context);
   // Outside a chat message, a number before a name is more often a date before a title.
   const canBeTitle = /[\d０-９]/.test(prefix) && !remark?.reply && !rest.startsWith(':');
@@ -87,7 +91,12 @@ export const parseEntry = (text, context) => {
     ...(!nameParts.isCertain && mentionsReply(name) && { unreadReply: text }),
     ...(isUnread && { unreadReply: remarkText }),
     remarkText,
-    fieldTexts: { reading, ...fieldTexts, handicap: fieldTexts.handicap ?? bareHandicap },
+    fieldTexts: {
+      reading,
+      ...fieldTexts,
+      handicap: fieldTexts.handicap ?? bareHandicap,
+      ...(remark?.otherTexts.some(isPickupRequest) && { pickup: 'needed' }),
+    },
     otherTexts: compact([otherTexts.slice(bareHandicap ? 1 : 0).join(' '), guestText]),
     guestCount: guestText && Number(/\d/.exec(toHalfWidth(guestText)) ?? 1),
   });

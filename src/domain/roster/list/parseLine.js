@@ -26,6 +26,8 @@ const SPACED_LABEL = /^([^\sa-z]{1,12}?)(?:\s+|は、?)(.+)$/i;
 
 const isDetailLabel = createWholeMatcher(DETAIL_LABELS);
 
+export const isTitleOrFootnote = text => NO_PERSON.test(text);
+
 /** Removes the number or bullet of a line. A circle is a decoration unless `hasReplyMarks`. */
 export const removeMarker = (text, { hasBareNumbers, hasReplyMarks }) => {
   const unbulleted = text.replace(BULLET, '').replace(DECORATION, '');
