@@ -1,5 +1,4 @@
-import { calculateAccounts } from '../../src/domain/accounts/accounts';
-import { isAttending, playsGolf } from '../../src/domain/participants/attendance';
+import { isPlayer } from './createPeople';
 
 const PREPAID_PLAYER_COUNT = 5;
 
@@ -14,8 +13,8 @@ export const addAccounts = (
   { isPast, broughtForwardAmount },
 ) => {
   const { participants } = repository.getCompetitionData({ competitionId });
-  const attendees = participants.filter(isAttending);
-  const players = participants.filter(playsGolf);
+  const attendees = participants.filter(({ attendance }) => attendance === 'attending');
+  const players = participants.filter(isPlayer);
   const quantities = { competition: 1, player: players.length, attendee: attendees.length };
 
   repository.setBroughtForward({ competitionId, values: { broughtForwardAmount } });
@@ -32,5 +31,5 @@ export const addAccounts = (
     repository.settleFee({ competitionId, participantId: id });
     repository.setArrival({ competitionId, id, hasArrived: isPast });
   }
-  return calculateAccounts(repository.getCompetitionData({ competitionId })).balanceAmount;
+  return repository.findBalanceSource({ id: competitionId, originId: competitionId }).balanceAmount;
 };

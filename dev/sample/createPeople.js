@@ -4,6 +4,9 @@ const pickWord = (words, index) => {
   return list[index % list.length];
 };
 
+export const isPlayer = ({ attendance, participation }) =>
+  attendance === 'attending' && participation !== 'party_only';
+
 /** Returns `count` invented people for the `sample` of one language. */
 export const createPeople = (sample, count) =>
   Array.from({ length: count }, (_, index) => {

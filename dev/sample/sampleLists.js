@@ -1,4 +1,4 @@
-import { playsGolf } from '../../src/domain/participants/attendance';
+import { isPlayer } from './createPeople';
 import { getDateFromToday } from './getDateFromToday';
 
 const PRIZE_STATUSES = ['ready', 'ordered', 'ready', 'not_started'];
@@ -15,7 +15,7 @@ const TASK_PLANS = [
 /** With `isPast`, every prize has been handed out. The competition must have a group. */
 export const addPrizes = (repository, sample, competitionId, { isPast }) => {
   const data = repository.getCompetitionData({ competitionId });
-  const playerIds = data.participants.filter(playsGolf).map(({ id }) => id);
+  const playerIds = data.participants.filter(isPlayer).map(({ id }) => id);
   const teamIds = data.groupMembers
     .filter(({ groupId }) => groupId === data.groups[0].id)
     .map(({ participantId }) => participantId);
