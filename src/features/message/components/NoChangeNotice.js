@@ -6,22 +6,26 @@ import Card from '../../../components/display/Card';
 import EmptyState from '../../../components/feedback/EmptyState';
 import ScrollArea from '../../../components/layout/ScrollArea';
 import AppText from '../../../components/text/AppText';
+import { OPTIONAL_SECTIONS } from '../../../domain/records/hiddenSection';
 import { useLocale } from '../../../i18n/locale';
-import { selectLatestUnconfirmedVersion, selectSendStatus } from '../messageSelectors';
+import { hasSectionContent } from '../compose/composeMessage';
+import { selectLatestUnconfirmedVersion, selectMessageSource } from '../messageSelectors';
 import { MESSAGE_DEFINITIONS } from '../messageTypes';
 import { useAnnounceSections } from '../useAnnounceSections';
-import { useMessage } from '../useMessage';
 import SentQuestion from './SentQuestion';
 
 /** Says why there is no change notice to send, and leads to whatever is to be sent instead. */
 const NoChangeNotice = () => {
-  const { t, formatList } = useLocale();
+  const locale = useLocale();
+  const { t, formatList } = locale;
   const navigation = useNavigation();
   const announceSections = useAnnounceSections();
   const version = useSelector(selectLatestUnconfirmedVersion);
-  const { announcedSections, uninformedPlayers } = useSelector(selectSendStatus);
-  const { availableSections } = useMessage('final_details');
-  const unannouncedSections = difference(availableSections, announcedSections);
+  const source = useSelector(selectMessageSource);
+  const { announcedSections, uninformedPlayers } = source.sendStatus;
+  const unannouncedSections = difference(OPTIONAL_SECTIONS, announcedSections).filter(section =>
+    hasSectionContent(locale, source, section),
+  );
 
   const renderReason = (reason, icon, button) => (
     <EmptyState

@@ -35,6 +35,9 @@ const listOmittedSections = (source, messageType) =>
     ? difference(OPTIONAL_SECTIONS, listPersonalSections(source.sendStatus.announcedSections))
     : listHiddenSections(source, messageType);
 
+export const hasSectionContent = (locale, source, section) =>
+  SECTION_COMPOSERS[section](addSenderName(locale, source.competition), source).length > 0;
+
 /**
  * Composes the message `messageType` from `source`, the result of selectMessageSource. With
  * `recipientPersonId`, it addresses that recipient alone. The returned `availableSections` are the
