@@ -116,14 +116,14 @@ describe('a person from another competition', () => {
     return getData();
   };
 
-  test('brings their values, matched by field name', async () => {
+  test('has their values copied, matched by field name', async () => {
     expect(listEntries(await addToCompetition(['DIET']))).toEqual([
       ['DIET', 'Vegan'],
       ['Company', 'Acme'],
     ]);
   });
 
-  test('brings only the fields that fit', async () => {
+  test('has only the fields within the limit copied', async () => {
     const fieldNames = createEntries(19).map(([name]) => name);
 
     expect(listEntries(await addToCompetition(fieldNames))).toEqual([['Company', 'Acme']]);

@@ -7,7 +7,7 @@ import RefusalError from '../rules/RefusalError';
 import { findRenamedTee, getTee, listTees, toTeeFields } from './tees';
 
 export const GROUPS_PER_SHOTGUN_HOLE = 2;
-export const MAX_SHOTGUN_GROUP_COUNT = GROUPS_PER_SHOTGUN_HOLE * HOLE_COUNT;
+const MAX_SHOTGUN_GROUP_COUNT = GROUPS_PER_SHOTGUN_HOLE * HOLE_COUNT;
 
 /** Lists the tees that groups 1, 2, 3 and so on take in turn. */
 const listTeeRotation = competition =>

@@ -1,12 +1,12 @@
 import { pick } from 'es-toolkit/object';
-import { buildGroupViews, listUngroupedPlayers } from '../groups/groupViews';
+import { buildGroupViews, hasMembers, listUngroupedPlayers } from '../groups/groupViews';
 import { isPartyOnly } from '../participants/attendance';
 import { SENT_DETAIL_FIELDS } from '../records/sentSnapshot';
 import { buildCarSnapshot } from './carSnapshot';
 
 /** Returns the details, players, groups and cars of `data`; see sentSnapshotContentSchema. */
 export const buildSnapshot = data => {
-  const groups = buildGroupViews(data).filter(group => group.members.length > 0);
+  const groups = buildGroupViews(data).filter(hasMembers);
   const { cars, getRide } = buildCarSnapshot(data);
 
   const toSnapshotPlayer = ({ id, personId, name, participation }, groupNumber) => ({

@@ -2,9 +2,8 @@ import { buildRoute } from '../../domain/cars/carRoute';
 import { buildCarViews, isOccupied, listCarOccupantIds } from '../../domain/cars/carViews';
 import { listIndependentPlayers, listUnseatedPlayers } from '../../domain/cars/seatDemand';
 import { joinLines } from '../../utils/plainText';
-import { getCarName, joinDetails } from '../core/labels';
+import { formatNames, getCarName, joinDetails } from '../core/labels';
 import { getRouteTexts } from '../message/compose/descriptions';
-import { formatNames } from '../message/compose/textLayout';
 import { describeOrganizer, getHonorificsNote, listTimeFacts } from '../sheet/sheetTexts';
 
 /** The route already has the pickup of a passenger with a pickupPlace. */

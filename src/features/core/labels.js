@@ -5,6 +5,8 @@ import { isWaiting, joinsOnePart } from '../../domain/participants/attendance';
 /** Joins the non-empty `parts` of one line of metadata. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 
+export const formatNames = ({ formatList }, people) => formatList(people.map(({ name }) => name));
+
 export const getGroupName = (t, group) => t('common.groupName', { number: group.number });
 
 export const getCarName = (t, car) => car.label ?? t('common.carName', { number: car.number });
@@ -21,7 +23,7 @@ export const toGroupOption = (locale, groupView) => ({
   label: getGroupName(locale.t, groupView),
   detail: joinDetails(
     describeGroupStart(locale, groupView),
-    locale.formatList(groupView.members.map(({ name }) => name)),
+    formatNames(locale, groupView.members),
   ),
 });
 

@@ -1,6 +1,6 @@
 import { joinLines } from '../../utils/plainText';
 import { createWriteThunk } from '../core/createWriteThunk';
-import { getAttendanceLabel, getCarName, getParticipationLabel } from '../core/labels';
+import { formatNames, getAttendanceLabel, getCarName, getParticipationLabel } from '../core/labels';
 import {
   selectCarsByParticipantId,
   selectParticipantName,
@@ -12,10 +12,10 @@ import { describeRemovals } from './assignmentLabels';
 export const addParticipants = createWriteThunk('addParticipants', {
   isForNextScreen: true,
   getMessage: context => {
-    const { t, formatList } = context;
+    const { t } = context;
     const { valuesList } = context.parameters;
     return joinLines(
-      t('common.saved', { name: formatList(valuesList.map(({ name }) => name)) }),
+      t('common.saved', { name: formatNames(context, valuesList) }),
       describeOmittedFields(context, valuesList),
     );
   },

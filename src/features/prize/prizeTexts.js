@@ -6,7 +6,7 @@ import { groupByText } from '../../utils/collections';
 import { joinLines, joinWords } from '../../utils/plainText';
 import { toSearchKey } from '../../utils/text';
 import { formatPoliteName } from '../core/formatPoliteName';
-import { joinDetails } from '../core/labels';
+import { formatNames, joinDetails } from '../core/labels';
 
 const appendQuantity = (text, quantity) => joinWords(text, quantity > 1 && `× ${quantity}`);
 
@@ -24,10 +24,10 @@ export const describeItemAndCost = ({ t, formatAmount }, prize) => {
 };
 
 /** The names of up to one group of `people`, or else their number. */
-export const summarizePeople = ({ t, formatList }, people) =>
+export const summarizePeople = (locale, people) =>
   people.length > GROUP_CAPACITY
-    ? t('prize.personCount', { total: people.length })
-    : formatList(people.map(person => person.name));
+    ? locale.t('prize.personCount', { total: people.length })
+    : formatNames(locale, people);
 
 export const summarizeWinners = (locale, { winners, isWonByEveryone }) =>
   isWonByEveryone ? locale.t('prize.everyone') : summarizePeople(locale, winners);

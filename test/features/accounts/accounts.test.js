@@ -222,7 +222,7 @@ describe('Duplicate', () => {
     expect(screen.getByText('Expected balance ¥5,000')).toBeOnTheScreen();
   });
 
-  test('says that money to refund is left behind', async () => {
+  test('says that the balance excludes money to refund', async () => {
     await openDuplicateForm();
     expect(screen.getByText('Not in the balance: ¥3,000 to refund to 1 person')).toBeOnTheScreen();
   });

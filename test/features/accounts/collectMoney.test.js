@@ -33,7 +33,7 @@ test('a payment above a fee says what is to refund', async () => {
   expect(screen.getByText('Received ¥6,000 from 2 people ¥3,000 to refund')).toBeOnTheScreen();
 });
 
-test('one Undo takes back the payments of everyone', async () => {
+test('one Undo reverts the payments of everyone', async () => {
   const app = await renderAccounts({ payments: { Ann: 1000 } });
   await saveForEveryone('Record a payment', '3000');
   await pressControls('Undo');

@@ -27,7 +27,7 @@ test('an independent traveller can be returned to the tray', async () => {
   expect(screen.getByTestId('tray')).toHaveTextContent(/No ride \(1\).*Ben/);
 });
 
-describe('ticking Needs pickup for an independent traveller', () => {
+describe('checking Needs pickup for an independent traveller', () => {
   beforeEach(async () => {
     await renderHub({ players: [{ name: 'Ben', travelsIndependently: true }] });
     await pressControls('Participants', 'Ben', 'More details', 'Needs pickup');

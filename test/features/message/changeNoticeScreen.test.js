@@ -87,7 +87,7 @@ test('Mark as sent works when nobody is left to tell', async () => {
   expect(screen.getByText('No unsent changes')).toBeOnTheScreen();
 });
 
-test('undoing Mark as sent brings the changes back', async () => {
+test('undoing Mark as sent restores the changes', async () => {
   await renderAfterCancellation('Ben');
   await pressControls(...OPEN_CHANGE_NOTICE, 'Mark as sent', 'Undo');
   expect(screen.getByText(/No longer playing: Ben/)).toBeOnTheScreen();

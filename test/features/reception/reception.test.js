@@ -60,7 +60,7 @@ test('one tap marks an arrival', async () => {
   expect(screen.getByLabelText('Arrived: 1 of 2')).toBeOnTheScreen();
 });
 
-test('a second tap takes an arrival back', async () => {
+test('a second tap clears an arrival', async () => {
   await renderReception();
   await pressControls('Ann: Arrived', 'Ann: Arrived');
   expect(getControl('Ann: Arrived')).not.toBeChecked();
@@ -169,7 +169,7 @@ test('Paid asks for the amount when no fee is set', async () => {
   expect(screen.getByLabelText('Amount received (yen)')).toBeOnTheScreen();
 });
 
-test('a checked-in row stays in place under a filter', async () => {
+test('a checked-in row keeps its index under a filter', async () => {
   await renderReception();
   await pressControls('Not arrived 2', 'Ann: Arrived');
   expect(listNames()).toEqual(['Ann', 'Ben']);

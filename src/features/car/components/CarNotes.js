@@ -4,8 +4,7 @@ import { calculateCostShare } from '../../../domain/cars/carCosts';
 import { buildRoute } from '../../../domain/cars/carRoute';
 import { useLocale } from '../../../i18n/locale';
 import { spacing } from '../../../theme/tokens';
-import { joinDetails } from '../../core/labels';
-import { formatNames } from '../../message/compose/textLayout';
+import { formatNames, joinDetails } from '../../core/labels';
 import NoDriverNotice from './NoDriverNotice';
 
 /** The route, note and cost share of `car`, as far as it has them, and its missing driver. */

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import LinkCard from '../../../components/list/LinkCard';
 import { useLocale } from '../../../i18n/locale';
-import { formatNames } from '../../message/compose/textLayout';
+import { formatNames } from '../../core/labels';
 import { selectIndependentPlayers } from '../carSelectors';
 import { useCarMenus } from '../useCarMenus';
 

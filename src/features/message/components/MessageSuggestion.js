@@ -8,7 +8,7 @@ import { useLocale } from '../../../i18n/locale';
 import { selectCompetition, selectCompetitionData, selectHasAttendees } from '../../core/selectors';
 import { selectSendStatus } from '../messageSelectors';
 import { asksForReply, MESSAGE_DEFINITIONS } from '../messageTypes';
-import { useMessageFaults } from '../useMessageFaults';
+import { useMessageWarnings } from '../useMessageWarnings';
 
 /** What to correct or do before sending `message`, or nothing when it is ready. */
 const MessageSuggestion = ({ message }) => {
@@ -21,7 +21,7 @@ const MessageSuggestion = ({ message }) => {
   const firstStartTime = useSelector(state =>
     getCompetitionStartTime(selectCompetitionData(state)),
   );
-  const { faults } = useMessageFaults(message);
+  const { warnings } = useMessageWarnings(message);
 
   const renderMessageLink = (targetType, label, detail) => (
     <LinkCard
@@ -47,8 +47,8 @@ const MessageSuggestion = ({ message }) => {
       </Card>
     );
   }
-  if (faults.length > 0) {
-    return faults.map(fault => <LinkCard key={fault.label} {...fault} />);
+  if (warnings.length > 0) {
+    return warnings.map(warning => <LinkCard key={warning.label} {...warning} />);
   }
   if (asksForReply(messageType) && (replyDeadline === null || organizerName === null)) {
     const field = replyDeadline === null ? 'replyDeadline' : 'organizerName';

@@ -6,10 +6,10 @@ import { useOverlay } from '../../../components/overlay/overlayContext';
 import { useLocale } from '../../../i18n/locale';
 import { joinParagraphs } from '../../../utils/plainText';
 import { copyText, shareText } from '../../core/deviceActions';
-import { formatNames } from '../compose/textLayout';
+import { formatNames } from '../../core/labels';
 import { openMail } from '../messageThunks';
 import { prepareMail } from '../prepareMail';
-import { useMessageFaults } from '../useMessageFaults';
+import { useMessageWarnings } from '../useMessageWarnings';
 import { trackMessage } from '../versionThunks';
 
 const hasAddress = ({ email }) => email !== null;
@@ -36,7 +36,7 @@ const SendButtons = ({ message, hasPrimaryButton }) => {
   const { t } = locale;
   const dispatch = useDispatch();
   const { confirmAction } = useOverlay();
-  const { confirmFaults } = useMessageFaults(message);
+  const { confirmWarnings } = useMessageWarnings(message);
 
   const copyMessage = () => {
     dispatch(copyText(message.text));
@@ -72,7 +72,7 @@ const SendButtons = ({ message, hasPrimaryButton }) => {
     <Button
       label={label}
       variant={isPreferred && hasPrimaryButton ? 'primary' : 'secondary'}
-      onPress={async () => (await confirmFaults()) && sendMessage()}
+      onPress={async () => (await confirmWarnings()) && sendMessage()}
     />
   );
 

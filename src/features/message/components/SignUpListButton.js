@@ -4,16 +4,16 @@ import { useLocale } from '../../../i18n/locale';
 import { copyText } from '../../core/deviceActions';
 import { composeSignUpList } from '../compose/composeSignUpList';
 import { selectMessageSource } from '../messageSelectors';
-import { useMessageFaults } from '../useMessageFaults';
+import { useMessageWarnings } from '../useMessageWarnings';
 
 const SignUpListButton = ({ invitation }) => {
   const locale = useLocale();
   const dispatch = useDispatch();
   const source = useSelector(selectMessageSource);
-  const { confirmFaults } = useMessageFaults(invitation);
+  const { confirmWarnings } = useMessageWarnings(invitation);
 
   const handlePress = async () => {
-    if (await confirmFaults()) {
+    if (await confirmWarnings()) {
       dispatch(copyText(composeSignUpList(locale, source)));
     }
   };

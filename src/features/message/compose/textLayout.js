@@ -18,8 +18,6 @@ export const formatFields = (locale, textsByField) =>
     ...Object.entries(textsByField).map(([field, text]) => formatField(locale, field, text)),
   );
 
-export const formatNames = ({ formatList }, people) => formatList(people.map(({ name }) => name));
-
 /** Returns `locale` with the `senderName` for formatPoliteNames. */
 export const addSenderName = (locale, { organizerName }) => ({
   ...locale,

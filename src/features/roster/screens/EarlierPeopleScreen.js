@@ -9,7 +9,7 @@ import ScrollArea from '../../../components/layout/ScrollArea';
 import { useOverlay } from '../../../components/overlay/overlayContext';
 import { createNamesakeFinder } from '../../../domain/participants/personSearch';
 import { useLocale } from '../../../i18n/locale';
-import { joinDetails } from '../../core/labels';
+import { formatNames, joinDetails } from '../../core/labels';
 import { selectParticipants } from '../../core/selectors';
 import PersonPicker from '../../participant/components/PersonPicker';
 import SourceCompetitionPicker from '../../participant/components/SourceCompetitionPicker';
@@ -20,7 +20,8 @@ import { addEarlierPeople } from '../rosterThunks';
 
 /** The people are added with the optional route parameter `initialValues`. */
 const EarlierPeopleScreen = ({ route }) => {
-  const { t, formatList } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const { showDialog } = useOverlay();
   const saveAndReturn = useSaveAndReturn();
   const participants = useSelector(selectParticipants);
@@ -38,7 +39,7 @@ const EarlierPeopleScreen = ({ route }) => {
     }
     return showDialog({
       title: t('participant.alreadyListed'),
-      message: formatList(listedPeople.map(({ name }) => name)),
+      message: formatNames(locale, listedPeople),
       choices: [
         { value: selectedPeople, label: t('participant.addNamesake'), variant: 'secondary' },
         { value: newPeople, label: t('participant.skipListed') },

@@ -1,8 +1,8 @@
 import { isOccupied } from '../../../../domain/cars/carViews';
 import { joinLines } from '../../../../utils/plainText';
-import { getCarName } from '../../../core/labels';
+import { formatNames, getCarName } from '../../../core/labels';
 import { describeCar } from '../descriptions';
-import { buildSection, formatField, formatNames } from '../textLayout';
+import { buildSection, formatField } from '../textLayout';
 
 export const composeCars = (locale, { cars, playersNeedingSeat }) => {
   const { t } = locale;

@@ -1,8 +1,8 @@
 import { listStartingGroups } from '../../../../domain/groups/startingOrder';
 import { joinLines } from '../../../../utils/plainText';
-import { getGroupName } from '../../../core/labels';
+import { formatNames, getGroupName } from '../../../core/labels';
 import { formatStart } from '../descriptions';
-import { buildSection, formatField, formatNames } from '../textLayout';
+import { buildSection, formatField } from '../textLayout';
 
 export const composeGroups = (locale, { groups, ungroupedPlayers }) => {
   const { t } = locale;

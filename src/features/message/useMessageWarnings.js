@@ -10,10 +10,10 @@ import { useToday } from '../core/useClock';
 import { asksForReply } from './messageTypes';
 
 /**
- * Returns the `faults` of `message`, each the props of a link to the field that corrects it, and
- * `confirmFaults()`, which asks about each and resolves to whether to send the message as it is.
+ * Returns the `warnings` of `message`, each the props of a link to the field that corrects it, and
+ * `confirmWarnings()`, which asks about each and resolves to whether to send the message as it is.
  */
-export const useMessageFaults = ({ messageType, includesNotes }) => {
+export const useMessageWarnings = ({ messageType, includesNotes }) => {
   const { t, formatShortDate } = useLocale();
   const { navigate } = useNavigation();
   const { showDialog } = useOverlay();
@@ -21,7 +21,7 @@ export const useMessageFaults = ({ messageType, includesNotes }) => {
   const { replyDeadline, notes } = useSelector(selectCompetition);
   const unfilledLines = includesNotes ? listUnfilledLines(t, notes) : [];
 
-  const faults = compact([
+  const warnings = compact([
     asksForReply(messageType) &&
       replyDeadline !== null &&
       replyDeadline < today && {
@@ -38,8 +38,8 @@ export const useMessageFaults = ({ messageType, includesNotes }) => {
     },
   ]);
 
-  const confirmFaults = async () => {
-    for (const { label, detail, onPress } of faults) {
+  const confirmWarnings = async () => {
+    for (const { label, detail, onPress } of warnings) {
       const choice = await showDialog({
         title: t('message.faults.title'),
         message: detail,
@@ -58,5 +58,5 @@ export const useMessageFaults = ({ messageType, includesNotes }) => {
     return true;
   };
 
-  return { faults, confirmFaults };
+  return { warnings, confirmWarnings };
 };

@@ -18,7 +18,7 @@ const renderInvitation = async details => {
 describe('a reply deadline that has passed', () => {
   const details = { replyDeadline: '2027-03-31' };
 
-  test('holds the message back', async () => {
+  test('needs confirmation before sending', async () => {
     const { services } = await renderInvitation(details);
     await pressControls('Share');
     expect(screen.getByText('The reply deadline, Wed 31 Mar, has passed.')).toBeOnTheScreen();
@@ -40,7 +40,7 @@ describe('a reply deadline that has passed', () => {
   });
 });
 
-test('a reply deadline of today does not hold the message back', async () => {
+test('a reply deadline of today needs no confirmation', async () => {
   const { services } = await renderInvitation({ replyDeadline: '2027-04-01' });
   await pressControls('Share');
   expect(services.sharing.shareText).toHaveBeenCalled();
@@ -76,14 +76,14 @@ describe('a chip under Notes', () => {
   });
 });
 
-test('an unfilled starter line holds the message back', async () => {
+test('an unfilled starter line needs confirmation before sending', async () => {
   const { services } = await renderInvitation({ notes: 'Format: Stableford\nDress code:' });
   await pressControls('Share');
   expect(screen.getByText('Still blank in the notes:\nDress code:')).toBeOnTheScreen();
   expect(services.sharing.shareText).not.toHaveBeenCalled();
 });
 
-test('an unfilled starter line does not hold back a message without the notes', async () => {
+test('an unfilled starter line needs no confirmation in a message without the notes', async () => {
   const { services } = await renderInvitation({ notes: 'Dress code:' });
   await pressControls('Notes', 'Share');
   expect(services.sharing.shareText).toHaveBeenCalled();
