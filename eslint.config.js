@@ -148,10 +148,11 @@ module.exports = [
       'no-restricted-imports': [
         'error',
         ...DEVICE_LIBRARIES.map(name => ({ name, message: SERVICE_MESSAGE })),
-        {
-          name: 'es-toolkit',
-          message: 'Metro bundles a whole entry point. Import es-toolkit/array, /math or /object.',
-        },
+        ...['es-toolkit', 'es-toolkit/object'].map(name => ({
+          name,
+          message:
+            'This entry point is large and uses APIs that Hermes lacks. Import es-toolkit/array, /math or /object/<name>.',
+        })),
         { name: 'react-native', importNames: ['Linking', 'Share'], message: SERVICE_MESSAGE },
       ],
     },

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { calculateAccounts } from '../domain/accounts/accounts';
 import { MAX_AMOUNT } from '../domain/rules/limits';
 import RefusalError from '../domain/rules/RefusalError';

@@ -1,6 +1,6 @@
 // Steps on groups that more than one repository uses.
 import { groupBy } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { v4 as createId } from 'uuid';
 import { START_SETTING_FIELDS } from '../domain/groups/startPlan';
 import { assertStartsAllowed, planNewGroups } from '../domain/groups/startTimes';

@@ -1,5 +1,5 @@
 // Steps on car seats that more than one repository uses.
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import isEqual from 'fast-deep-equal';
 import { getInitialStop } from '../domain/cars/carRoute';
 import { STOP_FIELDS } from '../domain/records/carPassenger';

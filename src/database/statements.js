@@ -1,7 +1,7 @@
 // Single-table SQL. Table and column names come from the code and values are always bound. A
 // `filter` maps columns to a value, or to an array of accepted values.
 import { intersection } from 'es-toolkit/array';
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { listFields, TABLES } from '../domain/records/tables';
 
 const BOOLEAN_COLUMNS = mapValues(TABLES, ({ name }) =>

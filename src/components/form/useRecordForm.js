@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { useForm } from 'react-hook-form';
 import { useLocale } from '../../i18n/locale';
 

@@ -1,5 +1,5 @@
 import { groupBy, uniq } from 'es-toolkit/array';
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 import { listCustomEntries } from '../../domain/participants/customValues';
 import { PERSON_FIELDS } from '../../domain/records/participant';
 import { convertBooleans, selectRecords } from '../statements';

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { v4 as createId } from 'uuid';
 import { createConsistencyCheck } from '../../domain/backup/backupFile';
 import { copyWithNewIds } from '../../domain/backup/competitionCopies';

@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 import { v4 as createId } from 'uuid';
 import { changeCurrency } from '../../domain/competition/changeCurrency';
 import { copyRecordsForDuplicate } from '../../domain/competition/copyRecords';

@@ -1,5 +1,5 @@
 import { difference, differenceBy, partition, sortBy, takeRight, uniqBy } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { applyPastedStarts } from '../../domain/groups/pastedTees';
 import { playsGolf } from '../../domain/participants/attendance';
 import { MAX_RECORD_COUNT } from '../../domain/rules/limits';

@@ -1,5 +1,5 @@
 import { partition, uniq } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { listChanges } from '../competition/competitionData';
 import { copyRecords } from '../competition/copyRecords';
 

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { mixed, object } from 'yup';
 import { mapCollections } from '../competition/competitionData';
 import { createDateField } from '../fields/fieldSchemas';

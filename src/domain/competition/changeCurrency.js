@@ -1,4 +1,5 @@
-import { mapValues, pick } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { pick } from 'es-toolkit/object/pick';
 import { countMinorUnits, formatDecimal } from '../../utils/currencies';
 import { calculateEntryAmount } from '../accounts/accounts';
 import { isAmountField } from '../fields/amountField';

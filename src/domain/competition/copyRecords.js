@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { COLLECTION_KEYS, listLinks, TABLES } from '../records/tables';
 import { changeCurrency } from './changeCurrency';
 import { mapCollections } from './competitionData';

@@ -1,7 +1,8 @@
 // Calculates the records after an Undo. An "edit" is `{ table, key, record }`, where a null
 // `record` is a deletion.
 import { difference, groupBy } from 'es-toolkit/array';
-import { mapValues, pick } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { pick } from 'es-toolkit/object/pick';
 import isEqual from 'fast-deep-equal';
 import { indexBy } from '../../utils/collections';
 import { listCarOccupantIds } from '../cars/carViews';

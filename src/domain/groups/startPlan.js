@@ -1,6 +1,6 @@
 // A "start plan" is what the Start times screen edits: the competition's start settings, and for
 // each group an override, whose `startTime` and `tee` are null where they are calculated.
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { array, mixed, object } from 'yup';
 import { indexBy } from '../../utils/collections';
 import { isTimeString } from '../../utils/dateTime';

@@ -1,5 +1,5 @@
 // What a snapshot holds about cars, and which of it is compared.
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { buildRoute } from '../cars/carRoute';
 import { buildCarViews, isOccupied, listOccupants } from '../cars/carViews';
 import { STOP_FIELDS } from '../records/carPassenger';

@@ -1,5 +1,5 @@
 import { difference, isSubset, union } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { listHiddenSections } from '../records/hiddenSection';
 import { SENT_SECTIONS } from '../records/sentSnapshot';
 import { buildSnapshot } from './sentSnapshot';

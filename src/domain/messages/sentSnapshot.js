@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { buildGroupViews, hasMembers, listUngroupedPlayers } from '../groups/groupViews';
 import { isPartyOnly } from '../participants/attendance';
 import { SENT_DETAIL_FIELDS } from '../records/sentSnapshot';

@@ -1,7 +1,7 @@
 // Compares two results of buildSnapshot. Groups and cars are compared in the same way, as records
 // with a `number` and `people`.
 import { differenceBy, groupBy, intersectionBy, unionBy, without } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { indexBy } from '../../utils/collections';
 import { toSearchKey } from '../../utils/text';
 import { FEE_FIELDS, getStandardFee } from '../accounts/fees';

@@ -1,5 +1,5 @@
 import { difference } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { groupByText } from '../../utils/collections';
 import { toSearchKey } from '../../utils/text';
 import { PERSON_FIELDS } from '../records/participant';

@@ -1,5 +1,7 @@
 import { keyBy, without } from 'es-toolkit/array';
-import { mapValues, pick, pickBy } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { pick } from 'es-toolkit/object/pick';
+import { pickBy } from 'es-toolkit/object/pickBy';
 import { accountEntryTable } from './accountEntry';
 import { carTable } from './car';
 import { carPassengerTable } from './carPassenger';

@@ -1,5 +1,5 @@
 import { difference, uniqBy } from 'es-toolkit/array';
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 import { isMajority } from '../../utils/collections';
 import { joinLines, joinWords } from '../../utils/plainText';
 import { collapseWhitespace } from '../../utils/text';

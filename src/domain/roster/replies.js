@@ -1,5 +1,5 @@
 import { uniqBy, without } from 'es-toolkit/array';
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { joinLines } from '../../utils/plainText';
 import { MAX_TEXT_LENGTH } from '../rules/limits';
 import { createLexicon, createPartialMatcher, memoizeRecent } from './vocabulary/createLexicon';

@@ -1,4 +1,5 @@
-import { mapValues, pick } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { pick } from 'es-toolkit/object/pick';
 import { useRecordForm } from '../../components/form/useRecordForm';
 import { isAmountField } from '../../domain/fields/amountField';
 import { listFields } from '../../domain/records/tables';

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { listFeeStatuses } from '../../domain/accounts/fees';
 import { listPlayersNeedingSeat } from '../../domain/cars/seatDemand';
 import { getSendStatus } from '../../domain/messages/sendStatus';

@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit/array';
-import { pickBy } from 'es-toolkit/object';
+import { pickBy } from 'es-toolkit/object/pickBy';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { array } from 'yup';

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { sumBy } from 'es-toolkit/math';
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { isPartPaid, isUnpaid } from '../../domain/accounts/fees';
 import { isAttending } from '../../domain/participants/attendance';
 import { sortByReading } from '../../domain/participants/participantOrder';

@@ -1,4 +1,4 @@
-import { mapKeys } from 'es-toolkit/object';
+import { mapKeys } from 'es-toolkit/object/mapKeys';
 import { upgradeRecords, upgradeSnapshots } from './upgradeRecords';
 
 const NEW_FIELD_NAMES = new Map([

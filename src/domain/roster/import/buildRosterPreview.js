@@ -1,6 +1,6 @@
 import { zip } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { indexBy } from '../../../utils/collections';
 import { isAttending } from '../../participants/attendance';
 import { REPLY_FIELDS } from '../replies';

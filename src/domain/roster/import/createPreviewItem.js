@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit/math';
-import { omit, pick } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
+import { pick } from 'es-toolkit/object/pick';
 import { joinLines } from '../../../utils/plainText';
 import { takeCodePoints } from '../../../utils/text';
 import { linkToPerson } from '../../participants/earlierPeople';

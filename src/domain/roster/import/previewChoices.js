@@ -1,5 +1,6 @@
 // Choices in the preview that cancel an earlier, conflicting one.
-import { mapValues, omit } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { omit } from 'es-toolkit/object/omit';
 import { NEW_PERSON } from './matchParticipants';
 
 /** Merges `choice` into `rowChoices[id]`. A participant can be the answer of one row only. */

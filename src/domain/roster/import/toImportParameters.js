@@ -1,5 +1,7 @@
 import { partition, uniq } from 'es-toolkit/array';
-import { omit, pick, pickBy } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
+import { pick } from 'es-toolkit/object/pick';
+import { pickBy } from 'es-toolkit/object/pickBy';
 import { groupByText } from '../../../utils/collections';
 import { joinWords } from '../../../utils/plainText';
 import { playsGolf } from '../../participants/attendance';

@@ -1,5 +1,6 @@
 import { uniqBy, without, zip } from 'es-toolkit/array';
-import { omit, pick } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
+import { pick } from 'es-toolkit/object/pick';
 import { groupByText } from '../../../utils/collections';
 import { toSearchKey } from '../../../utils/text';
 import { compareContacts } from '../../participants/contactDetails';

@@ -1,4 +1,5 @@
-import { pick, pickBy } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
+import { pickBy } from 'es-toolkit/object/pickBy';
 import { joinWords } from '../../../utils/plainText';
 import { isEmailAddress, parseInteger } from '../../fields/fieldValues';
 import { customValueField } from '../../records/customField';

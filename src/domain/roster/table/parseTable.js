@@ -1,4 +1,4 @@
-import { pickBy } from 'es-toolkit/object';
+import { pickBy } from 'es-toolkit/object/pickBy';
 import isEqual from 'fast-deep-equal';
 import { collapseWhitespace, takeCodePoints, toSearchKey } from '../../../utils/text';
 import { MAX_CUSTOM_FIELD_NAME_LENGTH } from '../../rules/limits';

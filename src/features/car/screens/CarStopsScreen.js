@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import FormScreen from '../../../components/form/FormScreen';

@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit/array';
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { calculateCostShare } from '../../../domain/cars/carCosts';
 import { joinParagraphs } from '../../../utils/plainText';
 import { getCarName } from '../../core/labels';

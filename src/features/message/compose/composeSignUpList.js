@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 import { isAttending } from '../../../domain/participants/attendance';
 import { listHiddenSections } from '../../../domain/records/hiddenSection';
 import { joinLines, joinParagraphs } from '../../../utils/plainText';
