@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useStyles } from '../../theme/theme';
 import { radius, size, spacing } from '../../theme/tokens';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import AppText from '../text/AppText';
 import Touchable from './Touchable';
 
@@ -10,7 +11,8 @@ const MAX_OPTION_COUNT_WITH_MARGINS = 4;
 /** Filters, each `{ value, label, count }`. Each count is under its label, so that they fit one line. */
 const FilterBar = ({ options, filter, onChange }) => {
   const styles = useStyles(buildStyles);
-  const isWide = options.length > MAX_OPTION_COUNT_WITH_MARGINS;
+  // With large text the filters wrap anyway.
+  const isWide = !useIsLargeText() && options.length > MAX_OPTION_COUNT_WITH_MARGINS;
 
   return (
     <View role="radiogroup" style={[styles.bar, isWide && styles.wideBar]}>
