@@ -13,13 +13,16 @@ export const buildUndo = (previousData, nextData) => {
 
 /**
  * Runs `write()`, and returns its `result` with the `data` of the competition `competitionId`
- * afterwards, if one is given and still exists. Given `previousData`, that competition's data before
- * the write, it also returns `undo`. All of it is one transaction, so a write whose outcome cannot be
- * read is rolled back.
+ * afterwards, if one is given and still exists. With `isUndoable`, it also returns `undo`. All of it
+ * is one transaction, so a write whose outcome cannot be read is rolled back.
  */
-export const applyWrite = (connection, write, { competitionId, previousData = null }) =>
+export const applyWrite = (connection, write, { competitionId, isUndoable }) =>
   runTransaction(connection, () => {
+    const readData = () =>
+      competitionId ? getCompetitionData(connection, { competitionId }) : null;
+    // Not the store's copy: if that were ever stale, Undo would also revert another write.
+    const previousData = isUndoable ? readData() : null;
     const result = write();
-    const data = competitionId ? getCompetitionData(connection, { competitionId }) : null;
+    const data = readData();
     return { result, data, undo: previousData && buildUndo(previousData, data) };
   });

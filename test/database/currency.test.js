@@ -102,7 +102,7 @@ test('a change of currency has no Undo', async () => {
   const { undo } = repository.applyWrite(
     'updateCompetition',
     { competitionId, values },
-    { competitionId, previousData: getData() },
+    { competitionId, isUndoable: true },
   );
 
   expect(undo).toBeNull();

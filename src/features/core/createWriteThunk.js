@@ -1,7 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 import { setCompetitionData } from './competitionDataSlice';
 import { selectLocale } from './regionalFormatsSlice';
-import { selectCompetition, selectCompetitionData } from './selectors';
+import { selectCompetition } from './selectors';
 import { dismissErrorToast, showErrorToast, showToast } from './toastSlice';
 
 /** Dispatched after each committed write. */
@@ -23,14 +23,12 @@ export const createWriteThunk =
     const previousState = getState();
     const competitionId = selectCompetition(previousState)?.id;
 
-    // Every write reloads the open competition, so the store holds what the database holds.
-    const previousData = isUndoable && competitionId ? selectCompetitionData(previousState) : null;
     let outcome;
     try {
       outcome = repository.applyWrite(
         writeName,
         { competitionId, ...parameters },
-        { competitionId, previousData },
+        { competitionId, isUndoable },
       );
     } catch (error) {
       dispatch(showErrorToast(writeName, error, 'common.couldNotSave'));

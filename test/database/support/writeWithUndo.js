@@ -3,7 +3,7 @@ export const writeWithUndo = ({ repository, competitionId }, writeName, paramete
   const { undo } = repository.applyWrite(
     writeName,
     { competitionId, ...parameters },
-    { competitionId, previousData: repository.getCompetitionData({ competitionId }) },
+    { competitionId, isUndoable: true },
   );
   return () => repository.revertChanges(undo);
 };
