@@ -4,7 +4,7 @@ import { getMaxFontScale, typography } from '../../src/theme/tokens';
 import { LANGUAGES } from '../../src/utils/languages';
 import { seedTraversalDatabase, TRAVERSAL_TIME } from '../support/traversals/traversalData';
 import { listTraversalSteps, TRAVERSALS } from '../support/traversals/traversals';
-import { getControl, tapControl } from './support/actions';
+import { getControl, tapControl, waitForRepeatInterval } from './support/actions';
 import { listLayoutFaults } from './support/listLayoutFaults';
 import { openDatabaseInApp } from './support/openSeededApp';
 import { test } from './support/test';
@@ -45,6 +45,8 @@ const runAction = (page, action) =>
           .or(getControl(page, action, 'checkbox')),
       );
 
+const softExpect = expect.configure({ soft: true });
+
 const CASES = cartesianProduct(Object.keys(TRAVERSALS), LANGUAGES, [1, 2]);
 
 for (const [area, language, fontScale] of CASES) {
@@ -62,8 +64,9 @@ for (const [area, language, fontScale] of CASES) {
         for (const action of actions) {
           await runAction(page, action);
         }
-        await page.getByRole('heading').first().waitFor();
-        expect.soft(await page.evaluate(listLayoutFaults), viewName).toEqual([]);
+        // A tap may navigate after an asynchronous read, and a new screen is hidden until laid out.
+        await waitForRepeatInterval(page);
+        await softExpect.poll(() => page.evaluate(listLayoutFaults), viewName).toEqual([]);
       }
     });
   });

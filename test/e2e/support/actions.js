@@ -11,11 +11,16 @@ export const REPEAT_INTERVAL_MS = 320;
 
 const lastTapTimes = new WeakMap();
 
+/** Resolves once REPEAT_INTERVAL_MS have elapsed since the last tap on `page`. */
+export const waitForRepeatInterval = page => {
+  const elapsedMs = Date.now() - (lastTapTimes.get(page) ?? 0);
+  return page.waitForTimeout(Math.max(0, REPEAT_INTERVAL_MS - elapsedMs));
+};
+
 /** Taps `control` late enough that the app cannot take it for the second tap of a double tap. */
 export const tapControl = async control => {
   const page = control.page();
-  const elapsedMs = Date.now() - (lastTapTimes.get(page) ?? 0);
-  await page.waitForTimeout(Math.max(0, REPEAT_INTERVAL_MS - elapsedMs));
+  await waitForRepeatInterval(page);
   await control.tap();
   lastTapTimes.set(page, Date.now());
 };
