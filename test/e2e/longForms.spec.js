@@ -63,6 +63,9 @@ test('a time input keeps its focus and text while it is typed', async ({ page })
   await tapButtons(page, 'Menu', 'Start times');
 
   await tapControl(getTimeInput(page, 2));
+  await expect(getTimeInput(page, 2)).toBeFocused();
+  // react-native-web applies selectTextOnFocus in a timer, which would select the first digit.
+  await page.evaluate(() => new Promise(resolve => setTimeout(resolve, 0)));
   await page.keyboard.type('0815', { delay: 100 });
 
   await expect(getTimeInput(page, 2)).toBeFocused();
