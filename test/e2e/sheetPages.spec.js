@@ -1,16 +1,11 @@
 import { expect } from '@playwright/test';
 import { chunk, uniq } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
-import { ACCOUNTS_REPORT } from '../../src/features/accounts/accountsReport';
-import { CAR_LIST } from '../../src/features/car/buildCarSheet';
-import {
-  buildPairingSheet,
-  PAIRING_SHEET,
-} from '../../src/features/group/sheets/buildPairingSheet';
-import { buildPlayerList, PLAYER_LIST } from '../../src/features/group/sheets/buildPlayerList';
-import { buildPrizeList, PRIZE_LIST } from '../../src/features/prize/buildPrizeList';
-import { RECEPTION_LIST } from '../../src/features/reception/buildReceptionSheet';
-import { buildRunSheet, RUN_SHEET } from '../../src/features/runSheet/buildRunSheet';
+import { buildPairingSheet } from '../../src/features/group/sheets/buildPairingSheet';
+import { buildPlayerList } from '../../src/features/group/sheets/buildPlayerList';
+import { SHEET_TYPES } from '../../src/features/hub/sheetTypes';
+import { buildPrizeList } from '../../src/features/prize/buildPrizeList';
+import { buildRunSheet } from '../../src/features/runSheet/buildRunSheet';
 import { createPlayerNames, seedCompetition } from '../support/seedCompetition';
 import { loadSampleData, loadSheet, seedLongTexts } from './support/sampleSheets';
 import {
@@ -22,15 +17,6 @@ import {
 } from './support/sheetPages';
 import { test } from './support/test';
 
-const SHEET_TYPES = [
-  PAIRING_SHEET,
-  PLAYER_LIST,
-  CAR_LIST,
-  RECEPTION_LIST,
-  RUN_SHEET,
-  PRIZE_LIST,
-  ACCOUNTS_REPORT,
-];
 const PRINTABLE_HEIGHT_PX = (273 * 96) / 25.4;
 
 /** Loads each type of sheet in turn, and calls `check` in a step named after it. */

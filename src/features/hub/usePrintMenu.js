@@ -1,22 +1,6 @@
-import { ACCOUNTS_REPORT } from '../accounts/accountsReport';
-import { CAR_LIST } from '../car/buildCarSheet';
 import { useMenus } from '../core/useMenus';
-import { PAIRING_SHEET } from '../group/sheets/buildPairingSheet';
-import { PLAYER_LIST } from '../group/sheets/buildPlayerList';
-import { PRIZE_LIST } from '../prize/buildPrizeList';
-import { RECEPTION_LIST } from '../reception/buildReceptionSheet';
-import { RUN_SHEET } from '../runSheet/buildRunSheet';
 import { getSheetMenuItem } from '../sheet/exportSheet';
-
-const SHEET_TYPES = [
-  PAIRING_SHEET,
-  PLAYER_LIST,
-  CAR_LIST,
-  RECEPTION_LIST,
-  RUN_SHEET,
-  PRIZE_LIST,
-  ACCOUNTS_REPORT,
-];
+import { SHEET_TYPES } from './sheetTypes';
 
 const createPrintMenu =
   ({ store, locale: { t }, showMenu }) =>
